@@ -1,0 +1,8 @@
+import './global.css';
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+export default function App(): ReactElement {
+  return <View className="flex-1 bg-page" />;
+}

@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '*.sql' {
+  const statements: string;
+  export default statements;
+}
