@@ -1,0 +1,53 @@
+// Lets this file import TypeScript, which Expo alone does not.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { description, version } from './package.json';
+import { palette } from './src/theme/tokens';
+
+const APP_ID = 'app.mileageworkreport';
+
+export default {
+  name: 'Mileage Work Report',
+  slug: 'mileage-work-report',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    // The key never leaves the device, so a system backup could not be opened anywhere else.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: palette.sky,
+    },
+  },
+  web: {
+    output: 'single',
+    lang: 'en',
+    description,
+    themeColor: palette.sky,
+    favicon: './assets/favicon.png',
+  },
+  plugins: [
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-secure-store', { faceIDPermission: 'Face ID unlocks your records.' }],
+    'expo-font',
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: palette.sky },
+    ],
+    '@react-native-community/datetimepicker',
+    './plugins/withOfflineRelease',
+  ],
+} satisfies ExpoConfig;
