@@ -16,9 +16,10 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, buildNumber: '1' },
   android: {
     package: APP_ID,
+    versionCode: 1,
     // The key never leaves the device, so a system backup could not be opened anywhere else.
     allowBackup: false,
     blockedPermissions: [
