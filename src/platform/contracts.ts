@@ -40,3 +40,10 @@ export interface FileStore {
   list(folder: string): Promise<string[]>;
   remove(path: string): Promise<void>;
 }
+
+/** Small, non-secret choices such as the last filter. They are stored unencrypted. */
+export interface Preferences {
+  /** Null when nothing was stored under `name`. */
+  read(name: string): Promise<string | null>;
+  write(name: string, value: string): Promise<void>;
+}

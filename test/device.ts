@@ -1,0 +1,45 @@
+/** Controls for the fake phone that the modules in `fakes/` make up. */
+import { rmSync } from 'node:fs';
+
+import { blankDevice, device, type DeviceRegion } from './fakes/deviceState';
+
+export { deviceFolder } from './fakes/deviceState';
+
+/** A phone on which the app has never run. The files of the one before are deleted. */
+export function freshDevice() {
+  if (device.folder) rmSync(device.folder, { recursive: true, force: true });
+  Object.assign(device, blankDevice());
+}
+
+/** Empties the secure store and leaves the files. */
+export function loseKey() {
+  device.secureStore.clear();
+}
+
+/** Makes every call to the secure store throw. */
+export function breakSecureStore(on: boolean) {
+  device.secureStoreBroken = on;
+}
+
+/** Makes writes fail. SQLite then rolls an open transaction back by itself, as it may on a phone. */
+export function fillDisk(on: boolean) {
+  device.diskFull = on;
+}
+
+/** A build whose expo-sqlite was configured without `useSQLCipher`. */
+export function buildWithoutSqlCipher() {
+  device.hasSqlCipher = false;
+}
+
+/** One of the Android phones on which expo-crypto appends zeros to decrypted data. */
+export function padDecryptedData() {
+  device.padsDecryptedData = true;
+}
+
+/** Separators and the clock follow the tag. Currency and measurement system are null unless given. */
+export function setRegion(
+  languageTag: string,
+  reported: Partial<Omit<DeviceRegion, 'languageTag'>> = {},
+) {
+  device.region = { languageTag, currencyCode: null, measurementSystem: null, ...reported };
+}

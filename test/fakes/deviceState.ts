@@ -1,0 +1,36 @@
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+export interface DeviceRegion {
+  languageTag: string;
+  currencyCode: string | null;
+  measurementSystem: 'metric' | 'us' | 'uk' | null;
+}
+
+/** Everything that the fake native modules remember. */
+export function blankDevice() {
+  return {
+    folder: null as string | null,
+    secureStore: new Map<string, string>(),
+    secureStoreBroken: false,
+    preferences: new Map<string, string>(),
+    diskFull: false,
+    hasSqlCipher: true,
+    padsDecryptedData: false,
+    region: {
+      languageTag: 'en-US',
+      currencyCode: null,
+      measurementSystem: null,
+    } as DeviceRegion,
+  };
+}
+
+// Kept on the global object, so that the device outlives an app restarted by resetting modules.
+const holder = globalThis as { fakeDevice?: ReturnType<typeof blankDevice> };
+export const device = (holder.fakeDevice ??= blankDevice());
+
+/** The temporary folder that holds the app's `documents` and `cache`. */
+export function deviceFolder() {
+  return (device.folder ??= mkdtempSync(join(tmpdir(), 'mileage-device-')));
+}

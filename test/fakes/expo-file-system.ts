@@ -1,0 +1,105 @@
+/** expo-file-system in a temporary folder. It refuses what the native module refuses. */
+import * as fs from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { device, deviceFolder } from './deviceState';
+
+type PathPart = string | Entry;
+interface CreateOptions {
+  intermediates?: boolean;
+  overwrite?: boolean;
+  idempotent?: boolean;
+}
+
+abstract class Entry {
+  protected path: string;
+
+  constructor(base: PathPart, ...names: string[]) {
+    this.path = join(typeof base === 'string' ? fileURLToPath(base) : base.path, ...names);
+  }
+
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+
+  get name() {
+    return basename(this.path);
+  }
+
+  get exists() {
+    const stats = fs.statSync(this.path, { throwIfNoEntry: false });
+    return stats?.isDirectory() === this instanceof Directory;
+  }
+
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+
+  async move(destination: Entry, { overwrite = false } = {}) {
+    const intoFolder = destination instanceof Directory && destination.exists;
+    const target = intoFolder ? join(destination.path, this.name) : destination.path;
+    if (overwrite) fs.rmSync(target, { recursive: true, force: true });
+    if (fs.existsSync(target)) throw new Error('Destination already exists.');
+    fs.renameSync(this.path, target);
+    this.path = target;
+  }
+}
+
+export class File extends Entry {
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
+  create({ intermediates, overwrite }: CreateOptions = {}) {
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+
+  write(content: string | Uint8Array, options: { encoding?: 'utf8' | 'base64' } = {}) {
+    // A full disk takes the beginning of a file before it refuses the rest.
+    const written = device.diskFull ? content.slice(0, content.length / 2) : content;
+    fs.writeFileSync(this.path, written, options.encoding);
+    if (device.diskFull) throw new Error('ENOSPC: no space left on device');
+  }
+
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+
+  async base64() {
+    return fs.readFileSync(this.path, 'base64');
+  }
+}
+
+export class Directory extends Entry {
+  create({ intermediates, idempotent }: CreateOptions = {}) {
+    if (this.exists && !idempotent) throw new Error('Directory already exists.');
+    if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+
+  list() {
+    return Array.from(fs.readdirSync(this.path, { withFileTypes: true }), (entry) =>
+      entry.isDirectory() ? new Directory(this, entry.name) : new File(this, entry.name),
+    );
+  }
+}
+
+function appFolder(name: string) {
+  const folder = new Directory(pathToFileURL(deviceFolder()).href, name);
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+export const Paths = {
+  get document() {
+    return appFolder('documents');
+  },
+  get cache() {
+    return appFolder('cache');
+  },
+};

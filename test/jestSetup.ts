@@ -1,0 +1,21 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { freshDevice } from './device';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing has a size without a screen, and FlashList draws only the rows that fit.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = () => ({ x: 0, y: 0, width: 360, height: 2000 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: viewport,
+    measureFirstChildLayout: viewport,
+    measureItemLayout: () => ({ ...viewport(), height: 80 }),
+  };
+});
+
+afterAll(freshDevice);
