@@ -1,0 +1,22 @@
+const codes = (list: string): string[] => list.split(/\s+/);
+
+// A fixed ISO 4217 table: Intl's digits differ between phones, and stored amounts depend on them.
+const WITHOUT_DECIMALS = codes('BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF');
+const WITH_THREE_DECIMALS = codes('BHD IQD JOD KWD LYD OMR TND');
+const WITH_TWO_DECIMALS = codes(`AED AFN ALL AMD AOA ARS AUD AWG AZN BAM BBD BDT BMD BND BOB BRL BSD
+  BTN BWP BYN BZD CAD CDF CHF CNY COP CRC CUP CVE CZK DKK DOP DZD EGP ERN ETB EUR FJD FKP GBP GEL
+  GHS GIP GMD GTQ GYD HKD HNL HTG HUF IDR ILS INR IRR JMD KES KGS KHR KYD KZT LAK LBP LKR LRD LSL
+  MAD MDL MGA MKD MMK MNT MOP MRU MUR MVR MWK MXN MYR MZN NAD NGN NIO NOK NPR NZD PAB PEN PGK PHP
+  PKR PLN QAR RON RSD RUB SAR SBD SCR SDG SEK SGD SHP SLE SOS SRD SSP STN SYP SZL THB TJS TMT TOP
+  TRY TTD TWD TZS UAH USD UYU UZS VES WST XCD XCG YER ZAR ZMW ZWG`);
+
+export const CURRENCIES: readonly string[] = [
+  ...WITHOUT_DECIMALS,
+  ...WITH_TWO_DECIMALS,
+  ...WITH_THREE_DECIMALS,
+].sort();
+
+export function minorDigits(currency: string): number {
+  if (WITHOUT_DECIMALS.includes(currency)) return 0;
+  return WITH_THREE_DECIMALS.includes(currency) ? 3 : 2;
+}

@@ -1,0 +1,59 @@
+import {
+  addDays,
+  differenceInCalendarDays,
+  endOfMonth,
+  lightFormat,
+  parseISO,
+  startOfWeek,
+  subMonths,
+  type Day as Weekday,
+} from 'date-fns';
+
+/** A calendar date as YYYY-MM-DD. It belongs to no time zone. */
+export type Day = string;
+/** A calendar month as YYYY-MM. */
+export type Month = string;
+
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export const PERIODS = ['today', 'thisWeek', 'lastWeek', 'thisMonth', 'lastMonth', 'thisYear'] as const;
+export type Period = (typeof PERIODS)[number];
+
+const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+
+export function shiftDay(day: Day, days: number): Day {
+  return toDay(addDays(parseISO(day), days));
+}
+
+export function daysFrom(earlier: Day, later: Day): number {
+  return differenceInCalendarDays(parseISO(later), parseISO(earlier));
+}
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function monthRange(month: Month): DayRange {
+  return { from: `${month}-01`, to: toDay(endOfMonth(parseISO(month))) };
+}
+
+export function periodRange(period: Period, today: Day, weekStartsOn: Weekday): DayRange {
+  const weekStart = toDay(startOfWeek(parseISO(today), { weekStartsOn }));
+  switch (period) {
+    case 'today':
+      return { from: today, to: today };
+    case 'thisWeek':
+      return { from: weekStart, to: shiftDay(weekStart, 6) };
+    case 'lastWeek':
+      return { from: shiftDay(weekStart, -7), to: shiftDay(weekStart, -1) };
+    case 'thisMonth':
+      return monthRange(monthOf(today));
+    case 'lastMonth':
+      return monthRange(monthOf(toDay(subMonths(parseISO(today), 1))));
+    case 'thisYear':
+      return { from: `${today.slice(0, 4)}-01-01`, to: `${today.slice(0, 4)}-12-31` };
+  }
+}

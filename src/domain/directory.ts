@@ -1,0 +1,65 @@
+import type { Day } from './days';
+import type { DistanceUnit } from './distance';
+
+/** The built-in client for drives that belong to no customer. */
+export const PRIVATE_CLIENT_ID = '00000000-0000-4000-8000-000000000000';
+
+export interface Client {
+  id: string;
+  name: string;
+  address: string;
+  contactNote: string;
+  builtIn: boolean;
+  archived: boolean;
+}
+
+export interface Project {
+  id: string;
+  clientId: string;
+  name: string;
+  code: string;
+  archived: boolean;
+}
+
+export interface Vehicle {
+  id: string;
+  name: string;
+  plate: string;
+  startOdo: number | null;
+  unit: DistanceUnit;
+  mode: 'simple' | 'strict';
+  strictFrom: Day | null;
+  strictFromOdo: number | null;
+  archived: boolean;
+}
+
+/** Everything that a record can point to. */
+export interface Directory {
+  clients: Client[];
+  projects: Project[];
+  vehicles: Vehicle[];
+}
+
+export type DirectoryKind = 'client' | 'project' | 'vehicle';
+
+export function byId<Item extends { id: string }>(
+  items: readonly Item[],
+  id: string | null | undefined,
+): Item | undefined {
+  return items.find((item) => item.id === id);
+}
+
+/** The clients that the user made and has not archived. */
+export function activeClients(clients: readonly Client[]): Client[] {
+  return clients.filter((client) => !client.builtIn && !client.archived);
+}
+
+/** A client is never guessed: a new record gets one only when there is no other. */
+export function soleClientId(clients: readonly Client[]): string | null {
+  const [only, other] = activeClients(clients);
+  return only && !other ? only.id : null;
+}
+
+export function isStrictOn(vehicle: Vehicle | undefined, day: Day): boolean {
+  return vehicle?.mode === 'strict' && day >= (vehicle.strictFrom ?? day);
+}

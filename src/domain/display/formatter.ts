@@ -1,0 +1,63 @@
+import type { Day } from '../days';
+import { inUnit, unitFor, type Distance, type DistanceSum, type DistanceUnit } from '../distance';
+import { clockOf, dayOf, type Moment } from '../moments';
+import type { Region } from '../region';
+import type { Language } from '../settings';
+import { showClock, showDistance, showHours, showMoney, showRate, showScaled } from './numbers';
+
+const DAY_STYLES = {
+  numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
+  short: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  medium: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'long' },
+  monthShort: { month: 'short' },
+  weekdayShort: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+
+/** Shows values as the region writes them, with words in the chosen language. */
+export interface Formatter {
+  region: Region;
+  whole(value: number): string;
+  quantity(milli: number): string;
+  hours(minutes: number): string;
+  distance(distance: Distance): string;
+  distanceSum(sum: DistanceSum): string;
+  money(minor: number, currency: string): string;
+  rate(millionths: number): string;
+  clock(minutes: number): string;
+  time(moment: Moment): string;
+  day(day: Day, style?: DayStyle): string;
+  moment(moment: Moment): string;
+}
+
+export function createFormatter(region: Region, language: Language, unit: DistanceUnit): Formatter {
+  const wordLocale = region.country ? `${language}-${region.country}` : language;
+  const dayFormats: Partial<Record<DayStyle, Intl.DateTimeFormat>> = {};
+
+  const day = (value: Day, style: DayStyle = 'medium'): string => {
+    const locale = `${style === 'numeric' ? region.locale : wordLocale}-u-ca-gregory-nu-latn`;
+    dayFormats[style] ??= new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' });
+    return dayFormats[style].format(new Date(`${value}T12:00:00Z`));
+  };
+  const time = (moment: Moment): string => showClock(clockOf(moment), region);
+
+  return {
+    region,
+    whole: (value) => showScaled(value, 0, region),
+    quantity: (milli) => showScaled(milli, 3, region),
+    hours: (minutes) => showHours(minutes, region),
+    distance: (distance) => showDistance(distance, region),
+    distanceSum: (sum) => showDistance(inUnit(sum, unitFor(sum, unit)), region),
+    money: (minor, currency) => showMoney(minor, currency, region),
+    rate: (millionths) => showRate(millionths, region),
+    clock: (minutes) => showClock(minutes, region),
+    time,
+    day,
+    moment: (moment) => `${day(dayOf(moment), 'numeric')}, ${time(moment)}`,
+  };
+}

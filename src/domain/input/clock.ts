@@ -1,0 +1,22 @@
+import { minutesInDay } from 'date-fns/constants';
+
+import { plainInput, unreadable, type Reading } from './reading';
+
+const CLOCK = /^(\d{1,2}?)(?: ?[:.,h ]? ?(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?|uhr|h)?$/;
+
+/** Minutes since midnight. 24:00, which only an end may be, is 1,440. */
+export function readClock(text: string, role: 'start' | 'end'): Reading {
+  const plain = plainInput(text);
+  if (plain === '') return { value: null };
+  const [, hourText, minuteText = '0', half] = CLOCK.exec(plain) ?? [];
+  const hour = Number(hourText);
+  const minute = Number(minuteText);
+  if (hourText === undefined || minute > 59) return unreadable('notATime');
+  if (half) {
+    if (hour < 1 || hour > 12) return unreadable('notATime');
+    return { value: ((hour % 12) + (half === 'p' ? 12 : 0)) * 60 + minute };
+  }
+  const value = hour * 60 + minute;
+  if (value > minutesInDay) return unreadable('notATime');
+  return value === minutesInDay && role === 'start' ? unreadable('midnightAsStart') : { value };
+}

@@ -1,0 +1,84 @@
+import { showScaled } from '../display/numbers';
+import type { Region } from '../region';
+import { plainInput, unreadable, type InputFaultCode, type Reading } from './reading';
+
+export interface DecimalRules {
+  /** The value is returned as an integer, scaled by this many decimals. */
+  decimals: number;
+  sign: 'positive' | 'notNegative' | 'any';
+  /** In whole units. */
+  largest: number;
+  /** What one mark before exactly three digits means. By default the region decides. */
+  loneMark?: 'decimal' | 'grouping';
+  /** Lower-case words that may stand beside the number. The first is the field's own unit. */
+  units?: readonly string[];
+  /** Words that name another unit, which get their own message. */
+  isOtherUnit?: (word: string) => boolean;
+}
+
+const NUMBER_WITH_UNIT = /^([-+]?) ?([^\d.,+-]*?) ?([-+]?) ?([\d.,][\d., ']*?) ?([^\d.,' -][^\d]*)?$/;
+// Groups of three, or the Indian 12,34,567.
+const GROUPED = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
+const LONE_MARK = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+type Digits = { whole: string; fraction: string } | InputFaultCode;
+
+function isGrouped(text: string): boolean {
+  if (!GROUPED.test(text)) return false;
+  const [first = '', ...rest] = text.split(/\D/);
+  const inner = rest.slice(0, -1).map((group) => group.length);
+  return inner.every((size) => size === 3) || (first.length < 3 && inner.every((size) => size === 2));
+}
+
+function loneMarkMeaning(mark: string, region: Region): DecimalRules['loneMark'] {
+  if (mark === plainInput(region.decimalMark)) return 'decimal';
+  return mark === region.groupMark ? 'grouping' : undefined;
+}
+
+function splitDigits(number: string, rules: DecimalRules, region: Region): Digits {
+  const ungrouped = { whole: number.replace(/\D/g, ''), fraction: '' };
+  const mark = LONE_MARK.exec(number)?.[1];
+  if (mark) {
+    const meaning = rules.loneMark ?? loneMarkMeaning(mark, region);
+    if (!meaning) return 'ambiguous';
+    if (meaning === 'grouping') return ungrouped;
+  } else if (/^\d+$/.test(number) || isGrouped(number)) {
+    return ungrouped;
+  }
+  const [, whole = '', decimalMark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
+  if (!decimalMark || whole.includes(decimalMark)) return 'notANumber';
+  if (!/^\d*$/.test(whole) && !isGrouped(whole)) return 'notANumber';
+  return fraction === '' ? 'unfinished' : { whole: whole.replace(/\D/g, ''), fraction };
+}
+
+/** The one parser behind every numeric field. */
+export function readDecimal(text: string, rules: DecimalRules, region: Region): Reading {
+  // "12,-" is how a round price is written in much of Europe.
+  const plain = plainInput(text).replace(/(\d)[.,]--?(?=\D*$)/, '$1');
+  if (plain === '') return { value: null };
+  const [, outerSign = '', before, innerSign = '', number, after] = NUMBER_WITH_UNIT.exec(plain) ?? [];
+  if (!number || (outerSign && innerSign) || (before && after)) return unreadable('notANumber');
+
+  const unit = (before || after)?.replace(/\.$/, '');
+  if (unit && !rules.units?.includes(unit)) {
+    return unreadable(rules.isOtherUnit?.(unit) ? 'wrongUnit' : 'notANumber');
+  }
+
+  const digits = splitDigits(number, rules, region);
+  if (typeof digits === 'string') return unreadable(digits);
+  const fraction = digits.fraction.replace(/0+$/, '');
+  if (fraction.length > rules.decimals) {
+    return rules.decimals === 0
+      ? unreadable('wholeNumbersOnly')
+      : unreadable('tooManyDecimals', { count: rules.decimals });
+  }
+
+  const size = Number(digits.whole + fraction.padEnd(rules.decimals, '0'));
+  const value = size > 0 && outerSign + innerSign === '-' ? -size : size;
+  if (rules.sign === 'positive' && value <= 0) return unreadable('aboveZero');
+  if (rules.sign === 'notNegative' && value < 0) return unreadable('notNegative');
+  if (size > rules.largest * 10 ** rules.decimals) {
+    return unreadable('tooLarge', { limit: showScaled(rules.largest, 0, region) });
+  }
+  return { value };
+}

@@ -1,0 +1,53 @@
+import { sumOf } from './arithmetic';
+import type { Day, DayRange } from './days';
+import { addDistances, type DistanceSum } from './distance';
+import type { SignState } from './record/signing';
+import type { RecordType } from './record/types';
+
+export interface RecordFilter extends Partial<DayRange> {
+  clientId?: string;
+  projectId?: string;
+  vehicleId?: string;
+  type?: RecordType;
+  status?: 'draft' | 'final';
+}
+
+export interface Tally {
+  count: number;
+  minutes: number;
+  distance: DistanceSum;
+}
+
+/** A record as a list shows it. */
+export interface RecordSummary {
+  id: string;
+  type: RecordType;
+  date: Day;
+  clientId: string | null;
+  projectId: string | null;
+  /** The route, or the first line of the work text. */
+  headline: string;
+  minutes: number;
+  distance: DistanceSum;
+  status: 'draft' | 'final';
+  signState: SignState;
+  isCorrected: boolean;
+  isVoided: boolean;
+}
+
+/** Whole days, newest first, so that a day's total never depends on the next page. */
+export interface RecordPage {
+  records: RecordSummary[];
+  /** The next page holds the days before this one. Null after the last page. */
+  before: Day | null;
+}
+
+/** Voided records stay in lists but leave every total. */
+export function tally(summaries: readonly RecordSummary[]): Tally {
+  const counted = summaries.filter((summary) => !summary.isVoided);
+  return {
+    count: counted.length,
+    minutes: sumOf(counted, (summary) => summary.minutes),
+    distance: addDistances(counted.map((summary) => summary.distance)),
+  };
+}

@@ -1,0 +1,30 @@
+import { MILLI, scaleRounded } from './arithmetic';
+import { minorDigits } from './currencies';
+import { LIMITS } from './limits';
+import type { Expense, Material } from './record/types';
+
+/** VAT rates are stored in millionths: 19% is 190,000. */
+export const WHOLE_RATE = 1_000_000;
+
+export function largestAmount(currency: string): number {
+  return LIMITS.amount * 10 ** minorDigits(currency);
+}
+
+function uncappedTotal({ quantity, unitPrice }: Material): number | null {
+  return quantity === null || unitPrice === null ? null : scaleRounded(quantity, unitPrice, MILLI);
+}
+
+export function isLineTooLarge(material: Material, currency: string): boolean {
+  return Math.abs(uncappedTotal(material) ?? 0) > largestAmount(currency);
+}
+
+/** In minor units. Null while a factor is missing or the line is over the limit. */
+export function lineTotal(material: Material, currency: string): number | null {
+  return isLineTooLarge(material, currency) ? null : uncappedTotal(material);
+}
+
+/** The VAT that a gross amount contains, in minor units. */
+export function containedVat({ amount, vatRate }: Expense): number | null {
+  if (amount === null) return null;
+  return scaleRounded(amount, vatRate ?? 0, WHOLE_RATE + (vatRate ?? 0));
+}

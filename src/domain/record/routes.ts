@@ -1,0 +1,142 @@
+import { byId, type Vehicle } from '../directory';
+import { convertDistance, segmentDistance, type DistanceUnit } from '../distance';
+import { fold, isBlank } from '../text';
+import { addRow } from './rows';
+import type { JobRecord, Segment } from './types';
+
+/** What carries over from one drive to another. Readings never do. */
+export type Route = Pick<Segment, 'from' | 'to' | 'purpose' | 'tripClass' | 'vehicleId' | 'distance' | 'unit'>;
+
+export interface LastReading {
+  reading: number;
+  /** False when the vehicle has been driven since, so that its odometer has moved on. */
+  isCurrent: boolean;
+}
+
+/** What is known about the user's driving on the record's date, apart from the record itself. */
+export interface TripContext {
+  vehicles: readonly Vehicle[];
+  usualVehicleId: string | null;
+  /** For segments without a vehicle. */
+  unit: DistanceUnit;
+  /** Where the day's last drive ended, or else the home base. */
+  startPlace: string;
+  lastReadings: Record<string, LastReading>;
+}
+
+export function routeOf(segment: Segment): Route {
+  const { from, to, purpose, tripClass, vehicleId, unit } = segment;
+  return { from, to, purpose, tripClass, vehicleId, unit, distance: segmentDistance(segment) || null };
+}
+
+export function samePlace(a: string, b: string): boolean {
+  return fold(a) === fold(b);
+}
+
+export function routeLabel({ from, to }: Pick<Route, 'from' | 'to'>): string {
+  return isBlank(from + to) ? '' : `${from.trim() || '…'} → ${to.trim() || '…'}`;
+}
+
+/** The vehicle's last reading before a segment, with the record's own earlier segments counted in. */
+export function readingBefore(
+  earlier: readonly Segment[],
+  vehicleId: string | null,
+  context: TripContext,
+): LastReading | undefined {
+  return earlier
+    .filter((segment) => segment.vehicleId === vehicleId)
+    .reduce<LastReading | undefined>((last, { odoStart, odoEnd }) => {
+      const reading = odoEnd ?? odoStart ?? last?.reading;
+      return reading === undefined ? undefined : { reading, isCurrent: odoEnd !== null };
+    }, context.lastReadings[vehicleId ?? '']);
+}
+
+function startReading(earlier: readonly Segment[], vehicleId: string | null, context: TripContext): number | null {
+  const last = readingBefore(earlier, vehicleId, context);
+  return last?.isCurrent ? last.reading : null;
+}
+
+/** The values of a route that follow from its vehicle: the unit, and the distance in that unit. */
+function inVehicle(
+  route: Route,
+  vehicleId: string | null,
+  context: TripContext,
+): Pick<Route, 'vehicleId' | 'unit' | 'distance'> {
+  const unit = byId(context.vehicles, vehicleId)?.unit ?? context.unit;
+  const distance = route.distance && convertDistance({ milli: route.distance, unit: route.unit }, unit);
+  return { vehicleId, unit, distance: distance || null };
+}
+
+/** Adds a route as the last segment. An archived vehicle gives way to the usual one. */
+export function addRoute(record: JobRecord, id: string, route: Route, context: TripContext): JobRecord {
+  const isArchived = byId(context.vehicles, route.vehicleId)?.archived;
+  const vehicleId = isArchived ? context.usualVehicleId : route.vehicleId;
+  return addRow(record, 'segments', {
+    id,
+    from: route.from,
+    to: route.to,
+    purpose: route.purpose,
+    tripClass: route.tripClass,
+    ...inVehicle(route, vehicleId, context),
+    odoStart: startReading(record.segments, vehicleId, context),
+    odoEnd: null,
+    confirmedDistance: null,
+  });
+}
+
+export function addRoutes(record: JobRecord, routes: readonly Route[], context: TripContext, newId: () => string): JobRecord {
+  return routes.reduce((next, route) => addRoute(next, newId(), route, context), record);
+}
+
+/** A new segment starts where the last one ended, in the same vehicle. */
+export function onwardRoute(record: JobRecord, context: TripContext): Route {
+  const last = record.segments.at(-1);
+  return {
+    from: last ? last.to : context.startPlace,
+    to: '',
+    purpose: '',
+    tripClass: 'business',
+    vehicleId: last ? last.vehicleId : context.usualVehicleId,
+    distance: null,
+    unit: context.unit,
+  };
+}
+
+/** The way back to where the record began. Its distance is known only if that way was driven. */
+export function returnRoute({ segments }: JobRecord): Route | null {
+  const [first] = segments;
+  const last = segments.at(-1);
+  if (!first || !last || isBlank(first.from) || isBlank(last.to)) return null;
+  if (samePlace(first.from, last.to)) return null;
+  const way = { from: last.to, to: first.from };
+  const known = knownWay(segments, way);
+  return { ...routeOf(last), ...way, distance: known?.distance ?? null, unit: known?.unit ?? last.unit };
+}
+
+/** The latest of these segments that links two places, in either direction, and has a distance. */
+export function knownWay(segments: readonly Segment[], { from, to }: Pick<Route, 'from' | 'to'>): Route | undefined {
+  return segments
+    .map(routeOf)
+    .reverse()
+    .find(
+      (route) =>
+        route.distance !== null &&
+        ((samePlace(route.from, from) && samePlace(route.to, to)) ||
+          (samePlace(route.from, to) && samePlace(route.to, from))),
+    );
+}
+
+/** What changes when a segment gets another vehicle. Readings that the user typed stay. */
+export function vehicleChange(record: JobRecord, segment: Segment, vehicleId: string | null, context: TripContext): Partial<Segment> {
+  const earlier = record.segments.slice(0, record.segments.indexOf(segment));
+  const wasSuggested =
+    segment.odoEnd === null &&
+    [null, startReading(earlier, segment.vehicleId, context)].includes(segment.odoStart);
+  const { distance, unit } = inVehicle(segment, vehicleId, context);
+  return {
+    vehicleId,
+    unit,
+    ...(distance !== segment.distance && { distance }),
+    ...(wasSuggested && { odoStart: startReading(earlier, vehicleId, context) }),
+  };
+}

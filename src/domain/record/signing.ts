@@ -1,0 +1,57 @@
+import type { Moment } from '../moments';
+import { Refusal } from '../refusal';
+import { isBlank, tidyLine } from '../text';
+import { addRow, removeRow, withoutEmptyRows } from './rows';
+import { timedEntry } from './timer';
+import { REFERENCES, type Attachment, type JobRecord } from './types';
+
+export const SIGN_STATES = ['unsigned', 'signed', 'changed'] as const;
+export type SignState = (typeof SIGN_STATES)[number];
+
+/** What a signature covers, written so that Finalize's tidying does not alter it. */
+export function signedContent(record: JobRecord): string {
+  const { times, materials } = withoutEmptyRows(record);
+  return JSON.stringify({
+    date: record.date,
+    clientId: record.clientId,
+    projectId: record.projectId,
+    references: REFERENCES.map((reference) => tidyLine(record[reference])),
+    workText: record.workText.trim(),
+    times: times.map(({ start, end, breakMin }) => [start?.at, start?.offset, end?.at, end?.offset, breakMin ?? 0]),
+    currency: record.currency,
+    materials: materials.map((row) => [tidyLine(row.name), row.quantity, tidyLine(row.unit), row.unitPrice]),
+  });
+}
+
+export function signState(record: JobRecord): SignState {
+  if (!record.signature) return 'unsigned';
+  return record.signature.content === signedContent(record) ? 'signed' : 'changed';
+}
+
+export function withoutSignature(record: JobRecord): JobRecord {
+  if (!record.signature) return record;
+  return { ...removeRow(record, 'attachments', record.signature.attachmentId), signature: null };
+}
+
+export interface Signing {
+  id: string;
+  signerName: string;
+  drawing: Attachment;
+  signedAt: Moment;
+}
+
+/** Signs the record as it now stands, in place of any earlier signature. */
+export function sign(record: JobRecord, { id, signerName, drawing, signedAt }: Signing): JobRecord {
+  if (timedEntry(record)) throw new Refusal('timerRunning');
+  if (isBlank(signerName)) throw new Refusal('nameNeeded');
+  return {
+    ...addRow(withoutSignature(record), 'attachments', drawing),
+    signature: {
+      id,
+      signerName: tidyLine(signerName),
+      attachmentId: drawing.id,
+      signedAt,
+      content: signedContent(record),
+    },
+  };
+}

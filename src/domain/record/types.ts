@@ -1,0 +1,112 @@
+import type { Day } from '../days';
+import type { DistanceUnit } from '../distance';
+import type { Moment } from '../moments';
+
+export const RECORD_TYPES = ['trip', 'work', 'combined'] as const;
+export type RecordType = (typeof RECORD_TYPES)[number];
+
+export const TRIP_CLASSES = ['business', 'commute', 'private'] as const;
+export type TripClass = (typeof TRIP_CLASSES)[number];
+
+export const REFERENCES = ['quoteRef', 'orderRef', 'claimRef'] as const;
+export type Reference = (typeof REFERENCES)[number];
+
+export interface Timer {
+  /** When the present pause began. Null while running. */
+  pausedAt: number | null;
+  /** The length of all earlier pauses. */
+  pausedMs: number;
+}
+
+export interface TimeEntry {
+  id: string;
+  start: Moment | null;
+  /** Before `start` until the user confirms that the entry ends on the next day. */
+  end: Moment | null;
+  breakMin: number | null;
+  timer: Timer | null;
+}
+
+export interface Material {
+  id: string;
+  name: string;
+  /** In thousandths. */
+  quantity: number | null;
+  unit: string;
+  /** In minor units. */
+  unitPrice: number | null;
+}
+
+export interface Expense {
+  id: string;
+  category: string;
+  /** Gross, in minor units. */
+  amount: number | null;
+  /** In millionths. */
+  vatRate: number | null;
+  receiptId: string | null;
+}
+
+export interface Segment {
+  id: string;
+  vehicleId: string | null;
+  from: string;
+  to: string;
+  purpose: string;
+  tripClass: TripClass;
+  odoStart: number | null;
+  odoEnd: number | null;
+  /** As entered by hand, in thousandths of `unit`. Use `segmentDistance` for the one that counts. */
+  distance: number | null;
+  unit: DistanceUnit;
+  /** An unusually long distance between readings that the user has vouched for. */
+  confirmedDistance: number | null;
+}
+
+export interface Attachment {
+  id: string;
+  kind: 'photo' | 'receipt' | 'signature' | 'logo';
+  /** Of the encrypted file, relative to the app's storage. */
+  path: string;
+  mime: string;
+  caption: string;
+  createdAt: number;
+}
+
+export interface Signature {
+  id: string;
+  signerName: string;
+  attachmentId: string;
+  signedAt: Moment;
+  /** What the signer was shown, as `signedContent` wrote it. */
+  content: string;
+}
+
+export interface RowLists {
+  times: TimeEntry[];
+  materials: Material[];
+  expenses: Expense[];
+  segments: Segment[];
+  attachments: Attachment[];
+}
+
+export type RowList = keyof RowLists;
+export type RowOf<List extends RowList> = RowLists[List][number];
+
+/** One record with all of its rows. Every edit makes a new one. */
+export interface JobRecord extends RowLists, Record<Reference, string> {
+  id: string;
+  type: RecordType;
+  date: Day;
+  clientId: string | null;
+  projectId: string | null;
+  workText: string;
+  currency: string;
+  status: 'draft' | 'final';
+  createdAt: number;
+  finalizedAt: number | null;
+  voidedAt: number | null;
+  signature: Signature | null;
+  /** Typed text that could not be read, by `unreadKey`. The value that it stands for is null. */
+  unread: Record<string, string>;
+}

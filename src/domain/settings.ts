@@ -1,0 +1,20 @@
+import type { DistanceUnit } from './distance';
+
+export const LANGUAGES = ['en', 'de'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export interface Settings {
+  currency: string;
+  unit: DistanceUnit;
+  /** In millionths. */
+  defaultVat: number;
+  companyName: string;
+  logoAttachmentId: string | null;
+  appLock: boolean;
+  /** Null follows the device. */
+  locale: Language | null;
+  proActive: boolean;
+  homeBase: string;
+  defaultVehicleId: string | null;
+  lastBackupAt: number | null;
+}

@@ -1,0 +1,54 @@
+const WITHOUT_DECOMPOSITION: Record<string, string> = {
+  ß: 'ss',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+  '’': "'",
+};
+
+/** Text as search and suggestions compare it: without case, accents or stray spaces. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßłøđıæœς’]/g, (letter) => WITHOUT_DECOMPOSITION[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function foldedWords(text: string): string[] {
+  return fold(text).split(' ').filter(Boolean);
+}
+
+export function isBlank(text: string): boolean {
+  return text.trim() === '';
+}
+
+export function tidyLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** The items that hold every typed word. Those that begin with the text come first. */
+export function matching<Item>(
+  items: readonly Item[],
+  typed: string,
+  keyOf: (item: Item) => string,
+): Item[] {
+  const words = foldedWords(typed);
+  const start = words.join(' ');
+  const found = items.filter((item) => words.every((word) => keyOf(item).includes(word)));
+  return [
+    ...found.filter((item) => keyOf(item).startsWith(start)),
+    ...found.filter((item) => !keyOf(item).startsWith(start)),
+  ];
+}
+
+export function uniqueBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Item[] {
+  const seen = new Set<string>();
+  return items.filter((item) => !seen.has(keyOf(item)) && seen.add(keyOf(item)));
+}
