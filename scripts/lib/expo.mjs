@@ -1,7 +1,7 @@
 import { ensurePackages } from './packages.mjs';
 import { run } from './shell.mjs';
 
-/** Runs Expo's command line with no telemetry and no calls to Expo's servers. */
+/** Runs Expo's command line with no telemetry, in the mode that needs no network. */
 export function runExpo(args, env = {}) {
   ensurePackages();
   run(process.execPath, ['node_modules/expo/bin/cli', ...args], {
