@@ -14,6 +14,11 @@ import { expectRefusal, expectSame } from './contractChecks';
 const KEY = '1f'.repeat(32);
 const OTHER_KEY = '2e'.repeat(32);
 
+/** Adds 6 MB, so that SQLite must write pages out before the transaction ends. */
+export const OVERFLOW_THE_CACHE = `PRAGMA cache_size = 50;
+  WITH RECURSIVE counted(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counted WHERE n < 3000)
+  INSERT INTO note (body) SELECT hex(randomblob(1000)) FROM counted`;
+
 export async function openNotes(key = KEY, name = 'notes.db') {
   const notes = await databases.open(name, key);
   if (!notes) throw new Error('The key was refused.');
@@ -53,6 +58,19 @@ export const storageContract: Record<string, () => Promise<void>> = {
     await notes.execute("BEGIN; INSERT INTO note (body) VALUES ('unfinished')");
     await notes.close();
     await withNotes(async (reopened) => expectSame(await reopened.bodies(), ['kept']))();
+  },
+
+  async 'rolls back and commits transactions larger than its cache'() {
+    await withNotes(async (notes) => {
+      await notes.add('kept');
+      await notes.execute(`BEGIN; UPDATE note SET body = ''; ${OVERFLOW_THE_CACHE}; ROLLBACK`);
+      expectSame(await notes.bodies(), ['kept']);
+      await notes.execute(`BEGIN; ${OVERFLOW_THE_CACHE}; COMMIT`);
+    })();
+    await withNotes(async (notes) => {
+      expectSame(await notes.query('SELECT count(*) FROM note', []), [[3001]]);
+      expectSame(await notes.query('PRAGMA integrity_check', []), [['ok']]);
+    })();
   },
 
   async 'answers null to a wrong key and harms nothing'() {

@@ -5,7 +5,7 @@ const shelf = browserShelf<Uint8Array>('files');
 
 export const files: FileStore = {
   // Copied, because storing a view would store the whole buffer behind it.
-  write: (path, bytes) => shelf.put(path, bytes.slice()),
+  write: (path, bytes) => shelf.put(path, new Uint8Array(bytes)),
 
   read: async (path) => (await shelf.get(path)) ?? null,
 

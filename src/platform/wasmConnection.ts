@@ -1,22 +1,26 @@
-import { Factory, SQLITE_ROW } from '@journeyapps/wa-sqlite';
+import { Factory, SQLITE_ROW, SQLITE_TEXT } from '@journeyapps/wa-sqlite';
 import loadSqlite from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.mjs';
 import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.wasm';
-import { IDBBatchAtomicVFS } from '@journeyapps/wa-sqlite/src/examples/IDBBatchAtomicVFS.js';
 
 import type { SqlConnection, SqlValue } from './contracts';
+import { openBlockStorage } from './wasmBlockStorage';
 
-/** The package's declarations describe an older form of this class. */
-const BlockStorage = IDBBatchAtomicVFS as unknown as {
-  create(name: string, wasm: unknown): Promise<SQLiteVFS>;
-};
+// wa-sqlite's own decoder drops a leading byte-order mark.
+const utf8 = new TextDecoder('utf-8', { ignoreBOM: true });
 
 /** wa-sqlite binds any number beyond 32 bits as a float. */
 function toBinding(value: SqlValue): SqlValue | bigint {
   return typeof value === 'number' && Number.isInteger(value) ? BigInt(value) : value;
 }
 
-function fromColumn(value: SQLiteCompatibleType): SqlValue {
-  return typeof value === 'bigint' ? Number(value) : (value as SqlValue);
+function readRow(sqlite: SQLiteAPI, statement: number): SqlValue[] {
+  return Array.from({ length: sqlite.data_count(statement) }, (_, index) => {
+    if (sqlite.column_type(statement, index) === SQLITE_TEXT) {
+      return utf8.decode(sqlite.column_blob(statement, index));
+    }
+    const value = sqlite.column(statement, index);
+    return value === null ? null : Number(value);
+  });
 }
 
 /**
@@ -26,7 +30,7 @@ function fromColumn(value: SQLiteCompatibleType): SqlValue {
 export async function openWasmConnection(storageName: string): Promise<SqlConnection> {
   const wasm = await loadSqlite({ locateFile: () => wasmUrl });
   const sqlite = Factory(wasm);
-  const storage = await BlockStorage.create(storageName, wasm);
+  const storage = await openBlockStorage(storageName, wasm);
   sqlite.vfs_register(storage, true);
   wasm.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [storageName, 1]);
   const handle = await sqlite.open_v2(storageName);
@@ -38,7 +42,7 @@ export async function openWasmConnection(storageName: string): Promise<SqlConnec
       try {
         sqlite.bind_collection(statement, params.map(toBinding));
         while ((await sqlite.step(statement)) === SQLITE_ROW) {
-          rows.push(sqlite.row(statement).map(fromColumn));
+          rows.push(readRow(sqlite, statement));
         }
       } finally {
         await sqlite.finalize(statement);

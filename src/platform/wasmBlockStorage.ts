@@ -1,0 +1,30 @@
+import { SQLITE_IOERR_LOCK } from '@journeyapps/wa-sqlite';
+import { IDBBatchAtomicVFS } from '@journeyapps/wa-sqlite/src/examples/IDBBatchAtomicVFS.js';
+
+interface LockingStorage extends SQLiteVFS {
+  jLock(file: number, level: number): Promise<number>;
+  jUnlock(file: number, level: number): Promise<number>;
+}
+
+/** The package's declarations describe an older form of this class. */
+const BatchAtomicStorage = IDBBatchAtomicVFS as unknown as {
+  prototype: LockingStorage;
+  create(name: string, wasm: unknown, options: { lockTimeout: number }): Promise<LockingStorage>;
+};
+
+const LOCK_TIMEOUT_MS = 5000;
+
+/** SQLite's files as blocks in the IndexedDB database `name`. A transaction is stored whole or not at all. */
+export async function openBlockStorage(name: string, wasm: unknown): Promise<SQLiteVFS> {
+  const storage = await BatchAtomicStorage.create(name, wasm, { lockTimeout: LOCK_TIMEOUT_MS });
+  const { jLock, jUnlock } = BatchAtomicStorage.prototype;
+  const webLocks: LockingStorage = Object.getPrototypeOf(BatchAtomicStorage.prototype);
+
+  // After a refused write these two throw, which leaves SQLite waiting for ever with the lock held.
+  // They must be `async` functions: that is how the library knows to await them.
+  storage.jLock = async (file, level) =>
+    jLock.call(storage, file, level).catch(() => SQLITE_IOERR_LOCK);
+  storage.jUnlock = async (file, level) =>
+    jUnlock.call(storage, file, level).catch(() => webLocks.jUnlock.call(storage, file, level));
+  return storage;
+}
