@@ -19,7 +19,14 @@ export interface DayRange {
   to: Day;
 }
 
-export const PERIODS = ['today', 'thisWeek', 'lastWeek', 'thisMonth', 'lastMonth', 'thisYear'] as const;
+export const PERIODS = [
+  'today',
+  'thisWeek',
+  'lastWeek',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+] as const;
 export type Period = (typeof PERIODS)[number];
 
 const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');

@@ -1,4 +1,4 @@
-import type { Day } from './days';
+import type { Day, Month } from './days';
 import type { DistanceUnit } from './distance';
 
 /** The built-in client for drives that belong to no customer. */
@@ -33,11 +33,18 @@ export interface Vehicle {
   archived: boolean;
 }
 
-/** Everything that a record can point to. */
+export interface PeriodLock {
+  vehicleId: string;
+  month: Month;
+  lockedAt: number;
+}
+
+/** Everything that a record can point to, and the months that are closed to it. */
 export interface Directory {
   clients: Client[];
   projects: Project[];
   vehicles: Vehicle[];
+  locks: PeriodLock[];
 }
 
 export type DirectoryKind = 'client' | 'project' | 'vehicle';

@@ -21,7 +21,8 @@ export function wholeMinute(moment: Moment): Moment {
   return { ...moment, at: Math.floor(moment.at / millisecondsInMinute) * millisecondsInMinute };
 }
 
-const wallClock = (moment: Moment): Date => new Date(moment.at + moment.offset * millisecondsInMinute);
+const wallClock = (moment: Moment): Date =>
+  new Date(moment.at + moment.offset * millisecondsInMinute);
 
 export function dayOf(moment: Moment): Day {
   return wallClock(moment).toISOString().slice(0, 10);

@@ -6,7 +6,6 @@ export type RefusalCode =
   | 'recordVoided'
   | 'periodLocked'
   | 'mustVoid'
-  | 'cannotVoid'
   | 'reasonNeeded'
   | 'nameNeeded'
   | 'tooLong'
@@ -35,5 +34,7 @@ export class Refusal extends Error implements Failure {
 
 /** Whatever is not a refusal went wrong in storage, most likely on a full disk. */
 export function toFailure(error: unknown): Failure {
-  return error instanceof Refusal ? { code: error.code, params: error.params } : { code: 'storage' };
+  return error instanceof Refusal
+    ? { code: error.code, params: error.params }
+    : { code: 'storage' };
 }

@@ -41,7 +41,10 @@ export function createFormatter(region: Region, language: Language, unit: Distan
 
   const day = (value: Day, style: DayStyle = 'medium'): string => {
     const locale = `${style === 'numeric' ? region.locale : wordLocale}-u-ca-gregory-nu-latn`;
-    dayFormats[style] ??= new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' });
+    dayFormats[style] ??= new Intl.DateTimeFormat(locale, {
+      ...DAY_STYLES[style],
+      timeZone: 'UTC',
+    });
     return dayFormats[style].format(new Date(`${value}T12:00:00Z`));
   };
   const time = (moment: Moment): string => showClock(clockOf(moment), region);

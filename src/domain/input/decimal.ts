@@ -16,7 +16,8 @@ export interface DecimalRules {
   isOtherUnit?: (word: string) => boolean;
 }
 
-const NUMBER_WITH_UNIT = /^([-+]?) ?([^\d.,+-]*?) ?([-+]?) ?([\d.,][\d., ']*?) ?([^\d.,' -][^\d]*)?$/;
+const NUMBER_WITH_UNIT =
+  /^([-+]?) ?([^\d.,+-]*?) ?([-+]?) ?([\d.,][\d., ']*?) ?([^\d.,' -][^\d]*)?$/;
 // Groups of three, or the Indian 12,34,567.
 const GROUPED = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
 const LONE_MARK = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -27,7 +28,9 @@ function isGrouped(text: string): boolean {
   if (!GROUPED.test(text)) return false;
   const [first = '', ...rest] = text.split(/\D/);
   const inner = rest.slice(0, -1).map((group) => group.length);
-  return inner.every((size) => size === 3) || (first.length < 3 && inner.every((size) => size === 2));
+  return (
+    inner.every((size) => size === 3) || (first.length < 3 && inner.every((size) => size === 2))
+  );
 }
 
 function loneMarkMeaning(mark: string, region: Region): DecimalRules['loneMark'] {
@@ -56,7 +59,8 @@ export function readDecimal(text: string, rules: DecimalRules, region: Region): 
   // "12,-" is how a round price is written in much of Europe.
   const plain = plainInput(text).replace(/(\d)[.,]--?(?=\D*$)/, '$1');
   if (plain === '') return { value: null };
-  const [, outerSign = '', before, innerSign = '', number, after] = NUMBER_WITH_UNIT.exec(plain) ?? [];
+  const [, outerSign = '', before, innerSign = '', number, after] =
+    NUMBER_WITH_UNIT.exec(plain) ?? [];
   if (!number || (outerSign && innerSign) || (before && after)) return unreadable('notANumber');
 
   const unit = (before || after)?.replace(/\.$/, '');

@@ -96,7 +96,8 @@ const minutesKind = decimalKind({
 export const breakKind: ValueKind = {
   ...minutesKind,
   read: (text, region) => {
-    const [, hours, minutes = '0'] = /^(\d{1,2}) ?(?:h|[:h] ?([0-5]\d))$/.exec(plainInput(text)) ?? [];
+    const [, hours, minutes = '0'] =
+      /^(\d{1,2}) ?(?:h|[:h] ?([0-5]\d))$/.exec(plainInput(text)) ?? [];
     return minutesKind.read(hours ? String(Number(hours) * 60 + Number(minutes)) : text, region);
   },
 };

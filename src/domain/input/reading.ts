@@ -18,7 +18,8 @@ export interface InputFault {
 }
 
 /** What typed text means: a value, null for an empty field, or why it cannot be read. */
-export type Reading = { value: number | null; fault?: undefined } | { value: null; fault: InputFault };
+export type Reading =
+  { value: number | null; fault?: undefined } | { value: null; fault: InputFault };
 
 export function unreadable(code: InputFaultCode, params?: InputFault['params']): Reading {
   return { value: null, fault: { code, params } };

@@ -29,8 +29,10 @@ function part<Value>(value: Value | null, toPart: (value: Value) => HistoryPart)
 
 function entriesOf(record: JobRecord, directory: Directory): [ChangedEntity, Entry[]][] {
   const { id, clientId, projectId, currency, signature } = record;
-  const money = (value: number | null): HistoryValue => part(value, (minor) => ({ kind: 'money', minor, currency }));
-  const reading = (value: number | null): HistoryValue => part(value, (at) => ({ kind: 'reading', reading: at }));
+  const money = (value: number | null): HistoryValue =>
+    part(value, (minor) => ({ kind: 'money', minor, currency }));
+  const reading = (value: number | null): HistoryValue =>
+    part(value, (at) => ({ kind: 'reading', reading: at }));
   const time = (value: Moment | null): HistoryValue =>
     part(value, (moment) => ({ kind: 'time', moment, nextDay: dayOf(moment) > record.date }));
 
@@ -41,7 +43,9 @@ function entriesOf(record: JobRecord, directory: Directory): [ChangedEntity, Ent
     values: {
       date: [{ kind: 'day', day: record.date }],
       clientId:
-        clientId === PRIVATE_CLIENT_ID ? [{ kind: 'privateClient' }] : textValue(byId(directory.clients, clientId)?.name),
+        clientId === PRIVATE_CLIENT_ID
+          ? [{ kind: 'privateClient' }]
+          : textValue(byId(directory.clients, clientId)?.name),
       projectId: textValue(byId(directory.projects, projectId)?.name),
       quoteRef: textValue(record.quoteRef),
       orderRef: textValue(record.orderRef),
@@ -58,7 +62,10 @@ function entriesOf(record: JobRecord, directory: Directory): [ChangedEntity, Ent
       to: textValue(row.to),
       odoStart: reading(row.odoStart),
       odoEnd: reading(row.odoEnd),
-      distance: part(segmentDistance(row), (milli) => ({ kind: 'distance', distance: { milli, unit: row.unit } })),
+      distance: part(segmentDistance(row), (milli) => ({
+        kind: 'distance',
+        distance: { milli, unit: row.unit },
+      })),
       purpose: textValue(row.purpose),
       tripClass: [{ kind: 'tripClass', tripClass: row.tripClass }],
       vehicleId: textValue(byId(directory.vehicles, row.vehicleId)?.name),
@@ -101,7 +108,10 @@ function entriesOf(record: JobRecord, directory: Directory): [ChangedEntity, Ent
   const signatures = (signature ? [signature] : []).map((row): Entry => ({
     id: row.id,
     subject: row.signerName,
-    values: { signerName: textValue(row.signerName), signedAt: [{ kind: 'moment', moment: row.signedAt }] },
+    values: {
+      signerName: textValue(row.signerName),
+      signedAt: [{ kind: 'moment', moment: row.signedAt }],
+    },
   }));
 
   return [
@@ -123,7 +133,12 @@ function comparable(entry: Entry, field: ChangedField, day: string): string {
   return JSON.stringify([parts, entry.links?.[field]]);
 }
 
-function entityChanges(entity: ChangedEntity, olds: Entry[], news: Entry[], [before, after]: [JobRecord, JobRecord]): Change[] {
+function entityChanges(
+  entity: ChangedEntity,
+  olds: Entry[],
+  news: Entry[],
+  [before, after]: [JobRecord, JobRecord],
+): Change[] {
   const whole = (entry: Entry): HistoryValue => Object.values(entry.values).flat();
   const about = (entry: Entry): Pick<Change, 'entity' | 'entityId' | 'subject'> => ({
     entity,
@@ -132,7 +147,8 @@ function entityChanges(entity: ChangedEntity, olds: Entry[], news: Entry[], [bef
   });
   const changes = olds.flatMap((old): Change[] => {
     const now = byId(news, old.id);
-    if (!now) return [{ ...about(old), kind: 'remove', field: 'row', oldValue: whole(old), newValue: [] }];
+    if (!now)
+      return [{ ...about(old), kind: 'remove', field: 'row', oldValue: whole(old), newValue: [] }];
     return (Object.keys(now.values) as ChangedField[])
       .filter((field) => comparable(old, field, before.date) !== comparable(now, field, after.date))
       .map((field) => ({
@@ -144,14 +160,22 @@ function entityChanges(entity: ChangedEntity, olds: Entry[], news: Entry[], [bef
       }));
   });
   for (const added of news.filter(({ id }) => !byId(olds, id))) {
-    changes.push({ ...about(added), kind: 'add', field: 'row', oldValue: [], newValue: whole(added) });
+    changes.push({
+      ...about(added),
+      kind: 'add',
+      field: 'row',
+      oldValue: [],
+      newValue: whole(added),
+    });
   }
 
   const oldOrder = olds.filter(({ id }) => byId(news, id));
   const newOrder = news.filter(({ id }) => byId(olds, id));
   if (oldOrder.some(({ id }, index) => id !== newOrder[index]?.id)) {
     const names = (entries: Entry[]): HistoryValue =>
-      entries.flatMap((entry) => (entry.subject ? textValue(entry.subject) : whole(entry).slice(0, 1)));
+      entries.flatMap((entry) =>
+        entry.subject ? textValue(entry.subject) : whole(entry).slice(0, 1),
+      );
     changes.push({
       kind: 'edit',
       entity,
@@ -166,7 +190,11 @@ function entityChanges(entity: ChangedEntity, olds: Entry[], news: Entry[], [bef
 }
 
 /** Every difference between two states of a record, as the history will keep it. */
-export function changesBetween(before: JobRecord, after: JobRecord, directory: Directory): Change[] {
+export function changesBetween(
+  before: JobRecord,
+  after: JobRecord,
+  directory: Directory,
+): Change[] {
   const olds = new Map(entriesOf(before, directory));
   return entriesOf(after, directory).flatMap(([entity, news]) =>
     entityChanges(entity, olds.get(entity) ?? [], news, [before, after]),

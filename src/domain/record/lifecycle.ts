@@ -52,7 +52,11 @@ export function tidied(draft: JobRecord): JobRecord {
     orderRef: tidyLine(record.orderRef),
     claimRef: tidyLine(record.claimRef),
     workText: record.workText.trim(),
-    materials: record.materials.map((row) => ({ ...row, name: tidyLine(row.name), unit: tidyLine(row.unit) })),
+    materials: record.materials.map((row) => ({
+      ...row,
+      name: tidyLine(row.name),
+      unit: tidyLine(row.unit),
+    })),
     expenses: record.expenses.map((row) => ({ ...row, category: tidyLine(row.category) })),
     attachments: record.attachments.map((row) => ({ ...row, caption: tidyLine(row.caption) })),
     segments: record.segments.map((row) => ({
@@ -84,7 +88,10 @@ export function searchTextOf(record: JobRecord): string {
   return fold([...typedLines(record), record.workText].join(' '));
 }
 
-export function assertShortEnough(lines: readonly string[], limit: number = LIMITS.nameLength): void {
+export function assertShortEnough(
+  lines: readonly string[],
+  limit: number = LIMITS.nameLength,
+): void {
   if (lines.some((line) => line.length > limit)) throw new Refusal('tooLong', { limit });
 }
 

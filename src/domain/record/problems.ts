@@ -72,8 +72,16 @@ function segmentFindings(segment: Segment): Finding[] {
   return failed(
     [needsPlaces && isBlank(segment.from), 'fieldMissing', 'from'],
     [needsPlaces && isBlank(segment.to), 'fieldMissing', 'to'],
-    [!byReadings && distance === null, 'fieldMissing', segment.odoStart === null ? 'distance' : 'odoEnd'],
-    [!byReadings && (distance ?? 0) > LIMITS.segmentDistance * MILLI, 'distanceTooLong', 'distance'],
+    [
+      !byReadings && distance === null,
+      'fieldMissing',
+      segment.odoStart === null ? 'distance' : 'odoEnd',
+    ],
+    [
+      !byReadings && (distance ?? 0) > LIMITS.segmentDistance * MILLI,
+      'distanceTooLong',
+      'distance',
+    ],
     [byReadings && distance === null, 'readingsReversed', 'odoEnd'],
     [needsLongConfirmation(segment), 'longUnconfirmed', 'odoEnd'],
     [segment.tripClass === 'business' && isBlank(segment.purpose), 'fieldMissing', 'purpose'],
@@ -117,14 +125,17 @@ export function findProblems(draft: JobRecord): Problem[] {
     ...inRows('materials', record.materials, (row) => materialFindings(row, record.currency)),
     ...inRows('expenses', record.expenses, expenseFindings),
   ];
-  if (!record.clientId) problems.push({ code: 'clientMissing', section: 'header', field: 'clientId' });
+  if (!record.clientId)
+    problems.push({ code: 'clientMissing', section: 'header', field: 'clientId' });
   if (hasSection(record.type, 'trip') && record.segments.length === 0) {
     problems.push({ code: 'segmentMissing', section: 'trip' });
   }
   if (hasSection(record.type, 'work') && record.times.length === 0) {
     problems.push({ code: 'timeMissing', section: 'work' });
   }
-  return SECTIONS.combined.flatMap((section) => problems.filter((problem) => problem.section === section));
+  return SECTIONS.combined.flatMap((section) =>
+    problems.filter((problem) => problem.section === section),
+  );
 }
 
 /** Missing things are normal in a draft, so the form points them out only after Finalize was tried. */

@@ -11,8 +11,14 @@ export function repeated(
   seed: Omit<RecordSeed, 'type'>,
   tools: { context: TripContext; zone: Zone; newId: () => string },
 ): JobRecord {
-  const { type, clientId, projectId, quoteRef, orderRef, claimRef, segments } = withoutEmptyRows(earlier);
-  const header = { ...blankRecord({ ...seed, type, clientId, projectId }), quoteRef, orderRef, claimRef };
+  const { type, clientId, projectId, quoteRef, orderRef, claimRef, segments } =
+    withoutEmptyRows(earlier);
+  const header = {
+    ...blankRecord({ ...seed, type, clientId, projectId }),
+    quoteRef,
+    orderRef,
+    claimRef,
+  };
   const driven = addRoutes(header, segments.map(routeOf), tools.context, tools.newId);
   return addShifts(driven, shiftsOf(earlier), tools.zone, tools.newId);
 }

@@ -5,7 +5,10 @@ import { addRow } from './rows';
 import type { JobRecord, Segment } from './types';
 
 /** What carries over from one drive to another. Readings never do. */
-export type Route = Pick<Segment, 'from' | 'to' | 'purpose' | 'tripClass' | 'vehicleId' | 'distance' | 'unit'>;
+export type Route = Pick<
+  Segment,
+  'from' | 'to' | 'purpose' | 'tripClass' | 'vehicleId' | 'distance' | 'unit'
+>;
 
 export interface LastReading {
   reading: number;
@@ -26,7 +29,15 @@ export interface TripContext {
 
 export function routeOf(segment: Segment): Route {
   const { from, to, purpose, tripClass, vehicleId, unit } = segment;
-  return { from, to, purpose, tripClass, vehicleId, unit, distance: segmentDistance(segment) || null };
+  return {
+    from,
+    to,
+    purpose,
+    tripClass,
+    vehicleId,
+    unit,
+    distance: segmentDistance(segment) || null,
+  };
 }
 
 export function samePlace(a: string, b: string): boolean {
@@ -45,13 +56,20 @@ export function readingBefore(
 ): LastReading | undefined {
   return earlier
     .filter((segment) => segment.vehicleId === vehicleId)
-    .reduce<LastReading | undefined>((last, { odoStart, odoEnd }) => {
-      const reading = odoEnd ?? odoStart ?? last?.reading;
-      return reading === undefined ? undefined : { reading, isCurrent: odoEnd !== null };
-    }, context.lastReadings[vehicleId ?? '']);
+    .reduce<LastReading | undefined>(
+      (last, { odoStart, odoEnd }) => {
+        const reading = odoEnd ?? odoStart ?? last?.reading;
+        return reading === undefined ? undefined : { reading, isCurrent: odoEnd !== null };
+      },
+      context.lastReadings[vehicleId ?? ''],
+    );
 }
 
-function startReading(earlier: readonly Segment[], vehicleId: string | null, context: TripContext): number | null {
+function startReading(
+  earlier: readonly Segment[],
+  vehicleId: string | null,
+  context: TripContext,
+): number | null {
   const last = readingBefore(earlier, vehicleId, context);
   return last?.isCurrent ? last.reading : null;
 }
@@ -63,12 +81,18 @@ function inVehicle(
   context: TripContext,
 ): Pick<Route, 'vehicleId' | 'unit' | 'distance'> {
   const unit = byId(context.vehicles, vehicleId)?.unit ?? context.unit;
-  const distance = route.distance && convertDistance({ milli: route.distance, unit: route.unit }, unit);
+  const distance =
+    route.distance && convertDistance({ milli: route.distance, unit: route.unit }, unit);
   return { vehicleId, unit, distance: distance || null };
 }
 
 /** Adds a route as the last segment. An archived vehicle gives way to the usual one. */
-export function addRoute(record: JobRecord, id: string, route: Route, context: TripContext): JobRecord {
+export function addRoute(
+  record: JobRecord,
+  id: string,
+  route: Route,
+  context: TripContext,
+): JobRecord {
   const isArchived = byId(context.vehicles, route.vehicleId)?.archived;
   const vehicleId = isArchived ? context.usualVehicleId : route.vehicleId;
   return addRow(record, 'segments', {
@@ -84,7 +108,12 @@ export function addRoute(record: JobRecord, id: string, route: Route, context: T
   });
 }
 
-export function addRoutes(record: JobRecord, routes: readonly Route[], context: TripContext, newId: () => string): JobRecord {
+export function addRoutes(
+  record: JobRecord,
+  routes: readonly Route[],
+  context: TripContext,
+  newId: () => string,
+): JobRecord {
   return routes.reduce((next, route) => addRoute(next, newId(), route, context), record);
 }
 
@@ -110,11 +139,19 @@ export function returnRoute({ segments }: JobRecord): Route | null {
   if (samePlace(first.from, last.to)) return null;
   const way = { from: last.to, to: first.from };
   const known = knownWay(segments, way);
-  return { ...routeOf(last), ...way, distance: known?.distance ?? null, unit: known?.unit ?? last.unit };
+  return {
+    ...routeOf(last),
+    ...way,
+    distance: known?.distance ?? null,
+    unit: known?.unit ?? last.unit,
+  };
 }
 
 /** The latest of these segments that links two places, in either direction, and has a distance. */
-export function knownWay(segments: readonly Segment[], { from, to }: Pick<Route, 'from' | 'to'>): Route | undefined {
+export function knownWay(
+  segments: readonly Segment[],
+  { from, to }: Pick<Route, 'from' | 'to'>,
+): Route | undefined {
   return segments
     .map(routeOf)
     .reverse()
@@ -127,7 +164,12 @@ export function knownWay(segments: readonly Segment[], { from, to }: Pick<Route,
 }
 
 /** What changes when a segment gets another vehicle. Readings that the user typed stay. */
-export function vehicleChange(record: JobRecord, segment: Segment, vehicleId: string | null, context: TripContext): Partial<Segment> {
+export function vehicleChange(
+  record: JobRecord,
+  segment: Segment,
+  vehicleId: string | null,
+  context: TripContext,
+): Partial<Segment> {
   const earlier = record.segments.slice(0, record.segments.indexOf(segment));
   const wasSuggested =
     segment.odoEnd === null &&

@@ -18,10 +18,18 @@ export function unreadFields(record: JobRecord, rowId: string): string[] {
 }
 
 /** Keeps a field's unreadable text, or forgets it when `text` is null. */
-export function withUnread(record: JobRecord, rowId: string, field: string, text: string | null): JobRecord {
+export function withUnread(
+  record: JobRecord,
+  rowId: string,
+  field: string,
+  text: string | null,
+): JobRecord {
   const { [unreadKey(rowId, field)]: before = null, ...others } = record.unread;
   if (before === text) return record;
-  return { ...record, unread: text === null ? others : { ...others, [unreadKey(rowId, field)]: text } };
+  return {
+    ...record,
+    unread: text === null ? others : { ...others, [unreadKey(rowId, field)]: text },
+  };
 }
 
 export function addRow<List extends RowList>(
@@ -66,14 +74,20 @@ export function removeRow(record: JobRecord, list: RowList, rowId: string): JobR
 }
 
 /** Undoes `removeRow`, taking the row from `earlier` and keeping what was edited since. */
-export function restoreRow(record: JobRecord, earlier: JobRecord, list: RowList, rowId: string): JobRecord {
+export function restoreRow(
+  record: JobRecord,
+  earlier: JobRecord,
+  list: RowList,
+  rowId: string,
+): JobRecord {
   const index = earlier[list].findIndex((row) => row.id === rowId);
   const row = earlier[list][index];
   if (!row || record[list].some(({ id }) => id === rowId)) return record;
   const restored = addRow(record, list, row, index);
   const receiptId = 'receiptId' in row ? row.receiptId : null;
   return unreadFields(earlier, rowId).reduce(
-    (next, field) => withUnread(next, rowId, field, earlier.unread[unreadKey(rowId, field)] ?? null),
+    (next, field) =>
+      withUnread(next, rowId, field, earlier.unread[unreadKey(rowId, field)] ?? null),
     receiptId ? restoreRow(restored, earlier, 'attachments', receiptId) : restored,
   );
 }
@@ -91,11 +105,18 @@ export function withoutEmptyRows(record: JobRecord): JobRecord {
     !isEmpty || unreadFields(record, rowId).length > 0;
   return {
     ...record,
-    times: record.times.filter((row) => keep(row.id, allEmpty(row.start, row.end, row.breakMin || null))),
-    materials: record.materials.filter((row) =>
-      keep(row.id, allEmpty(row.name, row.unit, row.unitPrice) && (row.quantity ?? MILLI) === MILLI),
+    times: record.times.filter((row) =>
+      keep(row.id, allEmpty(row.start, row.end, row.breakMin || null)),
     ),
-    expenses: record.expenses.filter((row) => keep(row.id, allEmpty(row.category, row.amount, row.receiptId))),
+    materials: record.materials.filter((row) =>
+      keep(
+        row.id,
+        allEmpty(row.name, row.unit, row.unitPrice) && (row.quantity ?? MILLI) === MILLI,
+      ),
+    ),
+    expenses: record.expenses.filter((row) =>
+      keep(row.id, allEmpty(row.category, row.amount, row.receiptId)),
+    ),
     segments: record.segments.filter((row) =>
       keep(row.id, allEmpty(row.from, row.to, row.purpose, row.distance, row.odoStart, row.odoEnd)),
     ),

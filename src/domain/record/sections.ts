@@ -1,6 +1,7 @@
 import type { RecordType } from './types';
 
-export type Section = 'header' | 'trip' | 'work' | 'materials' | 'expenses' | 'photos' | 'signature';
+export type Section =
+  'header' | 'trip' | 'work' | 'materials' | 'expenses' | 'photos' | 'signature';
 
 export const SECTIONS: Record<RecordType, readonly Section[]> = {
   trip: ['header', 'trip', 'expenses', 'photos'],

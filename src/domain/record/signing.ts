@@ -17,9 +17,20 @@ export function signedContent(record: JobRecord): string {
     projectId: record.projectId,
     references: REFERENCES.map((reference) => tidyLine(record[reference])),
     workText: record.workText.trim(),
-    times: times.map(({ start, end, breakMin }) => [start?.at, start?.offset, end?.at, end?.offset, breakMin ?? 0]),
+    times: times.map(({ start, end, breakMin }) => [
+      start?.at,
+      start?.offset,
+      end?.at,
+      end?.offset,
+      breakMin ?? 0,
+    ]),
     currency: record.currency,
-    materials: materials.map((row) => [tidyLine(row.name), row.quantity, tidyLine(row.unit), row.unitPrice]),
+    materials: materials.map((row) => [
+      tidyLine(row.name),
+      row.quantity,
+      tidyLine(row.unit),
+      row.unitPrice,
+    ]),
   });
 }
 

@@ -62,7 +62,13 @@ export function entryZone(entry: TimeEntry, zone: Zone): Zone {
  * Sets one end to `minutes` into the record's day and leaves the other alone. A time that a clock
  * change skips is kept as unreadable text.
  */
-export function setClock(record: JobRecord, entryId: string, which: TimeEnd, minutes: number, zone: Zone): JobRecord {
+export function setClock(
+  record: JobRecord,
+  entryId: string,
+  which: TimeEnd,
+  minutes: number,
+  zone: Zone,
+): JobRecord {
   const moment = momentOn(record.date, minutes, zone);
   const next = patchRow(record, 'times', entryId, { [which]: moment });
   if (moment) return next;
@@ -70,7 +76,12 @@ export function setClock(record: JobRecord, entryId: string, which: TimeEnd, min
   return withUnread(next, entryId, which, `${hour}:${String(minutes % 60).padStart(2, '0')}`);
 }
 
-export function setEndsNextDay(record: JobRecord, entry: TimeEntry, nextDay: boolean, zone: Zone): JobRecord {
+export function setEndsNextDay(
+  record: JobRecord,
+  entry: TimeEntry,
+  nextDay: boolean,
+  zone: Zone,
+): JobRecord {
   if (!entry.end) return record;
   const minutes = clockOf(entry.end) + (nextDay ? minutesInDay : 0);
   return setClock(record, entry.id, 'end', minutes, entryZone(entry, zone));
@@ -84,7 +95,13 @@ export function moveToDate(record: JobRecord, date: Day, zone: Zone): JobRecord 
     for (const which of ['start', 'end'] as const) {
       const moment = entry[which];
       if (!moment) continue;
-      moved = setClock(moved, entry.id, which, minutesInto(record.date, moment), entryZone(entry, zone));
+      moved = setClock(
+        moved,
+        entry.id,
+        which,
+        minutesInto(record.date, moment),
+        entryZone(entry, zone),
+      );
     }
   }
   return moved;
@@ -102,7 +119,12 @@ export function shiftsOf(record: JobRecord): Shift[] {
   );
 }
 
-export function addShifts(record: JobRecord, shifts: readonly Shift[], zone: Zone, newId: () => string): JobRecord {
+export function addShifts(
+  record: JobRecord,
+  shifts: readonly Shift[],
+  zone: Zone,
+  newId: () => string,
+): JobRecord {
   return shifts.reduce((next, { start, end, breakMin }) => {
     const id = newId();
     const added = addRow(next, 'times', { ...blankTimeEntry(id), breakMin });

@@ -1,0 +1,58 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection, SqlValue } from '@/platform/contracts';
+import { databases } from '@/platform/databases';
+
+import { migrate } from './migrate';
+import { inTransaction } from './transaction';
+
+export type Sql = SqliteRemoteDatabase;
+
+/**
+ * One connection behind one queue, so that no query lands inside another job's transaction.
+ * A job uses only the handle that it is given: queueing from within a job would wait forever.
+ */
+export interface Database {
+  read<Result>(job: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** Runs the job as one transaction. */
+  write<Result>(job: (sql: Sql) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+function queued(connection: SqlConnection): Database {
+  const sql = drizzle(
+    async (statement, params: SqlValue[], method) => {
+      const rows = await connection.query(statement, params);
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    },
+    { casing: 'snake_case' },
+  );
+  let lastJob: Promise<unknown> = Promise.resolve();
+  const enqueue = <Result>(job: () => Promise<Result>): Promise<Result> => {
+    const result = lastJob.then(job);
+    lastJob = result.catch(() => undefined);
+    return result;
+  };
+  return {
+    read: (job) => enqueue(() => job(sql)),
+    write: (job) => enqueue(() => inTransaction(connection, () => job(sql))),
+    close: () => enqueue(() => connection.close()),
+  };
+}
+
+export async function openDatabase(
+  name: string,
+  key: string,
+): Promise<Database | 'wrongKey' | 'newer'> {
+  const connection = await databases.open(name, key);
+  if (!connection) return 'wrongKey';
+  try {
+    await connection.execute('PRAGMA foreign_keys = ON');
+    if ((await migrate(connection)) === 'current') return queued(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  await connection.close();
+  return 'newer';
+}

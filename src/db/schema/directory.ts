@@ -1,0 +1,58 @@
+import { integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
+
+import { DISTANCE_UNITS } from '../../domain/distance';
+import { flagColumn, idColumn, textColumn } from './columns';
+
+export const clients = sqliteTable('clients', {
+  id: idColumn(),
+  name: text().notNull(),
+  address: textColumn(),
+  contactNote: textColumn(),
+  builtIn: flagColumn(),
+  archived: flagColumn(),
+  createdAt: integer().notNull(),
+  searchText: textColumn(),
+});
+
+export const projects = sqliteTable(
+  'projects',
+  {
+    id: idColumn(),
+    clientId: text()
+      .notNull()
+      .references(() => clients.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    code: textColumn(),
+    archived: flagColumn(),
+    createdAt: integer().notNull(),
+    searchText: textColumn(),
+  },
+  (table) => [unique('projects_of_client').on(table.clientId, table.id)],
+);
+
+export const vehicles = sqliteTable('vehicles', {
+  id: idColumn(),
+  name: text().notNull(),
+  plate: textColumn(),
+  startOdo: integer(),
+  unit: text({ enum: DISTANCE_UNITS }).notNull(),
+  mode: text({ enum: ['simple', 'strict'] })
+    .notNull()
+    .default('simple'),
+  strictFrom: text(),
+  strictFromOdo: integer(),
+  archived: flagColumn(),
+});
+
+export const periodLocks = sqliteTable(
+  'period_locks',
+  {
+    id: idColumn(),
+    vehicleId: text()
+      .notNull()
+      .references(() => vehicles.id),
+    month: text().notNull(),
+    lockedAt: integer().notNull(),
+  },
+  (table) => [unique('one_lock_per_month').on(table.vehicleId, table.month)],
+);

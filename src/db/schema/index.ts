@@ -1,0 +1,4 @@
+export * from './directory';
+export * from './records';
+export * from './rows';
+export * from './settings';

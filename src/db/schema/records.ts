@@ -1,0 +1,77 @@
+import { foreignKey, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import {
+  CHANGE_KINDS,
+  type ChangedEntity,
+  type ChangedField,
+  type HistoryValue,
+} from '../../domain/record/history';
+import { SIGN_STATES } from '../../domain/record/signing';
+import { RECORD_TYPES } from '../../domain/record/types';
+import { idColumn, textColumn } from './columns';
+import { clients, projects } from './directory';
+
+export const records = sqliteTable(
+  'records',
+  {
+    id: idColumn(),
+    type: text({ enum: RECORD_TYPES }).notNull(),
+    date: text().notNull(),
+    clientId: text().references(() => clients.id),
+    projectId: text(),
+    status: text({ enum: ['draft', 'final'] }).notNull(),
+    currency: text().notNull(),
+    createdAt: integer().notNull(),
+    updatedAt: integer().notNull(),
+    finalizedAt: integer(),
+    voidedAt: integer(),
+    // Derived by the domain's rules at every write, so that lists and sums read this table alone.
+    netMinutes: integer().notNull(),
+    kmMilli: integer().notNull(),
+    miMilli: integer().notNull(),
+    signState: text({ enum: SIGN_STATES }).notNull(),
+    headline: textColumn(),
+    // The long texts come last, where a list does not have to read past them.
+    quoteRef: textColumn(),
+    orderRef: textColumn(),
+    claimRef: textColumn(),
+    unread: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
+    searchText: textColumn(),
+    workText: textColumn(),
+  },
+  (table) => [
+    foreignKey({
+      columns: [table.clientId, table.projectId],
+      foreignColumns: [projects.clientId, projects.id],
+    }),
+    index('records_by_date').on(table.date, table.createdAt),
+    index('records_by_client').on(table.clientId, table.date, table.createdAt),
+    index('records_by_project').on(table.projectId, table.date, table.createdAt),
+    index('records_by_type').on(table.type, table.date, table.createdAt),
+    index('records_by_status').on(table.status, table.date, table.createdAt),
+  ],
+);
+
+export const corrections = sqliteTable(
+  'corrections',
+  {
+    id: idColumn(),
+    recordId: text().references(() => records.id, { onDelete: 'cascade' }),
+    groupId: text().notNull(),
+    seq: integer().notNull(),
+    kind: text({ enum: CHANGE_KINDS }).notNull(),
+    entity: text().$type<ChangedEntity>().notNull(),
+    entityId: text().notNull(),
+    subject: textColumn(),
+    field: text().$type<ChangedField>().notNull(),
+    oldValue: text({ mode: 'json' }).$type<HistoryValue>().notNull(),
+    newValue: text({ mode: 'json' }).$type<HistoryValue>().notNull(),
+    reason: text().notNull(),
+    at: integer().notNull(),
+    atOffset: integer().notNull(),
+  },
+  (table) => [
+    index('corrections_by_record').on(table.recordId),
+    index('corrections_by_entity').on(table.entityId),
+  ],
+);

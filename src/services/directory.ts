@@ -1,0 +1,199 @@
+import { and, count, eq, inArray, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/sqlite-core';
+
+import type { Sql } from '@/db/database';
+import {
+  clients,
+  periodLocks,
+  projects,
+  records,
+  settings,
+  tripSegments,
+  vehicles,
+} from '@/db/schema';
+import {
+  PRIVATE_CLIENT_ID,
+  type Client,
+  type Directory,
+  type DirectoryKind,
+  type Project,
+  type Vehicle,
+} from '@/domain/directory';
+import { textValue, type Change } from '@/domain/record/history';
+import { assertShortEnough } from '@/domain/record/lifecycle';
+import { Refusal } from '@/domain/refusal';
+import { fold, isBlank, tidyLine } from '@/domain/text';
+
+import { appendHistory } from './records/history';
+import type { Workspace } from './workspace';
+
+export interface DirectoryEntry {
+  kind: DirectoryKind;
+  id: string;
+}
+
+export type ClientInput = Pick<Client, 'id' | 'name' | 'address' | 'contactNote'>;
+export type ProjectInput = Pick<Project, 'id' | 'clientId' | 'name' | 'code'>;
+export type VehicleInput = Pick<Vehicle, 'id' | 'name' | 'plate' | 'startOdo' | 'unit'> & {
+  isDefault: boolean;
+};
+
+const TABLES = { client: clients, project: projects, vehicle: vehicles };
+
+export async function readDirectory(sql: Sql): Promise<Directory> {
+  return {
+    clients: await sql.select().from(clients).orderBy(clients.searchText),
+    projects: await sql.select().from(projects).orderBy(projects.searchText),
+    vehicles: await sql.select().from(vehicles).orderBy(vehicles.name),
+    locks: await sql.select().from(periodLocks),
+  };
+}
+
+export function loadDirectory({ db }: Workspace): Promise<Directory> {
+  return db.read(readDirectory);
+}
+
+function usedBy({ kind, id }: DirectoryEntry): SQL {
+  if (kind !== 'vehicle') return eq(kind === 'client' ? records.clientId : records.projectId, id);
+  const driven = new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: tripSegments.recordId })
+    .from(tripSegments)
+    .where(eq(tripSegments.vehicleId, id));
+  return inArray(records.id, driven);
+}
+
+async function countUses(sql: Sql, entry: DirectoryEntry, only?: SQL): Promise<number> {
+  const [row] = await sql
+    .select({ uses: count() })
+    .from(records)
+    .where(and(usedBy(entry), only));
+  return row?.uses ?? 0;
+}
+
+/** Drafts and voided records count too. */
+export function loadUseCount({ db }: Workspace, entry: DirectoryEntry): Promise<number> {
+  return db.read((sql) => countUses(sql, entry));
+}
+
+function assertEditable(id: string): void {
+  if (id === PRIVATE_CLIENT_ID) throw new Refusal('builtInClient');
+}
+
+function checkedName(name: string, ...otherLines: string[]): string {
+  if (isBlank(name)) throw new Refusal('nameNeeded');
+  assertShortEnough([name, ...otherLines]);
+  return tidyLine(name);
+}
+
+/** Final records show the present name, so a new one must leave a trace. */
+async function noteRename(
+  workspace: Workspace,
+  sql: Sql,
+  entry: DirectoryEntry,
+  field: 'name' | 'plate',
+  [before, after]: [string | undefined, string],
+): Promise<void> {
+  if (before === undefined || before === after) return;
+  if ((await countUses(sql, entry, eq(records.status, 'final'))) === 0) return;
+  const change: Change = {
+    kind: 'edit',
+    entity: entry.kind,
+    entityId: entry.id,
+    subject: '',
+    field,
+    oldValue: textValue(before),
+    newValue: textValue(after),
+  };
+  await appendHistory(sql, {
+    recordId: null,
+    changes: [change],
+    reason: '',
+    at: workspace.clock.now(),
+  });
+}
+
+export async function saveClient(
+  workspace: Workspace,
+  { id, ...input }: ClientInput,
+): Promise<void> {
+  assertEditable(id);
+  const name = checkedName(input.name, input.address, input.contactNote);
+  const values = {
+    name,
+    address: tidyLine(input.address),
+    contactNote: input.contactNote.trim(),
+    searchText: fold(name),
+  };
+  await workspace.db.write(async (sql) => {
+    const [old] = await sql.select().from(clients).where(eq(clients.id, id));
+    await noteRename(workspace, sql, { kind: 'client', id }, 'name', [old?.name, name]);
+    await sql
+      .insert(clients)
+      .values({ id, ...values, createdAt: workspace.clock.now().at })
+      .onConflictDoUpdate({ target: clients.id, set: values });
+  });
+}
+
+export async function saveProject(
+  workspace: Workspace,
+  { id, clientId, ...input }: ProjectInput,
+): Promise<void> {
+  assertEditable(clientId);
+  const name = checkedName(input.name, input.code);
+  const values = { name, code: tidyLine(input.code), searchText: fold(`${name} ${input.code}`) };
+  await workspace.db.write(async (sql) => {
+    const [old] = await sql.select().from(projects).where(eq(projects.id, id));
+    await noteRename(workspace, sql, { kind: 'project', id }, 'name', [old?.name, name]);
+    await sql
+      .insert(projects)
+      .values({ id, clientId, ...values, createdAt: workspace.clock.now().at })
+      .onConflictDoUpdate({ target: projects.id, set: values });
+  });
+}
+
+export async function saveVehicle(
+  workspace: Workspace,
+  { id, isDefault, ...input }: VehicleInput,
+): Promise<void> {
+  const entry: DirectoryEntry = { kind: 'vehicle', id };
+  const values = {
+    name: checkedName(input.name, input.plate),
+    plate: tidyLine(input.plate),
+    startOdo: input.startOdo,
+    unit: input.unit,
+  };
+  await workspace.db.write(async (sql) => {
+    const [old] = await sql.select().from(vehicles).where(eq(vehicles.id, id));
+    if (old && old.unit !== values.unit && (await countUses(sql, entry)) > 0)
+      throw new Refusal('unitFixed');
+    await noteRename(workspace, sql, entry, 'name', [old?.name, values.name]);
+    await noteRename(workspace, sql, entry, 'plate', [old?.plate, values.plate]);
+    await sql
+      .insert(vehicles)
+      .values({ id, ...values })
+      .onConflictDoUpdate({ target: vehicles.id, set: values });
+    await sql
+      .update(settings)
+      .set({ defaultVehicleId: isDefault ? id : null })
+      .where(isDefault ? undefined : eq(settings.defaultVehicleId, id));
+  });
+}
+
+export async function setArchived(
+  { db }: Workspace,
+  { kind, id, archived }: DirectoryEntry & { archived: boolean },
+): Promise<void> {
+  assertEditable(id);
+  await db.write((sql) =>
+    sql.update(TABLES[kind]).set({ archived }).where(eq(TABLES[kind].id, id)),
+  );
+}
+
+export async function deleteEntry({ db }: Workspace, entry: DirectoryEntry): Promise<void> {
+  assertEditable(entry.id);
+  await db.write(async (sql) => {
+    const uses = await countUses(sql, entry);
+    if (uses > 0) throw new Refusal('inUse', { count: uses });
+    await sql.delete(TABLES[entry.kind]).where(eq(TABLES[entry.kind].id, entry.id));
+  });
+}

@@ -1,0 +1,149 @@
+import { and, desc, eq, gte, isNotNull, isNull, max, ne, sql as raw, type SQL } from 'drizzle-orm';
+
+import type { Sql } from '@/db/database';
+import { expenses, materials, records, tripSegments } from '@/db/schema';
+import type { Habits, Phrase, UsualRoute } from '@/domain/habits';
+import { dayOf } from '@/domain/moments';
+import { routeOf } from '@/domain/record/routes';
+import { fold, tidyLine, uniqueBy } from '@/domain/text';
+
+import { dateOfNth } from '../records/filters';
+import { toSegment } from '../records/mapping';
+import type { Workspace } from '../workspace';
+
+/** Habits come from this many of the newest records, so they cost the same in any history. */
+const RECENT_RECORDS = 300;
+const LONGEST_LIST = 300;
+
+/** The records that habits may be learnt from: not voided, and not the one being edited. */
+export function otherRecords(recordId: string): SQL | undefined {
+  return and(ne(records.id, recordId), isNull(records.voidedAt));
+}
+
+interface Scope {
+  where: SQL | undefined;
+  /** Sums a group's uses. One from last week weighs half as much as one from today. */
+  score: SQL<number>;
+}
+
+// Beside max(), SQLite fills a group's other columns from that same row: here, the latest use.
+const latest = max(raw`${records.date} || ${records.createdAt}`);
+
+function toPhrases<Row extends { text: string }>(rows: Row[]): (Row & Phrase)[] {
+  const phrases = rows.map((row) => ({ ...row, text: row.text.trim(), key: fold(row.text) }));
+  return uniqueBy(phrases, ({ key }) => key).filter(({ key }) => key !== '');
+}
+
+async function readDriving(
+  sql: Sql,
+  { where, score }: Scope,
+): Promise<Pick<Habits, 'routes' | 'places' | 'purposes'>> {
+  const ways = await sql
+    .select({
+      segment: tripSegments,
+      latest,
+      score,
+      clientIds: raw<string | null>`group_concat(DISTINCT ${records.clientId})`,
+    })
+    .from(records)
+    .crossJoin(tripSegments)
+    .where(and(where, eq(tripSegments.recordId, records.id)))
+    .groupBy(tripSegments.fromKey, tripSegments.toKey)
+    .orderBy(desc(score), tripSegments.seq)
+    .limit(LONGEST_LIST);
+  const purposes = await sql
+    .select({ text: tripSegments.purpose })
+    .from(records)
+    .crossJoin(tripSegments)
+    .where(and(where, eq(tripSegments.recordId, records.id)))
+    .groupBy(tripSegments.purpose)
+    .orderBy(desc(score))
+    .limit(LONGEST_LIST);
+
+  const places = new Map<string, Phrase & { score: number }>();
+  for (const { segment, score: uses } of ways) {
+    for (const [key, text] of [
+      [segment.toKey, segment.to],
+      [segment.fromKey, segment.from],
+    ] as const) {
+      const place = places.get(key) ?? { key, text: tidyLine(text), score: 0 };
+      if (key) places.set(key, { ...place, score: place.score + uses });
+    }
+  }
+  return {
+    places: [...places.values()]
+      .sort((a, b) => b.score - a.score)
+      .map(({ key, text }) => ({ key, text })),
+    purposes: toPhrases(purposes),
+    routes: ways
+      .filter(({ segment }) => segment.fromKey && segment.toKey)
+      .map(({ segment, clientIds }): UsualRoute => ({
+        ...routeOf(toSegment(segment)),
+        clientIds: clientIds?.split(',') ?? [],
+      }))
+      .filter(({ distance }) => distance !== null),
+  };
+}
+
+async function readWork(
+  sql: Sql,
+  { where, score }: Scope,
+): Promise<Pick<Habits, 'descriptions' | 'materials' | 'categories'>> {
+  const descriptions = await sql
+    .select({ text: records.workText })
+    .from(records)
+    .where(and(where, ne(records.workText, '')))
+    .groupBy(records.workText)
+    .orderBy(desc(score))
+    .limit(100);
+  const used = await sql
+    .select({
+      text: materials.name,
+      unit: materials.unit,
+      unitPrice: materials.unitPrice,
+      currency: records.currency,
+      latest,
+    })
+    .from(records)
+    .crossJoin(materials)
+    .where(and(where, eq(materials.recordId, records.id)))
+    .groupBy(materials.nameKey)
+    .orderBy(desc(score))
+    .limit(LONGEST_LIST);
+  const spent = await sql
+    .select({ text: expenses.category, vatRate: expenses.vatRate, latest })
+    .from(records)
+    .crossJoin(expenses)
+    .where(and(where, eq(expenses.recordId, records.id)))
+    .groupBy(expenses.category)
+    .orderBy(desc(score))
+    .limit(LONGEST_LIST);
+  return {
+    descriptions: toPhrases(descriptions),
+    materials: toPhrases(used),
+    categories: toPhrases(spent),
+  };
+}
+
+/** What the editor offers while the record with this id is open. */
+export function loadHabits({ db, clock }: Workspace, recordId: string): Promise<Habits> {
+  return db.read(async (sql) => {
+    const since = (await dateOfNth(sql, undefined, RECENT_RECORDS)) ?? '';
+    const age = raw`abs(julianday(${dayOf(clock.now())}) - julianday(${records.date}))`;
+    const scope = {
+      where: and(gte(records.date, since), otherRecords(recordId)),
+      score: raw<number>`sum(1.0 / (7 + ${age}))`,
+    };
+    const clients = await sql
+      .select({ id: records.clientId })
+      .from(records)
+      .where(and(scope.where, isNotNull(raw`+${records.clientId}`)))
+      .groupBy(raw`+${records.clientId}`)
+      .orderBy(desc(latest));
+    return {
+      clientIds: clients.flatMap(({ id }) => id ?? []),
+      ...(await readDriving(sql, scope)),
+      ...(await readWork(sql, scope)),
+    };
+  });
+}

@@ -1,0 +1,115 @@
+import { changesBetween } from '@/domain/record/changes';
+import type { Change } from '@/domain/record/history';
+import { assertShortEnough, tidied } from '@/domain/record/lifecycle';
+import { findProblems, type Problem } from '@/domain/record/problems';
+import type { JobRecord } from '@/domain/record/types';
+import { Refusal } from '@/domain/refusal';
+import { isBlank, tidyLine } from '@/domain/text';
+
+import { readDirectory } from '../directory';
+import type { Workspace } from '../workspace';
+import { commitRecord } from './guard';
+import { appendHistory } from './history';
+import { readRecord } from './read';
+
+/** The record as it is now stored, and what kept it from changing, if anything did. */
+export interface Outcome {
+  record: JobRecord;
+  problems: Problem[];
+}
+
+function checkedReason(reason: string): string {
+  if (isBlank(reason)) throw new Refusal('reasonNeeded');
+  assertShortEnough([reason]);
+  return tidyLine(reason);
+}
+
+/** Writes what differs from `before`, the state that was last saved: null for a new record. */
+export function saveDraft(
+  { db, clock }: Workspace,
+  before: JobRecord | null,
+  after: JobRecord,
+): Promise<void> {
+  return db.write((sql) => commitRecord(sql, { intent: 'draft', before, after }, clock.now().at));
+}
+
+export function finalizeRecord({ db, clock }: Workspace, id: string): Promise<Outcome> {
+  return db.write(async (sql) => {
+    const before = await readRecord(sql, id);
+    if (before.status === 'final') throw new Refusal('recordFinal');
+    const problems = findProblems(before);
+    if (problems.length > 0) return { record: before, problems };
+    const { at } = clock.now();
+    const after: JobRecord = { ...tidied(before), status: 'final', finalizedAt: at };
+    await commitRecord(sql, { intent: 'finalize', before, after }, at);
+    return { record: after, problems };
+  });
+}
+
+/** Changes a final record and adds every difference to its history, under one reason. */
+export function correctRecord(
+  { db, clock }: Workspace,
+  corrected: JobRecord,
+  reason: string,
+): Promise<Outcome> {
+  return db.write(async (sql) => {
+    const before = await readRecord(sql, corrected.id);
+    if (before.status !== 'final') throw new Refusal('recordNotFinal');
+    // The history has no words for these, so a correction cannot reach them.
+    const { type, currency, status, createdAt, finalizedAt, voidedAt } = before;
+    const after = {
+      ...tidied(corrected),
+      type,
+      currency,
+      status,
+      createdAt,
+      finalizedAt,
+      voidedAt,
+    };
+    const problems = findProblems(after);
+    const changes = changesBetween(before, after, await readDirectory(sql));
+    if (problems.length > 0 || changes.length === 0) return { record: before, problems };
+    const at = clock.now();
+    await commitRecord(sql, { intent: 'correct', before, after }, at.at);
+    await appendHistory(sql, { recordId: before.id, changes, reason: checkedReason(reason), at });
+    return { record: after, problems };
+  });
+}
+
+/** Takes a final record out of all totals and leaves it visible. */
+export function voidRecord(
+  { db, clock }: Workspace,
+  id: string,
+  reason: string,
+): Promise<JobRecord> {
+  return db.write(async (sql) => {
+    const before = await readRecord(sql, id);
+    const at = clock.now();
+    const after = { ...before, voidedAt: at.at };
+    await commitRecord(sql, { intent: 'void', before, after }, at.at);
+    const change: Change = {
+      kind: 'void',
+      entity: 'record',
+      entityId: id,
+      subject: '',
+      field: 'row',
+      oldValue: [],
+      newValue: [],
+    };
+    await appendHistory(sql, {
+      recordId: id,
+      changes: [change],
+      reason: checkedReason(reason),
+      at,
+    });
+    return after;
+  });
+}
+
+/** Attachment files stay until the next launch, so that Undo can bring a draft back whole. */
+export function deleteRecord({ db, clock }: Workspace, id: string): Promise<void> {
+  return db.write(async (sql) => {
+    const before = await readRecord(sql, id);
+    await commitRecord(sql, { intent: 'delete', before, after: null }, clock.now().at);
+  });
+}

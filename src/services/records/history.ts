@@ -1,0 +1,57 @@
+import { and, asc, eq, gte, inArray, isNull, or, sql as raw } from 'drizzle-orm';
+
+import type { Sql } from '@/db/database';
+import { corrections } from '@/db/schema';
+import type { Moment } from '@/domain/moments';
+import type { Change, Correction } from '@/domain/record/history';
+import type { JobRecord } from '@/domain/record/types';
+import { newId } from '@/platform/ids';
+
+import type { Workspace } from '../workspace';
+import { readRecord } from './read';
+
+export interface ChangeSet {
+  recordId: string | null;
+  changes: Change[];
+  reason: string;
+  at: Moment;
+}
+
+export async function appendHistory(
+  sql: Sql,
+  { recordId, changes, reason, at }: ChangeSet,
+): Promise<void> {
+  const shared = { recordId, groupId: newId(), reason, at: at.at, atOffset: at.offset };
+  for (const [seq, change] of changes.entries()) {
+    await sql.insert(corrections).values({ id: newId(), seq, ...shared, ...change });
+  }
+}
+
+export function toCorrection({
+  at,
+  atOffset,
+  seq,
+  ...row
+}: typeof corrections.$inferSelect): Correction {
+  return { ...row, at: { at, offset: atOffset } };
+}
+
+/** Oldest first: the record's own entries, and renames of what it names since it became final. */
+export async function readHistory(sql: Sql, record: JobRecord): Promise<Correction[]> {
+  const named = [record.clientId, record.projectId, ...record.segments.map((row) => row.vehicleId)];
+  const renames = and(
+    inArray(corrections.entityId, [...new Set(named.filter((id) => id !== null))]),
+    isNull(corrections.recordId),
+    gte(corrections.at, record.finalizedAt ?? Number.MAX_SAFE_INTEGER),
+  );
+  const rows = await sql
+    .select()
+    .from(corrections)
+    .where(or(eq(corrections.recordId, record.id), renames))
+    .orderBy(asc(raw`rowid`));
+  return rows.map(toCorrection);
+}
+
+export function loadHistory({ db }: Workspace, recordId: string): Promise<Correction[]> {
+  return db.read(async (sql) => readHistory(sql, await readRecord(sql, recordId)));
+}

@@ -1,0 +1,133 @@
+import type {
+  attachments,
+  expenses,
+  materials,
+  records,
+  signatures,
+  timeEntries,
+  tripSegments,
+} from '@/db/schema';
+import type { Moment } from '@/domain/moments';
+import { headlineOf, searchTextOf } from '@/domain/record/lifecycle';
+import { signState } from '@/domain/record/signing';
+import { recordTotals } from '@/domain/record/totals';
+import type {
+  Attachment,
+  Expense,
+  JobRecord,
+  Material,
+  Segment,
+  Signature,
+  TimeEntry,
+} from '@/domain/record/types';
+import { fold } from '@/domain/text';
+
+type StoredRecord = typeof records.$inferSelect;
+type StoredTime = typeof timeEntries.$inferSelect;
+type StoredMaterial = typeof materials.$inferSelect;
+type StoredExpense = typeof expenses.$inferSelect;
+type StoredSegment = typeof tripSegments.$inferSelect;
+type StoredAttachment = typeof attachments.$inferSelect;
+type StoredSignature = typeof signatures.$inferSelect;
+
+/** The columns that place a row in its record are added by the writer. */
+type Own<Row> = Omit<Row, 'recordId' | 'seq'>;
+
+const toMoment = (at: number | null, offset: number | null): Moment | null =>
+  at === null ? null : { at, offset: offset ?? 0 };
+
+export function recordColumns(record: JobRecord): Omit<StoredRecord, 'updatedAt'> {
+  const { times, materials, expenses, segments, attachments, signature, ...header } = record;
+  const { minutes, distance } = recordTotals(record);
+  return {
+    ...header,
+    netMinutes: minutes,
+    kmMilli: distance.km,
+    miMilli: distance.mi,
+    signState: signState(record),
+    headline: headlineOf(record),
+    searchText: searchTextOf(record),
+  };
+}
+
+export function timeColumns({ id, start, end, breakMin, timer }: TimeEntry): Own<StoredTime> {
+  return {
+    id,
+    startAt: start?.at ?? null,
+    startOffset: start?.offset ?? null,
+    endAt: end?.at ?? null,
+    endOffset: end?.offset ?? null,
+    breakMin,
+    timed: timer && 1,
+    pausedAt: timer?.pausedAt ?? null,
+    pausedMs: timer?.pausedMs ?? null,
+  };
+}
+
+export function toTimeEntry(row: StoredTime): TimeEntry {
+  return {
+    id: row.id,
+    start: toMoment(row.startAt, row.startOffset),
+    end: toMoment(row.endAt, row.endOffset),
+    breakMin: row.breakMin,
+    timer: row.timed ? { pausedAt: row.pausedAt, pausedMs: row.pausedMs ?? 0 } : null,
+  };
+}
+
+export function materialColumns({ quantity, ...row }: Material, date: string): Own<StoredMaterial> {
+  return { ...row, qtyMilli: quantity, nameKey: fold(row.name), date };
+}
+
+export function toMaterial({ id, name, qtyMilli, unit, unitPrice }: StoredMaterial): Material {
+  return { id, name, quantity: qtyMilli, unit, unitPrice };
+}
+
+export function expenseColumns({ amount, receiptId, ...row }: Expense): Own<StoredExpense> {
+  return { ...row, amountMinor: amount, receiptAttachmentId: receiptId };
+}
+
+export function toExpense({
+  id,
+  category,
+  amountMinor,
+  vatRate,
+  receiptAttachmentId,
+}: StoredExpense): Expense {
+  return { id, category, amount: amountMinor, vatRate, receiptId: receiptAttachmentId };
+}
+
+export function segmentColumns(
+  { distance, confirmedDistance, ...row }: Segment,
+  date: string,
+): Own<StoredSegment> {
+  return {
+    ...row,
+    date,
+    fromKey: fold(row.from),
+    toKey: fold(row.to),
+    distanceMilli: distance,
+    confirmedMilli: confirmedDistance,
+  };
+}
+
+export function toSegment(row: StoredSegment): Segment {
+  const { recordId, seq, date, fromKey, toKey, distanceMilli, confirmedMilli, ...own } = row;
+  return { ...own, distance: distanceMilli, confirmedDistance: confirmedMilli };
+}
+
+export function toAttachment({ recordId, seq, ...own }: StoredAttachment): Attachment {
+  return own;
+}
+
+export function signatureColumns({ signedAt, ...row }: Signature): Own<StoredSignature> {
+  return { ...row, signedAt: signedAt.at, signedOffset: signedAt.offset };
+}
+
+export function toSignature({
+  recordId,
+  signedAt,
+  signedOffset,
+  ...own
+}: StoredSignature): Signature {
+  return { ...own, signedAt: { at: signedAt, offset: signedOffset } };
+}

@@ -1,0 +1,121 @@
+import { eq, inArray } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Sql } from '@/db/database';
+import {
+  attachments,
+  expenses,
+  materials,
+  records,
+  signatures,
+  timeEntries,
+  tripSegments,
+} from '@/db/schema';
+import type { JobRecord } from '@/domain/record/types';
+
+import {
+  expenseColumns,
+  materialColumns,
+  recordColumns,
+  segmentColumns,
+  signatureColumns,
+  timeColumns,
+} from './mapping';
+
+type Columns = { id: string } & Record<string, unknown>;
+type Table = SQLiteTable & { id: SQLiteColumn };
+
+interface RowChanges {
+  table: Table;
+  added: Columns[];
+  changed: { id: string; values: Record<string, unknown> }[];
+  removed: string[];
+}
+
+function differing(before: Columns, after: Columns): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => before[name] !== value),
+  );
+}
+
+function rowChanges(
+  before: JobRecord | null,
+  after: JobRecord,
+): Record<'files' | 'others', RowChanges[]> {
+  const compare = <Row extends { id: string }>(
+    table: Table,
+    rowsOf: (record: JobRecord) => Row[],
+    toColumns: (row: Row, date: string) => Columns,
+  ): RowChanges => {
+    const olds = new Map((before ? rowsOf(before) : []).map((row, seq) => [row.id, { row, seq }]));
+    const changes: RowChanges = { table, added: [], changed: [], removed: [] };
+    rowsOf(after).forEach((row, seq) => {
+      const old = olds.get(row.id);
+      olds.delete(row.id);
+      // Edits keep the rows that they do not touch, so most are passed over here.
+      if (old?.row === row && old.seq === seq && before?.date === after.date) return;
+      const columns = { ...toColumns(row, after.date), seq };
+      if (!old || !before) {
+        changes.added.push({ ...columns, recordId: after.id });
+        return;
+      }
+      const values = differing({ ...toColumns(old.row, before.date), seq: old.seq }, columns);
+      if (Object.keys(values).length > 0) changes.changed.push({ id: row.id, values });
+    });
+    return { ...changes, removed: [...olds.keys()] };
+  };
+
+  return {
+    files: [
+      compare(
+        attachments,
+        (record) => record.attachments,
+        (row) => ({ ...row }),
+      ),
+    ],
+    others: [
+      compare(timeEntries, (record) => record.times, timeColumns),
+      compare(materials, (record) => record.materials, materialColumns),
+      compare(expenses, (record) => record.expenses, expenseColumns),
+      compare(tripSegments, (record) => record.segments, segmentColumns),
+      compare(signatures, ({ signature }) => (signature ? [signature] : []), signatureColumns),
+    ],
+  };
+}
+
+async function removeRows(sql: Sql, changes: RowChanges[]): Promise<void> {
+  for (const { table, removed } of changes) {
+    if (removed.length > 0) await sql.delete(table).where(inArray(table.id, removed));
+  }
+}
+
+async function putRows(sql: Sql, changes: RowChanges[]): Promise<void> {
+  for (const { table, added, changed } of changes) {
+    for (const { id, values } of changed)
+      await sql.update(table).set(values).where(eq(table.id, id));
+    if (added.length > 0) await sql.insert(table).values(added);
+  }
+}
+
+/** Writes the columns that differ between two states. Only the guard may call it. */
+export async function writeDifference(
+  sql: Sql,
+  before: JobRecord | null,
+  after: JobRecord,
+  now: number,
+): Promise<void> {
+  const header = { ...recordColumns(after), updatedAt: now };
+  if (before)
+    await sql
+      .update(records)
+      .set(differing(recordColumns(before), header))
+      .where(eq(records.id, after.id));
+  else await sql.insert(records).values(header);
+
+  // Expenses and signatures point to attachments, which therefore come first and go last.
+  const { files, others } = rowChanges(before, after);
+  await putRows(sql, files);
+  await removeRows(sql, others);
+  await putRows(sql, others);
+  await removeRows(sql, files);
+}

@@ -1,0 +1,31 @@
+import type { Sql } from '@/db/database';
+import { settings } from '@/db/schema';
+import { assertShortEnough } from '@/domain/record/lifecycle';
+import { Refusal } from '@/domain/refusal';
+import type { Settings } from '@/domain/settings';
+
+import type { Workspace } from './workspace';
+
+export type FirstSettings = Pick<Settings, 'currency' | 'unit'> &
+  Partial<Pick<Settings, 'appLock'>>;
+
+/** Null until the first screen has been completed. */
+export async function loadSettings({ db }: Workspace): Promise<Settings | null> {
+  const [row] = await db.read((sql) => sql.select().from(settings));
+  return row ?? null;
+}
+
+export async function readSettings(sql: Sql): Promise<Settings> {
+  const [row] = await sql.select().from(settings);
+  if (!row) throw new Refusal('notFound');
+  return row;
+}
+
+export async function createSettings({ db }: Workspace, first: FirstSettings): Promise<void> {
+  await db.write((sql) => sql.insert(settings).values(first).onConflictDoNothing());
+}
+
+export async function changeSettings({ db }: Workspace, patch: Partial<Settings>): Promise<void> {
+  assertShortEnough([patch.companyName ?? '', patch.homeBase ?? '']);
+  await db.write((sql) => sql.update(settings).set(patch));
+}
