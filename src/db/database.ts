@@ -25,6 +25,8 @@ function queued(connection: SqlConnection): Database {
       const rows = await connection.query(statement, params);
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // Drizzle reads the casing only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
   let lastJob: Promise<unknown> = Promise.resolve();
