@@ -11,3 +11,8 @@ export interface Region {
   hour12: boolean;
   weekStartsOn: Weekday;
 }
+
+/** Android's tags may end in preferences of their own, and Intl throws on a second set. */
+export function withLatinDigits(locale: string): string {
+  return `${locale.split('-u-')[0]}-u-ca-gregory-nu-latn`;
+}

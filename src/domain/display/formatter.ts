@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 import { inUnit, unitFor, type Distance, type DistanceSum, type DistanceUnit } from '../distance';
 import { clockOf, dayOf, type Moment } from '../moments';
-import type { Region } from '../region';
+import { withLatinDigits, type Region } from '../region';
 import type { Language } from '../settings';
 import { showClock, showDistance, showHours, showMoney, showRate, showScaled } from './numbers';
 
@@ -40,7 +40,7 @@ export function createFormatter(region: Region, language: Language, unit: Distan
   const dayFormats: Partial<Record<DayStyle, Intl.DateTimeFormat>> = {};
 
   const day = (value: Day, style: DayStyle = 'medium'): string => {
-    const locale = `${style === 'numeric' ? region.locale : wordLocale}-u-ca-gregory-nu-latn`;
+    const locale = withLatinDigits(style === 'numeric' ? region.locale : wordLocale);
     dayFormats[style] ??= new Intl.DateTimeFormat(locale, {
       ...DAY_STYLES[style],
       timeZone: 'UTC',

@@ -3,13 +3,20 @@ import { minutesInDay } from 'date-fns/constants';
 import { scaleRounded } from '../arithmetic';
 import { minorDigits } from '../currencies';
 import type { Distance } from '../distance';
-import type { Region } from '../region';
+import { withLatinDigits, type Region } from '../region';
+
+/** These write 12,34,567. */
+const LAKH_COUNTRIES = ['IN', 'BD', 'BT', 'NP'];
+
+function groupPlaces({ country }: Region): RegExp {
+  return LAKH_COUNTRIES.includes(country ?? '') ? /\B(?=(\d\d)*\d{3}$)/g : /\B(?=(\d{3})+$)/g;
+}
 
 /** Writes an integer that is scaled by `decimals`, with no float in between. */
 export function showScaled(value: number, decimals: number, region: Region, fewest = 0): string {
   const digits = String(Math.abs(value)).padStart(decimals + 1, '0');
   const split = digits.length - decimals;
-  const whole = digits.slice(0, split).replace(/\B(?=(\d{3})+$)/g, region.groupMark);
+  const whole = digits.slice(0, split).replace(groupPlaces(region), region.groupMark);
   const fraction = digits.slice(split).replace(/0+$/, '').padEnd(fewest, '0');
   return `${value < 0 ? '-' : ''}${whole}${fraction && region.decimalMark}${fraction}`;
 }
@@ -38,7 +45,7 @@ function moneyPattern(currency: string, region: Region): string {
   const key = `${region.locale} ${currency}`;
   const pattern =
     moneyPatterns.get(key) ??
-    new Intl.NumberFormat(`${region.locale}-u-nu-latn`, {
+    new Intl.NumberFormat(withLatinDigits(region.locale), {
       style: 'currency',
       currency,
       minimumFractionDigits: 0,

@@ -13,7 +13,8 @@ export function readClock(text: string, role: 'start' | 'end'): Reading {
   const minute = Number(minuteText);
   if (hourText === undefined || minute > 59) return unreadable('notATime');
   if (half) {
-    if (hour < 1 || hour > 12) return unreadable('notATime');
+    // "17:00 pm" and "0:30 am" say it twice, but leave no doubt.
+    if (half === 'p' ? hour < 1 || hour > 23 : hour > 12) return unreadable('notATime');
     return { value: ((hour % 12) + (half === 'p' ? 12 : 0)) * 60 + minute };
   }
   const value = hour * 60 + minute;

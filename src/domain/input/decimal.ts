@@ -1,4 +1,5 @@
 import { showScaled } from '../display/numbers';
+import { LIMITS } from '../limits';
 import type { Region } from '../region';
 import { plainInput, unreadable, type InputFaultCode, type Reading } from './reading';
 
@@ -54,21 +55,29 @@ function splitDigits(number: string, rules: DecimalRules, region: Region): Digit
   return fraction === '' ? 'unfinished' : { whole: whole.replace(/\D/g, ''), fraction };
 }
 
+/** Without the dots of abbreviations, so that "Rs.50" is 50 and not 0.50. */
+function withoutAbbreviationDots(text: string): string {
+  return text.replace(/([a-z/\u00c0-\u1fff])\./g, '$1');
+}
+
 /** The one parser behind every numeric field. */
 export function readDecimal(text: string, rules: DecimalRules, region: Region): Reading {
+  if (text.length > LIMITS.nameLength) return unreadable('notANumber');
   // "12,-" is how a round price is written in much of Europe.
-  const plain = plainInput(text).replace(/(\d)[.,]--?(?=\D*$)/, '$1');
+  const plain = withoutAbbreviationDots(plainInput(text)).replace(/(\d)[.,]--?(?=\D*$)/, '$1');
   if (plain === '') return { value: null };
+  if (plain === '-') return unreadable('unfinished');
   const [, outerSign = '', before, innerSign = '', number, after] =
     NUMBER_WITH_UNIT.exec(plain) ?? [];
   if (!number || (outerSign && innerSign) || (before && after)) return unreadable('notANumber');
 
-  const unit = (before || after)?.replace(/\.$/, '');
-  if (unit && !rules.units?.includes(unit)) {
+  const unit = before || after;
+  if (unit && !rules.units?.map(withoutAbbreviationDots).includes(unit)) {
     return unreadable(rules.isOtherUnit?.(unit) ? 'wrongUnit' : 'notANumber');
   }
 
-  const digits = splitDigits(number, rules, region);
+  // An odometer shows leading zeros, and people copy them.
+  const digits = splitDigits(number.replace(/^0+(?=\d)/, ''), rules, region);
   if (typeof digits === 'string') return unreadable(digits);
   const fraction = digits.fraction.replace(/0+$/, '');
   if (fraction.length > rules.decimals) {

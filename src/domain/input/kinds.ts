@@ -1,3 +1,5 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import { CURRENCIES, minorDigits } from '../currencies';
 import { currencySign, showClock, showScaled } from '../display/numbers';
 import type { DistanceUnit } from '../distance';
@@ -5,7 +7,7 @@ import { LIMITS } from '../limits';
 import type { Region } from '../region';
 import { readClock } from './clock';
 import { readDecimal, type DecimalRules } from './decimal';
-import { plainInput, type Reading } from './reading';
+import { plainInput, unreadable, type Reading } from './reading';
 
 /** A kind of typed value: how it is read, how it is shown again, and which keys it needs. */
 export interface ValueKind {
@@ -17,6 +19,15 @@ export interface ValueKind {
 const UNIT_WORDS: Record<DistanceUnit, string[]> = {
   km: ['km', 'kms', 'kilometer', 'kilometers', 'kilometre', 'kilometres'],
   mi: ['mi', 'mile', 'miles', 'meile', 'meilen'],
+};
+
+/** What people write for a currency, whatever sign their region prints. */
+const CURRENCY_WORDS: Record<string, string[]> = {
+  EUR: ['€', 'euro', 'euros'],
+  USD: ['$', 'dollar', 'dollars'],
+  GBP: ['£', 'pound', 'pounds'],
+  CHF: ['fr', 'sfr', 'franken'],
+  INR: ['₹', 'rs'],
 };
 
 function distanceWords(unit: DistanceUnit): Pick<DecimalRules, 'units' | 'isOtherUnit'> {
@@ -58,7 +69,12 @@ export function moneyKind(currency: string): ValueKind {
       sign: 'any',
       largest: LIMITS.amount,
       // "US$" is also typed as "$".
-      units: [currency.toLowerCase(), sign.replace(/\.$/, ''), sign.replace(/^[a-z]+/, '')],
+      units: [
+        currency.toLowerCase(),
+        sign,
+        sign.replace(/^[a-z]+/, ''),
+        ...(CURRENCY_WORDS[currency] ?? []),
+      ],
       isOtherUnit: (word) => /[$€£¥₹]/.test(word) || CURRENCIES.includes(word.toUpperCase()),
     };
   };
@@ -92,16 +108,26 @@ const minutesKind = decimalKind({
   units: ['min', 'mins', 'minute', 'minutes', 'minuten', 'm'],
 });
 
+const HOURS_AND_MINUTES =
+  /^(\d{1,2}) ?(?:h|hr|std\.?|(?::|h|hr|std\.?) ?([0-5]\d)(?: ?(?:min|m|h))?)$/;
+
 /** Minutes, also typed as 0:45 or 1h. */
 export const breakKind: ValueKind = {
   ...minutesKind,
   read: (text, region) => {
-    const [, hours, minutes = '0'] =
-      /^(\d{1,2}) ?(?:h|[:h] ?([0-5]\d))$/.exec(plainInput(text)) ?? [];
+    const plain = plainInput(text);
+    // "1.00" is far more likely an hour than a minute.
+    if (/^\d[.,]00?$/.test(plain)) return unreadable('wholeNumbersOnly');
+    const [, hours, minutes = '0'] = HOURS_AND_MINUTES.exec(plain) ?? [];
     return minutesKind.read(hours ? String(Number(hours) * 60 + Number(minutes)) : text, region);
   },
 };
 
 export function clockKind(role: 'start' | 'end'): ValueKind {
-  return { read: (text) => readClock(text, role), show: showClock, keys: 'digits' };
+  return {
+    read: (text) => readClock(text, role),
+    // As "00:00", the end of the day would be read back as its beginning.
+    show: (minutes, region) => (minutes === minutesInDay ? '24:00' : showClock(minutes, region)),
+    keys: 'digits',
+  };
 }

@@ -25,14 +25,26 @@ export function unreadable(code: InputFaultCode, params?: InputFault['params']):
   return { value: null, fault: { code, params } };
 }
 
+/** The code points of zero in the scripts that phones put on their number pads. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
+
+function latinDigit(character: string): string {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+  return zero ? String(code - zero) : character;
+}
+
 /** Evens out what keyboards and pasted text vary: digit shapes, spaces, dashes and case. */
 export function plainInput(text: string): string {
+  // Normalising would turn "12²", a long press on the 2, into 122.
   return text
+    .replace(/[¹²³⁰⁴-⁹]/g, '^$&')
     .replace(/[’ʼ´`٬]/g, "'")
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u202a-\u202e\u061c]/g, '')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, ',')
+    .replace(/[\u0660-\u1049]/g, latinDigit)
+    .replace(/٫/g, '.')
+    .replace(/،/g, ',')
     .replace(/[−–—]/g, '-')
     .replace(/\s+/g, ' ')
     .trim()
