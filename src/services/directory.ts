@@ -194,6 +194,8 @@ export async function deleteEntry({ db }: Workspace, entry: DirectoryEntry): Pro
   await db.write(async (sql) => {
     const uses = await countUses(sql, entry);
     if (uses > 0) throw new Refusal('inUse', { count: uses });
+    // The locks of a vehicle without any record protect nothing.
+    await sql.delete(periodLocks).where(eq(periodLocks.vehicleId, entry.id));
     await sql.delete(TABLES[entry.kind]).where(eq(TABLES[entry.kind].id, entry.id));
   });
 }

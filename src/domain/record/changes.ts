@@ -126,9 +126,9 @@ function entriesOf(record: JobRecord, directory: Directory): [ChangedEntity, Ent
 }
 
 /** Clock times that only moved along with the date are covered by the date's own change. */
-function comparable(entry: Entry, field: ChangedField, day: string): string {
+function comparable(entry: Entry, field: ChangedField, movedDay: string | null): string {
   const parts = (entry.values[field] ?? []).map((value) =>
-    value.kind === 'time' ? minutesInto(day, value.moment) : value,
+    value.kind === 'time' && movedDay ? minutesInto(movedDay, value.moment) : value,
   );
   return JSON.stringify([parts, entry.links?.[field]]);
 }
@@ -145,12 +145,13 @@ function entityChanges(
     entityId: entry.id,
     subject: entry.subject,
   });
+  const [oldDay, newDay] = before.date === after.date ? [null, null] : [before.date, after.date];
   const changes = olds.flatMap((old): Change[] => {
     const now = byId(news, old.id);
     if (!now)
       return [{ ...about(old), kind: 'remove', field: 'row', oldValue: whole(old), newValue: [] }];
     return (Object.keys(now.values) as ChangedField[])
-      .filter((field) => comparable(old, field, before.date) !== comparable(now, field, after.date))
+      .filter((field) => comparable(old, field, oldDay) !== comparable(now, field, newDay))
       .map((field) => ({
         ...about(old),
         kind: 'edit',

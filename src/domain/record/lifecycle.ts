@@ -1,5 +1,6 @@
 import type { Day } from '../days';
 import { hasBothReadings } from '../distance';
+import { sameData } from '../equality';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import { fold, tidyLine } from '../text';
@@ -70,7 +71,7 @@ export function tidied(draft: JobRecord): JobRecord {
 }
 
 export function sameContent(a: JobRecord, b: JobRecord): boolean {
-  return JSON.stringify(tidied(a)) === JSON.stringify(tidied(b));
+  return sameData(tidied(a), tidied(b));
 }
 
 function typedLines(record: JobRecord): string[] {

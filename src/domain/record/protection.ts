@@ -1,5 +1,6 @@
 import { monthOf } from '../days';
 import { byId, isStrictOn, type Directory, type PeriodLock } from '../directory';
+import { sameData } from '../equality';
 import type { JobRecord, Segment } from './types';
 
 export function lockedSegments(record: JobRecord, locks: readonly PeriodLock[]): Segment[] {
@@ -15,13 +16,11 @@ export function breaksLock(
   after: JobRecord | null,
   locks: readonly PeriodLock[],
 ): boolean {
-  const locked = (record: JobRecord | null): string =>
-    JSON.stringify(
-      record
-        ? lockedSegments(record, locks).map((segment) => [record.date, record.voidedAt, segment])
-        : [],
-    );
-  return locked(before) !== locked(after);
+  const locked = (record: JobRecord | null): unknown[] =>
+    record
+      ? lockedSegments(record, locks).map((segment) => [record.date, record.voidedAt, segment])
+      : [];
+  return !sameData(locked(before), locked(after));
 }
 
 /** How a record may leave the books. */

@@ -1,7 +1,7 @@
 import { byId, type Vehicle } from '../directory';
 import { convertDistance, segmentDistance, type DistanceUnit } from '../distance';
 import { fold, isBlank } from '../text';
-import { addRow } from './rows';
+import { addRow, unreadKey } from './rows';
 import type { JobRecord, Segment } from './types';
 
 /** What carries over from one drive to another. Readings never do. */
@@ -152,6 +152,7 @@ export function knownWay(
   segments: readonly Segment[],
   { from, to }: Pick<Route, 'from' | 'to'>,
 ): Route | undefined {
+  if (isBlank(from) || isBlank(to)) return undefined;
   return segments
     .map(routeOf)
     .reverse()
@@ -173,6 +174,7 @@ export function vehicleChange(
   const earlier = record.segments.slice(0, record.segments.indexOf(segment));
   const wasSuggested =
     segment.odoEnd === null &&
+    !(unreadKey(segment.id, 'odoStart') in record.unread) &&
     [null, startReading(earlier, segment.vehicleId, context)].includes(segment.odoStart);
   const { distance, unit } = inVehicle(segment, vehicleId, context);
   return {

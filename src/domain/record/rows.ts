@@ -58,7 +58,7 @@ export function patchRow<List extends RowList>(
 
 export function moveRow(record: JobRecord, list: RowList, from: number, to: number): JobRecord {
   const rows = [...record[list]];
-  if (from === to || to < 0 || to >= rows.length) return record;
+  if (from === to || !rows[from] || !rows[to]) return record;
   rows.splice(to, 0, ...rows.splice(from, 1));
   return { ...record, [list]: rows };
 }

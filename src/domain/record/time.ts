@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
 
 import { daysFrom, type Day } from '../days';
+import { readClock } from '../input/clock';
 import { clockOf, dayOf, momentOn, zoneOf, type Moment, type Zone } from '../moments';
 import { addRow, patchRow, unreadKey, withUnread } from './rows';
 import type { JobRecord, TimeEntry } from './types';
@@ -94,14 +95,12 @@ export function moveToDate(record: JobRecord, date: Day, zone: Zone): JobRecord 
   for (const entry of record.times) {
     for (const which of ['start', 'end'] as const) {
       const moment = entry[which];
-      if (!moment) continue;
-      moved = setClock(
-        moved,
-        entry.id,
-        which,
-        minutesInto(record.date, moment),
-        entryZone(entry, zone),
-      );
+      // A time that a clock change skipped on the old date may exist on the new one.
+      const minutes = moment
+        ? minutesInto(record.date, moment)
+        : readClock(record.unread[unreadKey(entry.id, which)] ?? '', which).value;
+      if (minutes === null) continue;
+      moved = setClock(moved, entry.id, which, minutes, entryZone(entry, zone));
     }
   }
   return moved;

@@ -23,6 +23,7 @@ export function workedMs({ start, timer }: TimedEntry, now: number): number {
 }
 
 export function startTimer(record: JobRecord, id: string, now: Moment): JobRecord {
+  if (timedEntry(record)) return record;
   const timer = { pausedAt: null, pausedMs: 0 };
   return addRow(record, 'times', { ...blankTimeEntry(id), start: now, timer });
 }
@@ -40,7 +41,7 @@ export function resumeTimer(record: JobRecord, now: Moment): JobRecord {
   return patchRow(record, 'times', entry.id, { timer });
 }
 
-/** Leaves an ordinary entry in whole minutes, whose break is the time spent paused. */
+/** Leaves an ordinary entry in whole minutes, with the time spent paused added to its break. */
 export function stopTimer(record: JobRecord, now: Moment): JobRecord {
   const entry = timedEntry(record);
   if (!entry) return record;
@@ -48,6 +49,7 @@ export function stopTimer(record: JobRecord, now: Moment): JobRecord {
   // The phone's clock may have been set back while the timer ran.
   const end = now.at < start.at ? start : wholeMinute(now);
   const paused = Math.round(pausedSoFar(entry.timer, now.at) / millisecondsInMinute);
-  const breakMin = Math.min(paused, spanMinutes({ start, end }) ?? 0) || null;
+  const breakMin =
+    Math.min((entry.breakMin ?? 0) + paused, spanMinutes({ start, end }) ?? 0) || null;
   return patchRow(record, 'times', entry.id, { start, end, breakMin, timer: null });
 }

@@ -28,6 +28,10 @@ interface Scope {
 
 // Beside max(), SQLite fills a group's other columns from that same row: here, the latest use.
 const latest = max(raw`${records.date} || ${records.createdAt}`);
+// A draft that has no distance yet must not hide the route.
+const latestMeasured = max(
+  raw`(${tripSegments.distanceMilli} IS NOT NULL OR (${tripSegments.odoEnd} > ${tripSegments.odoStart}) IS TRUE) || ${records.date} || ${records.createdAt}`,
+);
 
 function toPhrases<Row extends { text: string }>(rows: Row[]): (Row & Phrase)[] {
   const phrases = rows.map((row) => ({ ...row, text: row.text.trim(), key: fold(row.text) }));
@@ -41,7 +45,7 @@ async function readDriving(
   const ways = await sql
     .select({
       segment: tripSegments,
-      latest,
+      latestMeasured,
       score,
       clientIds: raw<string | null>`group_concat(DISTINCT ${records.clientId})`,
     })

@@ -3,6 +3,7 @@ import { and, desc, eq, gte, lte, sql as raw, type SQL } from 'drizzle-orm';
 import type { Sql } from '@/db/database';
 import { clients, projects, records, tripSegments } from '@/db/schema';
 import type { Day } from '@/domain/days';
+import { LIMITS } from '@/domain/limits';
 import type { RecordFilter } from '@/domain/listing';
 import { foldedWords } from '@/domain/text';
 
@@ -40,8 +41,9 @@ export function matchesFilter({
 
 /** Every word must stand in the record, its client's name or its project's name. */
 export function matchesSearch(search: string): SQL | undefined {
+  // SQLite refuses a query with a thousand conditions, which a pasted page of text would make.
   return and(
-    ...foldedWords(search).map(
+    ...foldedWords(search.slice(0, LIMITS.nameLength)).map(
       (word) => raw`(instr(${records.searchText}, ${word})
         OR ${records.clientId} IN (SELECT id FROM ${clients} WHERE instr(${clients.searchText}, ${word}))
         OR ${records.projectId} IN (SELECT id FROM ${projects} WHERE instr(${projects.searchText}, ${word})))`,

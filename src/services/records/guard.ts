@@ -5,6 +5,7 @@ import { periodLocks, records, timeEntries, vehicles } from '@/db/schema';
 import { monthOf } from '@/domain/days';
 import { assertWithinLimits } from '@/domain/record/lifecycle';
 import { breaksLock, removalOf } from '@/domain/record/protection';
+import { signState } from '@/domain/record/signing';
 import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
@@ -64,12 +65,10 @@ async function assertTimerAllows(
   after: JobRecord,
 ): Promise<void> {
   if (!timedEntry(after)) return;
-  if (
-    after.signature &&
-    after.signature.id !== before?.signature?.id &&
-    before &&
-    timedEntry(before)
-  ) {
+  // A timer that was started after signing leaves the signature changed, which is allowed.
+  const isSignedRunning =
+    after.signature?.id !== before?.signature?.id && signState(after) === 'signed';
+  if (isSignedRunning || after.times.filter(({ timer }) => timer).length > 1) {
     throw new Refusal('timerRunning');
   }
   const others = await sql

@@ -1,0 +1,64 @@
+import { aRecord, signedBy, TODAY } from '../../../test/builders';
+import { BERLIN, localMoment, minutesOf } from '../../../test/zones';
+import { momentAt } from '../moments';
+import { findProblems } from './problems';
+import { patchRow } from './rows';
+import { endsLater, setClock, shiftsOf } from './time';
+import { pauseTimer, resumeTimer, startTimer, stopTimer, timedEntry, workedMs } from './timer';
+import { recordTotals } from './totals';
+
+const at = (clock: string) => localMoment(`${TODAY} ${clock}`);
+const running = startTimer(aRecord({ clientId: 'client' }), 'entry', at('08:00'));
+
+it('adds pauses to the break, also one that was never resumed', () => {
+  const resumed = resumeTimer(pauseTimer(running, at('10:00')), at('10:15'));
+  const paused = pauseTimer(pauseTimer(resumed, at('12:00')), at('12:10'));
+  expect(workedMs(timedEntry(paused)!, at('12:20').at)).toBe(225 * 60_000);
+  expect(shiftsOf(stopTimer(paused, at('12:30')))).toEqual([
+    { start: 480, end: 750, breakMin: 45 },
+  ]);
+});
+
+it('keeps a break that was typed while it ran', () => {
+  const paused = pauseTimer(patchRow(running, 'times', 'entry', { breakMin: 30 }), at('12:00'));
+  expect(stopTimer(paused, at('12:10')).times[0].breakMin).toBe(40);
+});
+
+it('starts once on a double tap', () => {
+  expect(startTimer(running, 'other', at('08:00'))).toBe(running);
+});
+
+it('leaves hours that agree with the clock times it shows', () => {
+  const started = startTimer(aRecord(), 'entry', momentAt(at('08:00').at + 50_000, BERLIN));
+  const stopped = stopTimer(started, momentAt(at('09:00').at + 10_000, BERLIN));
+  expect(recordTotals(stopped).minutes).toBe(60);
+});
+
+it('ends on the next day when it is stopped past midnight', () => {
+  const stopped = stopTimer(running, at('25:00'));
+  expect([stopped.date, endsLater(stopped, stopped.times[0])]).toEqual([TODAY, true]);
+});
+
+it('never ends before it began when the clock was set back', () => {
+  expect(shiftsOf(stopTimer(running, at('07:00')))).toEqual([
+    { start: 480, end: 480, breakMin: null },
+  ]);
+});
+
+it('keeps the second occurrence of a repeated time when the other end is edited', () => {
+  const started = startTimer(
+    aRecord({ date: '2026-10-25' }),
+    'entry',
+    localMoment('2026-10-25 01:00'),
+  );
+  const stopped = stopTimer(started, momentAt(Date.parse('2026-10-25T01:30Z'), BERLIN));
+  expect(recordTotals(stopped).minutes).toBe(150);
+  expect(
+    recordTotals(setClock(stopped, 'entry', 'start', minutesOf('00:30'), BERLIN)).minutes,
+  ).toBe(180);
+});
+
+it('must be stopped before signing or Finalize', () => {
+  expect(findProblems(running)).toMatchObject([{ code: 'timerRunning' }]);
+  expect(() => signedBy('Signer', running)).toThrow('timerRunning');
+});

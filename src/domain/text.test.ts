@@ -1,0 +1,17 @@
+import { fold, matching } from './text';
+
+it.each([
+  ['Müller', 'muller'],
+  ['Mu\u0308ller', 'muller'],
+  ['Łódź', 'lodz'],
+  ['ИВАНОВ', 'иванов'],
+  ['  Große   Straße ', 'grosse strasse'],
+  ['İzmir', 'izmir'],
+  ['O’Brien', "o'brien"],
+])('compares %j as %j', (text, folded) => expect(fold(text)).toBe(folded));
+
+it('matches every typed word, and puts what begins with them first', () => {
+  const names = ['Bäckerei Müller', 'Meier', 'Müller Bau'];
+  expect(matching(names, 'muller', fold)).toEqual(['Müller Bau', 'Bäckerei Müller']);
+  expect(matching(names, 'MÜL back', fold)).toEqual(['Bäckerei Müller']);
+});
