@@ -60,7 +60,10 @@ test('a write refused for lack of room succeeds once there is room', async ({
   const lengths = () =>
     notes.evaluate(async (n) => (await n.bodies()).map((body) => String(body).length));
 
-  await expect(addLongNote()).rejects.toThrow('disk');
+  await expect(addLongNote()).rejects.toThrow('disk I/O error');
+  expect(await lengths()).toEqual([6]);
+  const overflow = notes.evaluate((n) => n.execute(`BEGIN; ${twins.OVERFLOW_THE_CACHE}; COMMIT`));
+  await expect(overflow).rejects.toThrow('disk I/O error');
   expect(await lengths()).toEqual([6]);
 
   await devtools.send('Storage.overrideQuotaForOrigin', { origin });

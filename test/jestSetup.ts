@@ -18,4 +18,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Android's date and time dialogs. They are dismissed at once, unless a test answers them through
+// `@react-native-community/datetimepicker/jest`.
+const dismissedDialog = {
+  open: async () => ({ action: 'dismissedAction' }),
+  dismiss: async () => true,
+};
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    __esModule: true,
+    default: dismissedDialog,
+  }));
+}
+
 afterAll(freshDevice);

@@ -2,7 +2,7 @@ import { deleteDB } from 'idb';
 
 import type { EncryptedDatabases, SqlConnection } from './contracts';
 import { keyedConnection, keyPragma } from './keyedConnection';
-import { openWasmConnection } from './wasmConnection';
+import { openWasmConnection, STORAGE_FAULT } from './wasmConnection';
 
 /** Each SQLite file has an IndexedDB database to itself. */
 function storageName(name: string): string {
@@ -38,7 +38,7 @@ function reopeningAfterFault(
     try {
       return await task(current);
     } catch (error) {
-      if (String(error).includes('disk I/O error')) {
+      if (String(error).includes(STORAGE_FAULT)) {
         const faulty = current;
         current = null;
         foreignKeys = Number((await faulty.query('PRAGMA foreign_keys', []))[0]?.[0]);

@@ -2,6 +2,8 @@ import { SQLITE_IOERR_LOCK } from '@journeyapps/wa-sqlite';
 import { IDBBatchAtomicVFS } from '@journeyapps/wa-sqlite/src/examples/IDBBatchAtomicVFS.js';
 
 interface LockingStorage extends SQLiteVFS {
+  /** Set once IndexedDB has refused a request. */
+  lastError: unknown;
   jLock(file: number, level: number): Promise<number>;
   jUnlock(file: number, level: number): Promise<number>;
 }
@@ -15,7 +17,7 @@ const BatchAtomicStorage = IDBBatchAtomicVFS as unknown as {
 const LOCK_TIMEOUT_MS = 5000;
 
 /** SQLite's files as blocks in the IndexedDB database `name`. A transaction is stored whole or not at all. */
-export async function openBlockStorage(name: string, wasm: unknown): Promise<SQLiteVFS> {
+export async function openBlockStorage(name: string, wasm: unknown): Promise<LockingStorage> {
   const storage = await BatchAtomicStorage.create(name, wasm, { lockTimeout: LOCK_TIMEOUT_MS });
   const { jLock, jUnlock } = BatchAtomicStorage.prototype;
   const webLocks: LockingStorage = Object.getPrototypeOf(BatchAtomicStorage.prototype);

@@ -5,6 +5,9 @@ import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.wasm';
 import type { SqlConnection, SqlValue } from './contracts';
 import { openBlockStorage } from './wasmBlockStorage';
 
+/** SQLite's own words for storage that fails. */
+export const STORAGE_FAULT = 'disk I/O error';
+
 // wa-sqlite's own decoder drops a leading byte-order mark.
 const utf8 = new TextDecoder('utf-8', { ignoreBOM: true });
 
@@ -51,10 +54,17 @@ export async function openWasmConnection(storageName: string): Promise<SqlConnec
     return rows;
   }
 
+  function query(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
+    return run(sql, params).catch((error: unknown) => {
+      // SQLite takes a page that the storage failed to deliver for a damaged database.
+      throw storage.lastError ? new Error(STORAGE_FAULT, { cause: error }) : error;
+    });
+  }
+
   return {
-    query: run,
+    query,
     async execute(script): Promise<void> {
-      await run(script, []);
+      await query(script, []);
     },
     async close(): Promise<void> {
       try {
