@@ -4,7 +4,10 @@ import rules from './migrations/0000_rules.sql';
 import tables from './migrations/0000_tables.sql';
 import { inTransaction } from './transaction';
 
-/** Entry n takes a database from version n to version n + 1. */
+/**
+ * Entry n takes a database from version n to version n + 1. Babel inlines the SQL and caches the
+ * result by this file alone, so clear Metro's and Jest's caches after changing it.
+ */
 const MIGRATIONS: readonly string[] = [tables + rules];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -21,9 +21,11 @@ import {
 } from '@/domain/directory';
 import { textValue, type Change } from '@/domain/record/history';
 import { assertShortEnough } from '@/domain/record/lifecycle';
+import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { fold, isBlank, tidyLine } from '@/domain/text';
 
+import { matchesFilter } from './records/filters';
 import { appendHistory } from './records/history';
 import type { Workspace } from './workspace';
 
@@ -46,6 +48,17 @@ export async function readDirectory(sql: Sql): Promise<Directory> {
     projects: await sql.select().from(projects).orderBy(projects.searchText),
     vehicles: await sql.select().from(vehicles).orderBy(vehicles.name),
     locks: await sql.select().from(periodLocks),
+  };
+}
+
+/** Only the entries that these records point to, however many the years have added. */
+export async function readNamedBy(sql: Sql, named: JobRecord[]): Promise<Omit<Directory, 'locks'>> {
+  const clientIds = named.flatMap(({ clientId }) => clientId ?? []);
+  const projectIds = named.flatMap(({ projectId }) => projectId ?? []);
+  return {
+    clients: await sql.select().from(clients).where(inArray(clients.id, clientIds)),
+    projects: await sql.select().from(projects).where(inArray(projects.id, projectIds)),
+    vehicles: await sql.select().from(vehicles),
   };
 }
 
@@ -94,7 +107,7 @@ async function noteRename(
   [before, after]: [string | undefined, string],
 ): Promise<void> {
   if (before === undefined || before === after) return;
-  if ((await countUses(sql, entry, eq(records.status, 'final'))) === 0) return;
+  if ((await countUses(sql, entry, matchesFilter({ status: 'final' }))) === 0) return;
   const change: Change = {
     kind: 'edit',
     entity: entry.kind,

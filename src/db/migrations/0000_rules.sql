@@ -16,6 +16,11 @@ BEGIN SELECT RAISE(ABORT, 'a final record stays final'); END;
 CREATE TRIGGER history_is_fixed BEFORE UPDATE ON corrections
 BEGIN SELECT RAISE(ABORT, 'history is append-only'); END;
 
+-- REPLACE would overwrite an entry without firing either of the other two triggers.
+CREATE TRIGGER history_is_not_replaced BEFORE INSERT ON corrections
+WHEN EXISTS (SELECT 1 FROM corrections WHERE id = NEW.id)
+BEGIN SELECT RAISE(ABORT, 'history is append-only'); END;
+
 -- An entry goes only after what it is about: its record, or the thing that was renamed.
 CREATE TRIGGER history_stays BEFORE DELETE ON corrections
 WHEN EXISTS (SELECT 1 FROM records WHERE id = OLD.record_id)

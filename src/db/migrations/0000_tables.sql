@@ -94,6 +94,7 @@ CREATE INDEX `records_by_client` ON `records` (`client_id`,`date`,`created_at`);
 CREATE INDEX `records_by_project` ON `records` (`project_id`,`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `records_by_type` ON `records` (`type`,`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `records_by_status` ON `records` (`status`,`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `records_signed_for_client` ON `records` (`client_id`,`date`,`created_at`) WHERE sign_state <> 'unsigned';--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`record_id` text,

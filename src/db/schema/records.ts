@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { foreignKey, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -49,6 +50,9 @@ export const records = sqliteTable(
     index('records_by_project').on(table.projectId, table.date, table.createdAt),
     index('records_by_type').on(table.type, table.date, table.createdAt),
     index('records_by_status').on(table.status, table.date, table.createdAt),
+    index('records_signed_for_client')
+      .on(table.clientId, table.date, table.createdAt)
+      .where(sql`sign_state <> 'unsigned'`),
   ],
 );
 

@@ -14,6 +14,8 @@ import { photosOf } from './rows';
 import { minutesInto } from './time';
 import type { JobRecord } from './types';
 
+type Names = Omit<Directory, 'locks'>;
+
 /** A record's header or one of its rows, as the history sees it. */
 interface Entry {
   id: string;
@@ -27,7 +29,7 @@ function part<Value>(value: Value | null, toPart: (value: Value) => HistoryPart)
   return value === null ? [] : [toPart(value)];
 }
 
-function entriesOf(record: JobRecord, directory: Directory): [ChangedEntity, Entry[]][] {
+function entriesOf(record: JobRecord, directory: Names): [ChangedEntity, Entry[]][] {
   const { id, clientId, projectId, currency, signature } = record;
   const money = (value: number | null): HistoryValue =>
     part(value, (minor) => ({ kind: 'money', minor, currency }));
@@ -191,11 +193,7 @@ function entityChanges(
 }
 
 /** Every difference between two states of a record, as the history will keep it. */
-export function changesBetween(
-  before: JobRecord,
-  after: JobRecord,
-  directory: Directory,
-): Change[] {
+export function changesBetween(before: JobRecord, after: JobRecord, directory: Names): Change[] {
   const olds = new Map(entriesOf(before, directory));
   return entriesOf(after, directory).flatMap(([entity, news]) =>
     entityChanges(entity, olds.get(entity) ?? [], news, [before, after]),

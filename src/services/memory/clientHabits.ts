@@ -1,4 +1,4 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql as raw } from 'drizzle-orm';
 
 import { records, signatures, timeEntries } from '@/db/schema';
 import { shiftDay } from '@/domain/days';
@@ -20,6 +20,8 @@ export interface ClientQuery {
 const RECENT_JOBS = 12;
 /** An entry that began this many days earlier may still be running. */
 const LONGEST_SHIFT_DAYS = 3;
+/** Worded as its index is, which spares a walk through the records of a client who never signs. */
+const IS_SIGNED = raw`${records.signState} <> 'unsigned'`;
 
 export function loadClientHabits(
   { db }: Workspace,
@@ -35,12 +37,13 @@ export function loadClientHabits(
         .limit(RECENT_JOBS);
       return rows.map(({ id }) => id);
     };
-    const ids = new Set([...(projectId ? await recentIds(projectId) : []), ...(await recentIds())]);
+    // Whatever the project adds is older than the rest, so the order stays newest first.
+    const ids = new Set([...(await recentIds()), ...(projectId ? await recentIds(projectId) : [])]);
     const [signed] = await sql
       .select({ name: signatures.signerName })
       .from(records)
       .crossJoin(signatures)
-      .where(and(eq(records.clientId, clientId), eq(signatures.recordId, records.id)))
+      .where(and(eq(records.clientId, clientId), IS_SIGNED, eq(signatures.recordId, records.id)))
       .orderBy(...NEWEST_FIRST)
       .limit(1);
     return {

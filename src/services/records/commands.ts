@@ -6,7 +6,7 @@ import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { isBlank, tidyLine } from '@/domain/text';
 
-import { readDirectory } from '../directory';
+import { readNamedBy } from '../directory';
 import type { Workspace } from '../workspace';
 import { commitRecord } from './guard';
 import { appendHistory } from './history';
@@ -67,7 +67,7 @@ export function correctRecord(
       voidedAt,
     };
     const problems = findProblems(after);
-    const changes = changesBetween(before, after, await readDirectory(sql));
+    const changes = changesBetween(before, after, await readNamedBy(sql, [before, after]));
     if (problems.length > 0 || changes.length === 0) return { record: before, problems };
     const at = clock.now();
     await commitRecord(sql, { intent: 'correct', before, after }, at.at);

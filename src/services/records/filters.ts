@@ -45,8 +45,8 @@ export function matchesSearch(search: string): SQL | undefined {
   return and(
     ...foldedWords(search.slice(0, LIMITS.nameLength)).map(
       (word) => raw`(instr(${records.searchText}, ${word})
-        OR ${records.clientId} IN (SELECT id FROM ${clients} WHERE instr(${clients.searchText}, ${word}))
-        OR ${records.projectId} IN (SELECT id FROM ${projects} WHERE instr(${projects.searchText}, ${word})))`,
+        OR instr((SELECT search_text FROM ${clients} WHERE id = ${records.clientId}), ${word})
+        OR instr((SELECT search_text FROM ${projects} WHERE id = ${records.projectId}), ${word}))`,
     ),
   );
 }

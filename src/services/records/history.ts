@@ -41,7 +41,8 @@ export async function readHistory(sql: Sql, record: JobRecord): Promise<Correcti
   const named = [record.clientId, record.projectId, ...record.segments.map((row) => row.vehicleId)];
   const renames = and(
     inArray(corrections.entityId, [...new Set(named.filter((id) => id !== null))]),
-    isNull(corrections.recordId),
+    // The plus keeps SQLite on the index of what was renamed.
+    isNull(raw`+${corrections.recordId}`),
     gte(corrections.at, record.finalizedAt ?? Number.MAX_SAFE_INTEGER),
   );
   const rows = await sql

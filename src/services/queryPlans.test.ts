@@ -1,0 +1,116 @@
+/** SQLite plans without statistics here, so a small database shows the plans of a large one. */
+import { moveToDate } from '@/domain/record/time';
+import type { RecordFilter } from '@/domain/listing';
+
+import { watchedWorkspace, type Statement } from '../../test/sqlLog';
+import {
+  addClient,
+  addFinal,
+  addProject,
+  addVehicle,
+  aMaterial,
+  anExpense,
+  aRecord,
+  aSegment,
+  aTimeEntry,
+  freshWorkspace,
+  signedBy,
+  TODAY,
+} from '../../test/workspace';
+import { BERLIN } from '../../test/zones';
+import { loadUseCount, saveClient, saveProject, saveVehicle } from './directory';
+import { loadClientHabits, loadNearbyEntries } from './memory/clientHabits';
+import { findWay, loadTripContext } from './memory/driving';
+import { loadHabits } from './memory/habits';
+import { findMaterials, findPlaces } from './memory/olderPhrases';
+import { correctRecord, deleteRecord } from './records/commands';
+import { loadHistory } from './records/history';
+import { listRecords, markDays, tallyRecords } from './records/lists';
+import { loadTimedRecord } from './records/read';
+import { repeatRecord } from './records/repeat';
+
+const plans: [Statement, string[]][] = [];
+
+beforeAll(async () => {
+  const statements: Statement[] = [];
+  const workspace = await watchedWorkspace(await freshWorkspace(), (next) => statements.push(next));
+  const clientId = await addClient(workspace);
+  const projectId = await addProject(workspace, clientId);
+  const vehicleId = await addVehicle(workspace);
+  const day = aRecord({
+    clientId,
+    projectId,
+    segments: [aSegment({ vehicleId })],
+    times: [aTimeEntry('08:00', '12:00')],
+    materials: [aMaterial()],
+    expenses: [anExpense()],
+  });
+  const final = await addFinal(workspace, signedBy('Signer', day));
+  const open = { recordId: 'new', date: TODAY };
+  await correctRecord(workspace, moveToDate(final, '2026-03-09', BERLIN), 'Typo');
+  await loadHistory(workspace, final.id);
+  await loadTimedRecord(workspace);
+  await loadHabits(workspace, 'new');
+  await loadClientHabits(workspace, { ...open, clientId, projectId });
+  await loadNearbyEntries(workspace, open);
+  await loadTripContext(workspace, open);
+  await findWay(workspace, { ...open, from: 'a', to: 'b' });
+  await findPlaces(workspace, { ...open, typed: 's' });
+  await findMaterials(workspace, { ...open, typed: 'c' });
+  await saveClient(workspace, { id: clientId, name: 'New', address: '', contactNote: '' });
+  await saveProject(workspace, { id: projectId, clientId, name: 'New', code: '' });
+  await saveVehicle(workspace, {
+    id: vehicleId,
+    name: 'New',
+    plate: '',
+    startOdo: null,
+    unit: 'km',
+    isDefault: true,
+  });
+  await loadUseCount(workspace, { kind: 'vehicle', id: vehicleId });
+  await deleteRecord(workspace, (await repeatRecord(workspace, final.id)).id);
+  const filters: RecordFilter[] = [
+    {},
+    { clientId },
+    { clientId, projectId },
+    { type: 'trip' },
+    { status: 'draft' },
+    { status: 'final' },
+    { vehicleId },
+    { clientId, type: 'trip', status: 'draft' },
+  ];
+  for (const filter of filters) {
+    const month = { ...filter, from: '2026-03-01', to: '2026-03-31' };
+    await listRecords(workspace, { filter });
+    await listRecords(workspace, { filter: month, search: 'word' }, TODAY);
+    await tallyRecords(workspace, month);
+    await markDays(workspace, month);
+  }
+  for (const statement of statements) {
+    plans.push([statement, await workspace.plan(statement)]);
+  }
+});
+
+const statementsWith = (step: RegExp) =>
+  plans.filter(([, plan]) => plan.some((line) => step.test(line))).map(([statement]) => statement);
+
+it('walks no growing table, but for the newest records up to a limit', () => {
+  expect(statementsWith(/^SCAN (?!settings|vehicles|records USING .*records_by_date)/)).toEqual([]);
+  const newest = statementsWith(/^SCAN records/).map(({ sql }) => sql);
+  expect(newest).not.toEqual([]);
+  for (const sql of newest) expect(sql).toMatch(/order by "records"."date" desc.* limit \?/);
+});
+
+it('never looks among all final records for a few', () => {
+  for (const { params } of statementsWith(/records_by_status/)) expect(params).toContain('draft');
+  expect(statementsWith(/records_by_status/)).not.toEqual([]);
+});
+
+it.each([
+  'records_signed_for_client',
+  'segments_with_readings',
+  'corrections_by_entity',
+  'one_timer',
+])('uses the index %s', (index) =>
+  expect(statementsWith(new RegExp(`INDEX ${index}`))).not.toEqual([]),
+);
