@@ -19,6 +19,9 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** The most that is kept decrypted. Below this, a search decrypts its pages anew for each letter. */
+const CACHE_KIB = 32_768;
+
 function queued(connection: SqlConnection): Database {
   const sql = drizzle(
     async (statement, params: SqlValue[], method) => {
@@ -49,7 +52,7 @@ export async function openDatabase(
   const connection = await databases.open(name, key);
   if (!connection) return 'wrongKey';
   try {
-    await connection.execute('PRAGMA foreign_keys = ON');
+    await connection.execute(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${CACHE_KIB}`);
     if ((await migrate(connection)) === 'current') return queued(connection);
   } catch (error) {
     await connection.close();

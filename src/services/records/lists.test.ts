@@ -114,11 +114,11 @@ describe('a few records', () => {
 
 describe('a long history', () => {
   // Today alone holds more than a page, and the rest more than a search reads at a time.
-  const all = Array.from({ length: 1_300 }, (_, index) =>
+  const all = Array.from({ length: 2_300 }, (_, index) =>
     aRecord({
       date: shiftDay(TODAY, index < 45 ? 0 : -Math.ceil(index / 7)),
       createdAt: -index,
-      workText: index % 430 === 3 ? 'rare' : 'usual',
+      workText: index % 1_100 === 3 ? 'rare' : 'usual',
     }),
   );
   const idsWhere = (keep: (record: (typeof all)[number]) => boolean) =>
@@ -142,7 +142,7 @@ describe('a long history', () => {
   it.each(['', 'rare', 'usual'])(
     'keeps to a date range on every page of the search %j',
     async (search) => {
-      const filter = { from: shiftDay(TODAY, -180), to: shiftDay(TODAY, -10) };
+      const filter = { from: shiftDay(TODAY, -320), to: shiftDay(TODAY, -10) };
       expect(await idsOf({ filter, search })).toEqual(
         idsWhere(
           ({ date, workText }) =>

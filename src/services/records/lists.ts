@@ -15,7 +15,7 @@ export interface ListQuery {
 
 const PAGE_SIZE = 30;
 /** A search reads this many records at a time, and lets other jobs and the screen in between. */
-const SEARCH_STRIDE = 1_000;
+const SEARCH_STRIDE = 2_000;
 
 async function readSummaries(
   sql: Sql,
