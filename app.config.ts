@@ -39,6 +39,7 @@ export default {
     themeColor: palette.sky,
     favicon: './assets/favicon.png',
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: 'Face ID unlocks your records.' }],

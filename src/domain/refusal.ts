@@ -1,20 +1,6 @@
-export type RefusalCode =
-  | 'storage'
-  | 'notFound'
-  | 'recordFinal'
-  | 'recordNotFinal'
-  | 'recordVoided'
-  | 'periodLocked'
-  | 'mustVoid'
-  | 'reasonNeeded'
-  | 'nameNeeded'
-  | 'tooLong'
-  | 'tooManyRows'
-  | 'tooManyPhotos'
-  | 'timerRunning'
-  | 'inUse'
-  | 'builtInClient'
-  | 'unitFixed';
+const REFUSAL_CODES = ['storage', 'notFound', 'recordFinal', 'recordNotFinal', 'recordVoided', 'periodLocked', 'mustVoid', 'reasonNeeded', 'nameNeeded', 'tooLong', 'tooManyRows', 'tooManyPhotos', 'timerRunning', 'inUse', 'builtInClient', 'unitFixed'] as const;
+
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
 /** Why something was not done, as plain data that the interface puts into words. */
 export interface Failure {
@@ -34,7 +20,8 @@ export class Refusal extends Error implements Failure {
 
 /** Whatever is not a refusal went wrong in storage, most likely on a full disk. */
 export function toFailure(error: unknown): Failure {
-  return error instanceof Refusal
-    ? { code: error.code, params: error.params }
-    : { code: 'storage' };
+  // Told by its code and not its class, since the store passes refusals on as plain data.
+  const failure = error as Partial<Failure> | null;
+  const code = REFUSAL_CODES.find((known) => known === failure?.code);
+  return code ? { code, params: failure?.params } : { code: 'storage' };
 }

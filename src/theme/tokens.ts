@@ -35,8 +35,23 @@ export const typefaces = {
   regular: 'DMSans_400Regular',
   medium: 'DMSans_500Medium',
   bold: 'DMSans_700Bold',
+  // DM Sans has no tabular digits, so figures are set in a close relative that does.
+  figure: 'Figtree_700Bold',
 } as const;
 
 export const sizes = { target: 48, field: 56, column: 560 } as const;
 
-export const cardShadow = '0 1px 2px rgba(16, 24, 40, 0.06)';
+export const shadows = {
+  card: '0 1px 2px rgba(16, 24, 40, 0.06)',
+  raised: '0 4px 12px rgba(16, 24, 40, 0.18)',
+} as const;
+
+export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
+
+export const tones: Record<Tone, { text: ColorName; ground: ColorName }> = {
+  neutral: { text: 'neutral', ground: 'neutral-soft' },
+  info: { text: 'navy', ground: 'tint' },
+  success: { text: 'success', ground: 'success-soft' },
+  warning: { text: 'warning', ground: 'warning-soft' },
+  danger: { text: 'danger', ground: 'danger-soft' },
+};
