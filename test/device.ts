@@ -1,7 +1,7 @@
 /** Controls for the fake phone that the modules in `fakes/` make up. */
 import { rmSync } from 'node:fs';
 
-import { blankDevice, device, type DeviceRegion } from './fakes/deviceState';
+import { blankDevice, device, type DeviceRegion, type GalleryFile } from './fakes/deviceState';
 
 export { deviceFolder } from './fakes/deviceState';
 
@@ -42,4 +42,24 @@ export function setRegion(
   reported: Partial<Omit<DeviceRegion, 'languageTag'>> = {},
 ) {
   device.region = { languageTag, currencyCode: null, measurementSystem: null, ...reported };
+}
+
+export function denyCamera(on: boolean) {
+  device.cameraDenied = on;
+}
+
+/** What the user chooses when the camera or the gallery next opens. Otherwise they cancel. */
+export function chooseNext(...chosen: GalleryFile[]) {
+  device.nextPick = chosen;
+}
+
+/** What Android holds for the app after ending it behind the picker. */
+export function leavePendingPick(...chosen: GalleryFile[]) {
+  device.pendingPick = chosen;
+}
+
+/** Signs on the pad that is on screen, which then reads as `png`. Call it inside `act`. */
+export function drawOnPad(png: Uint8Array) {
+  if (!device.drawOnPad) throw new Error('No signature pad is on screen.');
+  device.drawOnPad(png);
 }

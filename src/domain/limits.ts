@@ -3,6 +3,7 @@ export const LIMITS = {
   workTextLength: 20_000,
   rowsPerTab: 200,
   photosPerRecord: 100,
+  pickedImageMegabytes: 50,
   odometer: 9_999_999,
   /** Whole currency units in an amount or a line total. */
   amount: 99_999_999,

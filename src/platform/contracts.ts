@@ -1,5 +1,7 @@
 /** What the app asks of a device. Each facility has a phone file, `x.ts`, and a twin, `x.web.ts`. */
 
+import type { Ref } from 'react';
+
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
@@ -46,4 +48,62 @@ export interface Preferences {
   /** Null when nothing was stored under `name`. */
   read(name: string): Promise<string | null>;
   write(name: string, value: string): Promise<void>;
+}
+
+export interface PreparedImage {
+  /** JPEG, except on phones for a source that may be transparent. It applies to the thumbnail too. */
+  mime: 'image/jpeg' | 'image/png';
+  /** Upright, without metadata, and at most 1,600 px on its long side. */
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+  /** At most 320 px on its long side. */
+  thumbnail: Uint8Array;
+}
+
+export type ImageRefusal = 'notAnImage' | 'tooLarge';
+
+export type PickedImage = {
+  /** The file's name, for messages. Null when the system gives none. */
+  name: string | null;
+  /** Counts from 0 among the `count` files of one pick. */
+  index: number;
+  count: number;
+} & ({ image: PreparedImage; refusal?: never } | { image?: never; refusal: ImageRefusal });
+
+export interface PickRequest {
+  from: 'camera' | 'gallery';
+  /** Lets the gallery return more than one file. */
+  several: boolean;
+  /** Says where the images belong, for `recoverPick`. It is stored unencrypted: use ids only. */
+  target: string;
+}
+
+export type PickStatus = 'picked' | 'cancelled' | 'denied';
+
+export interface ImageSource {
+  /**
+   * Hands each chosen file to `receive`, one after the other, and resolves after the last.
+   * It throws when `receive` does, when there is no camera, or when the disk is full.
+   */
+  pick(request: PickRequest, receive: (picked: PickedImage) => Promise<void>): Promise<PickStatus>;
+  /** Delivers a pick that Android interrupted by ending the app. Call it once the data is open. */
+  recoverPick(receive: (picked: PickedImage, target: string) => Promise<void>): Promise<void>;
+  /** Deletes the unencrypted copies that a killed app left. Call it after `recoverPick`. */
+  sweepPlaintext(): Promise<void>;
+  /** Null in a browser, which lets no page open its settings. */
+  openSystemSettings: (() => Promise<void>) | null;
+}
+
+export interface SignaturePadHandle {
+  clear(): void;
+  /** A PNG of the ink on white, cut to the strokes. Null when nothing is drawn. */
+  read(): Promise<Uint8Array | null>;
+}
+
+/** The pad fills its parent. Keep it out of scroll views, which would take its strokes. */
+export interface SignaturePadProps {
+  ref: Ref<SignaturePadHandle>;
+  accessibilityLabel: string;
+  onStrokeStart?: () => void;
 }

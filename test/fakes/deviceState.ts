@@ -8,6 +8,13 @@ export interface DeviceRegion {
   measurementSystem: 'metric' | 'us' | 'uk' | null;
 }
 
+/** A file in the gallery. It is an image if it has a size in pixels. */
+export interface GalleryFile {
+  name: string;
+  pixels?: [width: number, height: number];
+  byteCount?: number;
+}
+
 /** Everything that the fake native modules remember. */
 export function blankDevice() {
   return {
@@ -18,6 +25,10 @@ export function blankDevice() {
     diskFull: false,
     hasSqlCipher: true,
     padsDecryptedData: false,
+    cameraDenied: false,
+    nextPick: [] as GalleryFile[],
+    pendingPick: [] as GalleryFile[],
+    drawOnPad: null as ((png: Uint8Array) => void) | null,
     region: {
       languageTag: 'en-US',
       currencyCode: null,

@@ -1,0 +1,40 @@
+/** Like the real picker, it leaves a copy of each chosen file in the cache. */
+import { randomUUID } from 'node:crypto';
+import { extname } from 'node:path';
+
+import { device, type GalleryFile } from './deviceState';
+import { File, Paths } from './expo-file-system';
+
+function copyToCache({ name, pixels, byteCount }: GalleryFile) {
+  const copy = new File(Paths.cache, 'ImagePicker', randomUUID() + extname(name));
+  copy.create({ intermediates: true });
+  copy.write(JSON.stringify({ name, pixels }));
+  return {
+    uri: copy.uri,
+    fileName: name,
+    fileSize: byteCount ?? copy.size,
+    mimeType: `image/${extname(name).slice(1)}`,
+  };
+}
+
+function resultOf(chosen: GalleryFile[]) {
+  if (chosen.length === 0) return { canceled: true, assets: null };
+  return { canceled: false, assets: chosen.map(copyToCache) };
+}
+
+export async function requestCameraPermissionsAsync() {
+  return { granted: !device.cameraDenied };
+}
+
+export async function launchImageLibraryAsync({ allowsMultipleSelection = false } = {}) {
+  return resultOf(device.nextPick.splice(0).slice(0, allowsMultipleSelection ? undefined : 1));
+}
+
+export async function launchCameraAsync() {
+  if (device.cameraDenied) throw new Error('Missing camera or camera roll permission');
+  return launchImageLibraryAsync();
+}
+
+export async function getPendingResultAsync() {
+  return device.pendingPick.length > 0 ? resultOf(device.pendingPick.splice(0)) : null;
+}
