@@ -44,6 +44,14 @@ export default {
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: 'Face ID unlocks your records.' }],
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        microphonePermission: false,
+        cameraPermission: 'The camera takes photos of your work and receipts for your reports.',
+        photosPermission: 'Photos that you choose are added to your reports.',
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [
       'expo-splash-screen',

@@ -1,4 +1,21 @@
-const REFUSAL_CODES = ['storage', 'notFound', 'recordFinal', 'recordNotFinal', 'recordVoided', 'periodLocked', 'mustVoid', 'reasonNeeded', 'nameNeeded', 'tooLong', 'tooManyRows', 'tooManyPhotos', 'timerRunning', 'inUse', 'builtInClient', 'unitFixed'] as const;
+const REFUSAL_CODES = [
+  'storage',
+  'notFound',
+  'recordFinal',
+  'recordNotFinal',
+  'recordVoided',
+  'periodLocked',
+  'mustVoid',
+  'reasonNeeded',
+  'nameNeeded',
+  'tooLong',
+  'tooManyRows',
+  'tooManyPhotos',
+  'timerRunning',
+  'inUse',
+  'builtInClient',
+  'unitFixed',
+] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

@@ -29,6 +29,7 @@ export type FieldName =
   | 'breakMin'
   | 'name'
   | 'quantity'
+  | 'unit'
   | 'unitPrice'
   | 'category'
   | 'amount'

@@ -1,9 +1,10 @@
 import type { Moment } from '../moments';
 import { Refusal } from '../refusal';
 import { isBlank, tidyLine } from '../text';
+import { findProblems, type Problem } from './problems';
 import { addRow, removeRow, withoutEmptyRows } from './rows';
 import { timedEntry } from './timer';
-import { REFERENCES, type Attachment, type JobRecord } from './types';
+import { REFERENCES, type Attachment, type JobRecord, type Signature } from './types';
 
 export const SIGN_STATES = ['unsigned', 'signed', 'changed'] as const;
 export type SignState = (typeof SIGN_STATES)[number];
@@ -44,6 +45,14 @@ export function withoutSignature(record: JobRecord): JobRecord {
   return { ...removeRow(record, 'attachments', record.signature.attachmentId), signature: null };
 }
 
+export function withSignature(
+  record: JobRecord,
+  signature: Signature,
+  drawing: Attachment,
+): JobRecord {
+  return { ...addRow(withoutSignature(record), 'attachments', drawing), signature };
+}
+
 export interface Signing {
   id: string;
   signerName: string;
@@ -55,14 +64,20 @@ export interface Signing {
 export function sign(record: JobRecord, { id, signerName, drawing, signedAt }: Signing): JobRecord {
   if (timedEntry(record)) throw new Refusal('timerRunning');
   if (isBlank(signerName)) throw new Refusal('nameNeeded');
-  return {
-    ...addRow(withoutSignature(record), 'attachments', drawing),
-    signature: {
-      id,
-      signerName: tidyLine(signerName),
-      attachmentId: drawing.id,
-      signedAt,
-      content: signedContent(record),
-    },
+  const signature = {
+    id,
+    signerName: tidyLine(signerName),
+    attachmentId: drawing.id,
+    signedAt,
+    content: signedContent(record),
   };
+  return withSignature(record, signature, drawing);
+}
+
+/** What the signer would be shown wrongly or not at all, and what must change later in any case. */
+export function problemsBeforeSigning(record: JobRecord): Problem[] {
+  return findProblems(record).filter(
+    ({ section, code }) =>
+      ['header', 'work', 'materials'].includes(section) && code !== 'timeMissing',
+  );
 }

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+
+import { scanForBytes } from '../test/scanForBytes';
+import { expect, test } from './support/fixtures';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+
+async function getStarted(page: Page) {
+  await page.goto('/');
+  await button(page, 'Get started').tap();
+}
+
+async function newRecord(page: Page, type: string) {
+  await button(page, 'New record').tap();
+  await button(page, type).tap();
+}
+
+async function addSegment(page: Page, from: string, to: string, distance: string) {
+  await button(page, 'Add segment').tap();
+  await field(page, 'From').fill(from);
+  await field(page, 'To').fill(to);
+  await field(page, 'Distance').fill(distance);
+  await button(page, 'Customer visit').tap();
+  await button(page, 'Done').tap();
+}
+
+test('an empty app offers to create a client or a record', async ({ page }) => {
+  await getStarted(page);
+  await expect(page.getByText('No records yet')).toBeVisible();
+  await expect(button(page, 'Add client')).toBeVisible();
+  await expect(button(page, 'Create a record')).toBeVisible();
+});
+
+test('a work report shows its net hours and client on Home after a restart', async ({ page }) => {
+  await getStarted(page);
+  await button(page, 'Add client').tap();
+  await field(page, 'Client name').fill('Müller Bau');
+  await button(page, 'Save').tap();
+  await button(page, 'Add project').tap();
+  await field(page, 'Project name').fill('Kitchen');
+  await button(page, 'Save').tap();
+  await expect(button(page, 'Kitchen')).toBeVisible();
+  await button(page, 'Back').tap();
+  await button(page, 'Back').tap();
+
+  await newRecord(page, 'Work report');
+  await button(page, 'Kitchen').tap();
+  await button(page, 'Add time entry').tap();
+  await field(page, 'Start').pressSequentially('8');
+  await field(page, 'End').pressSequentially('1230');
+  await field(page, 'Break (min)').pressSequentially('30');
+  await expect(page.getByTestId('net-hours')).toHaveText('4.00 h');
+  await page.screenshot({ path: test.info().outputPath('work.png') });
+  await button(page, 'Finalize').tap();
+  await expect(button(page, 'Correct')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('record-row')).toContainText('4.00 h');
+
+  await page.reload();
+  await expect(page.getByTestId('record-row')).toContainText(/Müller Bau.*Kitchen.*4\.00 h.*Final/);
+  await page.screenshot({ path: test.info().outputPath('home.png') });
+});
+
+test('dragging a segment changes the order and keeps the total', async ({ page }) => {
+  await getStarted(page);
+  await newRecord(page, 'Combined');
+  await tab(page, 'Trip').tap();
+  await addSegment(page, 'Yard', 'Site', '12');
+  await addSegment(page, 'Site', 'Depot', '8');
+  await expect(page.getByTestId('distance-total')).toHaveText('20 km');
+
+  const handles = page.getByTestId('drag-handle');
+  const first = (await handles.first().boundingBox())!;
+  await handles.last().hover();
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await page.mouse.move(first.x + first.width / 2, first.y + 4, { steps: 25 });
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+  await expect(page.getByTestId('segment-row').first()).toContainText('Site → Depot');
+  await expect(page.getByTestId('distance-total')).toHaveText('20 km');
+  await page.screenshot({ path: test.info().outputPath('trip.png') });
+});
+
+test('a half-typed draft survives a restart, and the profile holds none of it', async ({
+  openProfile,
+}) => {
+  const marker = 'Zebrafinch4711';
+  const control = 'Plainheron0815';
+  const profile = test.info().outputPath('profile');
+  const before = await openProfile(profile);
+  let page = await before.newPage();
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await field(page, 'Work done').fill(marker);
+  await button(page, 'Add time entry').tap();
+  await field(page, 'Start').pressSequentially('7:');
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('record-row')).toContainText(marker);
+  await page.evaluate((text) => localStorage.setItem('control', text), control);
+
+  const secondTab = await before.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByText('The app is already open')).toBeVisible();
+  await before.close();
+  expect(scanForBytes(profile, marker)).toEqual([]);
+  expect(scanForBytes(profile, control)).not.toEqual([]);
+
+  page = await (await openProfile(profile)).newPage();
+  await page.goto('/');
+  await page.getByTestId('record-row').tap();
+  await expect(field(page, 'Start')).toHaveValue('7:');
+  await expect(field(page, 'Work done')).toHaveValue(marker);
+});

@@ -1,0 +1,39 @@
+import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PillButton } from '../atoms/PillButton';
+import { EmptyState } from './EmptyState';
+
+function WayBack({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 justify-center bg-page">
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('launch.crashTitle')}
+        help={t('launch.crashHelp')}
+      >
+        <PillButton label={t('launch.backToHome')} onPress={onPress} />
+      </EmptyState>
+    </View>
+  );
+}
+
+/** Catches a screen's fault and offers to start its children afresh. */
+export class CrashGuard extends Component<PropsWithChildren, { hasCrashed: boolean }> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError(): { hasCrashed: boolean } {
+    return { hasCrashed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.hasCrashed ? (
+      <WayBack onPress={() => this.setState({ hasCrashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

@@ -1,0 +1,126 @@
+import { useId, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { useFormat } from '@/context/format';
+import { LIMITS } from '@/domain/limits';
+import { palette, radii } from '@/theme/tokens';
+
+import { Txt } from '../atoms/Txt';
+import { useFormFocus } from './FormScroll';
+
+type InputProps = Pick<
+  TextInputProps,
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'inputMode'
+  | 'multiline'
+  | 'placeholder'
+  | 'readOnly'
+  | 'secureTextEntry'
+  | 'selectTextOnFocus'
+>;
+
+export interface FieldProps extends InputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
+  /** Longer text is refused whole, with a message, and never cut short. */
+  limit?: number;
+  /** A unit, or a small button, at the field's right end. */
+  trailing?: ReactNode;
+  /** Shown under the field while it is the active one. */
+  offers?: ReactNode;
+  showOffers?: boolean;
+  /** Called by the keyboard's "next" key. Without it, that key closes the keyboard. */
+  onNext?: () => void;
+  onFocusChange?: (isFocused: boolean) => void;
+  inputRef?: Ref<NativeInput>;
+  className?: string;
+}
+
+export const FIELD_LOOK = {
+  mode: 'outlined',
+  activeOutlineColor: palette.navy,
+  outlineStyle: { borderRadius: radii.field },
+} as const;
+
+export function FieldError({ text }: { text?: string }): ReactElement | null {
+  return text ? (
+    <Txt role="alert" variant="detail" color="danger" className="px-2 pt-1">
+      {text}
+    </Txt>
+  ) : null;
+}
+
+export function Field(props: FieldProps): ReactElement {
+  const {
+    label,
+    onChangeText,
+    error,
+    limit = LIMITS.nameLength,
+    trailing,
+    offers,
+    showOffers,
+    onNext,
+    onFocusChange,
+    inputRef,
+    className,
+    ...input
+  } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const id = useId();
+  const frame = useRef<View>(null);
+  const form = useFormFocus();
+  const [wasTooLong, setWasTooLong] = useState(false);
+  const isActive = form?.activeId === id;
+  const message = wasTooLong ? t('refusal.tooLong', { limit: format.whole(limit) }) : error;
+
+  return (
+    <View
+      ref={frame}
+      collapsable={false}
+      className={className}
+      onLayout={() => isActive && form.reveal()}
+    >
+      <View>
+        <TextInput
+          {...FIELD_LOOK}
+          ref={inputRef as Ref<never>}
+          label={label}
+          accessibilityLabel={label}
+          error={!!message}
+          // Nothing typed here belongs in the system's autofill store.
+          autoComplete="off"
+          enterKeyHint={input.multiline ? undefined : onNext ? 'next' : 'done'}
+          submitBehavior={onNext ? 'submit' : undefined}
+          onSubmitEditing={onNext}
+          contentStyle={[!!trailing && { paddingRight: 48 }, input.multiline && { minHeight: 132 }]}
+          onChangeText={(text) => {
+            setWasTooLong(text.length > limit);
+            if (text.length <= limit) onChangeText(text);
+          }}
+          onFocus={() => {
+            form?.activate(id, frame.current);
+            onFocusChange?.(true);
+          }}
+          onBlur={() => onFocusChange?.(false)}
+          {...input}
+        />
+        {!!trailing && (
+          <View
+            className="absolute bottom-0 right-0 top-0 min-w-target items-center justify-center"
+            pointerEvents="box-none"
+          >
+            {trailing}
+          </View>
+        )}
+      </View>
+      <FieldError text={message} />
+      {(isActive || showOffers) && !input.readOnly && offers}
+    </View>
+  );
+}

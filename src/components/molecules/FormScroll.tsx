@@ -1,0 +1,74 @@
+import {
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { ScrollView, View } from 'react-native';
+
+interface FormFocus {
+  /** The field that was focused last. It stays so while its offers are being tapped. */
+  activeId: string | null;
+  activate(id: string, field: View | null): void;
+  /** Scrolls the active field back into view after it has grown. */
+  reveal(): void;
+}
+
+const FocusContext = createContext<FormFocus | null>(null);
+const MARGIN = 12;
+
+export function useFormFocus(): FormFocus | null {
+  return useContext(FocusContext);
+}
+
+/** A scrolling column that keeps the active field and its offers above the keyboard. */
+export function FormScroll({ children }: PropsWithChildren): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const activeField = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+  const [activeId, setActiveId] = useState<string | null>(null);
+
+  const reveal = (): void => {
+    if (!content.current) return;
+    activeField.current?.measureLayout(content.current, (_left, top, _width, height) => {
+      const shown = viewport.current;
+      // A field taller than the viewport shows its end, where the typing goes on.
+      const y = Math.max(
+        Math.min(shown.top, top - MARGIN),
+        top + height + MARGIN - shown.height,
+        0,
+      );
+      if (shown.height > 0 && y !== shown.top) scroller.current?.scrollTo({ y, animated: false });
+    });
+  };
+  const activate = (id: string, field: View | null): void => {
+    activeField.current = field;
+    setActiveId(id);
+    reveal();
+  };
+
+  return (
+    <FocusContext value={{ activeId, activate, reveal }}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => {
+          viewport.current.top = nativeEvent.contentOffset.y;
+        }}
+        onLayout={({ nativeEvent: { layout } }) => {
+          const hasShrunk = layout.height < viewport.current.height;
+          viewport.current.height = layout.height;
+          if (hasShrunk) reveal();
+        }}
+      >
+        <View ref={content} collapsable={false} className="gap-2.5 px-4 pb-4 pt-2">
+          {children}
+        </View>
+      </ScrollView>
+    </FocusContext>
+  );
+}

@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Calendar from 'react-native-calendars/src/calendar';
+
+import { useFormat } from '@/context/format';
+import { requiredContext } from '@/context/requiredContext';
+import { useToday } from '@/context/useToday';
+import { monthOf, monthRange, periodRange, shiftDay, type Day, type Month } from '@/domain/days';
+import { palette } from '@/theme/tokens';
+
+import { GlyphButton } from '../atoms/GlyphButton';
+import { Tappable } from '../atoms/Tappable';
+import { Txt } from '../atoms/Txt';
+
+interface MonthCalendarProps {
+  month: Month;
+  onMonthChange: (month: Month) => void;
+  selected?: Day | null;
+  onSelect: (day: Day) => unknown;
+  marks?: Record<Day, 'draft' | 'final'>;
+}
+
+const [CalendarContext, useCalendar] = requiredContext<MonthCalendarProps & { today: Day }>(
+  'A calendar',
+);
+
+const THEME = { calendarBackground: palette.transparent, weekVerticalMargin: 0 };
+
+function MonthHeader(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { month, onMonthChange } = useCalendar();
+  const { from, to } = monthRange(month);
+  const weekStart = periodRange('thisWeek', from, format.region.weekStartsOn).from;
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <GlyphButton
+          icon="chevron-left"
+          label={t('common.previousMonth')}
+          onPress={() => onMonthChange(monthOf(shiftDay(from, -1)))}
+        />
+        <Txt variant="strong" aria-live="polite" className="flex-1 text-center">
+          {format.day(from, 'month')}
+        </Txt>
+        <GlyphButton
+          icon="chevron-right"
+          label={t('common.nextMonth')}
+          onPress={() => onMonthChange(monthOf(shiftDay(to, 1)))}
+        />
+      </View>
+      <View aria-hidden className="flex-row">
+        {[0, 1, 2, 3, 4, 5, 6].map((days) => (
+          <Txt
+            key={days}
+            variant="caption"
+            maxFontSizeMultiplier={1.4}
+            className="flex-1 text-center"
+          >
+            {format.day(shiftDay(weekStart, days), 'weekdayShort')}
+          </Txt>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function DayCell({ date }: { date?: { dateString: Day; day: number } }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { selected, onSelect, marks, today } = useCalendar();
+  if (!date) return null;
+  const day = date.dateString;
+  const mark = marks?.[day];
+  const ground =
+    day === selected ? 'bg-navy' : mark === 'final' ? 'bg-pill' : mark ? 'bg-warning-soft' : '';
+  const outline =
+    day === today
+      ? 'border-2 border-action'
+      : mark === 'draft'
+        ? 'border border-dashed border-warning'
+        : '';
+  return (
+    <Tappable
+      aria-label={[format.day(day, 'long'), mark && t(`common.dayMark.${mark}`)]
+        .filter(Boolean)
+        .join(', ')}
+      className="h-target w-full items-center justify-center"
+      onPress={() => onSelect(day)}
+    >
+      <View className={`h-10 w-10 items-center justify-center rounded-full ${ground} ${outline}`}>
+        <Txt
+          variant={mark ? 'smallFigure' : 'control'}
+          color={day === selected ? 'white' : undefined}
+          maxFontSizeMultiplier={1.4}
+        >
+          {date.day}
+        </Txt>
+      </View>
+    </Tappable>
+  );
+}
+
+/** The library lays out the weeks. Header and days are ours, so they follow language and region. */
+export function MonthCalendar(props: MonthCalendarProps): ReactElement {
+  const { region } = useFormat();
+  const today = useToday();
+  return (
+    <CalendarContext value={{ ...props, today }}>
+      <Calendar
+        key={props.month}
+        initialDate={`${props.month}-15`}
+        firstDay={region.weekStartsOn}
+        hideExtraDays
+        theme={THEME}
+        customHeader={MonthHeader}
+        dayComponent={DayCell}
+      />
+    </CalendarContext>
+  );
+}

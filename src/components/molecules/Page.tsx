@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GlyphButton } from '../atoms/GlyphButton';
+import { Txt } from '../atoms/Txt';
+import { AboveKeyboard } from './AboveKeyboard';
+import { LayerHost } from './Layer';
+
+/** The frame of every screen: the grey page, which ends at the keyboard and hosts its sheets. */
+export function Page({ children }: PropsWithChildren): ReactElement {
+  return (
+    <LayerHost>
+      <View className="flex-1 bg-page">
+        <AboveKeyboard>{children}</AboveKeyboard>
+      </View>
+    </LayerHost>
+  );
+}
+
+interface TopBarProps extends PropsWithChildren {
+  title: string;
+  subtitle?: ReactNode;
+}
+
+/** A title with Back on its left, and its children as actions on its right. */
+export function TopBar({ title, subtitle, children }: TopBarProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-row items-center bg-white px-1 pb-1" style={{ paddingTop: top + 4 }}>
+      <GlyphButton
+        icon="arrow-left"
+        label={t('common.back')}
+        onPress={() => navigation.isFocused() && navigation.goBack()}
+      />
+      <View className="flex-1 pl-1">
+        <Txt role="heading" variant={subtitle ? 'strong' : 'title'} numberOfLines={2}>
+          {title}
+        </Txt>
+        {subtitle}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Ends a scrolling screen that has no action bar, so that its last row clears the home bar. */
+export function HomeBarGap(): ReactElement {
+  return <View style={{ height: useSafeAreaInsets().bottom }} />;
+}

@@ -1,0 +1,77 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { GlyphName } from '../atoms/Glyph';
+import { Pill } from '../atoms/Pill';
+import type { Choice } from './PickerSheet';
+
+/** One line of pills that scrolls sideways. Tapping one leaves the keyboard open. */
+export function PillRow({
+  children,
+  endGap,
+}: PropsWithChildren<{ endGap?: boolean }>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      className="shrink-0 grow-0"
+      contentContainerClassName={`items-center gap-2 ${endGap ? 'pr-4' : ''}`}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export interface Offer {
+  label: string;
+  icon?: GlyphName;
+  take: () => unknown;
+}
+
+/** Values that fill a field in one tap. */
+export function Offers({ offers }: { offers: readonly Offer[] }): ReactElement | null {
+  if (offers.length === 0) return null;
+  return (
+    <PillRow>
+      {offers.map(({ label, icon, take }, index) => (
+        <Pill key={`${index} ${label}`} label={label} icon={icon} onPress={take} />
+      ))}
+    </PillRow>
+  );
+}
+
+interface PillChoiceProps<Value> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  chosen: Value | undefined;
+  onChoose: (value: Value) => unknown;
+  disabled?: boolean;
+}
+
+/** One of a few values, all in view. */
+export function PillChoice<Value>({
+  label,
+  choices,
+  chosen,
+  onChoose,
+  disabled,
+}: PillChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      {choices.map(({ value, label: name }) => (
+        <Pill
+          key={String(value)}
+          role="radio"
+          aria-checked={value === chosen}
+          className="grow"
+          label={name}
+          icon={value === chosen ? 'check' : undefined}
+          selected={value === chosen}
+          disabled={disabled}
+          onPress={() => onChoose(value)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Pill } from '../atoms/Pill';
+import { Txt } from '../atoms/Txt';
+
+export interface PillTab<Key> {
+  key: Key;
+  label: string;
+  count: number;
+  hasProblem: boolean;
+}
+
+interface PillTabsProps<Key> {
+  tabs: readonly PillTab<Key>[];
+  active: Key;
+  onSelect: (key: Key) => void;
+}
+
+/** Room left of the active pill, so that its neighbours show that the row scrolls. */
+const LEAD = 110;
+
+export function PillTabs<Key extends string>({
+  tabs,
+  active,
+  onSelect,
+}: PillTabsProps<Key>): ReactElement {
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const lefts = useRef(new Map<Key, number>());
+
+  useEffect(() => {
+    scroller.current?.scrollTo({
+      x: Math.max(0, (lefts.current.get(active) ?? 0) - LEAD),
+      animated: false,
+    });
+  }, [active]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      className="shrink-0 grow-0"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View role="tablist" className="flex-row gap-2 px-4 pt-1">
+        {tabs.map(({ key, label, count, hasProblem }) => (
+          <Pill
+            key={key}
+            role="tab"
+            aria-label={label}
+            aria-selected={key === active}
+            accessibilityHint={hasProblem ? t('common.needsAttention') : undefined}
+            label={label}
+            selected={key === active}
+            onPress={() => onSelect(key)}
+            onLayout={({ nativeEvent }) => lefts.current.set(key, nativeEvent.layout.x)}
+            trailing={
+              hasProblem ? (
+                <View testID="problem-dot" className="h-2.5 w-2.5 rounded-full bg-danger" />
+              ) : (
+                count > 0 && <Txt variant="smallFigure">{count}</Txt>
+              )
+            }
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useShownFeedback } from '@/context/feedback';
+
+import { Rise } from '../animations/Rise';
+import { GlyphDisc, TONE_GLYPHS } from '../atoms/Glyph';
+import { PillButton } from '../atoms/PillButton';
+import { Txt } from '../atoms/Txt';
+import { Layer } from './Layer';
+
+export function QuestionOutlet(): ReactElement | null {
+  const { t } = useTranslation();
+  const { question } = useShownFeedback();
+  if (!question) return null;
+  const {
+    title,
+    message,
+    tone = 'warning',
+    confirmLabel,
+    cancelLabel,
+    alternative,
+    answer,
+  } = question;
+
+  return (
+    <Layer label={title} onDismiss={() => answer(false)}>
+      <View className="flex-1 justify-center p-6" pointerEvents="box-none">
+        <Rise style={{ flexShrink: 1 }}>
+          <ScrollView
+            className="rounded-pill bg-white"
+            contentContainerClassName="items-center gap-2 p-5"
+          >
+            <GlyphDisc name={TONE_GLYPHS[tone]} tone={tone} size={60} />
+            <Txt role="heading" variant="title" className="text-center">
+              {title}
+            </Txt>
+            <Txt color="heading" className="text-center">
+              {message}
+            </Txt>
+            <View className="mt-3 flex-row flex-wrap gap-2 self-stretch">
+              {alternative && (
+                <PillButton
+                  kind="soft"
+                  className="w-full"
+                  label={alternative.label}
+                  onPress={() => {
+                    answer(false);
+                    return alternative.run();
+                  }}
+                />
+              )}
+              <PillButton
+                kind="outline"
+                className="grow"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => answer(false)}
+              />
+              <PillButton
+                kind={tone === 'danger' ? 'danger' : 'main'}
+                className="grow"
+                label={confirmLabel ?? t('common.confirm')}
+                onPress={() => answer(true)}
+              />
+            </View>
+          </ScrollView>
+        </Rise>
+      </View>
+    </Layer>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { LIMITS } from '@/domain/limits';
+import { palette } from '@/theme/tokens';
+
+import { Glyph } from '../atoms/Glyph';
+import { GlyphButton } from '../atoms/GlyphButton';
+
+interface SearchBoxProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  className?: string;
+}
+
+export function SearchBox({ value, onChangeText, className = '' }: SearchBoxProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      className={`min-h-target flex-row items-center rounded-pill border border-hairline bg-white pl-3.5 ${className}`}
+    >
+      <Glyph name="magnify" color="muted" size={22} />
+      <TextInput
+        aria-label={t('common.search')}
+        placeholder={t('common.search')}
+        placeholderTextColor={palette.muted}
+        className="min-h-target min-w-0 flex-1 rounded-pill px-2 font-regular text-[16px] text-ink"
+        enterKeyHint="search"
+        autoComplete="off"
+        autoCorrect={false}
+        maxLength={LIMITS.nameLength}
+        value={value}
+        onChangeText={onChangeText}
+      />
+      {value !== '' && (
+        <GlyphButton
+          icon="close"
+          color="muted"
+          label={t('common.emptyField')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

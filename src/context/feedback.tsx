@@ -1,0 +1,87 @@
+import type { TFunction } from 'i18next';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toFailure, type Failure } from '@/domain/refusal';
+import type { Tone } from '@/theme/tokens';
+
+import { requiredContext } from './requiredContext';
+
+export interface Notice {
+  text: string;
+  tone?: Tone;
+  action?: { label: string; run: () => unknown };
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  tone?: Tone;
+  confirmLabel?: string;
+  cancelLabel?: string;
+  /** A second way to go on, offered beside the main one. */
+  alternative?: { label: string; run: () => unknown };
+}
+
+export interface Feedback {
+  notify(notice: Notice): void;
+  /** Resolves to whether the user confirmed. */
+  ask(question: Question): Promise<boolean>;
+  /** Runs a task and tells the user why, if it fails. Resolves to whether it went through. */
+  attempt(task: () => unknown): Promise<boolean>;
+}
+
+interface Showing {
+  notice: Notice | null;
+  question: (Question & { answer: (confirmed: boolean) => void }) | null;
+  dismissNotice: () => void;
+}
+
+const [FeedbackContext, useFeedback] = requiredContext<Feedback>('Feedback');
+const [ShowingContext, useShownFeedback] = requiredContext<Showing>('Shown feedback');
+
+export { useFeedback, useShownFeedback };
+
+export function failureText({ code, params }: Failure, t: TFunction): string {
+  return t(`refusal.${code}`, { count: 0, limit: 0, ...params });
+}
+
+export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const [notice, setNotice] = useState<Notice | null>(null);
+  const [question, setQuestion] = useState<Showing['question']>(null);
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      notify: setNotice,
+      ask: (asked) =>
+        new Promise((resolve) => {
+          const answer = (confirmed: boolean): void => {
+            setQuestion(null);
+            resolve(confirmed);
+          };
+          setQuestion({ ...asked, answer });
+        }),
+      attempt: async (task) => {
+        try {
+          await task();
+          return true;
+        } catch (error) {
+          setNotice({ text: failureText(toFailure(error), t), tone: 'danger' });
+          return false;
+        }
+      },
+    }),
+    [t],
+  );
+  const showing = useMemo(
+    () => ({ notice, question, dismissNotice: () => setNotice(null) }),
+    [notice, question],
+  );
+
+  return (
+    <FeedbackContext value={feedback}>
+      <ShowingContext value={showing}>{children}</ShowingContext>
+    </FeedbackContext>
+  );
+}

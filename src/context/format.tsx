@@ -1,0 +1,25 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createFormatter, type Formatter } from '@/domain/display/formatter';
+import type { DistanceUnit } from '@/domain/distance';
+import type { Language } from '@/domain/settings';
+import { deviceRegion } from '@/platform/deviceLocale';
+
+import { requiredContext } from './requiredContext';
+
+const [FormatContext, useFormat] = requiredContext<Formatter>('Formatting');
+
+export { useFormat };
+
+export function FormatProvider({
+  unit,
+  children,
+}: PropsWithChildren<{ unit: DistanceUnit }>): ReactElement {
+  const language = useTranslation().i18n.language as Language;
+  const formatter = useMemo(
+    () => createFormatter(deviceRegion(), language, unit),
+    [language, unit],
+  );
+  return <FormatContext value={formatter}>{children}</FormatContext>;
+}

@@ -1,0 +1,12 @@
+import { createContext, useContext, type Context } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function requiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  function useValue(): Value {
+    const value = useContext(context);
+    if (value === null) throw new Error(`${name} is not provided here.`);
+    return value;
+  }
+  return [context, useValue];
+}

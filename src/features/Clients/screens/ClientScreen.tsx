@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Card } from '@/components/atoms/Card';
+import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { Txt } from '@/components/atoms/Txt';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Page, TopBar } from '@/components/molecules/Page';
+import { byId } from '@/domain/directory';
+import { NewRecordButton } from '@/features/Home/components/NewRecordButton';
+import { RecordList } from '@/features/Home/components/RecordList';
+import { TallyFigures } from '@/features/Home/components/TallyFigures';
+import { useDirectory } from '@/store/api/directory';
+import { useTallyQuery } from '@/store/api/records';
+
+import { ClientForm } from '../components/ClientForm';
+import { EntryActions } from '../components/EntryActions';
+import { ProjectForm } from '../components/ProjectForm';
+import { ProjectList } from '../components/ProjectList';
+
+/** A client, or one of its projects, with its totals and records. */
+export function ClientScreen({
+  route: { params },
+}: ScreenProps<'Client'> | ScreenProps<'Project'>): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clients, projects } = useDirectory();
+  const { data: tally } = useTallyQuery(params);
+  const [isEditing, setIsEditing] = useState(false);
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const client = byId(clients, params.clientId);
+  const project = byId(projects, params.projectId);
+  const entry = params.projectId ? project : client;
+  if (!client || !entry) return null;
+  const details = project ? [client.name, project.code] : [client.address, client.contactNote];
+  const stopEditing = (): void => setIsEditing(false);
+
+  return (
+    <Page>
+      <TopBar title={t(project ? 'field.projectId' : 'field.clientId')}>
+        <GlyphButton
+          icon="pencil-outline"
+          label={t('common.edit')}
+          onPress={() => setIsEditing(true)}
+        />
+        <EntryActions
+          kind={project ? 'project' : 'client'}
+          entry={entry}
+          onDeleted={() => navigation.goBack()}
+        />
+      </TopBar>
+      <RecordList
+        query={{ filter: params }}
+        header={
+          <View className="gap-2 px-4 pt-3">
+            <Card className="items-start gap-0.5 p-4">
+              <Txt role="heading" variant="title">
+                {entry.name}
+              </Txt>
+              {details.filter(Boolean).map((line) => (
+                <Txt key={line} variant="detail" selectable>
+                  {line}
+                </Txt>
+              ))}
+              {entry.archived && <Badge label={t('common.badge.archived')} />}
+              <View className="mt-2 self-stretch">
+                <TallyFigures tally={tally} />
+              </View>
+            </Card>
+            {!project && <ProjectList clientId={client.id} />}
+          </View>
+        }
+        empty={
+          <EmptyState
+            icon="clipboard-text-outline"
+            title={t('home.emptyTitle')}
+            help={t('clients.noRecords')}
+          />
+        }
+      />
+      <NewRecordButton seed={params} isOpen={isChoosing} onOpenChange={setIsChoosing} />
+      {isEditing &&
+        (project ? (
+          <ProjectForm project={project} onClose={stopEditing} />
+        ) : (
+          <ClientForm client={client} onClose={stopEditing} />
+        ))}
+    </Page>
+  );
+}

@@ -1,0 +1,149 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Txt } from '@/components/atoms/Txt';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { HomeBarGap } from '@/components/molecules/Page';
+import { useFormat } from '@/context/format';
+import { byId } from '@/domain/directory';
+import { lockedSegments } from '@/domain/record/protection';
+import { photosOf } from '@/domain/record/rows';
+import { signState } from '@/domain/record/signing';
+import { recordTotals } from '@/domain/record/totals';
+import type { Attachment } from '@/domain/record/types';
+import { StateBadges } from '@/features/Home/components/recordLook';
+import { ImageViewer } from '@/features/Images/components/ImageViewer';
+import { ImageTile, TileGrid } from '@/features/Images/components/Tiles';
+import { useDirectory } from '@/store/api/directory';
+import { useHistoryQuery } from '@/store/api/records';
+
+import { AmountRow } from '../components/AmountRow';
+import { ClassParts } from '../components/ClassParts';
+import { useRowText } from '../hooks/useRowText';
+import { HistoryList } from './HistoryList';
+import {
+  JobHeading,
+  MaterialsSection,
+  ReportCard,
+  WorkSection,
+  type SectionProps,
+} from './ReportSections';
+import { SignatureBlock } from './SignatureBlock';
+
+function Gallery({ images }: { images: { image: Attachment; label: string }[] }): ReactElement {
+  const [open, setOpen] = useState<(typeof images)[number] | null>(null);
+  return (
+    <TileGrid>
+      {images.map((item) => (
+        <ImageTile key={item.image.id} {...item} onPress={() => setOpen(item)} />
+      ))}
+      {open && (
+        <ImageViewer image={open.image} title={open.label} onClose={() => setOpen(null)}>
+          {open.image.caption !== '' && <Txt>{open.image.caption}</Txt>}
+        </ImageViewer>
+      )}
+    </TileGrid>
+  );
+}
+
+function TripSection({ record }: SectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const text = useRowText();
+  const locked = lockedSegments(record, useDirectory().locks);
+  if (record.segments.length === 0) return null;
+  return (
+    <ReportCard
+      title={t('editor.section.trip')}
+      total={{ testID: 'distance-total', text: format.distanceSum(recordTotals(record).distance) }}
+    >
+      <ClassParts segments={record.segments} />
+      {record.segments.map((segment) => (
+        <AmountRow key={segment.id} {...text.segment(segment)}>
+          {locked.includes(segment) && (
+            <View className="flex-row">
+              <Badge tone="warning" label={t('refusal.periodLocked')} />
+            </View>
+          )}
+        </AmountRow>
+      ))}
+    </ReportCard>
+  );
+}
+
+function ExpensesSection({ record }: SectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const text = useRowText();
+  if (record.expenses.length === 0) return null;
+  const { expenses, vat } = recordTotals(record);
+  const receipts = record.expenses.flatMap(({ receiptId, category }) => {
+    const image = byId(record.attachments, receiptId);
+    return image ? { image: { ...image, caption: category }, label: t('field.receipt') } : [];
+  });
+  return (
+    <ReportCard
+      title={t('editor.section.expenses')}
+      total={{ testID: 'expenses-total', text: format.money(expenses, record.currency) }}
+    >
+      {record.expenses.map((expense) => (
+        <AmountRow key={expense.id} {...text.expense(expense, record.currency)} />
+      ))}
+      <Txt variant="detail" className="text-right">
+        {t('money.vatContained')}{' '}
+        <Txt testID="vat-total" variant="smallFigure">
+          {format.money(vat, record.currency)}
+        </Txt>
+      </Txt>
+      {receipts.length > 0 && <Gallery images={receipts} />}
+    </ReportCard>
+  );
+}
+
+/** A final record, read as a report. */
+export function RecordReport({ record }: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const history = useHistoryQuery(record.id).data ?? [];
+  const photos = photosOf(record).map((image, index) => ({
+    image,
+    label: t('media.photo', { number: index + 1 }),
+  }));
+  const isCorrected = history.some(({ recordId, kind }) => recordId && kind !== 'gap');
+
+  return (
+    <FormScroll>
+      <JobHeading record={record}>
+        <View className="mt-1.5 flex-row flex-wrap gap-1">
+          <StateBadges
+            status={record.status}
+            signState={signState(record)}
+            isCorrected={isCorrected}
+            isVoided={record.voidedAt !== null}
+          />
+        </View>
+      </JobHeading>
+      <TripSection record={record} />
+      <WorkSection record={record} />
+      <MaterialsSection record={record} />
+      <ExpensesSection record={record} />
+      {photos.length > 0 && (
+        <ReportCard title={t('editor.section.photos')}>
+          <Gallery images={photos} />
+        </ReportCard>
+      )}
+      {record.signature && (
+        <ReportCard title={t('editor.section.signature')}>
+          <SignatureBlock record={record} />
+        </ReportCard>
+      )}
+      {history.length > 0 && (
+        <ReportCard title={t('history.title')}>
+          <HistoryList corrections={history} />
+        </ReportCard>
+      )}
+      {record.voidedAt !== null && <HomeBarGap />}
+    </FormScroll>
+  );
+}

@@ -1,0 +1,54 @@
+import type { TFunction } from 'i18next';
+
+import type { Formatter } from '@/domain/display/formatter';
+import type { Change, HistoryPart, HistoryValue } from '@/domain/record/history';
+
+function partText(part: HistoryPart, format: Formatter, t: TFunction): string {
+  switch (part.kind) {
+    case 'text':
+      return part.text;
+    case 'privateClient':
+      return t('common.privateClient');
+    case 'day':
+      return format.day(part.day, 'numeric');
+    case 'time':
+      return part.nextDay
+        ? t('history.nextDay', { time: format.time(part.moment) })
+        : format.time(part.moment);
+    case 'moment':
+      return format.moment(part.moment);
+    case 'minutes':
+      return t('work.minutes', { minutes: part.minutes });
+    case 'quantity':
+      return format.quantity(part.milli);
+    case 'money':
+      return format.money(part.minor, part.currency);
+    case 'rate':
+      return format.rate(part.millionths);
+    case 'reading':
+      return format.whole(part.reading);
+    case 'distance':
+      return format.distance(part.distance);
+    case 'tripClass':
+      return t(`common.tripClass.${part.tripClass}`);
+    case 'image':
+      return t('history.image');
+  }
+}
+
+export function valueText(value: HistoryValue, format: Formatter, t: TFunction): string {
+  return value.map((part) => partText(part, format, t)).join(' · ');
+}
+
+/** What a change is about, such as "Segment Yard → Site: Distance". */
+export function changeTitle({ kind, entity, subject, field }: Change, t: TFunction): string {
+  const what = t(`history.entity.${entity}`);
+  if (kind === 'add') return `${what} ${t('history.added')}`;
+  if (kind === 'remove') return `${what} ${t('history.removed')}`;
+  if (kind === 'void') return `${what} ${t('history.voided')}`;
+  const row = `${what} ${subject}`.trim();
+  if (kind === 'gap') return `${row}: ${t('history.gap')}`;
+  if (field === 'row') return row;
+  if (field === 'name' && entity !== 'material') return `${what} ${t('history.renamed')}`;
+  return entity === 'record' ? t(`field.${field}`) : `${row}: ${t(`field.${field}`)}`;
+}

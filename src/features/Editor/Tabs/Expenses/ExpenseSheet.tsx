@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Offers } from '@/components/molecules/PillRow';
+import { useFormat } from '@/context/format';
+import type { Phrase } from '@/domain/habits';
+import { moneyKind, rateKind } from '@/domain/input/kinds';
+import { containedVat } from '@/domain/money';
+import { patchRow } from '@/domain/record/rows';
+import type { Expense } from '@/domain/record/types';
+
+import { LabelledFigure } from '../../components/LabelledFigure';
+import { phraseOffers, stockPhrases } from '../../components/phraseOffers';
+import { RowText, RowValue, type RowPlace } from '../../components/RowFields';
+import { RowSheet } from '../../components/RowSheet';
+import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useHabits } from '../../hooks/useMemory';
+import { ReceiptField } from './ReceiptField';
+
+export function ExpenseSheet({ expense }: { expense: Expense }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { currency } = useRecord();
+  const { edit, goTo } = useEditor();
+  const { categories } = useHabits();
+  const place: RowPlace = { section: 'expenses', rowId: expense.id };
+  const take = async ({ text }: Phrase): Promise<void> => {
+    if (await edit((record) => patchRow(record, 'expenses', expense.id, { category: text })))
+      goTo({ ...place, field: 'amount' });
+  };
+  const setRate = (vatRate: number): Promise<boolean> =>
+    edit((record) => patchRow(record, 'expenses', expense.id, { vatRate }));
+  const otherRates = [...new Set(categories.flatMap(({ vatRate }) => vatRate ?? []))].filter(
+    (rate) => rate !== expense.vatRate,
+  );
+
+  return (
+    <RowSheet
+      place={place}
+      result={
+        <LabelledFigure
+          label={t('money.vatContained')}
+          text={format.money(containedVat(expense) ?? 0, currency)}
+        />
+      }
+    >
+      <RowText
+        place={place}
+        field="category"
+        next="amount"
+        value={expense.category}
+        showOffers={expense.category === ''}
+        offers={
+          <Offers
+            offers={phraseOffers(
+              [...categories, ...stockPhrases(t('money.commonCategories'))],
+              expense.category,
+              take,
+            )}
+          />
+        }
+      />
+      <View className="flex-row gap-2">
+        <RowValue
+          className="flex-1"
+          place={place}
+          field="amount"
+          next="vatRate"
+          kind={moneyKind(currency)}
+          unit={currency}
+          value={expense.amount}
+        />
+        <RowValue
+          className="flex-1"
+          place={place}
+          field="vatRate"
+          kind={rateKind}
+          unit="%"
+          value={expense.vatRate}
+          showOffers
+          offers={
+            <Offers
+              offers={otherRates.map((rate) => ({
+                label: format.rate(rate),
+                take: () => setRate(rate),
+              }))}
+            />
+          }
+        />
+      </View>
+      <ReceiptField expense={expense} />
+    </RowSheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GlyphDisc } from '@/components/atoms/Glyph';
+import { PillButton } from '@/components/atoms/PillButton';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { byId } from '@/domain/directory';
+import { addRow } from '@/domain/record/rows';
+import type { Expense } from '@/domain/record/types';
+import { useSettings } from '@/store/api/settings';
+
+import { RowCard } from '../../components/RowCard';
+import { useRecord, useTarget } from '../../hooks/editorContext';
+import { useAddRow } from '../../hooks/useRowActions';
+import { useRowText } from '../../hooks/useRowText';
+import { ExpenseSheet } from './ExpenseSheet';
+
+const ExpenseCard = memo(function ExpenseCard({
+  expense,
+  currency,
+}: {
+  expense: Expense;
+  currency: string;
+}): ReactElement {
+  const line = useRowText().expense(expense, currency);
+  const disc = (
+    <GlyphDisc
+      name={expense.receiptId ? 'receipt-text-check-outline' : 'cash'}
+      tone={expense.receiptId ? 'success' : 'info'}
+      size={36}
+    />
+  );
+  return <RowCard section="expenses" rowId={expense.id} leading={disc} {...line} />;
+});
+
+export function ExpensesPane(): ReactElement {
+  const { t } = useTranslation();
+  const { expenses, currency } = useRecord();
+  const { defaultVat } = useSettings();
+  const add = useAddRow('expenses');
+  const open = byId(expenses, useTarget().rowId);
+  const blank = { category: '', amount: null, vatRate: defaultVat, receiptId: null };
+
+  return (
+    <FormScroll>
+      {expenses.length === 0 && (
+        <EmptyState
+          icon="receipt-text-outline"
+          title={t('money.noExpenses')}
+          help={t('money.noExpensesHelp')}
+        />
+      )}
+      {expenses.map((expense) => (
+        <ExpenseCard key={expense.id} expense={expense} currency={currency} />
+      ))}
+      <PillButton
+        kind="soft"
+        icon="plus"
+        label={t('money.addExpense')}
+        onPress={() =>
+          add((record, id) => addRow(record, 'expenses', { id, ...blank }), 'category')
+        }
+      />
+      {open && <ExpenseSheet key={open.id} expense={open} />}
+    </FormScroll>
+  );
+}

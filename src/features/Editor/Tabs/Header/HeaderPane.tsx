@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { Callout } from '@/components/molecules/Callout';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { ListRow } from '@/components/molecules/ListRow';
+import { PickerField } from '@/components/molecules/PickerField';
+import { useFormat } from '@/context/format';
+import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { useNames } from '@/features/Clients/hooks/useNames';
+import { useDirectory } from '@/store/api/directory';
+
+import { RecordPicker, type PickerName } from '../../components/RecordPickers';
+import { useEditor, useProblems, useRecord, useTarget } from '../../hooks/editorContext';
+import { DaySummary } from './DaySummary';
+import { ReferenceFields } from './ReferenceFields';
+import { UsualDay } from './UsualDay';
+
+export function HeaderPane(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const nameOf = useNames();
+  const record = useRecord();
+  const { edit, goTo } = useEditor();
+  const hasClients = activeClients(useDirectory().clients).length > 0;
+  const lacksClient = useProblems().some(({ code }) => code === 'clientMissing');
+  const isSentToClient = useTarget().field === 'clientId';
+  const [picker, setPicker] = useState<PickerName | null>(null);
+  const closePicker = (): void => {
+    setPicker(null);
+    goTo({ section: 'header' });
+  };
+
+  return (
+    <FormScroll>
+      {!hasClients && !record.clientId && (
+        <Callout
+          text={t('editor.noClients')}
+          action={{
+            label: t('clients.add'),
+            run: () => navigation.navigate('Clients', { add: true, forRecordId: record.id }),
+          }}
+        />
+      )}
+      <UsualDay />
+      <Card>
+        <DaySummary record={record} onSelect={(section) => goTo({ section })} />
+      </Card>
+      <PickerField
+        label={t('field.date')}
+        icon="calendar-month-outline"
+        value={format.day(record.date)}
+        onPress={() => setPicker('date')}
+      />
+      <PickerField
+        label={t('field.clientId')}
+        value={nameOf(record.clientId)}
+        error={lacksClient ? t('problem.clientMissing') : undefined}
+        onPress={() => setPicker('client')}
+      />
+      {record.clientId !== PRIVATE_CLIENT_ID && (
+        <PickerField
+          label={t('field.projectId')}
+          value={nameOf(record.projectId)}
+          disabled={!record.clientId}
+          onPress={() => setPicker('project')}
+        />
+      )}
+      <ReferenceFields />
+      {record.status === 'draft' && record.type !== 'combined' && (
+        <Card className="mt-1">
+          <ListRow
+            icon="briefcase-outline"
+            title={t('editor.makeCombined')}
+            hint={t('editor.makeCombinedHint')}
+            onPress={async () => {
+              if (await edit((draft) => ({ ...draft, type: 'combined' })))
+                goTo({ section: record.type === 'trip' ? 'work' : 'trip' });
+            }}
+          />
+        </Card>
+      )}
+      <RecordPicker name={isSentToClient ? 'client' : picker} onClose={closePicker} />
+    </FormScroll>
+  );
+}

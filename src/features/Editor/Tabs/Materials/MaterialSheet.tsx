@@ -1,0 +1,126 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Pill } from '@/components/atoms/Pill';
+import { Offers, PillRow } from '@/components/molecules/PillRow';
+import { useFormat } from '@/context/format';
+import type { KnownMaterial } from '@/domain/habits';
+import { moneyKind, quantityKind } from '@/domain/input/kinds';
+import { lineTotal } from '@/domain/money';
+import { patchRow } from '@/domain/record/rows';
+import type { Material } from '@/domain/record/types';
+import { uniqueBy } from '@/domain/text';
+import { useOlderMaterialsQuery } from '@/store/api/memory';
+
+import { LabelledFigure } from '../../components/LabelledFigure';
+import { phraseOffers } from '../../components/phraseOffers';
+import { RowText, RowValue, type RowPlace } from '../../components/RowFields';
+import { RowSheet } from '../../components/RowSheet';
+import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useHabits } from '../../hooks/useMemory';
+import { materialFrom, materialLabel } from './knownMaterial';
+
+const MOST_UNITS = 12;
+
+function NameOffers({ material, place }: { material: Material; place: RowPlace }): ReactElement {
+  const format = useFormat();
+  const { id: recordId, currency } = useRecord();
+  const { edit, goTo } = useEditor();
+  const typed = material.name;
+  const older =
+    useOlderMaterialsQuery(typed.trim().length > 1 ? { recordId, typed } : skipToken).data ?? [];
+  const take = async (known: KnownMaterial): Promise<void> => {
+    if (
+      await edit((record) =>
+        patchRow(record, 'materials', material.id, materialFrom(known, currency)),
+      )
+    )
+      goTo({ ...place, field: 'quantity' });
+  };
+  // A name that is typed out in full is still offered while its price is missing.
+  const offers = phraseOffers(
+    [...useHabits().materials, ...older],
+    typed,
+    take,
+    (known) => materialLabel(known, currency, format),
+    material.unitPrice === null,
+  );
+  return <Offers offers={offers} />;
+}
+
+function UnitChips({ rowId, chosen }: { rowId: string; chosen: string }): ReactElement {
+  const { t } = useTranslation();
+  const { edit } = useEditor();
+  const used = useHabits().materials.map(({ unit }) => unit.trim());
+  const units = uniqueBy([...used, ...t('money.commonUnits').split('|')].filter(Boolean), (unit) =>
+    unit.toLowerCase(),
+  );
+  return (
+    <PillRow>
+      {units.slice(0, MOST_UNITS).map((unit) => (
+        <Pill
+          key={unit}
+          label={unit}
+          selected={unit === chosen}
+          onPress={() => edit((record) => patchRow(record, 'materials', rowId, { unit }))}
+        />
+      ))}
+    </PillRow>
+  );
+}
+
+export function MaterialSheet({ material }: { material: Material }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { currency } = useRecord();
+  const place: RowPlace = { section: 'materials', rowId: material.id };
+  return (
+    <RowSheet
+      place={place}
+      result={
+        <LabelledFigure
+          label={t('money.lineTotal')}
+          text={format.money(lineTotal(material, currency) ?? 0, currency)}
+        />
+      }
+    >
+      <RowText
+        place={place}
+        field="name"
+        next="quantity"
+        value={material.name}
+        offers={<NameOffers material={material} place={place} />}
+      />
+      <View>
+        <View className="flex-row gap-2">
+          <RowValue
+            className="flex-1"
+            place={place}
+            field="quantity"
+            next="unitPrice"
+            kind={quantityKind}
+            value={material.quantity}
+          />
+          <RowText
+            className="flex-1"
+            place={place}
+            field="unit"
+            next="unitPrice"
+            autoCapitalize="none"
+            value={material.unit}
+          />
+        </View>
+        <UnitChips rowId={material.id} chosen={material.unit} />
+      </View>
+      <RowValue
+        place={place}
+        field="unitPrice"
+        kind={moneyKind(currency)}
+        unit={currency}
+        value={material.unitPrice}
+      />
+    </RowSheet>
+  );
+}

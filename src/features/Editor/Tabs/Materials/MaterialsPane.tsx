@@ -1,0 +1,101 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Pill } from '@/components/atoms/Pill';
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { useFormat } from '@/context/format';
+import { MILLI } from '@/domain/arithmetic';
+import { byId } from '@/domain/directory';
+import { addRow } from '@/domain/record/rows';
+import type { Material } from '@/domain/record/types';
+
+import { RowCard } from '../../components/RowCard';
+import { useRecord, useTarget } from '../../hooks/editorContext';
+import { useHabits } from '../../hooks/useMemory';
+import { useAddRow } from '../../hooks/useRowActions';
+import { useRowText } from '../../hooks/useRowText';
+import { materialFrom, materialLabel } from './knownMaterial';
+import { MaterialSheet } from './MaterialSheet';
+
+const MOST_CHIPS = 8;
+
+const MaterialCard = memo(function MaterialCard({
+  material,
+  currency,
+}: {
+  material: Material;
+  currency: string;
+}): ReactElement {
+  return (
+    <RowCard
+      section="materials"
+      rowId={material.id}
+      {...useRowText().material(material, currency)}
+    />
+  );
+});
+
+function AddMaterial({ currency, isEmpty }: { currency: string; isEmpty: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const add = useAddRow('materials');
+  const known = useHabits().materials.slice(0, MOST_CHIPS);
+  const addMaterial = (
+    values: Pick<Material, 'name' | 'unit' | 'unitPrice'>,
+    field: 'name' | 'quantity',
+  ): Promise<void> =>
+    add((record, id) => addRow(record, 'materials', { id, quantity: MILLI, ...values }), field);
+
+  return (
+    <>
+      {isEmpty && known.length === 0 && (
+        <EmptyState
+          icon="package-variant-closed"
+          title={t('money.noMaterials')}
+          help={t('money.noMaterialsHelp')}
+        />
+      )}
+      <PillButton
+        kind="soft"
+        icon="plus"
+        label={t('money.addMaterial')}
+        onPress={() => addMaterial({ name: '', unit: '', unitPrice: null }, 'name')}
+      />
+      {known.length > 0 && (
+        <View>
+          <Txt variant="section" className="my-1">
+            {t('money.usedBefore')}
+          </Txt>
+          <View className="flex-row flex-wrap gap-x-2">
+            {known.map((material) => (
+              <Pill
+                key={material.key}
+                icon="plus"
+                label={materialLabel(material, currency, format)}
+                onPress={() => addMaterial(materialFrom(material, currency), 'quantity')}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+export function MaterialsPane(): ReactElement {
+  const { materials, currency } = useRecord();
+  const open = byId(materials, useTarget().rowId);
+  return (
+    <FormScroll>
+      {materials.map((material) => (
+        <MaterialCard key={material.id} material={material} currency={currency} />
+      ))}
+      <AddMaterial currency={currency} isEmpty={materials.length === 0} />
+      {open && <MaterialSheet key={open.id} material={open} />}
+    </FormScroll>
+  );
+}

@@ -1,0 +1,100 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '@/components/molecules/Field';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { useFeedback } from '@/context/feedback';
+import { byId } from '@/domain/directory';
+import { LIMITS } from '@/domain/limits';
+import { patchRow, photosOf } from '@/domain/record/rows';
+import type { Attachment } from '@/domain/record/types';
+import { ImageSourceSheet, PickMessages } from '@/features/Images/components/ImageSourceSheet';
+import { ImageViewer } from '@/features/Images/components/ImageViewer';
+import { DashedTile, ImageTile, TileGrid } from '@/features/Images/components/Tiles';
+
+import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useRecordImages } from '../../hooks/useRecordImages';
+import { useRemoveRow } from '../../hooks/useRowActions';
+
+interface PhotoTileProps {
+  photo: Attachment;
+  number: number;
+  onOpen: (id: string) => void;
+}
+
+const PhotoTile = memo(function PhotoTile({ photo, number, onOpen }: PhotoTileProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ImageTile
+      image={photo}
+      label={t('media.photo', { number })}
+      onPress={() => onOpen(photo.id)}
+    />
+  );
+});
+
+function CaptionField({ photoId }: { photoId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { edit } = useEditor();
+  return (
+    <Field
+      label={t('field.caption')}
+      value={byId(useRecord().attachments, photoId)?.caption ?? ''}
+      onChangeText={(caption) =>
+        void edit((record) => patchRow(record, 'attachments', photoId, { caption }))
+      }
+    />
+  );
+}
+
+export function PhotosPane(): ReactElement {
+  const { t } = useTranslation();
+  const { notify } = useFeedback();
+  const photos = photosOf(useRecord());
+  const picker = useRecordImages();
+  const remove = useRemoveRow();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const open = byId(photos, openId);
+
+  const add = (): void => {
+    if (photos.length < LIMITS.photosPerRecord) setIsChoosing(true);
+    else
+      notify({
+        text: t('refusal.tooManyPhotos', { limit: LIMITS.photosPerRecord }),
+        tone: 'danger',
+      });
+  };
+
+  return (
+    <FormScroll>
+      <PickMessages picker={picker} />
+      <TileGrid>
+        <DashedTile label={t('media.addPhoto')} onPress={add} />
+        {photos.map((photo, index) => (
+          <PhotoTile key={photo.id} photo={photo} number={index + 1} onOpen={setOpenId} />
+        ))}
+      </TileGrid>
+      {isChoosing && (
+        <ImageSourceSheet
+          title={t('media.addPhoto')}
+          picker={picker}
+          onOpenChange={setIsChoosing}
+        />
+      )}
+      {open && (
+        <ImageViewer
+          image={open}
+          title={t('media.photo', { number: photos.indexOf(open) + 1 })}
+          onClose={() => setOpenId(null)}
+          onRemove={() => {
+            setOpenId(null);
+            return remove('attachments', open.id);
+          }}
+        >
+          <CaptionField photoId={open.id} />
+        </ImageViewer>
+      )}
+    </FormScroll>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/atoms/Card';
+import { Glyph } from '@/components/atoms/Glyph';
+import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { Tappable } from '@/components/atoms/Tappable';
+import { Txt } from '@/components/atoms/Txt';
+import { moveRow } from '@/domain/record/rows';
+import type { Segment } from '@/domain/record/types';
+
+import { RowProblem } from '../../components/RowProblem';
+import { useEditor } from '../../hooks/editorContext';
+import { useRowText } from '../../hooks/useRowText';
+
+interface SegmentCardProps {
+  segment: Segment;
+  index: number;
+  count: number;
+  isDragged: boolean;
+  onDrag: () => void;
+}
+
+export function SegmentCard({
+  segment,
+  index,
+  count,
+  isDragged,
+  onDrag,
+}: SegmentCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { edit, goTo } = useEditor();
+  const { title, detail, amount } = useRowText().segment(segment);
+  const lacksEnd = segment.odoStart !== null && segment.odoEnd === null;
+  const moveBy = (places: number): Promise<boolean> =>
+    edit((record) => moveRow(record, 'segments', index, index + places));
+
+  return (
+    <View className="px-4 pb-2">
+      <Card testID="segment-row" className={`flex-row ${isDragged ? '!border-sky' : ''}`}>
+        {count > 1 && (
+          // Screen readers and keyboards get Move up and Move down instead.
+          <Pressable
+            testID="drag-handle"
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            className="w-11 items-center justify-center"
+            onPressIn={onDrag}
+          >
+            <Glyph name="drag-vertical" color="muted" />
+          </Pressable>
+        )}
+        <Tappable
+          className={`flex-1 justify-center py-2.5 ${count > 1 ? '' : 'px-4'}`}
+          onPress={() =>
+            goTo({ section: 'trip', rowId: segment.id, field: lacksEnd ? 'odoEnd' : undefined })
+          }
+        >
+          <Txt variant="strong" numberOfLines={3}>
+            {title}
+          </Txt>
+          {amount !== '' && <Txt variant="figure">{amount}</Txt>}
+          <Txt variant="detail" numberOfLines={3}>
+            {detail}
+          </Txt>
+          {lacksEnd && (
+            <Txt variant="control" color="action">
+              {t('trip.addEndReading')}
+            </Txt>
+          )}
+          <RowProblem rowId={segment.id} />
+        </Tappable>
+        {count > 1 && (
+          <View className="justify-center">
+            <GlyphButton
+              icon="chevron-up"
+              label={t('trip.moveUp')}
+              disabled={index === 0}
+              onPress={() => moveBy(-1)}
+            />
+            <GlyphButton
+              icon="chevron-down"
+              label={t('trip.moveDown')}
+              disabled={index === count - 1}
+              onPress={() => moveBy(1)}
+            />
+          </View>
+        )}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { byId } from '@/domain/directory';
+import type { TripContext } from '@/domain/record/routes';
+import { moveRow } from '@/domain/record/rows';
+
+import { ClassParts } from '../../components/ClassParts';
+import { useEditor, useRecord, useTarget } from '../../hooks/editorContext';
+import { useTripContext } from '../../hooks/useMemory';
+import { NextSegment } from './NextSegment';
+import { SegmentCard } from './SegmentCard';
+import { SegmentSheet } from './SegmentSheet';
+import { useTripActions } from './useTripActions';
+
+function SegmentList({ context }: { context: TripContext }): ReactElement {
+  const { segments } = useRecord();
+  const { edit } = useEditor();
+  const actions = useTripActions(context);
+  const open = byId(segments, useTarget().rowId);
+
+  return (
+    <View testID="segment-list" className="flex-1">
+      <DraggableFlatList
+        data={segments}
+        keyExtractor={({ id }) => id}
+        containerStyle={{ flex: 1 }}
+        // Below this, a move of the finger is a scroll.
+        activationDistance={8}
+        onDragEnd={({ from, to }) => void edit((record) => moveRow(record, 'segments', from, to))}
+        renderItem={({ item, drag, isActive }) => (
+          <SegmentCard
+            segment={item}
+            index={segments.indexOf(item)}
+            count={segments.length}
+            isDragged={isActive}
+            onDrag={drag}
+          />
+        )}
+        ListHeaderComponent={
+          <View className="px-4 pt-2">
+            <ClassParts segments={segments} />
+          </View>
+        }
+        ListFooterComponent={<NextSegment context={context} actions={actions} />}
+      />
+      {open && <SegmentSheet key={open.id} segment={open} context={context} actions={actions} />}
+    </View>
+  );
+}
+
+export function TripPane(): ReactElement {
+  const context = useTripContext();
+  return context ? <SegmentList context={context} /> : <View className="flex-1" />;
+}

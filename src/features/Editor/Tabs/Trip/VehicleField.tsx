@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PickerField } from '@/components/molecules/PickerField';
+import { PickerSheet } from '@/components/molecules/PickerSheet';
+import { byId } from '@/domain/directory';
+import { vehicleChange } from '@/domain/record/routes';
+import { patchRow } from '@/domain/record/rows';
+import type { Segment } from '@/domain/record/types';
+import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
+import { useDirectory } from '@/store/api/directory';
+import { memoryApi } from '@/store/api/memory';
+import { useAppDispatch } from '@/store/hooks';
+
+import { useEditor, useRecord } from '../../hooks/editorContext';
+
+export function VehicleField({
+  segment,
+  disabled,
+}: {
+  segment: Segment;
+  disabled: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { recordId, edit } = useEditor();
+  const { date } = useRecord();
+  const { vehicles } = useDirectory();
+  const [sheet, setSheet] = useState<'list' | { newName: string } | null>(null);
+  const close = (): void => setSheet(null);
+
+  const choose = async (vehicleId: string | null): Promise<void> => {
+    // Read afresh, since the vehicle may have been made a moment ago.
+    const lookUp = memoryApi.endpoints.tripContext.initiate(
+      { recordId, date },
+      { subscribe: false, forceRefetch: true },
+    );
+    const { data: context } = await dispatch(lookUp);
+    await edit((record) => {
+      const current = byId(record.segments, segment.id);
+      return current && context
+        ? patchRow(
+            record,
+            'segments',
+            segment.id,
+            vehicleChange(record, current, vehicleId, context),
+          )
+        : record;
+    });
+  };
+  const choices = [
+    ...vehicles
+      .filter(({ archived }) => !archived)
+      .map(({ id, name, plate }) => ({ value: id, label: name, hint: plate })),
+    { value: null, label: t('vehicles.none') },
+  ];
+
+  return (
+    <>
+      <PickerField
+        className="flex-1"
+        label={t('field.vehicleId')}
+        value={byId(vehicles, segment.vehicleId)?.name}
+        disabled={disabled}
+        onPress={() => setSheet('list')}
+      />
+      {sheet === 'list' && (
+        <PickerSheet
+          title={t('field.vehicleId')}
+          choices={choices}
+          chosen={segment.vehicleId}
+          onChoose={choose}
+          onClose={close}
+          create={{ label: t('vehicles.add'), run: (newName) => setSheet({ newName }) }}
+        />
+      )}
+      {sheet && sheet !== 'list' && (
+        <VehicleForm suggestedName={sheet.newName} onSaved={choose} onClose={close} />
+      )}
+    </>
+  );
+}

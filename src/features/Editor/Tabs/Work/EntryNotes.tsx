@@ -1,0 +1,120 @@
+import { minutesInDay } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Pill } from '@/components/atoms/Pill';
+import { Callout } from '@/components/molecules/Callout';
+import { ToggleRow } from '@/components/molecules/ListRow';
+import { useSettled } from '@/components/molecules/useSettled';
+import { useFormat } from '@/context/format';
+import { daysFrom } from '@/domain/days';
+import type { NearbyEntry } from '@/domain/habits';
+import { dayOf } from '@/domain/moments';
+import {
+  clockChange,
+  endsLater,
+  entryZone,
+  likelyAfternoon,
+  overlaps,
+  setClock,
+  setEndsNextDay,
+  spanMinutes,
+} from '@/domain/record/time';
+import type { TimeEntry } from '@/domain/record/types';
+import { useNames } from '@/features/Clients/hooks/useNames';
+import { useNearbyEntriesQuery } from '@/store/api/memory';
+
+import { useEditor, useProblems, useRecord } from '../../hooks/editorContext';
+
+/** Asks about an end before the start, and lets a confirmed one be taken back. */
+export function NextDayQuestion({ entry }: { entry: TimeEntry }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const record = useRecord();
+  const { edit } = useEditor();
+  const isAsked = useProblems().some(
+    ({ code, rowId }) => code === 'endBeforeStart' && rowId === entry.id,
+  );
+  const isOn = endsLater(record, entry);
+  const afternoon = likelyAfternoon(entry);
+  if (!entry.end || (!isAsked && !isOn)) return null;
+  const endDay = dayOf(entry.end);
+
+  return (
+    <>
+      {afternoon !== null && (
+        <Pill
+          selected
+          label={t('work.meant', { time: format.clock(afternoon) })}
+          onPress={() =>
+            edit((draft, { zone }) =>
+              setClock(draft, entry.id, 'end', afternoon, entryZone(entry, zone)),
+            )
+          }
+        />
+      )}
+      <ToggleRow
+        className="-mx-3"
+        title={
+          daysFrom(record.date, endDay) > 1
+            ? t('work.endsOn', { day: format.day(endDay, 'weekday') })
+            : t('work.endsNextDay')
+        }
+        isOn={isOn}
+        onChange={(nextDay) =>
+          edit((draft, { zone }) => setEndsNextDay(draft, entry, nextDay, zone))
+        }
+      />
+    </>
+  );
+}
+
+/** What is unusual about an entry but blocks nothing. */
+export function EntryWarnings({ entry: live }: { entry: TimeEntry }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useNames();
+  const { id: recordId, date, times } = useRecord();
+  const nearby = useNearbyEntriesQuery({ recordId, date }).data ?? [];
+  const entry = useSettled(live);
+  const shift = clockChange(entry);
+
+  const overlapText = (
+    { start, end }: Pick<NearbyEntry, 'start' | 'end'>,
+    other: string,
+  ): string =>
+    start && end
+      ? t('work.overlap', {
+          other,
+          span: `${format.day(dayOf(start), 'short')} ${format.time(start)}–${format.time(end)}`,
+        })
+      : '';
+  const warnings = [
+    ...times.flatMap((other, index) =>
+      other.id !== entry.id && overlaps(entry, other)
+        ? overlapText(other, t('work.entry', { number: index + 1 }))
+        : [],
+    ),
+    ...nearby.flatMap((other) =>
+      overlaps(entry, other)
+        ? overlapText(other, nameOf(other.clientId) ?? t('work.otherDraft'))
+        : [],
+    ),
+    ...((spanMinutes(entry) ?? 0) > minutesInDay ? [t('work.overADay')] : []),
+  ];
+
+  return (
+    <>
+      {shift !== 0 && (
+        <Callout
+          text={t(shift > 0 ? 'work.clocksForward' : 'work.clocksBack', {
+            minutes: Math.abs(shift),
+          })}
+        />
+      )}
+      {[...new Set(warnings)].slice(0, 3).map((text) => (
+        <Callout key={text} tone="warning" text={text} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/atoms/Card';
+import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { Pill } from '@/components/atoms/Pill';
+import { Txt } from '@/components/atoms/Txt';
+import { PillRow } from '@/components/molecules/PillRow';
+import { useFormat } from '@/context/format';
+import { breakKind } from '@/domain/input/kinds';
+import { patchRow } from '@/domain/record/rows';
+import { netMinutes } from '@/domain/record/time';
+import type { TimeEntry } from '@/domain/record/types';
+
+import { RowValue } from '../../components/RowFields';
+import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useRemoveRow } from '../../hooks/useRowActions';
+import { ClockField } from './ClockField';
+import { EntryWarnings, NextDayQuestion } from './EntryNotes';
+
+const USUAL_BREAKS = [15, 30, 45, 60];
+
+export function TimeEntryCard({
+  entry,
+  number,
+}: {
+  entry: TimeEntry;
+  number: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { edit } = useEditor();
+  const remove = useRemoveRow();
+  const minutes = netMinutes(useRecord(), entry);
+
+  return (
+    <Card testID="time-entry" className="gap-2 px-3 pb-3">
+      <View className="-mb-1 -mr-2 flex-row items-center gap-2">
+        <Txt variant="section" className="flex-1 pl-1">
+          {t('work.entry', { number })}
+        </Txt>
+        {minutes !== null && <Txt variant="figure">{format.hours(minutes)}</Txt>}
+        <GlyphButton
+          icon="trash-can-outline"
+          color="muted"
+          label={t('common.remove')}
+          onPress={() => remove('times', entry.id)}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <ClockField entry={entry} which="start" />
+        <ClockField entry={entry} which="end" />
+      </View>
+      <NextDayQuestion entry={entry} />
+      <View className="flex-row gap-2">
+        <RowValue
+          className="flex-[5]"
+          place={{ section: 'work', rowId: entry.id }}
+          field="breakMin"
+          kind={breakKind}
+          value={entry.breakMin}
+        />
+        <View className="flex-[6] pt-1">
+          <PillRow>
+            {USUAL_BREAKS.map((length) => (
+              <Pill
+                key={length}
+                label={String(length)}
+                aria-label={t('work.minutes', { minutes: length })}
+                selected={entry.breakMin === length}
+                onPress={() =>
+                  edit((record) =>
+                    patchRow(record, 'times', entry.id, {
+                      breakMin: entry.breakMin === length ? null : length,
+                    }),
+                  )
+                }
+              />
+            ))}
+          </PillRow>
+        </View>
+      </View>
+      <EntryWarnings entry={entry} />
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Glyph } from '@/components/atoms/Glyph';
+import { Pill } from '@/components/atoms/Pill';
+import { Tappable } from '@/components/atoms/Tappable';
+import { Txt } from '@/components/atoms/Txt';
+import { PillRow } from '@/components/molecules/PillRow';
+import { useFormat } from '@/context/format';
+import { useToday } from '@/context/useToday';
+import { PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { withClient } from '@/domain/record/lifecycle';
+import type { JobRecord } from '@/domain/record/types';
+import { useNames } from '@/features/Clients/hooks/useNames';
+
+import { useEditor } from '../hooks/editorContext';
+import {
+  RecordPicker,
+  useActiveProjects,
+  useClientChoices,
+  type PickerName,
+} from './RecordPickers';
+
+const CLIENT_CHIPS = 5;
+
+type ContextBarProps = Pick<JobRecord, 'type' | 'date' | 'clientId' | 'projectId'>;
+
+/** Date and client, on every tab. What is still open is offered as chips. */
+export function ContextBar({ type, date, clientId, projectId }: ContextBarProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const nameOf = useNames();
+  const { edit } = useEditor();
+  const clients = useClientChoices();
+  const projects = useActiveProjects(clientId);
+  const [picker, setPicker] = useState<PickerName | null>(null);
+  const chips = clients.filter(({ value }, index) =>
+    value === PRIVATE_CLIENT_ID ? type === 'trip' : index < CLIENT_CHIPS,
+  );
+
+  return (
+    <View className="flex-row items-center border-b border-hairline bg-white">
+      <Tappable
+        className="min-h-target flex-row items-center gap-1.5 pl-4 pr-2"
+        onPress={() => setPicker('date')}
+      >
+        <Glyph name="calendar-month-outline" size={18} color="action" />
+        <Txt variant="control" color="action">
+          {date === today
+            ? t('common.today')
+            : format.day(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'numeric')}
+        </Txt>
+      </Tappable>
+      <View className="flex-1">
+        <PillRow key={clientId} endGap>
+          {clientId ? (
+            <Pill
+              selected
+              icon="account-outline"
+              label={nameOf(clientId) ?? ''}
+              onPress={() => setPicker('client')}
+            />
+          ) : (
+            <>
+              <Pill
+                icon="account-search-outline"
+                label={clients.length > 1 ? '' : t('editor.chooseClient')}
+                aria-label={t('editor.chooseClient')}
+                onPress={() => setPicker('client')}
+              />
+              {chips.map(({ value, label }) => (
+                <Pill
+                  key={value}
+                  label={label}
+                  onPress={() => edit((record) => withClient(record, value))}
+                />
+              ))}
+            </>
+          )}
+          {projectId ? (
+            <Pill
+              selected
+              icon="folder-outline"
+              label={nameOf(projectId) ?? ''}
+              onPress={() => setPicker('project')}
+            />
+          ) : (
+            projects
+              .slice(0, CLIENT_CHIPS)
+              .map(({ id, name }) => (
+                <Pill
+                  key={id}
+                  icon="plus"
+                  label={name}
+                  onPress={() => edit((record) => ({ ...record, projectId: id }))}
+                />
+              ))
+          )}
+        </PillRow>
+      </View>
+      <RecordPicker name={picker} onClose={() => setPicker(null)} />
+    </View>
+  );
+}

@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Callout } from '@/components/molecules/Callout';
+import { Page } from '@/components/molecules/Page';
+import { failureText } from '@/context/feedback';
+import type { Problem } from '@/domain/record/problems';
+import type { Section } from '@/domain/record/sections';
+import type { RecordType } from '@/domain/record/types';
+import type { OpenRecord } from '@/store/openRecords';
+
+import {
+  ActionsContext,
+  ProblemsContext,
+  RecordContext,
+  TargetContext,
+  type EditorTarget,
+} from '../hooks/editorContext';
+import { useRecordEdit } from '../hooks/useRecordEdit';
+import { useShownProblems } from '../hooks/useShownProblems';
+import { ExpensesPane } from '../Tabs/Expenses/ExpensesPane';
+import { HeaderPane } from '../Tabs/Header/HeaderPane';
+import { MaterialsPane } from '../Tabs/Materials/MaterialsPane';
+import { PhotosPane } from '../Tabs/Photos/PhotosPane';
+import { SignaturePane } from '../Tabs/Signature/SignaturePane';
+import { TripPane } from '../Tabs/Trip/TripPane';
+import { WorkPane } from '../Tabs/Work/WorkPane';
+import { ContextBar } from './ContextBar';
+import { CorrectionButtons } from './CorrectionButtons';
+import { FinalizeButton } from './FinalizeButton';
+import { ProblemsSheet } from './ProblemsSheet';
+import { RecordActionBar } from './RecordActionBar';
+import { RecordTopBar } from './RecordTopBar';
+import { SectionTabs } from './SectionTabs';
+import { SectionTotal } from './SectionTotal';
+
+const PANES: Record<Section, () => ReactElement> = {
+  header: HeaderPane,
+  trip: TripPane,
+  work: WorkPane,
+  materials: MaterialsPane,
+  expenses: ExpensesPane,
+  photos: PhotosPane,
+  signature: SignaturePane,
+};
+
+const FIRST_SECTION: Record<RecordType, Section> = {
+  trip: 'trip',
+  work: 'work',
+  combined: 'header',
+};
+
+interface RecordFormProps {
+  open: OpenRecord;
+  firstTarget?: EditorTarget;
+}
+
+/** The tabbed form, for a draft and for a correction alike. */
+export function RecordForm({
+  open: { record, blank, uncorrected, failure },
+  firstTarget,
+}: RecordFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, type, date, clientId, projectId } = record;
+  const [target, goTo] = useState(firstTarget ?? { section: FIRST_SECTION[type] });
+  const [wasChecked, setWasChecked] = useState(false);
+  const [blockers, setBlockers] = useState<Problem[] | null>(null);
+  const problems = useShownProblems(record, wasChecked);
+  const edit = useRecordEdit(id);
+  const Pane = PANES[target.section];
+  const phase = uncorrected
+    ? 'correcting'
+    : failure
+      ? 'unsaved'
+      : record === blank
+        ? 'new'
+        : 'draft';
+  const showBlockers = (found: Problem[]): void => {
+    setWasChecked(true);
+    setBlockers(found);
+  };
+
+  return (
+    <ActionsContext value={{ recordId: id, edit, goTo }}>
+      <RecordContext value={record}>
+        <TargetContext value={target}>
+          <ProblemsContext value={problems}>
+            <Page>
+              <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank} />
+              <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
+              {failure && (
+                <Callout
+                  tone="danger"
+                  className="mx-4 mt-2"
+                  text={failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)}
+                />
+              )}
+              <SectionTabs />
+              <View className="flex-1">
+                <Pane />
+              </View>
+              <RecordActionBar>
+                <SectionTotal />
+                {uncorrected ? (
+                  <CorrectionButtons uncorrected={uncorrected} onProblems={showBlockers} />
+                ) : (
+                  <FinalizeButton onProblems={showBlockers} />
+                )}
+              </RecordActionBar>
+              {blockers && (
+                <ProblemsSheet
+                  title={t(uncorrected ? 'editor.notReadyToCorrect' : 'editor.notReady')}
+                  problems={blockers}
+                  onClose={() => setBlockers(null)}
+                />
+              )}
+            </Page>
+          </ProblemsContext>
+        </TargetContext>
+      </RecordContext>
+    </ActionsContext>
+  );
+}

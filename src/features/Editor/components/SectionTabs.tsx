@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillTabs } from '@/components/molecules/PillTabs';
+import { photosOf } from '@/domain/record/rows';
+import { SECTIONS, type Section } from '@/domain/record/sections';
+import type { RecordType } from '@/domain/record/types';
+
+import { useEditor, useProblems, useRecord, useTarget } from '../hooks/editorContext';
+
+const CountedTabs = memo(function CountedTabs({
+  type,
+  ...counts
+}: { type: RecordType } & Record<Section, number>): ReactElement {
+  const { t } = useTranslation();
+  const { goTo } = useEditor();
+  const problems = useProblems();
+  const tabs = SECTIONS[type].map((key) => ({
+    key,
+    label: t(`editor.section.${key}`),
+    count: counts[key],
+    hasProblem: problems.some(({ section }) => section === key),
+  }));
+  return (
+    <PillTabs tabs={tabs} active={useTarget().section} onSelect={(section) => goTo({ section })} />
+  );
+});
+
+export function SectionTabs(): ReactElement {
+  const record = useRecord();
+  return (
+    <CountedTabs
+      type={record.type}
+      header={0}
+      trip={record.segments.length}
+      work={record.times.length}
+      materials={record.materials.length}
+      expenses={record.expenses.length}
+      photos={photosOf(record).length}
+      signature={record.signature ? 1 : 0}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Txt } from '@/components/atoms/Txt';
+import { useFormat } from '@/context/format';
+import { recordTotals } from '@/domain/record/totals';
+
+import { useRecord, useTarget } from '../hooks/editorContext';
+import { LabelledFigure } from './LabelledFigure';
+
+/** The live total of the tab in view. */
+export function SectionTotal(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const record = useRecord();
+  const totals = recordTotals(record);
+  const money = (minor: number): string => format.money(minor, record.currency);
+
+  switch (useTarget().section) {
+    case 'trip':
+      return (
+        <LabelledFigure
+          testID="distance-total"
+          label={t('common.total')}
+          text={format.distanceSum(totals.distance)}
+        />
+      );
+    case 'work':
+      return (
+        <LabelledFigure
+          testID="net-hours"
+          label={t('work.netHours')}
+          text={format.hours(totals.minutes)}
+        />
+      );
+    case 'materials':
+      return (
+        <LabelledFigure
+          testID="materials-total"
+          label={t('common.total')}
+          text={money(totals.materials)}
+        />
+      );
+    case 'expenses':
+      return (
+        <View className="min-w-24">
+          <Txt variant="caption">
+            {t('money.vatShort')}{' '}
+            <Txt testID="vat-total" variant="caption">
+              {money(totals.vat)}
+            </Txt>
+          </Txt>
+          <Txt testID="expenses-total" variant="total">
+            {money(totals.expenses)}
+          </Txt>
+        </View>
+      );
+    default:
+      return null;
+  }
+}

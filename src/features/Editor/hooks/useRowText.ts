@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/context/format';
+import { segmentDistance } from '@/domain/distance';
+import { containedVat, lineTotal } from '@/domain/money';
+import { routeLabel } from '@/domain/record/routes';
+import type { Shift } from '@/domain/record/time';
+import type { Expense, Material, Segment } from '@/domain/record/types';
+import { useNames } from '@/features/Clients/hooks/useNames';
+
+export interface RowLine {
+  title: string;
+  detail: string;
+  amount: string;
+}
+
+interface RowText {
+  segment(segment: Segment): RowLine;
+  material(material: Material, currency: string): RowLine;
+  expense(expense: Expense, currency: string): RowLine;
+  shifts(shifts: readonly Shift[]): string;
+}
+
+export const joined = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** Puts rows into words, the same on their tabs and in the report. */
+export function useRowText(): RowText {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useNames();
+  const money = (minor: number | null, currency: string): string =>
+    minor === null ? '' : format.money(minor, currency);
+  const reading = (value: number | null): string => (value === null ? '…' : format.whole(value));
+
+  return {
+    segment: (segment) => {
+      const { odoStart, odoEnd, tripClass, unit } = segment;
+      const milli = segmentDistance(segment);
+      return {
+        title:
+          routeLabel(segment) || t(tripClass === 'private' ? 'trip.privateTrip' : 'trip.noPlaces'),
+        detail: joined(
+          t(`common.tripClass.${tripClass}`),
+          segment.purpose,
+          nameOf(segment.vehicleId),
+          (odoStart ?? odoEnd) !== null && `${reading(odoStart)}–${reading(odoEnd)}`,
+        ),
+        amount: milli === null ? '' : format.distance({ milli, unit }),
+      };
+    },
+    material: (material, currency) => {
+      const quantity =
+        `${material.quantity === null ? '…' : format.quantity(material.quantity)} ${material.unit}`.trim();
+      return {
+        title: material.name || t('field.name'),
+        detail:
+          material.unitPrice === null
+            ? joined(quantity, t('money.noPrice'))
+            : `${quantity} × ${money(material.unitPrice, currency)}`,
+        amount: money(lineTotal(material, currency), currency),
+      };
+    },
+    expense: (expense, currency) => ({
+      title: expense.category || t('history.entity.expense'),
+      detail:
+        expense.vatRate && expense.amount !== null
+          ? t('money.vatLine', {
+              amount: money(containedVat(expense), currency),
+              rate: format.rate(expense.vatRate),
+            })
+          : '',
+      amount: money(expense.amount, currency),
+    }),
+    shifts: (shifts) =>
+      joined(
+        ...shifts.flatMap(({ start, end, breakMin }) => [
+          `${format.clock(start)}–${format.clock(end)}`,
+          !!breakMin && t('work.breakOf', { minutes: breakMin }),
+        ]),
+      ),
+  };
+}

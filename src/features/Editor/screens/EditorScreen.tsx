@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Page } from '@/components/molecules/Page';
+import { useAppDispatch } from '@/store/hooks';
+import { beginCorrection } from '@/store/recordCommands';
+
+import { RecordActionBar } from '../components/RecordActionBar';
+import { RecordForm } from '../components/RecordForm';
+import { RecordTopBar } from '../components/RecordTopBar';
+import { useHeldRecord } from '../hooks/useHeldRecord';
+import { RecordReport } from '../Report/RecordReport';
+
+/** A draft or a correction opens as a form, and a final record as a report. */
+export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { id, target, correct } = params;
+  const open = useHeldRecord(id);
+  const isCorrectable = open?.record.status === 'final' && open.record.voidedAt === null;
+
+  useEffect(() => {
+    if (correct && isCorrectable) dispatch(beginCorrection(id));
+  }, [correct, dispatch, id, isCorrectable]);
+
+  if (!open) return <Page />;
+  const { record } = open;
+  if (record.status === 'draft' || open.uncorrected)
+    return <RecordForm open={open} firstTarget={target} />;
+
+  const startCorrecting = (): void => {
+    navigation.setParams({ target: undefined });
+    dispatch(beginCorrection(id));
+  };
+  return (
+    <Page>
+      <RecordTopBar
+        id={id}
+        type={record.type}
+        phase={isCorrectable ? 'final' : 'voided'}
+        isEarlier
+      />
+      <RecordReport record={record} />
+      {isCorrectable && (
+        <RecordActionBar>
+          <PillButton
+            kind="outline"
+            className="grow"
+            icon="pencil-outline"
+            label={t('editor.correct')}
+            onPress={startCorrecting}
+          />
+        </RecordActionBar>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { ActionBar } from '@/components/molecules/ActionBar';
+import { Field, FieldError } from '@/components/molecules/Field';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { Page, TopBar } from '@/components/molecules/Page';
+import { useFeedback } from '@/context/feedback';
+import { withoutEmptyRows } from '@/domain/record/rows';
+import { sign } from '@/domain/record/signing';
+import type { JobRecord } from '@/domain/record/types';
+import { isBlank } from '@/domain/text';
+import type { SignaturePadHandle } from '@/platform/contracts';
+import { newId } from '@/platform/ids';
+import { SignaturePad } from '@/platform/SignaturePad';
+import { useClientHabitsQuery } from '@/store/api/memory';
+import { editInBackground } from '@/store/editing';
+import { useAppDispatch } from '@/store/hooks';
+import { sealImage } from '@/store/images';
+
+import { useHeldRecord } from '../hooks/useHeldRecord';
+import { JobHeading, MaterialsSection, WorkSection } from '../Report/ReportSections';
+
+function SigningForm({ record }: { record: JobRecord }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { attempt } = useFeedback();
+  const pad = useRef<SignaturePadHandle>(null);
+  const { id: recordId, clientId, projectId } = record;
+  const lastSigner = useClientHabitsQuery(clientId ? { recordId, clientId, projectId } : skipToken)
+    .data?.signerName;
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const [lacks, setLacks] = useState({ name: false, ink: false });
+  const [hasInk, setHasInk] = useState(false);
+  const signerName = typedName ?? record.signature?.signerName ?? lastSigner ?? '';
+
+  const accept = async (): Promise<void> => {
+    const bytes = await pad.current?.read();
+    setLacks({ name: isBlank(signerName), ink: !bytes });
+    if (!bytes || isBlank(signerName) || !navigation.isFocused()) return;
+    const drawing = await dispatch(sealImage('signature', { mime: 'image/png', bytes }));
+    await dispatch(
+      editInBackground(recordId, (draft, clock) =>
+        sign(draft, { id: newId(), signerName, drawing, signedAt: clock.now() }),
+      ),
+    );
+    navigation.goBack();
+  };
+  const clear = (): void => {
+    pad.current?.clear();
+    setHasInk(false);
+  };
+
+  return (
+    <>
+      <View className="flex-1">
+        <FormScroll>
+          <JobHeading record={record} />
+          <WorkSection record={record} />
+          <MaterialsSection record={record} />
+        </FormScroll>
+      </View>
+      <View className="shrink gap-2 border-t border-hairline bg-white px-4 pb-2 pt-2">
+        <Field
+          label={t('field.signerName')}
+          autoCapitalize="words"
+          value={signerName}
+          onChangeText={setTypedName}
+          error={lacks.name && isBlank(signerName) ? t('refusal.nameNeeded') : undefined}
+        />
+        <View className="h-44 shrink overflow-hidden rounded-field border-2 border-dashed border-muted">
+          <SignaturePad
+            ref={pad}
+            accessibilityLabel={t('media.signHere')}
+            onStrokeStart={() => {
+              Keyboard.dismiss();
+              setHasInk(true);
+            }}
+          />
+          {!hasInk && (
+            <View className="absolute inset-0 items-center justify-center" pointerEvents="none">
+              <Txt color="muted">{t('media.signHere')}</Txt>
+              <FieldError text={lacks.ink ? t('media.padEmpty') : undefined} />
+            </View>
+          )}
+        </View>
+      </View>
+      <ActionBar>
+        <PillButton kind="outline" className="grow" label={t('media.clear')} onPress={clear} />
+        <PillButton
+          className="grow-[2]"
+          label={t('media.accept')}
+          onPress={() => attempt(accept)}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+/** Made to be handed to the customer: it shows this job, and nothing else. */
+export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>): ReactElement {
+  const { t } = useTranslation();
+  const open = useHeldRecord(params.id);
+  return (
+    <Page>
+      <TopBar title={t('media.signTitle')} />
+      {open && <SigningForm record={withoutEmptyRows(open.record)} />}
+    </Page>
+  );
+}

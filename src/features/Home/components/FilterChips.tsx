@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Glyph } from '@/components/atoms/Glyph';
+import { Pill } from '@/components/atoms/Pill';
+import { useFormat } from '@/context/format';
+import type { ChosenFilter } from '@/domain/homeView';
+import { useNames } from '@/features/Clients/hooks/useNames';
+import { useTallyQuery } from '@/store/api/records';
+
+import { useHomeView } from '../hooks/useHomeView';
+
+/** The filters in force, each removable, and the way to the unfinished drafts. */
+export function FilterChips(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useNames();
+  const { filter, setFilter } = useHomeView();
+  const drafts = useTallyQuery({ status: 'draft' }).data?.count ?? 0;
+  const { status, clientId, projectId, type, period, from, to } = filter;
+
+  const chips: [keyof ChosenFilter, string | undefined][] = [
+    ['status', status && t('home.draftsOnly')],
+    ['clientId', nameOf(clientId)],
+    ['projectId', nameOf(projectId)],
+    ['type', type && t(`common.type.${type}`)],
+    ['period', period && t(`common.period.${period}`)],
+    ['from', from && t('home.since', { day: format.day(from, 'numeric') })],
+    ['to', to && t('home.until', { day: format.day(to, 'numeric') })],
+  ];
+
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {chips.map(
+        ([key, name]) =>
+          !!name && (
+            <Pill
+              key={key}
+              selected
+              label={name}
+              aria-label={t('home.removeFilter', { name })}
+              trailing={<Glyph name="close" size={16} />}
+              onPress={() => setFilter({ ...filter, [key]: undefined })}
+            />
+          ),
+      )}
+      {!status && drafts > 0 && (
+        <Pill
+          icon="pencil-outline"
+          label={t('home.drafts', { count: drafts })}
+          onPress={() => setFilter({ status: 'draft' })}
+        />
+      )}
+    </View>
+  );
+}

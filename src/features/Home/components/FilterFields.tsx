@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Txt } from '@/components/atoms/Txt';
+import { ChoiceField } from '@/components/molecules/ChoiceField';
+import { DateField } from '@/components/molecules/DateField';
+import { PillChoice } from '@/components/molecules/PillRow';
+import { PERIODS, type Day } from '@/domain/days';
+import { byId } from '@/domain/directory';
+import type { ChosenFilter } from '@/domain/homeView';
+import { archivedLast } from '@/features/Clients/components/archivedLast';
+import { useNames } from '@/features/Clients/hooks/useNames';
+import { useDirectory } from '@/store/api/directory';
+
+import { useHomeView } from '../hooks/useHomeView';
+
+export interface FilterFieldsProps {
+  filter: ChosenFilter;
+  onChange: (filter: ChosenFilter) => void;
+}
+
+export function ClientFilterFields({ filter, onChange }: FilterFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { clients, projects } = useDirectory();
+  const nameOf = useNames();
+  const ownProjects = projects.filter(({ clientId }) => clientId === (filter.clientId ?? clientId));
+  return (
+    <View className="flex-row gap-2">
+      <ChoiceField
+        className="flex-1"
+        label={t('field.clientId')}
+        choices={[
+          { value: undefined, label: t('home.allClients') },
+          ...archivedLast(clients).map(({ id }) => ({ value: id, label: nameOf(id) ?? '' })),
+        ]}
+        chosen={filter.clientId}
+        onChoose={(clientId) => onChange({ ...filter, clientId, projectId: undefined })}
+      />
+      <ChoiceField
+        className="flex-1"
+        label={t('field.projectId')}
+        choices={[
+          { value: undefined, label: t('home.allProjects') },
+          ...archivedLast(ownProjects).map(({ id, name, clientId }) => ({
+            value: id,
+            label: name,
+            hint: nameOf(clientId),
+          })),
+        ]}
+        chosen={filter.projectId}
+        onChoose={(projectId) =>
+          onChange({
+            ...filter,
+            projectId,
+            clientId: byId(projects, projectId)?.clientId ?? filter.clientId,
+          })
+        }
+      />
+    </View>
+  );
+}
+
+export function DateFilterFields({ filter, onChange }: FilterFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { from, to } = useHomeView().resolve(filter);
+  // Picked in the wrong order, two days still mean the days between them.
+  const setRange = (first: Day | undefined, last: Day | undefined): void =>
+    onChange({
+      ...filter,
+      period: undefined,
+      ...(first && last && first > last ? { from: last, to: first } : { from: first, to: last }),
+    });
+  return (
+    <>
+      <Txt variant="section">{t('home.dates')}</Txt>
+      <PillChoice
+        label={t('home.dates')}
+        choices={[
+          { value: null, label: t('home.anyDate') },
+          ...PERIODS.map((value) => ({ value, label: t(`common.period.${value}`) })),
+        ]}
+        chosen={filter.period ?? (from || to ? undefined : null)}
+        onChoose={(period) =>
+          onChange({ ...filter, period: period ?? undefined, from: undefined, to: undefined })
+        }
+      />
+      <View className="flex-row gap-2">
+        <DateField
+          className="flex-1"
+          dayStyle="numeric"
+          label={t('home.fromDate')}
+          chosen={from}
+          onChoose={(day) => setRange(day, to)}
+        />
+        <DateField
+          className="flex-1"
+          dayStyle="numeric"
+          label={t('home.toDate')}
+          chosen={to}
+          onChoose={(day) => setRange(from, day)}
+        />
+      </View>
+    </>
+  );
+}

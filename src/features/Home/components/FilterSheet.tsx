@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { PillChoice } from '@/components/molecules/PillRow';
+import { Sheet } from '@/components/molecules/Sheet';
+import { isFiltering } from '@/domain/homeView';
+import { RECORD_TYPES } from '@/domain/record/types';
+
+import { useHomeView } from '../hooks/useHomeView';
+import { ClientFilterFields, DateFilterFields } from './FilterFields';
+
+export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { filter, setFilter } = useHomeView();
+  return (
+    <Sheet
+      title={t('home.filter')}
+      onClose={onClose}
+      actions={
+        <>
+          {isFiltering(filter) && (
+            <PillButton kind="plain" label={t('home.resetFilters')} onPress={() => setFilter({})} />
+          )}
+          <PillButton className="grow" label={t('common.done')} onPress={onClose} />
+        </>
+      }
+    >
+      <FormScroll>
+        <ClientFilterFields filter={filter} onChange={setFilter} />
+        <Txt variant="section">{t('home.type')}</Txt>
+        <PillChoice
+          label={t('home.type')}
+          choices={[
+            { value: undefined, label: t('home.allTypes') },
+            ...RECORD_TYPES.map((value) => ({ value, label: t(`common.type.${value}`) })),
+          ]}
+          chosen={filter.type}
+          onChoose={(type) => setFilter({ ...filter, type })}
+        />
+        <DateFilterFields filter={filter} onChange={setFilter} />
+      </FormScroll>
+    </Sheet>
+  );
+}

@@ -1,0 +1,93 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Rise } from '@/components/animations/Rise';
+import { Txt } from '@/components/atoms/Txt';
+import { Layer } from '@/components/molecules/Layer';
+import { useFormat } from '@/context/format';
+import { RECORD_TYPES } from '@/domain/record/types';
+import type { NewRecord } from '@/store/editing';
+import { palette, radii } from '@/theme/tokens';
+
+import { useRecordLinks } from '../hooks/useRecordLinks';
+import { TYPE_GLYPHS } from './recordLook';
+
+interface NewRecordButtonProps extends PropsWithChildren {
+  seed: Omit<NewRecord, 'type'>;
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+const ROUND = { borderRadius: radii.pill };
+
+/**
+ * The "+" and its three choices, with its children docked beside it. It is built from single FABs:
+ * Paper's group nests unnamed buttons, which screen readers stumble over.
+ */
+export function NewRecordButton({
+  seed,
+  isOpen,
+  onOpenChange,
+  children,
+}: NewRecordButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const links = useRecordLinks();
+  const corner = { bottom: useSafeAreaInsets().bottom + 16 };
+  const close = (): void => onOpenChange(false);
+
+  return (
+    <>
+      <View
+        className="absolute left-4 right-4 flex-row items-end gap-3"
+        style={corner}
+        pointerEvents="box-none"
+      >
+        <View className="flex-1" pointerEvents="box-none">
+          {children}
+        </View>
+        <FAB
+          icon="plus"
+          style={ROUND}
+          accessibilityLabel={t('home.newRecord')}
+          onPress={() => onOpenChange(true)}
+        />
+      </View>
+      {isOpen && (
+        <Layer label={t('home.newRecord')} onDismiss={close}>
+          <View className="absolute left-4 right-4" style={corner} pointerEvents="box-none">
+            <Rise style={{ alignItems: 'flex-end', gap: 12 }}>
+              {seed.date && (
+                <Txt variant="strong" color="white">
+                  {t('home.newRecordOn', { day: format.day(seed.date, 'weekday') })}
+                </Txt>
+              )}
+              {RECORD_TYPES.map((type) => (
+                <FAB
+                  key={type}
+                  icon={TYPE_GLYPHS[type]}
+                  label={t(`common.type.${type}`)}
+                  color={palette.navy}
+                  style={[ROUND, { backgroundColor: palette.white }]}
+                  onPress={() => {
+                    close();
+                    links.start({ ...seed, type });
+                  }}
+                />
+              ))}
+              <FAB
+                icon="close"
+                style={ROUND}
+                accessibilityLabel={t('common.cancel')}
+                onPress={close}
+              />
+            </Rise>
+          </View>
+        </Layer>
+      )}
+    </>
+  );
+}

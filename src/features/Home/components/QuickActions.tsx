@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { GlyphDisc } from '@/components/atoms/Glyph';
+import { Tappable } from '@/components/atoms/Tappable';
+import { Txt } from '@/components/atoms/Txt';
+
+const ACTIONS = [
+  { screen: 'Clients', icon: 'account-group-outline', label: 'clients.short' },
+  { screen: 'Vehicles', icon: 'van-utility', label: 'vehicles.title' },
+  { screen: 'Settings', icon: 'cog-outline', label: 'settings.title' },
+] as const;
+
+export function QuickActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card className="flex-row flex-wrap !rounded-[22px] px-1">
+      {ACTIONS.map(({ screen, icon, label }) => (
+        <Tappable
+          key={screen}
+          className="min-w-16 grow items-center gap-0.5 px-1 py-2"
+          onPress={() => navigation.navigate(screen)}
+        >
+          <GlyphDisc name={icon} size={40} />
+          <Txt variant="caption" color="heading">
+            {t(label)}
+          </Txt>
+        </Tappable>
+      ))}
+    </Card>
+  );
+}

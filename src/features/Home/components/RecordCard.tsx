@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/atoms/Card';
+import { GlyphDisc } from '@/components/atoms/Glyph';
+import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { Tappable } from '@/components/atoms/Tappable';
+import { Txt } from '@/components/atoms/Txt';
+import { useFormat } from '@/context/format';
+import type { RecordSummary } from '@/domain/listing';
+import { useNames } from '@/features/Clients/hooks/useNames';
+
+import { useRecordLinks } from '../hooks/useRecordLinks';
+import { figuresText, StateBadges, TYPE_GLYPHS } from './recordLook';
+
+export function RecordCard({ record }: { record: RecordSummary }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useNames();
+  const links = useRecordLinks();
+  const struck = record.isVoided ? 'line-through' : '';
+  const details = [nameOf(record.projectId), record.headline].filter(Boolean).join(' · ');
+  const figures = figuresText(record, format);
+
+  return (
+    <View className="px-4 pb-2">
+      <Card testID="record-row" className="flex-row items-center">
+        <Tappable className="flex-1 flex-row py-2.5" onPress={() => links.open({ id: record.id })}>
+          <View className="min-w-14 items-center justify-center border-r border-hairline px-2">
+            <Txt variant="total">{Number(record.date.slice(8))}</Txt>
+            <Txt variant="caption" className="uppercase">
+              {format.day(record.date, 'monthShort')}
+            </Txt>
+          </View>
+          <View className="flex-1 gap-0.5 pl-3">
+            <View className="flex-row items-center gap-2">
+              <View role="img" aria-label={t(`common.type.${record.type}`)}>
+                <GlyphDisc name={TYPE_GLYPHS[record.type]} size={26} />
+              </View>
+              <Txt
+                variant="strong"
+                color={record.clientId ? 'ink' : 'muted'}
+                numberOfLines={1}
+                className={`flex-1 ${struck}`}
+              >
+                {nameOf(record.clientId) ?? t('common.noClient')}
+              </Txt>
+            </View>
+            {details !== '' && (
+              <Txt variant="detail" numberOfLines={1} className={struck}>
+                {details}
+              </Txt>
+            )}
+            <View className="flex-row flex-wrap items-center gap-1">
+              {figures !== '' && (
+                <Txt variant="smallFigure" className={`mr-1 ${struck}`}>
+                  {figures}
+                </Txt>
+              )}
+              <StateBadges {...record} />
+            </View>
+          </View>
+        </Tappable>
+        <GlyphButton
+          icon="repeat"
+          color="action"
+          label={t('common.repeat')}
+          onPress={() => links.repeat(record.id)}
+        />
+      </Card>
+    </View>
+  );
+}

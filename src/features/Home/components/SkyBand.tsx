@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Pill } from '@/components/atoms/Pill';
+import { Txt } from '@/components/atoms/Txt';
+import { useFormat } from '@/context/format';
+import { useToday } from '@/context/useToday';
+import type { RecordFilter } from '@/domain/listing';
+import { useTallyQuery } from '@/store/api/records';
+
+import { useHomeView } from '../hooks/useHomeView';
+import { TallyFigures } from './TallyFigures';
+
+/** With a `scope`, the figures cover that. Otherwise they cover this week or this month. */
+export function SkyBand({
+  scope,
+}: {
+  scope: { label: string; filter: RecordFilter } | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { figures, setFigures, resolve } = useHomeView();
+  const { data: tally } = useTallyQuery(scope?.filter ?? resolve({ period: figures }));
+
+  return (
+    <View className="bg-sky px-5 pb-10">
+      <View className="min-h-target flex-row flex-wrap items-center justify-between gap-x-2 pt-1">
+        <Txt role="heading" variant="strong" color="on-sky">
+          {format.day(today, 'weekday')}
+        </Txt>
+        {scope ? (
+          <Txt variant="control" color="on-sky">
+            {scope.label} · {t('common.records', { count: tally?.count ?? 0 })}
+          </Txt>
+        ) : (
+          <Pill
+            icon="swap-horizontal"
+            label={t(`common.period.${figures}`)}
+            onPress={() => setFigures(figures === 'thisWeek' ? 'thisMonth' : 'thisWeek')}
+          />
+        )}
+      </View>
+      <TallyFigures tally={tally} onSky />
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FAB } from 'react-native-paper';
+
+import { useSinglePress } from '@/components/atoms/useSinglePress';
+import { useFeedback } from '@/context/feedback';
+import { useFormat } from '@/context/format';
+import { startTimer, timedEntry } from '@/domain/record/timer';
+import { useNames } from '@/features/Clients/hooks/useNames';
+import { TimerCard } from '@/features/Editor/components/TimerCard';
+import { newId } from '@/platform/ids';
+import { useTimedRecordQuery } from '@/store/api/records';
+import { beginRecord, editInBackground, type NewRecord, type RecordEdit } from '@/store/editing';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { palette, radii } from '@/theme/tokens';
+
+import { useRecordLinks } from '../hooks/useRecordLinks';
+
+/** "Start timer", or the running timer. Both stay under the thumb while the list scrolls. */
+export function TimerDock({
+  seed,
+}: {
+  seed: Pick<NewRecord, 'clientId' | 'projectId'>;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const { attempt, notify } = useFeedback();
+  const nameOf = useNames();
+  const links = useRecordLinks();
+  const { data: stored, refetch } = useTimedRecordQuery();
+  // A timer that could not be stored yet is running all the same.
+  const unsaved = useAppSelector(({ openRecords }) =>
+    Object.values(openRecords).find(
+      ({ failure, record }) => failure && (timedEntry(record) || record.id === stored?.id),
+    ),
+  );
+  const record = unsaved?.record ?? stored;
+  const entry = record && timedEntry(record);
+
+  const edit = (id: string, change: RecordEdit): Promise<boolean> =>
+    attempt(async () => {
+      await dispatch(editInBackground(id, change));
+      await refetch();
+    });
+  const start = useSinglePress(() =>
+    edit(dispatch(beginRecord({ ...seed, type: 'work' })), (draft, clock) =>
+      startTimer(draft, newId(), clock.now()),
+    ),
+  );
+
+  if (record === undefined) return null;
+  if (!entry) {
+    return (
+      <FAB
+        icon="timer-outline"
+        label={t('work.startTimer')}
+        color={palette.navy}
+        style={{ alignSelf: 'flex-end', borderRadius: radii.pill, backgroundColor: palette.pill }}
+        onPress={start}
+      />
+    );
+  }
+  const { id } = record;
+  return (
+    <TimerCard
+      record={record}
+      entry={entry}
+      caption={nameOf(record.clientId)}
+      edit={(change) => edit(id, change)}
+      onOpen={() => links.open({ id, target: { section: 'work' } })}
+      onFixEnd={() =>
+        links.open({ id, target: { section: 'work', rowId: entry.id, field: 'end' } })
+      }
+      onStopped={(minutes) =>
+        notify({
+          text: t('work.stopped', { hours: format.hours(minutes) }),
+          tone: 'success',
+          action: { label: t('common.open'), run: () => links.open({ id }) },
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { useFeedback } from '@/context/feedback';
+import { beginRecord, type NewRecord } from '@/store/editing';
+import { useAppDispatch } from '@/store/hooks';
+import { repeat } from '@/store/recordCommands';
+
+interface RecordLinks {
+  open(params: ReactNavigation.RootParamList['Editor']): void;
+  start(seed: NewRecord): void;
+  repeat(earlierId: string, how?: 'push' | 'replace'): Promise<unknown>;
+}
+
+/** The ways into the editor. A second tap finds the screen left already, and does nothing. */
+export function useRecordLinks(): RecordLinks {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { attempt } = useFeedback();
+  const open: RecordLinks['open'] = (params) => {
+    if (navigation.isFocused()) navigation.navigate('Editor', params);
+  };
+  return {
+    open,
+    start: (seed) => {
+      if (navigation.isFocused()) open({ id: dispatch(beginRecord(seed)) });
+    },
+    repeat: (earlierId, how = 'push') =>
+      attempt(async () => {
+        if (!navigation.isFocused()) return;
+        navigation.dispatch(StackActions[how]('Editor', { id: await dispatch(repeat(earlierId)) }));
+      }),
+  };
+}

@@ -1,0 +1,129 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Card } from '@/components/atoms/Card';
+import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { MonthCalendar } from '@/components/molecules/MonthCalendar';
+import { Page } from '@/components/molecules/Page';
+import { SearchBox } from '@/components/molecules/SearchBox';
+import { useToday } from '@/context/useToday';
+import { monthOf, type Day } from '@/domain/days';
+import { isFiltering } from '@/domain/homeView';
+import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
+
+import { FilterChips } from '../components/FilterChips';
+import { FilterSheet } from '../components/FilterSheet';
+import { HomeEmpty } from '../components/HomeEmpty';
+import { NewRecordButton } from '../components/NewRecordButton';
+import { QuickActions } from '../components/QuickActions';
+import { RecordList, type RecordListRef } from '../components/RecordList';
+import { SkyBand } from '../components/SkyBand';
+import { TimerDock } from '../components/TimerDock';
+import { UnsavedWarning } from '../components/UnsavedWarning';
+import { useHomeQuery, type CalendarState } from '../hooks/useHomeQuery';
+import { useHomeView } from '../hooks/useHomeView';
+
+const TOOL_BUTTON = 'border border-hairline bg-white';
+/** Scrolls the band and the search out of the way, so that a day's records show under the calendar. */
+const CALENDAR_OFFSET = 176;
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const today = useToday();
+  const list = useRef<RecordListRef>(null);
+  const { filter, setFilter } = useHomeView();
+  const [search, setSearch] = useState('');
+  const [calendar, setCalendar] = useState<CalendarState | null>(null);
+  const [overlay, setOverlay] = useState<'filter' | 'new' | null>(null);
+  const { list: query, scope } = useHomeQuery(search, calendar);
+  const { data: hasRecords } = useHasRecordsQuery();
+  const { currentData: marks } = useDayMarksQuery(calendar && scope ? scope.filter : skipToken);
+  const linkedTo = { clientId: filter.clientId, projectId: filter.projectId };
+
+  const selectDay = (day: Day): void => {
+    const isAgain = day === calendar?.day;
+    setCalendar({ month: monthOf(day), day: isAgain ? null : day });
+    if (isAgain) return;
+    if (marks?.[day]) list.current?.scrollToOffset({ offset: CALENDAR_OFFSET });
+    else setOverlay('new');
+  };
+  const showAll = (): void => {
+    setSearch('');
+    setFilter({});
+  };
+
+  const header = (
+    <View>
+      <SkyBand scope={scope} />
+      <View className="-mt-8 gap-2 rounded-t-sheet bg-page px-4 pt-3">
+        <UnsavedWarning />
+        {!calendar && <QuickActions />}
+        {(hasRecords || calendar) && (
+          <View>
+            <View className="flex-row gap-2">
+              <SearchBox className="flex-1" value={search} onChangeText={setSearch} />
+              <GlyphButton
+                className={TOOL_BUTTON}
+                icon="filter-variant"
+                label={t('home.filter')}
+                onPress={() => setOverlay('filter')}
+              />
+              <GlyphButton
+                className={TOOL_BUTTON}
+                icon={calendar ? 'format-list-bulleted' : 'calendar-month-outline'}
+                label={t(calendar ? 'home.list' : 'home.calendar')}
+                onPress={() => setCalendar(calendar ? null : { month: monthOf(today), day: null })}
+              />
+            </View>
+            <FilterChips />
+          </View>
+        )}
+        {calendar && (
+          <Card className="pb-1">
+            <MonthCalendar
+              month={calendar.month}
+              selected={calendar.day}
+              marks={marks}
+              onMonthChange={(month) => setCalendar({ month, day: null })}
+              onSelect={selectDay}
+            />
+          </Card>
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <Page>
+      <View className="bg-sky" style={{ height: top }} />
+      <RecordList
+        listRef={list}
+        query={query}
+        header={header}
+        empty={
+          hasRecords === undefined ? null : (
+            <HomeEmpty
+              hasRecords={hasRecords}
+              isNarrowed={isFiltering(filter) || !!query.search}
+              calendar={calendar}
+              onNewRecord={() => setOverlay('new')}
+              onShowAll={showAll}
+            />
+          )
+        }
+      />
+      <NewRecordButton
+        seed={{ ...linkedTo, date: calendar?.day ?? undefined }}
+        isOpen={overlay === 'new'}
+        onOpenChange={(isOpen) => setOverlay(isOpen ? 'new' : null)}
+      >
+        <TimerDock seed={linkedTo} />
+      </NewRecordButton>
+      {overlay === 'filter' && <FilterSheet onClose={() => setOverlay(null)} />}
+    </Page>
+  );
+}

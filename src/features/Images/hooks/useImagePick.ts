@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PickRequest, PreparedImage } from '@/platform/contracts';
+import { imageSource } from '@/platform/imageSource';
+
+export type ImageOrigin = PickRequest['from'];
+
+export interface ImagePick {
+  /** Resolves to false when permission was denied. */
+  pick(from: ImageOrigin): Promise<boolean>;
+  denied: ImageOrigin | null;
+  /** Says how far a pick of several images has come. */
+  progress: string | null;
+  /** Why files were left out. */
+  complaints: string[];
+}
+
+export function useImagePick(
+  request: Omit<PickRequest, 'from'>,
+  receive: (image: PreparedImage) => Promise<unknown>,
+): ImagePick {
+  const { t } = useTranslation();
+  const [denied, setDenied] = useState<ImageOrigin | null>(null);
+  const [progress, setProgress] = useState<string | null>(null);
+  const [complaints, setComplaints] = useState<string[]>([]);
+  const complain = (text: string): void =>
+    setComplaints((earlier) => [...new Set([...earlier, text])]);
+
+  const pick = async (from: ImageOrigin): Promise<boolean> => {
+    setComplaints([]);
+    const status = await imageSource
+      .pick({ ...request, from }, async ({ image, refusal, name, index, count }) => {
+        setProgress(t('media.adding', { done: index + 1, total: count }));
+        if (image) await receive(image);
+        else complain(t(`media.${refusal}`, { name: name ?? t('media.unnamedFile') }));
+      })
+      .catch(() => complain(t('media.pickFailed')));
+    setProgress(null);
+    setDenied(status === 'denied' ? from : null);
+    return status !== 'denied';
+  };
+  return { pick, denied, progress, complaints };
+}

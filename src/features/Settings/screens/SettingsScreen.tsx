@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Txt } from '@/components/atoms/Txt';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
+import { LANGUAGES } from '@/domain/settings';
+
+import { RecordingSettings } from '../components/RecordingSettings';
+import { ChoiceRow } from '../components/SettingRows';
+import { SettingsGroup } from '../components/SettingsGroup';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const languages = [
+    { value: null, label: t('settings.deviceLanguage') },
+    ...LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) })),
+  ];
+  return (
+    <Page>
+      <TopBar title={t('settings.title')} />
+      <FormScroll>
+        <RecordingSettings />
+        <SettingsGroup title={t('settings.app')}>
+          <ChoiceRow
+            name="locale"
+            icon="translate"
+            title={t('settings.language')}
+            choices={languages}
+          />
+        </SettingsGroup>
+        <Txt variant="detail" className="px-1 pt-2">
+          {t('settings.disclaimer')}
+        </Txt>
+        <HomeBarGap />
+      </FormScroll>
+    </Page>
+  );
+}

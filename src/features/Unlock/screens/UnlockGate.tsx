@@ -1,0 +1,51 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Provider } from 'react-redux';
+
+import { FormatProvider } from '@/context/format';
+import { deviceLanguage } from '@/platform/deviceLocale';
+import { useSettingsQuery } from '@/store/api/settings';
+import { bundledFonts } from '@/theme/fonts';
+
+import { useLaunch } from '../hooks/useLaunch';
+import { ObstacleScreen } from './ObstacleScreen';
+import { WelcomeScreen } from './WelcomeScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
+  const { i18n } = useTranslation();
+  const { data: settings } = useSettingsQuery();
+  const language = settings?.locale ?? deviceLanguage();
+
+  useLayoutEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  return (
+    <FormatProvider unit={settings?.unit ?? 'km'}>
+      {settings ? children : <WelcomeScreen />}
+    </FormatProvider>
+  );
+}
+
+/** Opens the encrypted data behind the splash screen, and shows its children once that is done. */
+export function UnlockGate({ children }: PropsWithChildren): ReactElement | null {
+  const [hasFonts, fontError] = useFonts(bundledFonts);
+  const { result, relaunch } = useLaunch();
+  const isReady = (hasFonts || !!fontError) && result !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (typeof result === 'string') return <ObstacleScreen obstacle={result} relaunch={relaunch} />;
+  return (
+    <Provider store={result}>
+      <FirstLaunchGate>{children}</FirstLaunchGate>
+    </Provider>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GlyphDisc } from '@/components/atoms/Glyph';
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { ActionBar } from '@/components/molecules/ActionBar';
+import { ChoiceField } from '@/components/molecules/ChoiceField';
+import { Page } from '@/components/molecules/Page';
+import { PillChoice } from '@/components/molecules/PillRow';
+import { useFeedback } from '@/context/feedback';
+import { useCurrencyChoices, useUnitChoices } from '@/features/Settings/hooks/useChoices';
+import { deviceUnits } from '@/platform/deviceLocale';
+import { useCreateSettingsMutation } from '@/store/api/settings';
+
+import mark from '../../../../assets/adaptive-icon.png';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { attempt } = useFeedback();
+  const [createSettings] = useCreateSettingsMutation();
+  const [first, setFirst] = useState(deviceUnits);
+  const currencies = useCurrencyChoices();
+  const units = useUnitChoices();
+
+  return (
+    <Page>
+      <ScrollView contentContainerClassName="grow">
+        <View
+          className="grow items-center justify-center bg-sky px-6 pb-14"
+          style={{ paddingTop: top }}
+        >
+          <Image aria-hidden source={mark} style={{ width: 168, height: 168 }} />
+          <Txt role="heading" variant="title" color="on-sky" className="text-center">
+            {t('launch.appName')}
+          </Txt>
+          <Txt color="on-sky" className="text-center">
+            {t('launch.tagline')}
+          </Txt>
+        </View>
+        <View className="-mt-8 gap-3 rounded-t-sheet bg-page p-5">
+          <ChoiceField
+            label={t('settings.currency')}
+            choices={currencies}
+            chosen={first.currency}
+            onChoose={(currency) => setFirst({ ...first, currency })}
+          />
+          <PillChoice
+            label={t('settings.unit')}
+            choices={units}
+            chosen={first.unit}
+            onChoose={(unit) => setFirst({ ...first, unit })}
+          />
+          <View className="flex-row items-center gap-3">
+            <GlyphDisc name="shield-lock-outline" tone="success" />
+            <Txt variant="detail" color="heading" className="flex-1">
+              {t('launch.privacy')}
+            </Txt>
+          </View>
+        </View>
+      </ScrollView>
+      <ActionBar>
+        <PillButton
+          className="grow"
+          label={t('launch.getStarted')}
+          onPress={() => attempt(() => createSettings(first).unwrap())}
+        />
+      </ActionBar>
+    </Page>
+  );
+}

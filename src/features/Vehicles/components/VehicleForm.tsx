@@ -1,0 +1,119 @@
+import { useFormikContext } from 'formik';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+
+import { Txt } from '@/components/atoms/Txt';
+import { FormSheet, FormText, FormValue, readableValue } from '@/components/molecules/FormSheet';
+import { ToggleRow } from '@/components/molecules/ListRow';
+import { PillChoice } from '@/components/molecules/PillRow';
+import type { Typed } from '@/components/molecules/ValueField';
+import { byId, type Vehicle } from '@/domain/directory';
+import { odometerKind } from '@/domain/input/kinds';
+import { EntryActions } from '@/features/Clients/components/EntryActions';
+import { nameRule } from '@/features/Clients/components/nameRule';
+import { useUnitChoices } from '@/features/Settings/hooks/useChoices';
+import { newId } from '@/platform/ids';
+import { useDirectory, useSaveVehicleMutation, useUsageQuery } from '@/store/api/directory';
+import { useSettings } from '@/store/api/settings';
+
+interface VehicleValues extends Pick<Vehicle, 'name' | 'plate' | 'unit'> {
+  startOdo: Typed;
+  isDefault: boolean;
+}
+
+function VehicleFields({ id, isNew }: { id: string; isNew: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { values, setFieldValue } = useFormikContext<VehicleValues>();
+  const isUsed = !!useUsageQuery({ kind: 'vehicle', id }).data;
+  const plate = useRef<TextInput>(null);
+  const odometer = useRef<TextInput>(null);
+  return (
+    <>
+      <FormText
+        name="name"
+        label={t('vehicles.name')}
+        autoCapitalize="words"
+        autoFocus={isNew}
+        onNext={() => plate.current?.focus()}
+      />
+      <View className="flex-row gap-2">
+        <FormText
+          name="plate"
+          className="flex-1"
+          label={t('field.plate')}
+          autoCapitalize="characters"
+          inputRef={plate}
+          onNext={() => odometer.current?.focus()}
+        />
+        <FormValue
+          name="startOdo"
+          className="flex-1"
+          label={t('field.odoStart')}
+          kind={odometerKind(values.unit)}
+          inputRef={odometer}
+        />
+      </View>
+      <PillChoice
+        label={t('settings.unit')}
+        choices={useUnitChoices()}
+        chosen={values.unit}
+        disabled={isUsed}
+        onChoose={(unit) => setFieldValue('unit', unit)}
+      />
+      {isUsed && <Txt variant="detail">{t('refusal.unitFixed')}</Txt>}
+      <ToggleRow
+        className="-mx-3"
+        title={t('vehicles.isDefault')}
+        hint={t('vehicles.isDefaultHint')}
+        isOn={values.isDefault}
+        onChange={(isOn) => setFieldValue('isDefault', isOn)}
+      />
+    </>
+  );
+}
+
+interface VehicleFormProps {
+  /** Without an id, the form makes a new vehicle. */
+  vehicleId?: string;
+  suggestedName?: string;
+  onSaved?: (vehicleId: string) => unknown;
+  onClose: () => void;
+}
+
+export function VehicleForm({
+  vehicleId,
+  suggestedName = '',
+  onSaved,
+  onClose,
+}: VehicleFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { vehicles } = useDirectory();
+  const { unit, defaultVehicleId } = useSettings();
+  const [saveVehicle] = useSaveVehicleMutation();
+  const [id] = useState(() => vehicleId ?? newId());
+  const vehicle = byId(vehicles, vehicleId);
+  const [initialValues] = useState<VehicleValues>({
+    name: vehicle?.name ?? suggestedName,
+    plate: vehicle?.plate ?? '',
+    unit: vehicle?.unit ?? unit,
+    startOdo: { value: vehicle?.startOdo ?? null, unread: null },
+    isDefault: vehicle ? defaultVehicleId === id : vehicles.every(({ archived }) => archived),
+  });
+
+  return (
+    <FormSheet
+      title={t(vehicleId ? 'vehicles.editVehicle' : 'vehicles.newVehicle')}
+      initialValues={initialValues}
+      rules={{ name: nameRule(vehicles, id, t), startOdo: readableValue() }}
+      onSave={async (values) => {
+        await saveVehicle({ ...values, id, startOdo: values.startOdo.value }).unwrap();
+        await onSaved?.(id);
+      }}
+      onClose={onClose}
+      otherActions={vehicle && <EntryActions kind="vehicle" entry={vehicle} onDeleted={onClose} />}
+    >
+      <VehicleFields id={id} isNew={!vehicleId} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,16 @@
+export { clients } from './clients';
+export { common } from './common';
+export { editor } from './editor';
+export { field } from './field';
+export { history } from './history';
+export { home } from './home';
+export { input } from './input';
+export { launch } from './launch';
+export { media } from './media';
+export { money } from './money';
+export { problem } from './problem';
+export { refusal } from './refusal';
+export { settings } from './settings';
+export { trip } from './trip';
+export { vehicles } from './vehicles';
+export { work } from './work';

@@ -1,0 +1,36 @@
+import { bilingual } from '../bilingual';
+
+export const input = bilingual(
+  {
+    notANumber: 'This is not a number. Check it for stray letters or marks.',
+    unfinished: 'Digits are missing after the decimal mark.',
+    ambiguous:
+      'This mark could mean thousands or decimals. Leave it out, or use your usual decimal mark.',
+    wrongUnit: 'That is another unit than this field takes.',
+    wholeNumbersOnly: 'Whole numbers only.',
+    tooManyDecimals: 'At most {{count}} decimals.',
+    aboveZero: 'Must be more than 0.',
+    notNegative: 'Cannot be negative.',
+    tooLarge: 'At most {{limit}}.',
+    notATime: 'Not a time of day. Type it like 730 or 7:30.',
+    midnightAsStart: '24:00 can only be an end. Start at 0:00.',
+    skippedTime: 'This time does not exist on this day: the clocks went forward.',
+    changeSign: 'Plus or minus',
+  },
+  {
+    notANumber: 'Das ist keine Zahl. Bitte auf Buchstaben oder Zeichen prüfen.',
+    unfinished: 'Nach dem Komma fehlen Ziffern.',
+    ambiguous:
+      'Das Zeichen kann Tausender oder Nachkommastellen meinen. Weglassen oder das übliche Dezimalzeichen nutzen.',
+    wrongUnit: 'Dieses Feld erwartet eine andere Einheit.',
+    wholeNumbersOnly: 'Nur ganze Zahlen.',
+    tooManyDecimals: 'Höchstens {{count}} Nachkommastellen.',
+    aboveZero: 'Muss größer als 0 sein.',
+    notNegative: 'Darf nicht negativ sein.',
+    tooLarge: 'Höchstens {{limit}}.',
+    notATime: 'Keine Uhrzeit. So eingeben: 730 oder 7:30.',
+    midnightAsStart: '24:00 geht nur als Ende. Beginn ist 0:00.',
+    skippedTime: 'Diese Uhrzeit gibt es an diesem Tag nicht: Die Uhr wurde vorgestellt.',
+    changeSign: 'Plus oder minus',
+  },
+);

@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTheme } from 'react-native-paper';
+
+import { ClientScreen } from '@/features/Clients/screens/ClientScreen';
+import { ClientsScreen } from '@/features/Clients/screens/ClientsScreen';
+import { EditorScreen } from '@/features/Editor/screens/EditorScreen';
+import { SignatureScreen } from '@/features/Editor/screens/SignatureScreen';
+import { HomeScreen } from '@/features/Home/screens/HomeScreen';
+import { SettingsScreen } from '@/features/Settings/screens/SettingsScreen';
+import { VehiclesScreen } from '@/features/Vehicles/screens/VehiclesScreen';
+import { palette } from '@/theme/tokens';
+
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+export function ScreenStack(): ReactElement {
+  const isStill = useTheme().animation.scale === 0;
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        {/* A stroke that starts at the pad's edge must not swipe the screen away. */}
+        <Stack.Screen
+          name="Signature"
+          component={SignatureScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="Clients" component={ClientsScreen} />
+        <Stack.Screen name="Client" component={ClientScreen} />
+        <Stack.Screen name="Project" component={ClientScreen} />
+        <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { EditorTarget } from '@/features/Editor/hooks/editorContext';
+
+export type Routes = {
+  Home: undefined;
+  /** `correct` opens a final record for correction straight away. */
+  Editor: { id: string; target?: EditorTarget; correct?: boolean };
+  Signature: { id: string };
+  /** `forRecordId` gives a new client to that record and leads back to it. */
+  Clients: { add?: boolean; forRecordId?: string } | undefined;
+  Client: { clientId: string; projectId?: undefined };
+  Project: { clientId: string; projectId: string };
+  Vehicles: undefined;
+  Settings: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it only merges the routes in
+    interface RootParamList extends Routes {}
+  }
+
+  /** The props of a screen. It is global because features may not import from here. */
+  interface ScreenProps<Name extends keyof Routes> {
+    route: { params?: Routes[Name] } & (undefined extends Routes[Name]
+      ? unknown
+      : { params: Routes[Name] });
+  }
+}

@@ -1,0 +1,69 @@
+import type { Directory } from '@/domain/directory';
+import {
+  deleteEntry,
+  loadDirectory,
+  loadUseCount,
+  saveClient,
+  saveProject,
+  saveVehicle,
+  setArchived,
+  type ClientInput,
+  type DirectoryEntry,
+  type ProjectInput,
+  type VehicleInput,
+} from '@/services/directory';
+
+import { serviceApi } from './base';
+
+export const directoryApi = serviceApi.injectEndpoints({
+  endpoints: (build) => ({
+    directory: build.query<Directory, void>({
+      query: () => loadDirectory,
+      providesTags: ['Directory'],
+    }),
+    usage: build.query<number, DirectoryEntry>({
+      query: (entry) => (workspace) => loadUseCount(workspace, entry),
+      providesTags: ['Records'],
+    }),
+    saveClient: build.mutation<null, ClientInput>({
+      query: (client) => (workspace) => saveClient(workspace, client),
+      invalidatesTags: ['Directory'],
+    }),
+    saveProject: build.mutation<null, ProjectInput>({
+      query: (project) => (workspace) => saveProject(workspace, project),
+      invalidatesTags: ['Directory'],
+    }),
+    saveVehicle: build.mutation<null, VehicleInput>({
+      query: (vehicle) => (workspace) => saveVehicle(workspace, vehicle),
+      invalidatesTags: ['Directory', 'Settings'],
+    }),
+    setArchived: build.mutation<null, DirectoryEntry & { archived: boolean }>({
+      query: (entry) => (workspace) => setArchived(workspace, entry),
+      invalidatesTags: ['Directory'],
+    }),
+    deleteEntry: build.mutation<null, DirectoryEntry>({
+      query: (entry) => (workspace) => deleteEntry(workspace, entry),
+      invalidatesTags: ['Directory', 'Settings'],
+    }),
+  }),
+});
+
+export const {
+  useDirectoryQuery,
+  useUsageQuery,
+  useLazyUsageQuery,
+  useSaveClientMutation,
+  useSaveProjectMutation,
+  useSaveVehicleMutation,
+  useSetArchivedMutation,
+  useDeleteEntryMutation,
+} = directoryApi;
+
+/** For screens behind the first launch, where the directory is always loaded. */
+export function useDirectory(): Directory {
+  const { data } = useDirectoryQuery(undefined, {
+    selectFromResult: (result) => ({ data: result.data }),
+  });
+  if (!data) throw new Error('The directory was read before it was loaded.');
+  return data;
+}

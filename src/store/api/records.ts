@@ -1,0 +1,55 @@
+import type { Day } from '@/domain/days';
+import type { RecordFilter, RecordPage, Tally } from '@/domain/listing';
+import type { Correction } from '@/domain/record/history';
+import type { JobRecord } from '@/domain/record/types';
+import { loadHistory } from '@/services/records/history';
+import {
+  hasRecords,
+  listRecords,
+  markDays,
+  tallyRecords,
+  type DayMarks,
+  type ListQuery,
+} from '@/services/records/lists';
+import { loadTimedRecord } from '@/services/records/read';
+
+import { serviceApi } from './base';
+
+export const recordsApi = serviceApi.injectEndpoints({
+  endpoints: (build) => ({
+    records: build.infiniteQuery<RecordPage, ListQuery, Day | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.before },
+      query:
+        ({ queryArg, pageParam }) =>
+        (workspace, signal) =>
+          listRecords(workspace, queryArg, pageParam, () => signal.aborted),
+      providesTags: ['Records', 'Directory'],
+    }),
+    tally: build.query<Tally, RecordFilter>({
+      query: (filter) => (workspace) => tallyRecords(workspace, filter),
+      providesTags: ['Records'],
+    }),
+    hasRecords: build.query<boolean, void>({ query: () => hasRecords, providesTags: ['Records'] }),
+    dayMarks: build.query<DayMarks, RecordFilter>({
+      query: (filter) => (workspace) => markDays(workspace, filter),
+      providesTags: ['Records'],
+    }),
+    timedRecord: build.query<JobRecord | null, void>({
+      query: () => loadTimedRecord,
+      providesTags: ['Records'],
+    }),
+    history: build.query<Correction[], string>({
+      query: (recordId) => (workspace) => loadHistory(workspace, recordId),
+      providesTags: ['Records', 'Directory'],
+    }),
+  }),
+});
+
+export const {
+  useRecordsInfiniteQuery,
+  useTallyQuery,
+  useHasRecordsQuery,
+  useDayMarksQuery,
+  useTimedRecordQuery,
+  useHistoryQuery,
+} = recordsApi;

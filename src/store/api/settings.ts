@@ -1,0 +1,38 @@
+import type { Settings } from '@/domain/settings';
+import {
+  changeSettings,
+  createSettings,
+  loadSettings,
+  type FirstSettings,
+} from '@/services/settings';
+
+import { serviceApi } from './base';
+
+export const settingsApi = serviceApi.injectEndpoints({
+  endpoints: (build) => ({
+    settings: build.query<Settings | null, void>({
+      query: () => loadSettings,
+      providesTags: ['Settings'],
+    }),
+    createSettings: build.mutation<null, FirstSettings>({
+      query: (first) => (workspace) => createSettings(workspace, first),
+      invalidatesTags: ['Settings'],
+    }),
+    changeSettings: build.mutation<null, Partial<Settings>>({
+      query: (patch) => (workspace) => changeSettings(workspace, patch),
+      invalidatesTags: ['Settings'],
+    }),
+  }),
+});
+
+export const { useSettingsQuery, useCreateSettingsMutation, useChangeSettingsMutation } =
+  settingsApi;
+
+/** For screens behind the first launch, where the settings are always loaded. */
+export function useSettings(): Settings {
+  const { data } = useSettingsQuery(undefined, {
+    selectFromResult: (result) => ({ data: result.data }),
+  });
+  if (!data) throw new Error('The settings were read before the first launch was completed.');
+  return data;
+}

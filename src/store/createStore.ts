@@ -1,0 +1,53 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Workspace } from '@/services/workspace';
+
+import { serviceApi } from './api/base';
+import { DraftQueue } from './draftQueue';
+import { homeViewReducer } from './homeView';
+import { changed, openRecordsReducer } from './openRecords';
+
+const reducer = combineReducers({
+  [serviceApi.reducerPath]: serviceApi.reducer,
+  openRecords: openRecordsReducer,
+  homeView: homeViewReducer,
+});
+
+export interface StoreTools {
+  workspace: Workspace;
+  drafts: DraftQueue;
+}
+
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, StoreTools, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, AppState, StoreTools, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+export function createAppStore(workspace: Workspace): AppStore {
+  const drafts: DraftQueue = new DraftQueue(workspace, (id, failure) => {
+    const before = store.getState().openRecords[id]?.failure;
+    if (before?.code === failure?.code) return;
+    store.dispatch(changed({ id, failure }));
+    // A retry that succeeds after the editor was left must still reach the lists.
+    if (!failure) store.dispatch(serviceApi.util.invalidateTags(['Records']));
+  });
+  const store = configureStore({
+    reducer,
+    // Records are private: no browser extension gets to read them.
+    devTools: false,
+    middleware: (getDefault) =>
+      getDefault({
+        thunk: { extraArgument: { workspace, drafts } },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(serviceApi.middleware),
+  });
+  return store;
+}

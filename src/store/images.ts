@@ -1,0 +1,48 @@
+import { withImage } from '@/domain/record/images';
+import type { Attachment, RecordType } from '@/domain/record/types';
+import { imageSource } from '@/platform/imageSource';
+import { storeImage, sweepOrphans, type PlainImage } from '@/services/attachments';
+
+import type { AppThunk } from './createStore';
+import { beginRecord, editInBackground, type RecordEdit } from './editing';
+
+/** Where picked images belong. It is remembered unencrypted while the picker is open. */
+export interface ImageTarget {
+  recordId: string;
+  type: RecordType;
+  expenseId?: string;
+}
+
+export const sealImage =
+  (kind: Attachment['kind'], image: PlainImage): AppThunk<Promise<Attachment>> =>
+  (_dispatch, _getState, { workspace }) =>
+    storeImage(workspace, kind, image);
+
+/** Android may end the app while the camera is open. The picture then arrives at the next launch. */
+const recoverPick = (): AppThunk<Promise<void>> => async (dispatch) => {
+  let spareId: string | undefined;
+  await imageSource.recoverPick(async ({ image }, stored) => {
+    const { recordId, type, expenseId } = JSON.parse(stored) as Partial<ImageTarget>;
+    if (!image || !recordId || !type) return;
+    const attachment = await dispatch(sealImage('photo', image));
+    const add: RecordEdit = (record) => withImage(record, attachment, expenseId);
+    // A record that was never stored, or is final, cannot take it, so a new draft does.
+    await dispatch(editInBackground(recordId, add)).catch(() => {
+      spareId ??= dispatch(beginRecord({ type }));
+      return dispatch(editInBackground(spareId, add));
+    });
+  });
+};
+
+/** Runs behind the first screen. What fails here is tried again at the next launch. */
+export const tidyImages =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { workspace }) => {
+    for (const step of [
+      () => sweepOrphans(workspace),
+      () => dispatch(recoverPick()),
+      imageSource.sweepPlaintext,
+    ]) {
+      await step().catch(() => undefined);
+    }
+  };

@@ -1,0 +1,35 @@
+import { openWorkspace, startEmpty, type Obstacle } from '@/services/startup';
+import type { Workspace } from '@/services/workspace';
+
+import { directoryApi } from './api/directory';
+import { settingsApi } from './api/settings';
+import { createAppStore, type AppStore } from './createStore';
+import { recallHomeView } from './homeView';
+import { tidyImages } from './images';
+
+export type { Obstacle };
+
+async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obstacle> {
+  if (typeof workspace === 'string') return workspace;
+  const store = createAppStore(workspace);
+  // These two subscriptions are never ended: every screen relies on both being loaded.
+  const [settings, directory] = await Promise.all([
+    store.dispatch(settingsApi.endpoints.settings.initiate()),
+    store.dispatch(directoryApi.endpoints.directory.initiate()),
+    store.dispatch(recallHomeView()),
+  ]);
+  if (settings.isSuccess && directory.isSuccess) {
+    void store.dispatch(tidyImages());
+    return store;
+  }
+  await workspace.db.close();
+  return 'failed';
+}
+
+export async function launch(): Promise<AppStore | Obstacle> {
+  return storeFor(await openWorkspace());
+}
+
+export async function launchEmpty(): Promise<AppStore | Obstacle> {
+  return storeFor(await startEmpty());
+}

@@ -1,0 +1,45 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { JobRecord } from '@/domain/record/types';
+import type { Failure } from '@/domain/refusal';
+
+export interface OpenRecord {
+  record: JobRecord;
+  /** A new record as it began. If it is left like this, nothing of it is kept. */
+  blank: JobRecord | null;
+  /** The stored final record, while `record` holds a correction that is not yet saved. */
+  uncorrected: JobRecord | null;
+  /** Why the latest changes are not saved. */
+  failure: Failure | null;
+  /** How many screens show it. */
+  holders: number;
+}
+
+type OpenRecords = Record<string, OpenRecord>;
+
+const slice = createSlice({
+  name: 'openRecords',
+  initialState: {} as OpenRecords,
+  reducers: {
+    opened(state, { payload }: PayloadAction<Pick<OpenRecord, 'record' | 'blank'>>) {
+      state[payload.record.id] = { ...payload, uncorrected: null, failure: null, holders: 0 };
+    },
+    changed(
+      state,
+      { payload: { id, ...patch } }: PayloadAction<{ id: string } & Partial<OpenRecord>>,
+    ) {
+      const open = state[id];
+      if (open) Object.assign(open, patch);
+    },
+    held(state, { payload: { id, by } }: PayloadAction<{ id: string; by: 1 | -1 }>) {
+      const open = state[id];
+      if (open) open.holders += by;
+    },
+    closed(state, { payload: id }: PayloadAction<string>) {
+      delete state[id];
+    },
+  },
+});
+
+export const { opened, changed, held, closed } = slice.actions;
+export const openRecordsReducer = slice.reducer;

@@ -1,0 +1,111 @@
+import { findProblems, type Problem } from '@/domain/record/problems';
+import type { JobRecord } from '@/domain/record/types';
+import { Refusal, toFailure } from '@/domain/refusal';
+import {
+  correctRecord,
+  deleteRecord,
+  finalizeRecord,
+  saveDraft,
+  voidRecord,
+} from '@/services/records/commands';
+import { repeatRecord } from '@/services/records/repeat';
+
+import type { AppThunk } from './createStore';
+import { currentRecord, editInBackground, refreshLists, type RecordEdit } from './editing';
+import { changed, opened } from './openRecords';
+
+/** Resolves when every change to an open draft is stored, and throws if that fails. */
+export const ensureSaved =
+  (id: string): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, { drafts }) => {
+    const failure = await drafts.flush(id);
+    if (failure) throw new Refusal(failure.code, failure.params);
+  };
+
+const showStored =
+  (record: JobRecord): AppThunk =>
+  (dispatch) => {
+    dispatch(changed({ id: record.id, record, blank: null, uncorrected: null, failure: null }));
+    dispatch(refreshLists());
+  };
+
+export const finalize =
+  (id: string): AppThunk<Promise<Problem[]>> =>
+  async (dispatch, _getState, { workspace, drafts }) => {
+    // An untouched record is not stored yet, so its problems are found here.
+    const obvious = findProblems(dispatch(currentRecord(id)));
+    if (obvious.length > 0) return obvious;
+    await dispatch(ensureSaved(id));
+    const { record, problems } = await finalizeRecord(workspace, id);
+    if (problems.length > 0) return problems;
+    await drafts.forget(id);
+    dispatch(showStored(record));
+    return [];
+  };
+
+export const beginCorrection =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const open = getState().openRecords[id];
+    if (open && !open.uncorrected) dispatch(changed({ id, uncorrected: open.record }));
+  };
+
+export const cancelCorrection =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const record = getState().openRecords[id]?.uncorrected;
+    if (record) dispatch(changed({ id, record, uncorrected: null }));
+  };
+
+export const saveCorrection =
+  (corrected: JobRecord, reason: string): AppThunk<Promise<Problem[]>> =>
+  async (dispatch, _getState, { workspace }) => {
+    const { record, problems } = await correctRecord(workspace, corrected, reason);
+    if (problems.length === 0) dispatch(showStored(record));
+    return problems;
+  };
+
+export const markVoid =
+  (id: string, reason: string): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { workspace }) => {
+    dispatch(showStored(await voidRecord(workspace, id, reason)));
+  };
+
+export const removeRecord =
+  ({ id, status }: JobRecord): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { workspace, drafts }) => {
+    await drafts.flush(id);
+    if (status === 'final' || drafts.isStored(id)) await deleteRecord(workspace, id);
+    await drafts.forget(id);
+    dispatch(changed({ id, failure: null }));
+    dispatch(refreshLists());
+  };
+
+export const restoreDraft =
+  (record: JobRecord): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { workspace, drafts }) => {
+    await saveDraft(workspace, null, record);
+    // Its editor may still be sliding away, and be opened again before it lets go.
+    if (getState().openRecords[record.id]) drafts.track(record.id, record);
+    dispatch(refreshLists());
+  };
+
+/** Puts a row back, even after the editor was left and the emptied record went with it. */
+export const undoRemoval =
+  (earlier: JobRecord, restore: RecordEdit): AppThunk<Promise<void>> =>
+  (dispatch) =>
+    dispatch(editInBackground(earlier.id, restore)).catch((error: unknown) => {
+      if (toFailure(error).code !== 'notFound') throw error;
+      return dispatch(restoreDraft(earlier));
+    });
+
+/** Makes today's draft from an earlier record and returns its id. */
+export const repeat =
+  (earlierId: string): AppThunk<Promise<string>> =>
+  async (dispatch, _getState, { workspace, drafts }) => {
+    await dispatch(ensureSaved(earlierId));
+    const record = await repeatRecord(workspace, earlierId);
+    drafts.track(record.id, record);
+    dispatch(opened({ record, blank: null }));
+    return record.id;
+  };
