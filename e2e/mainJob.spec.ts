@@ -114,3 +114,95 @@ test('a half-typed draft survives a restart, and the profile holds none of it', 
   await expect(field(page, 'Start')).toHaveValue('7:');
   await expect(field(page, 'Work done')).toHaveValue(marker);
 });
+
+async function finalTrip(page: Page) {
+  await getStarted(page);
+  await newRecord(page, 'Trip');
+  await button(page, 'Private / no client').tap();
+  await addSegment(page, 'Yard', 'Site', '12,5');
+  await button(page, 'Finalize').tap();
+  await expect(button(page, 'Correct')).toBeVisible();
+}
+
+test('Repeat takes two taps, and a usual route there and back five', async ({ page }) => {
+  await finalTrip(page);
+  await button(page, 'Back').tap();
+
+  await button(page, 'Repeat').tap();
+  await button(page, 'Finalize').tap();
+  await expect(button(page, 'Correct')).toBeVisible();
+  await button(page, 'Back').tap();
+
+  await newRecord(page, 'Trip');
+  await page.getByRole('button', { name: /^Yard → Site/ }).tap();
+  await button(page, 'Return trip').tap();
+  await button(page, 'Finalize').tap();
+  await expect(button(page, 'Correct')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('tally-distance')).toHaveText('50 km');
+});
+
+test('a correction keeps the old value and its reason', async ({ page }) => {
+  await finalTrip(page);
+  await button(page, 'Correct').tap();
+  await page.getByTestId('segment-row').tap();
+  await field(page, 'Distance').fill('18');
+  await button(page, 'Done').tap();
+  await button(page, 'Save').tap();
+  await field(page, 'Reason').fill('Detour');
+  await button(page, 'Save correction').tap();
+  await expect(page.getByText(/Reason: Detour/)).toBeVisible();
+  await expect(page.getByTestId('old-value')).toHaveText('12.5 km');
+  await expect(page.getByTestId('distance-total')).toHaveText('18 km');
+});
+
+test('the timer starts in one tap, survives a restart and stops in one', async ({ page }) => {
+  await getStarted(page);
+  await button(page, 'Start timer').tap();
+  await expect(button(page, 'Stop timer')).toBeVisible();
+  await page.reload();
+  await button(page, 'Stop timer').tap();
+  await expect(button(page, 'Start timer')).toBeVisible();
+  await expect(page.getByTestId('record-row')).toContainText('Draft');
+});
+
+test('materials and expenses add up, and a change after signing is marked', async ({ page }) => {
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await button(page, 'Choose client').tap();
+  await button(page, 'Add client').tap();
+  await field(page, 'Client name').fill('Müller Bau');
+  await button(page, 'Save').tap();
+  await tab(page, 'Materials').tap();
+  await button(page, 'Add material').tap();
+  await field(page, 'Material').fill('Cable');
+  await field(page, 'Quantity').fill('2,3');
+  await field(page, 'Unit price').fill('0.85');
+  await button(page, 'Done').tap();
+  await expect(page.getByTestId('materials-total')).toHaveText('€1.96');
+
+  await tab(page, 'Expenses').tap();
+  await button(page, 'Add expense').tap();
+  await button(page, 'Parking').tap();
+  await field(page, 'Amount').fill('119');
+  await field(page, 'VAT rate').fill('19');
+  await button(page, 'Done').tap();
+  await expect(page.getByTestId('vat-total')).toHaveText('€19.00');
+
+  await tab(page, 'Signature').tap();
+  await button(page, 'Get signature').tap();
+  await field(page, "Signer's name").fill('Site manager');
+  const pad = (await page.getByTestId('signature-pad').boundingBox())!;
+  await page.mouse.move(pad.x + 30, pad.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(pad.x + 200, pad.y + 90, { steps: 12 });
+  await page.mouse.up();
+  await button(page, 'Accept').tap();
+  await expect(button(page, 'Sign again')).toBeVisible();
+
+  await tab(page, 'Work').tap();
+  await field(page, 'Work done').fill('One more socket');
+  await button(page, 'Confirm').tap();
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('record-row')).toContainText('Changed after signing');
+});

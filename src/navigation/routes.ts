@@ -14,7 +14,6 @@ export type Routes = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it only merges the routes in
     interface RootParamList extends Routes {}

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useFormat } from '@/context/format';
 import type { ValueKind } from '@/domain/input/kinds';
@@ -85,7 +86,8 @@ export function ValueField({
       value={text}
       onChangeText={read}
       inputMode={kind.keys === 'digits' ? 'numeric' : 'decimal'}
-      selectTextOnFocus
+      // A browser selects a moment late, and would catch the first digit typed into an empty field.
+      selectTextOnFocus={Platform.OS !== 'web' || text !== ''}
       error={fault ? (isMidWord ? undefined : faultText(fault, t)) : error}
       trailing={signButton || unitLabel}
       onFocusChange={(isFocused) => {

@@ -40,10 +40,9 @@ function useWiring({ place, field, next }: RowFieldProps): Wiring {
   useEffect(() => {
     if (target.rowId !== place.rowId || target.field !== field) return;
     inputRef.current?.focus();
+    if (inputRef.current?.isFocused()) return;
     // A sheet that is closing keeps the field covered for one more frame.
-    const frame = requestAnimationFrame(
-      () => inputRef.current?.isFocused() || inputRef.current?.focus(),
-    );
+    const frame = requestAnimationFrame(() => inputRef.current?.focus());
     return () => cancelAnimationFrame(frame);
   }, [target, place.rowId, field]);
 

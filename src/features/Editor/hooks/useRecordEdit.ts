@@ -19,7 +19,7 @@ export function useRecordEdit(id: string): EditorActions['edit'] {
       const { before, after } = dispatch(tryEdit(id, change));
       if (after === before) return;
       if (signState(before) === 'signed' && signState(after) === 'changed') {
-        const message = t('editor.signedMessage', { name: before.signature?.signerName });
+        const message = t('editor.signedMessage', { name: before.signature?.signerName ?? '' });
         if (!(await ask({ title: t('editor.signedTitle'), message }))) return;
         // A photo may have arrived while the question was open.
         dispatch(applyEdit(dispatch(tryEdit(id, change)).after));
