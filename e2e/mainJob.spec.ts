@@ -2,29 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { scanForBytes } from '../test/scanForBytes';
 import { expect, test } from './support/fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-
-async function getStarted(page: Page) {
-  await page.goto('/');
-  await button(page, 'Get started').tap();
-}
-
-async function newRecord(page: Page, type: string) {
-  await button(page, 'New record').tap();
-  await button(page, type).tap();
-}
-
-async function addSegment(page: Page, from: string, to: string, distance: string) {
-  await button(page, 'Add segment').tap();
-  await field(page, 'From').fill(from);
-  await field(page, 'To').fill(to);
-  await field(page, 'Distance').fill(distance);
-  await button(page, 'Customer visit').tap();
-  await button(page, 'Done').tap();
-}
+import { addSegment, button, field, getStarted, newRecord, sign, tab } from './support/steps';
 
 test('an empty app offers to create a client or a record', async ({ page }) => {
   await getStarted(page);
@@ -190,14 +168,7 @@ test('materials and expenses add up, and a change after signing is marked', asyn
   await expect(page.getByTestId('vat-total')).toHaveText('€19.00');
 
   await tab(page, 'Signature').tap();
-  await button(page, 'Get signature').tap();
-  await field(page, "Signer's name").fill('Site manager');
-  const pad = (await page.getByTestId('signature-pad').boundingBox())!;
-  await page.mouse.move(pad.x + 30, pad.y + 30);
-  await page.mouse.down();
-  await page.mouse.move(pad.x + 200, pad.y + 90, { steps: 12 });
-  await page.mouse.up();
-  await button(page, 'Accept').tap();
+  await sign(page, 'Site manager');
   await expect(button(page, 'Sign again')).toBeVisible();
 
   await tab(page, 'Work').tap();
