@@ -1,9 +1,17 @@
 /** Controls for the fake phone that the modules in `fakes/` make up. */
-import { rmSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
-import { blankDevice, device, type DeviceRegion, type GalleryFile } from './fakes/deviceState';
+import {
+  blankDevice,
+  device,
+  deviceFolder,
+  type DeviceRegion,
+  type GalleryFile,
+} from './fakes/deviceState';
 
-export { deviceFolder } from './fakes/deviceState';
+export { deviceFolder };
 
 /** A phone on which the app has never run. The files of the one before are deleted. */
 export function freshDevice() {
@@ -62,4 +70,19 @@ export function leavePendingPick(...chosen: GalleryFile[]) {
 export function drawOnPad(png: Uint8Array) {
   if (!device.drawOnPad) throw new Error('No signature pad is on screen.');
   device.drawOnPad(png);
+}
+
+/** What was handed to the share sheet, oldest first, as a receiver would read it now. */
+export function sharedFiles() {
+  return device.shared.map(({ uri, mimeType }) => {
+    const path = fileURLToPath(uri);
+    return { name: basename(path), mimeType, bytes: readFileSync(path) };
+  });
+}
+
+/** The user chooses this folder when the folder picker next opens. Otherwise they cancel. */
+export function chooseFolderNext() {
+  device.nextFolder = join(deviceFolder(), 'chosen');
+  mkdirSync(device.nextFolder, { recursive: true });
+  return device.nextFolder;
 }

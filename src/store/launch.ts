@@ -1,3 +1,4 @@
+import { outbox } from '@/platform/outbox';
 import { openWorkspace, startEmpty, type Obstacle } from '@/services/startup';
 import type { Workspace } from '@/services/workspace';
 
@@ -27,6 +28,8 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
 }
 
 export async function launch(): Promise<AppStore | Obstacle> {
+  // Exports are plaintext, so they go even if the data will not open. The next launch tries again.
+  await outbox.sweep().catch(() => undefined);
   return storeFor(await openWorkspace());
 }
 

@@ -28,6 +28,8 @@ export function blankDevice() {
     cameraDenied: false,
     nextPick: [] as GalleryFile[],
     pendingPick: [] as GalleryFile[],
+    shared: [] as { uri: string; mimeType?: string }[],
+    nextFolder: null as string | null,
     drawOnPad: null as ((png: Uint8Array) => void) | null,
     region: {
       languageTag: 'en-US',

@@ -12,6 +12,10 @@ interface CreateOptions {
   idempotent?: boolean;
 }
 
+export const FileMode = { ReadOnly: 'r', Append: 'wa' } as const;
+
+const coded = (code: string) => Object.assign(new Error(code), { code });
+
 abstract class Entry {
   protected path: string;
 
@@ -27,6 +31,10 @@ abstract class Entry {
     return basename(this.path);
   }
 
+  get parentDirectory() {
+    return new Directory(pathToFileURL(dirname(this.path)).href);
+  }
+
   get exists() {
     const stats = fs.statSync(this.path, { throwIfNoEntry: false });
     return stats?.isDirectory() === this instanceof Directory;
@@ -36,13 +44,22 @@ abstract class Entry {
     fs.rmSync(this.path, { recursive: true });
   }
 
-  async move(destination: Entry, { overwrite = false } = {}) {
+  private freePathAt(destination: Entry, overwrite: boolean) {
     const intoFolder = destination instanceof Directory && destination.exists;
     const target = intoFolder ? join(destination.path, this.name) : destination.path;
     if (overwrite) fs.rmSync(target, { recursive: true, force: true });
-    if (fs.existsSync(target)) throw new Error('Destination already exists.');
+    if (fs.existsSync(target)) throw coded('ERR_DESTINATION_ALREADY_EXISTS');
+    return target;
+  }
+
+  async move(destination: Entry, { overwrite = false } = {}) {
+    const target = this.freePathAt(destination, overwrite);
     fs.renameSync(this.path, target);
     this.path = target;
+  }
+
+  async copy(destination: Entry, { overwrite = false } = {}) {
+    fs.cpSync(this.path, this.freePathAt(destination, overwrite), { recursive: true });
   }
 }
 
@@ -63,6 +80,21 @@ export class File extends Entry {
     if (device.diskFull) throw new Error('ENOSPC: no space left on device');
   }
 
+  open(mode: 'r' | 'wa') {
+    const descriptor = fs.openSync(this.path, mode === 'wa' ? 'a' : 'r');
+    return {
+      readBytes(length: number) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(descriptor, bytes));
+      },
+      writeBytes(bytes: Uint8Array) {
+        if (device.diskFull) throw new Error('ENOSPC: no space left on device');
+        fs.writeSync(descriptor, bytes);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
@@ -77,6 +109,13 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    const chosen = device.nextFolder;
+    device.nextFolder = null;
+    if (chosen === null) throw coded('ERR_PICKER_CANCELLED');
+    return new Directory(pathToFileURL(chosen).href);
+  }
+
   create({ intermediates, idempotent }: CreateOptions = {}) {
     if (this.exists && !idempotent) throw new Error('Directory already exists.');
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
