@@ -33,6 +33,10 @@ export function tidyLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+export function joined(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** The items that hold every typed word. Those that begin with the text come first. */
 export function matching<Item>(
   items: readonly Item[],

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { Glyph } from '@/components/atoms/Glyph';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
+import { changeTitle, valueText } from '@/domain/display/historyText';
 import type { Change } from '@/domain/record/history';
-
-import { changeTitle, valueText } from './historyText';
 
 /** One change, with the old value struck out beside the new one. */
 export function ChangeLine({ change }: { change: Change }): ReactElement {

@@ -6,6 +6,7 @@ import { containedVat, lineTotal } from '@/domain/money';
 import { routeLabel } from '@/domain/record/routes';
 import type { Shift } from '@/domain/record/time';
 import type { Expense, Material, Segment } from '@/domain/record/types';
+import { joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
 export interface RowLine {
@@ -21,8 +22,7 @@ interface RowText {
   shifts(shifts: readonly Shift[]): string;
 }
 
-export const joined = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+export { joined };
 
 /** Puts rows into words, the same on their tabs and in the report. */
 export function useRowText(): RowText {

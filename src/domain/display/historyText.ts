@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Formatter } from '@/domain/display/formatter';
-import type { Change, HistoryPart, HistoryValue } from '@/domain/record/history';
+import type { Change, HistoryPart, HistoryValue } from '../record/history';
+import type { Formatter } from './formatter';
 
 function partText(part: HistoryPart, format: Formatter, t: TFunction): string {
   switch (part.kind) {
