@@ -6,7 +6,7 @@ import { inTransaction } from './transaction';
 
 /**
  * Entry n takes a database from version n to version n + 1. Babel inlines the SQL and caches the
- * result by this file alone, so clear Metro's and Jest's caches after changing it.
+ * result by this file alone, so clear Metro's and Jest's caches after changing the SQL.
  */
 const MIGRATIONS: readonly string[] = [tables + rules];
 

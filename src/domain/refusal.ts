@@ -15,6 +15,13 @@ const REFUSAL_CODES = [
   'inUse',
   'builtInClient',
   'unitFixed',
+  'proNeeded',
+  'notStrict',
+  'readingNeeded',
+  'strictTooEarly',
+  'logbookFixed',
+  'openDrafts',
+  'hasLocks',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

@@ -1,9 +1,10 @@
-import { and, count, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
 import type { Sql } from '@/db/database';
 import {
   clients,
+  corrections,
   periodLocks,
   projects,
   records,
@@ -25,6 +26,7 @@ import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { fold, isBlank, tidyLine } from '@/domain/text';
 
+import { assertModeAllows, hasLocks, SIMPLE_MODE, type StrictMode } from './logbook/strictMode';
 import { matchesFilter } from './records/filters';
 import { appendHistory } from './records/history';
 import type { Workspace } from './workspace';
@@ -38,6 +40,8 @@ export type ClientInput = Pick<Client, 'id' | 'name' | 'address' | 'contactNote'
 export type ProjectInput = Pick<Project, 'id' | 'clientId' | 'name' | 'code'>;
 export type VehicleInput = Pick<Vehicle, 'id' | 'name' | 'plate' | 'startOdo' | 'unit'> & {
   isDefault: boolean;
+  /** Left out, it stays as it is. */
+  strictMode?: StrictMode;
 };
 
 const TABLES = { client: clients, project: projects, vehicle: vehicles };
@@ -66,13 +70,17 @@ export function loadDirectory({ db }: Workspace): Promise<Directory> {
   return db.read(readDirectory);
 }
 
-function usedBy({ kind, id }: DirectoryEntry): SQL {
+function usedBy({ kind, id }: DirectoryEntry): SQL | undefined {
   if (kind !== 'vehicle') return eq(kind === 'client' ? records.clientId : records.projectId, id);
   const driven = new QueryBuilder({ casing: 'snake_case' })
     .select({ id: tripSegments.recordId })
     .from(tripSegments)
     .where(eq(tripSegments.vehicleId, id));
-  return inArray(records.id, driven);
+  const withdrawn = new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: corrections.recordId })
+    .from(corrections)
+    .where(eq(corrections.entityId, id));
+  return or(inArray(records.id, driven), inArray(records.id, withdrawn));
 }
 
 async function countUses(sql: Sql, entry: DirectoryEntry, only?: SQL): Promise<number> {
@@ -166,7 +174,7 @@ export async function saveProject(
 
 export async function saveVehicle(
   workspace: Workspace,
-  { id, isDefault, ...input }: VehicleInput,
+  { id, isDefault, strictMode, ...input }: VehicleInput,
 ): Promise<void> {
   const entry: DirectoryEntry = { kind: 'vehicle', id };
   const values = {
@@ -174,11 +182,13 @@ export async function saveVehicle(
     plate: tidyLine(input.plate),
     startOdo: input.startOdo,
     unit: input.unit,
+    ...(strictMode?.mode === 'simple' ? SIMPLE_MODE : strictMode),
   };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(vehicles).where(eq(vehicles.id, id));
     if (old && old.unit !== values.unit && (await countUses(sql, entry)) > 0)
       throw new Refusal('unitFixed');
+    await assertModeAllows(sql, old, { id, ...SIMPLE_MODE, ...old, ...values });
     await noteRename(workspace, sql, entry, 'name', [old?.name, values.name]);
     await noteRename(workspace, sql, entry, 'plate', [old?.plate, values.plate]);
     await sql
@@ -207,8 +217,7 @@ export async function deleteEntry({ db }: Workspace, entry: DirectoryEntry): Pro
   await db.write(async (sql) => {
     const uses = await countUses(sql, entry);
     if (uses > 0) throw new Refusal('inUse', { count: uses });
-    // The locks of a vehicle without any record protect nothing.
-    await sql.delete(periodLocks).where(eq(periodLocks.vehicleId, entry.id));
+    if (await hasLocks(sql, entry.id)) throw new Refusal('hasLocks');
     await sql.delete(TABLES[entry.kind]).where(eq(TABLES[entry.kind].id, entry.id));
   });
 }

@@ -38,3 +38,52 @@ BEGIN DELETE FROM corrections WHERE entity_id = OLD.id; END;
 
 CREATE TRIGGER vehicle_takes_its_history AFTER DELETE ON vehicles
 BEGIN DELETE FROM corrections WHERE entity_id = OLD.id; END;
+
+-- A locked month. The write guard refuses all of this first, and these back it up.
+CREATE VIEW locked_segments AS
+SELECT segment.id, segment.record_id FROM trip_segments AS segment
+WHERE EXISTS (SELECT 1 FROM period_locks
+  WHERE vehicle_id = segment.vehicle_id AND month = substr(segment.date, 1, 7));
+
+-- The second condition is for REPLACE, which fires no delete trigger.
+CREATE TRIGGER locked_month_takes_no_segment BEFORE INSERT ON trip_segments
+WHEN EXISTS (SELECT 1 FROM period_locks
+    WHERE vehicle_id = NEW.vehicle_id AND month = substr(NEW.date, 1, 7))
+  OR EXISTS (SELECT 1 FROM locked_segments WHERE id = NEW.id)
+BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
+
+-- Every column but seq, which shifts when the record's other segments come and go.
+CREATE TRIGGER locked_segment_is_fixed
+BEFORE UPDATE OF id, record_id, vehicle_id, date, "from", "to", from_key, to_key, purpose,
+  trip_class, odo_start, odo_end, distance_milli, unit, confirmed_milli ON trip_segments
+WHEN EXISTS (SELECT 1 FROM locked_segments WHERE id IN (OLD.id, NEW.id))
+  OR EXISTS (SELECT 1 FROM period_locks
+    WHERE vehicle_id = NEW.vehicle_id AND month = substr(NEW.date, 1, 7))
+BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
+
+CREATE TRIGGER locked_segment_stays BEFORE DELETE ON trip_segments
+WHEN EXISTS (SELECT 1 FROM locked_segments WHERE id = OLD.id)
+BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
+
+CREATE TRIGGER locked_record_is_fixed BEFORE UPDATE OF date, voided_at ON records
+WHEN (NEW.date <> OLD.date OR NEW.voided_at IS NOT OLD.voided_at)
+  AND EXISTS (SELECT 1 FROM locked_segments WHERE record_id = OLD.id)
+BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
+
+CREATE TRIGGER locked_vehicle_is_fixed
+BEFORE UPDATE OF mode, strict_from, strict_from_odo, start_odo, unit ON vehicles
+WHEN (NEW.mode, NEW.strict_from, NEW.strict_from_odo, NEW.start_odo, NEW.unit)
+    IS NOT (OLD.mode, OLD.strict_from, OLD.strict_from_odo, OLD.start_odo, OLD.unit)
+  AND EXISTS (SELECT 1 FROM period_locks WHERE vehicle_id = OLD.id)
+BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
+
+CREATE TRIGGER lock_is_fixed BEFORE UPDATE ON period_locks
+BEGIN SELECT RAISE(ABORT, 'a lock is permanent'); END;
+
+CREATE TRIGGER lock_is_not_replaced BEFORE INSERT ON period_locks
+WHEN EXISTS (SELECT 1 FROM period_locks
+  WHERE id = NEW.id OR (vehicle_id = NEW.vehicle_id AND month = NEW.month))
+BEGIN SELECT RAISE(ABORT, 'a lock is permanent'); END;
+
+CREATE TRIGGER lock_stays BEFORE DELETE ON period_locks
+BEGIN SELECT RAISE(ABORT, 'a lock is permanent'); END;

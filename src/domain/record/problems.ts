@@ -1,6 +1,8 @@
 import { MILLI } from '../arithmetic';
+import { byId, isStrictOn, type Vehicle } from '../directory';
 import { hasBothReadings, needsLongConfirmation, segmentDistance } from '../distance';
 import { LIMITS } from '../limits';
+import type { ChainBreak } from '../logbook/chain';
 import { isLineTooLarge } from '../money';
 import { isBlank } from '../text';
 import { unreadFields, withoutEmptyRows } from './rows';
@@ -20,6 +22,8 @@ export type ProblemCode =
   | 'readingsReversed'
   | 'distanceTooLong'
   | 'longUnconfirmed'
+  | 'readingMissing'
+  | 'chainBroken'
   | 'lineTooLarge';
 
 export type FieldName =
@@ -47,6 +51,8 @@ export interface Problem {
   section: Section;
   rowId?: string;
   field?: FieldName;
+  /** The two readings, where a strict logbook's chain is broken. */
+  gap?: ChainBreak;
 }
 
 type Finding = [ProblemCode, FieldName];
@@ -66,15 +72,17 @@ function timeFindings(entry: TimeEntry): Finding[] {
   );
 }
 
-function segmentFindings(segment: Segment): Finding[] {
+function segmentFindings(segment: Segment, isStrict: boolean): Finding[] {
   const distance = segmentDistance(segment);
   const byReadings = hasBothReadings(segment);
   const needsPlaces = segment.tripClass !== 'private';
   return failed(
     [needsPlaces && isBlank(segment.from), 'fieldMissing', 'from'],
     [needsPlaces && isBlank(segment.to), 'fieldMissing', 'to'],
+    [isStrict && segment.odoStart === null, 'readingMissing', 'odoStart'],
+    [isStrict && segment.odoEnd === null, 'readingMissing', 'odoEnd'],
     [
-      !byReadings && distance === null,
+      !isStrict && !byReadings && distance === null,
       'fieldMissing',
       segment.odoStart === null ? 'distance' : 'odoEnd',
     ],
@@ -104,8 +112,11 @@ function expenseFindings(expense: Expense): Finding[] {
   );
 }
 
-/** Everything that blocks Finalize, in the order of the tabs. The live form shows the same. */
-export function findProblems(draft: JobRecord): Problem[] {
+/**
+ * Everything in the record itself that blocks Finalize, in the order of the tabs. The live form
+ * shows the same. Segments of the strict ones among `vehicles` need both readings.
+ */
+export function findProblems(draft: JobRecord, vehicles: readonly Vehicle[] = []): Problem[] {
   const record = withoutEmptyRows(draft);
   const inRows = <Row extends { id: string }>(
     section: Section,
@@ -121,7 +132,9 @@ export function findProblems(draft: JobRecord): Problem[] {
     });
 
   const problems = [
-    ...inRows('trip', record.segments, segmentFindings),
+    ...inRows('trip', record.segments, (row) =>
+      segmentFindings(row, isStrictOn(byId(vehicles, row.vehicleId), record.date)),
+    ),
     ...inRows('work', record.times, timeFindings),
     ...inRows('materials', record.materials, (row) => materialFindings(row, record.currency)),
     ...inRows('expenses', record.expenses, expenseFindings),

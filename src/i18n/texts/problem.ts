@@ -14,6 +14,8 @@ export const problem = bilingual(
     distanceTooLong: 'A segment is at most {{distance}}.',
     longUnconfirmed: 'These readings are more than {{distance}} apart. Check or confirm them.',
     lineTooLarge: 'A line total is at most {{amount}}.',
+    readingMissing: 'A strict logbook needs “{{field}}”.',
+    chainBroken: 'The readings do not follow on.',
   },
   {
     clientMissing: 'Bitte einen Kunden wählen.',
@@ -29,5 +31,7 @@ export const problem = bilingual(
     longUnconfirmed:
       'Die Stände liegen über {{distance}} auseinander. Bitte prüfen oder bestätigen.',
     lineTooLarge: 'Eine Zeilensumme beträgt höchstens {{amount}}.',
+    readingMissing: 'Ein strenges Fahrtenbuch braucht „{{field}}“.',
+    chainBroken: 'Die Tachostände schließen nicht aneinander an.',
   },
 );

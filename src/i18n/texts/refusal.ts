@@ -19,6 +19,14 @@ export const refusal = bilingual(
     inUse_other: 'Used by {{count}} records; archive instead.',
     builtInClient: 'This built-in client cannot be changed.',
     unitFixed: 'The unit is fixed, since this vehicle has trips.',
+    proNeeded: 'This needs Pro.',
+    notStrict: 'This vehicle keeps no strict logbook in this month. Turn it on under Vehicles.',
+    readingNeeded: 'A strict logbook needs this reading.',
+    strictTooEarly: 'Final trips since this date have no readings. Choose a later date.',
+    logbookFixed: 'This logbook has final entries, so it stays strict and keeps its start.',
+    openDrafts_one: 'This month has an open draft. Finalize or delete it first.',
+    openDrafts_other: 'This month has {{count}} open drafts. Finalize or delete them first.',
+    hasLocks: 'This vehicle has locked months; archive instead.',
   },
   {
     storage: 'Speichern fehlgeschlagen. Vielleicht ist der Speicher voll.',
@@ -38,5 +46,18 @@ export const refusal = bilingual(
     inUse_other: 'Von {{count}} Einträgen verwendet; stattdessen archivieren.',
     builtInClient: 'Dieser fest eingebaute Kunde lässt sich nicht ändern.',
     unitFixed: 'Die Einheit steht fest, da dieses Fahrzeug Fahrten hat.',
+    proNeeded: 'Dafür ist Pro nötig.',
+    notStrict:
+      'Dieses Fahrzeug führt in diesem Monat kein strenges Fahrtenbuch. Bitte unter Fahrzeuge einschalten.',
+    readingNeeded: 'Ein strenges Fahrtenbuch braucht diesen Stand.',
+    strictTooEarly:
+      'Abgeschlossene Fahrten seit diesem Datum haben keine Tachostände. Bitte ein späteres Datum wählen.',
+    logbookFixed:
+      'Dieses Fahrtenbuch hat abgeschlossene Einträge. Es bleibt streng und behält seinen Beginn.',
+    openDrafts_one:
+      'Dieser Monat hat einen offenen Entwurf. Bitte zuerst abschließen oder löschen.',
+    openDrafts_other:
+      'Dieser Monat hat {{count}} offene Entwürfe. Bitte zuerst abschließen oder löschen.',
+    hasLocks: 'Dieses Fahrzeug hat gesperrte Monate; stattdessen archivieren.',
   },
 );

@@ -1,3 +1,7 @@
+import type { Sql } from '@/db/database';
+import { vehicles } from '@/db/schema';
+import { isSameBreak } from '@/domain/logbook/finalizing';
+import { withdrawalNotes } from '@/domain/logbook/notes';
 import { changesBetween } from '@/domain/record/changes';
 import type { Change } from '@/domain/record/history';
 import { assertShortEnough, tidied } from '@/domain/record/lifecycle';
@@ -7,8 +11,9 @@ import { Refusal } from '@/domain/refusal';
 import { isBlank, tidyLine } from '@/domain/text';
 
 import { readNamedBy } from '../directory';
+import { readChainProblems } from '../logbook/chain';
 import type { Workspace } from '../workspace';
-import { commitRecord } from './guard';
+import { assertLocksAllow, commitRecord } from './guard';
 import { appendHistory } from './history';
 import { readRecord } from './read';
 
@@ -18,10 +23,33 @@ export interface Outcome {
   problems: Problem[];
 }
 
-function checkedReason(reason: string): string {
+export function checkedReason(reason: string): string {
   if (isBlank(reason)) throw new Refusal('reasonNeeded');
   assertShortEnough([reason]);
   return tidyLine(reason);
+}
+
+/** A correction answers only for the breaks in a chain that `uncorrected` did not have. */
+async function readProblems(
+  sql: Sql,
+  record: JobRecord,
+  uncorrected?: JobRecord,
+): Promise<Problem[]> {
+  const fleet = await sql.select().from(vehicles);
+  const problems = findProblems(record, fleet);
+  if (problems.length > 0) return problems;
+  const breaks = await readChainProblems(sql, record, fleet);
+  if (!uncorrected || breaks.length === 0) return breaks;
+  const known = await readChainProblems(sql, uncorrected, fleet);
+  return breaks.filter((found) => !known.some((old) => isSameBreak(old, found)));
+}
+
+/** What would keep a correction from being saved, asked before its reason is. */
+export function loadCorrectionProblems(
+  { db }: Workspace,
+  corrected: JobRecord,
+): Promise<Problem[]> {
+  return db.read(async (sql) => readProblems(sql, corrected, await readRecord(sql, corrected.id)));
 }
 
 /** Writes what differs from `before`, the state that was last saved: null for a new record. */
@@ -37,7 +65,7 @@ export function finalizeRecord({ db, clock }: Workspace, id: string): Promise<Ou
   return db.write(async (sql) => {
     const before = await readRecord(sql, id);
     if (before.status === 'final') throw new Refusal('recordFinal');
-    const problems = findProblems(before);
+    const problems = await readProblems(sql, before);
     if (problems.length > 0) return { record: before, problems };
     const { at } = clock.now();
     const after: JobRecord = { ...tidied(before), status: 'final', finalizedAt: at };
@@ -66,8 +94,14 @@ export function correctRecord(
       finalizedAt,
       voidedAt,
     };
-    const problems = findProblems(after);
-    const changes = changesBetween(before, after, await readNamedBy(sql, [before, after]));
+    // Before the problems: mending those would be work for nothing.
+    await assertLocksAllow(sql, before, after);
+    const problems = await readProblems(sql, after, before);
+    const names = await readNamedBy(sql, [before, after]);
+    const changes = [
+      ...changesBetween(before, after, names),
+      ...withdrawalNotes(before, after, names.vehicles),
+    ];
     if (problems.length > 0 || changes.length === 0) return { record: before, problems };
     const at = clock.now();
     await commitRecord(sql, { intent: 'correct', before, after }, at.at);

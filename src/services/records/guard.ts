@@ -1,15 +1,17 @@
 import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 
 import type { Sql } from '@/db/database';
-import { periodLocks, records, timeEntries, vehicles } from '@/db/schema';
+import { corrections, periodLocks, records, timeEntries, vehicles } from '@/db/schema';
 import { monthOf } from '@/domain/days';
+import type { PeriodLock } from '@/domain/directory';
 import { assertWithinLimits } from '@/domain/record/lifecycle';
-import { breaksLock, removalOf } from '@/domain/record/protection';
+import { breaksLock, removalOf, type Removal } from '@/domain/record/protection';
 import { signState } from '@/domain/record/signing';
 import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 
+import type { Workspace } from '../workspace';
 import { writeDifference } from './write';
 
 /** A change to one record. `before` is null for a new record, and `after` for a deleted one. */
@@ -36,14 +38,14 @@ async function assertStatusAllows(
     throw new Refusal('recordFinal');
 }
 
-async function assertLocksAllow(sql: Sql, { intent, before, after }: RecordWrite): Promise<void> {
-  const driven = [before, after].flatMap((record) => (record?.segments.length ? record : []));
-  if (driven.length === 0) return;
+async function readLocksOn(sql: Sql, states: (JobRecord | null)[]): Promise<PeriodLock[]> {
+  const driven = states.flatMap((record) => (record?.segments.length ? record : []));
+  if (driven.length === 0) return [];
   const vehicleIds = driven.flatMap(({ segments }) =>
     segments.flatMap((row) => row.vehicleId ?? []),
   );
   const months = driven.map(({ date }) => monthOf(date));
-  const locks = await sql
+  return sql
     .select()
     .from(periodLocks)
     .where(
@@ -52,11 +54,27 @@ async function assertLocksAllow(sql: Sql, { intent, before, after }: RecordWrite
         inArray(periodLocks.month, months),
       ),
     );
-  if (breaksLock(before, after, locks)) throw new Refusal('periodLocked');
+}
 
-  if (intent !== 'delete') return;
-  const removal = removalOf(before, { vehicles: await sql.select().from(vehicles), locks });
-  if (removal === 'void') throw new Refusal('mustVoid');
+async function readRemoval(sql: Sql, record: JobRecord): Promise<Removal> {
+  const locks = await readLocksOn(sql, [record]);
+  const removal = removalOf(record, { vehicles: await sql.select().from(vehicles), locks });
+  // Correcting its strict segments away does not free a record: their trace would go with it.
+  const withdrawn = and(eq(corrections.recordId, record.id), eq(corrections.entity, 'vehicle'));
+  return removal === 'delete' && (await sql.$count(corrections, withdrawn)) > 0 ? 'void' : removal;
+}
+
+export function loadRemoval({ db }: Workspace, record: JobRecord): Promise<Removal> {
+  return db.read((sql) => readRemoval(sql, record));
+}
+
+export async function assertLocksAllow(
+  sql: Sql,
+  before: JobRecord | null,
+  after: JobRecord | null,
+): Promise<void> {
+  if (breaksLock(before, after, await readLocksOn(sql, [before, after])))
+    throw new Refusal('periodLocked');
 }
 
 async function assertTimerAllows(
@@ -82,8 +100,9 @@ async function assertTimerAllows(
 export async function commitRecord(sql: Sql, write: RecordWrite, now: number): Promise<void> {
   const { id } = write.intent === 'delete' ? write.before : write.after;
   await assertStatusAllows(sql, id, write);
-  await assertLocksAllow(sql, write);
+  await assertLocksAllow(sql, write.before, write.after);
   if (write.intent === 'delete') {
+    if ((await readRemoval(sql, write.before)) === 'void') throw new Refusal('mustVoid');
     await sql.delete(records).where(eq(records.id, id));
     return;
   }

@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, inArray, isNull, or, sql as raw } from 'drizzle-orm';
+import { and, asc, eq, gte, inArray, isNull, ne, or, sql as raw } from 'drizzle-orm';
 
 import type { Sql } from '@/db/database';
 import { corrections } from '@/db/schema';
@@ -45,10 +45,11 @@ export async function readHistory(sql: Sql, record: JobRecord): Promise<Correcti
     isNull(raw`+${corrections.recordId}`),
     gte(corrections.at, record.finalizedAt ?? Number.MAX_SAFE_INTEGER),
   );
+  const notLogbookNote = or(ne(corrections.entity, 'vehicle'), eq(corrections.kind, 'edit'));
   const rows = await sql
     .select()
     .from(corrections)
-    .where(or(eq(corrections.recordId, record.id), renames))
+    .where(and(or(eq(corrections.recordId, record.id), renames), notLogbookNote))
     .orderBy(asc(raw`rowid`));
   return rows.map(toCorrection);
 }

@@ -1,0 +1,62 @@
+import { periodLocks } from '@/db/schema';
+import { monthRange, type Month } from '@/domain/days';
+import { isStrictOn } from '@/domain/directory';
+import type { Gap } from '@/domain/logbook/chain';
+import { openDrafts } from '@/domain/logbook/logbook';
+import { gapNote, reasonFor } from '@/domain/logbook/notes';
+import { Refusal } from '@/domain/refusal';
+import { newId } from '@/platform/ids';
+
+import { checkedReason } from '../records/commands';
+import { appendHistory } from '../records/history';
+import type { Workspace } from '../workspace';
+import { readNotes } from './chain';
+import { readLogbook, readVehicle } from './read';
+import { assertPro } from './strictMode';
+
+export interface VehicleMonth {
+  vehicleId: string;
+  month: Month;
+}
+
+export interface GapReason {
+  vehicleId: string;
+  gap: Gap;
+  reason: string;
+}
+
+/** The reason belongs to the vehicle, so it outlives the draft that it was given for. */
+export function explainGap(
+  { db, clock }: Workspace,
+  { vehicleId, gap, reason }: GapReason,
+): Promise<void> {
+  return db.write(async (sql) => {
+    if ((await readVehicle(sql, vehicleId)).mode !== 'strict') throw new Refusal('notStrict');
+    if (reasonFor(gap, await readNotes(sql, vehicleId))) return;
+    await appendHistory(sql, {
+      recordId: null,
+      changes: [gapNote(vehicleId, gap)],
+      reason: checkedReason(reason),
+      at: clock.now(),
+    });
+  });
+}
+
+/** There is no way back from this. */
+export function lockMonth(
+  { db, clock }: Workspace,
+  { vehicleId, month }: VehicleMonth,
+): Promise<void> {
+  return db.write(async (sql) => {
+    await assertPro(sql);
+    const range = monthRange(month);
+    const logbook = await readLogbook(sql, { vehicleId, ...range });
+    if (!isStrictOn(logbook.vehicle, range.to)) throw new Refusal('notStrict');
+    if (logbook.locks.length > 0) throw new Refusal('periodLocked');
+    const count = openDrafts(logbook).length;
+    if (count > 0) throw new Refusal('openDrafts', { count });
+    await sql
+      .insert(periodLocks)
+      .values({ id: newId(), vehicleId, month, lockedAt: clock.now().at });
+  });
+}

@@ -1,0 +1,89 @@
+import { and, between, desc, eq, inArray, lt, sql as raw } from 'drizzle-orm';
+
+import type { Sql } from '@/db/database';
+import { corrections, periodLocks, tripSegments, vehicles } from '@/db/schema';
+import { monthOf, type DayRange, type Month } from '@/domain/days';
+import type { Vehicle } from '@/domain/directory';
+import { assembleLogbook, type Logbook } from '@/domain/logbook/logbook';
+import { Refusal } from '@/domain/refusal';
+
+import { toCorrection } from '../records/history';
+import type { Workspace } from '../workspace';
+import { readDrives, readNotes, readPrevious } from './chain';
+
+export interface LogbookQuery extends Partial<DayRange> {
+  vehicleId: string;
+}
+
+const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
+
+export async function readVehicle(sql: Sql, id: string): Promise<Vehicle> {
+  const [vehicle] = await sql.select().from(vehicles).where(eq(vehicles.id, id));
+  if (!vehicle) throw new Refusal('notFound');
+  return vehicle;
+}
+
+/**
+ * A vehicle's segments in the order of its chain, with their gaps, reasons, corrections and locks.
+ * Either end of the range may be left open. A gap is the same whichever range it is read in.
+ */
+export async function readLogbook(sql: Sql, query: LogbookQuery): Promise<Logbook> {
+  const vehicle = await readVehicle(sql, query.vehicleId);
+  const range = { from: query.from ?? ALL_TIME.from, to: query.to ?? ALL_TIME.to };
+  const inRange = between(tripSegments.date, range.from, range.to);
+  const driven = sql
+    .select({ id: tripSegments.recordId })
+    .from(tripSegments)
+    .where(and(eq(tripSegments.vehicleId, vehicle.id), inRange));
+  const history = await sql
+    .select()
+    .from(corrections)
+    .where(
+      and(
+        inArray(corrections.recordId, driven),
+        inArray(corrections.entity, ['segment', 'record']),
+      ),
+    )
+    .orderBy(raw`rowid`);
+  const months = between(periodLocks.month, monthOf(range.from), monthOf(range.to));
+
+  return assembleLogbook({
+    vehicle,
+    range,
+    drives: await readDrives(sql, vehicle.id, inRange),
+    previous: await readPrevious(sql, vehicle, range.from),
+    corrections: history.map(toCorrection),
+    notes: await readNotes(sql, vehicle.id),
+    locks: await sql
+      .select()
+      .from(periodLocks)
+      .where(and(eq(periodLocks.vehicleId, vehicle.id), months))
+      .orderBy(periodLocks.month),
+  });
+}
+
+export function loadLogbook({ db }: Workspace, query: LogbookQuery): Promise<Logbook> {
+  return db.read((sql) => readLogbook(sql, query));
+}
+
+/** The months in which a vehicle was driven, newest first, at one step in the index for each. */
+export function loadDrivenMonths({ db }: Workspace, vehicleId: string): Promise<Month[]> {
+  return db.read(async (sql) => {
+    const months: Month[] = [];
+    for (;;) {
+      const [latest] = await sql
+        .select({ date: tripSegments.date })
+        .from(tripSegments)
+        .where(
+          and(
+            eq(tripSegments.vehicleId, vehicleId),
+            lt(tripSegments.date, months.at(-1) ?? ALL_TIME.to),
+          ),
+        )
+        .orderBy(desc(tripSegments.date))
+        .limit(1);
+      if (!latest) return months;
+      months.push(monthOf(latest.date));
+    }
+  });
+}
