@@ -5,6 +5,10 @@ import { palette, radii, sizes, typefaces } from './src/theme/tokens';
 const inPixels = (values: Record<string, number>): Record<string, string> =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [name, `${value}px`]));
 
+const steps = Object.fromEntries(
+  Array.from({ length: 193 }, (_, halves) => [halves / 2, halves * 2]),
+);
+
 export default {
   content: ['./App.tsx', './src/**/*.tsx'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no types
@@ -14,9 +18,10 @@ export default {
   theme: {
     colors: palette,
     fontFamily: typefaces,
+    // As on a phone, a browser's text size then enlarges text and not the gaps around it.
+    spacing: inPixels({ ...steps, ...sizes, px: 1 }),
     extend: {
       borderRadius: inPixels(radii),
-      spacing: inPixels(sizes),
     },
   },
 } satisfies Config;

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toFailure, type Failure } from '@/domain/refusal';
@@ -25,6 +25,7 @@ export interface Question {
 
 export interface Feedback {
   notify(notice: Notice): void;
+  dismissNotice(): void;
   /** Resolves to whether the user confirmed. */
   ask(question: Question): Promise<boolean>;
   /** Runs a task and tells the user why, if it fails. Resolves to whether it went through. */
@@ -34,7 +35,6 @@ export interface Feedback {
 interface Showing {
   notice: Notice | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
-  dismissNotice: () => void;
 }
 
 const [FeedbackContext, useFeedback] = requiredContext<Feedback>('Feedback');
@@ -50,16 +50,21 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   const { t } = useTranslation();
   const [notice, setNotice] = useState<Notice | null>(null);
   const [question, setQuestion] = useState<Showing['question']>(null);
+  // A question that another replaces counts as declined, or its caller would wait for ever.
+  const waiting = useRef<(confirmed: boolean) => void>(null);
 
   const feedback = useMemo<Feedback>(
     () => ({
       notify: setNotice,
+      dismissNotice: () => setNotice(null),
       ask: (asked) =>
         new Promise((resolve) => {
           const answer = (confirmed: boolean): void => {
             setQuestion(null);
             resolve(confirmed);
           };
+          waiting.current?.(false);
+          waiting.current = resolve;
           setQuestion({ ...asked, answer });
         }),
       attempt: async (task) => {
@@ -74,10 +79,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     }),
     [t],
   );
-  const showing = useMemo(
-    () => ({ notice, question, dismissNotice: () => setNotice(null) }),
-    [notice, question],
-  );
+  const showing = useMemo(() => ({ notice, question }), [notice, question]);
 
   return (
     <FeedbackContext value={feedback}>

@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import { useFeedback } from '@/context/feedback';
 import { ClientScreen } from '@/features/Clients/screens/ClientScreen';
 import { ClientsScreen } from '@/features/Clients/screens/ClientsScreen';
 import { EditorScreen } from '@/features/Editor/screens/EditorScreen';
@@ -20,9 +21,17 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: p
 
 export function ScreenStack(): ReactElement {
   const isStill = useTheme().animation.scale === 0;
+  const { dismissNotice } = useFeedback();
+  const visited = useRef(new Set<string>());
+  // On a screen that has just opened, the last one's "Record finalized" would mislead.
+  const noteVisit = (key: string): void => {
+    if (visited.current.size > 0 && !visited.current.has(key)) dismissNotice();
+    visited.current.add(key);
+  };
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenListeners={({ route }) => ({ focus: () => noteVisit(route.key) })}
         screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />

@@ -21,11 +21,17 @@ export function Pill({
   className = '',
   ...props
 }: PillProps): ReactElement {
+  // A chosen option differs by more than its colour.
+  const outline = props.role === 'radio' ? 'border-navy' : 'border-pill';
+  const ground = selected ? `${outline} bg-pill` : 'border-hairline bg-white';
   return (
-    <Tappable className={`min-h-target min-w-target justify-center ${className}`} {...props}>
+    <Tappable
+      className={`min-h-target min-w-target max-w-full justify-center ${className}`}
+      {...props}
+    >
       <View
         className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-pill border px-3.5 ${
-          selected ? 'border-pill bg-pill' : 'border-hairline bg-white'
+          ground
         }`}
       >
         {icon && <Glyph name={icon} size={18} />}
@@ -33,8 +39,8 @@ export function Pill({
           <Txt
             variant="control"
             color={selected ? 'navy' : 'heading'}
-            numberOfLines={1}
-            className="max-w-64 shrink"
+            numberOfLines={props.role === 'radio' ? undefined : 1}
+            className="max-w-[16rem] shrink"
           >
             {label}
           </Txt>

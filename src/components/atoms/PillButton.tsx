@@ -1,51 +1,69 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-import { palette, radii, sizes } from '@/theme/tokens';
+import { palette, radii, type ColorName } from '@/theme/tokens';
 
-import type { GlyphName } from './Glyph';
+import { Glyph, type GlyphName } from './Glyph';
+import { Txt } from './Txt';
 import { useSinglePress } from './useSinglePress';
 
-const MODES = {
-  main: 'contained',
-  danger: 'contained',
-  soft: 'contained-tonal',
-  outline: 'outlined',
-  plain: 'text',
-} as const;
+const LOOKS = {
+  main: { text: 'white', ground: 'action', border: 'action' },
+  danger: { text: 'white', ground: 'danger', border: 'danger' },
+  soft: { text: 'navy', ground: 'pill', border: 'pill' },
+  outline: { text: 'action', ground: 'transparent', border: 'muted' },
+  plain: { text: 'action', ground: 'transparent', border: 'transparent' },
+  disabled: { text: 'muted', ground: 'neutral-soft', border: 'neutral-soft' },
+} satisfies Record<string, Record<'text' | 'ground' | 'border', ColorName>>;
 
 interface PillButtonProps {
   label: string;
   onPress: () => unknown;
-  kind?: keyof typeof MODES;
+  kind?: Exclude<keyof typeof LOOKS, 'disabled'>;
   icon?: GlyphName;
   disabled?: boolean;
   loading?: boolean;
   className?: string;
 }
 
+/** Paper's own Button cuts its label to one line, which large text does not survive. */
 export function PillButton({
   label,
   onPress,
   kind = 'main',
-  className,
-  ...props
+  icon,
+  disabled,
+  loading,
+  className = '',
 }: PillButtonProps): ReactElement {
+  const { text, ground, border } = LOOKS[disabled ? 'disabled' : kind];
   return (
-    <View className={className}>
-      <Button
-        mode={MODES[kind]}
-        buttonColor={kind === 'danger' ? palette.danger : undefined}
-        style={{ borderRadius: radii.pill }}
-        contentStyle={{ minHeight: sizes.target }}
-        labelStyle={props.icon ? undefined : { marginHorizontal: 16 }}
-        accessibilityLabel={label}
+    <View className={`max-w-full ${className}`}>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={label}
+        disabled={disabled}
+        style={{
+          borderRadius: radii.pill,
+          borderWidth: 1,
+          borderColor: palette[border],
+          backgroundColor: palette[ground],
+        }}
         onPress={useSinglePress(onPress)}
-        {...props}
       >
-        {label}
-      </Button>
+        <View className="min-h-target flex-row items-center justify-center gap-1.5 px-3 py-1">
+          {loading ? (
+            <ActivityIndicator aria-hidden color={palette[text]} />
+          ) : (
+            icon && <Glyph name={icon} size={18} color={text} />
+          )}
+          <Txt variant="strong" color={text} className={`shrink text-center ${icon ? '' : 'px-1'}`}>
+            {label}
+          </Txt>
+        </View>
+      </TouchableRipple>
     </View>
   );
 }

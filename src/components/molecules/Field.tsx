@@ -5,7 +5,8 @@ import { TextInput } from 'react-native-paper';
 
 import { useFormat } from '@/context/format';
 import { LIMITS } from '@/domain/limits';
-import { palette, radii } from '@/theme/tokens';
+import { textSize, useTextScale } from '@/platform/textScale';
+import { palette, radii, sizes } from '@/theme/tokens';
 
 import { Txt } from '../atoms/Txt';
 import { useFormFocus } from './FormScroll';
@@ -41,12 +42,6 @@ export interface FieldProps extends InputProps {
   className?: string;
 }
 
-export const FIELD_LOOK = {
-  mode: 'outlined',
-  activeOutlineColor: palette.navy,
-  outlineStyle: { borderRadius: radii.field },
-} as const;
-
 export function FieldError({ text }: { text?: string }): ReactElement | null {
   return text ? (
     <Txt role="alert" variant="detail" color="danger" className="px-2 pt-1">
@@ -76,6 +71,8 @@ export function Field(props: FieldProps): ReactElement {
   const frame = useRef<View>(null);
   const form = useFormFocus();
   const [wasTooLong, setWasTooLong] = useState(false);
+  // Paper draws its outline 2 points higher than the input.
+  const height = Math.max(sizes.field - 2, 36 * useTextScale());
   const isActive = form?.activeId === id;
   const message = wasTooLong ? t('refusal.tooLong', { limit: format.whole(limit) }) : error;
 
@@ -88,7 +85,10 @@ export function Field(props: FieldProps): ReactElement {
     >
       <View>
         <TextInput
-          {...FIELD_LOOK}
+          mode="outlined"
+          activeOutlineColor={palette.navy}
+          outlineStyle={{ borderRadius: radii.field }}
+          style={{ fontSize: textSize(16), height: input.multiline ? undefined : height }}
           ref={inputRef as Ref<never>}
           label={label}
           accessibilityLabel={label}
@@ -112,7 +112,7 @@ export function Field(props: FieldProps): ReactElement {
         />
         {!!trailing && (
           <View
-            className="absolute bottom-0 right-0 top-0 min-w-target items-center justify-center"
+            className="absolute bottom-0 right-0 top-1.5 min-w-target items-center justify-center"
             pointerEvents="box-none"
           >
             {trailing}

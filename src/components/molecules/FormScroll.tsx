@@ -65,7 +65,7 @@ export function FormScroll({ children }: PropsWithChildren): ReactElement {
           if (hasShrunk) reveal();
         }}
       >
-        <View ref={content} collapsable={false} className="gap-2.5 px-4 pb-4 pt-2">
+        <View ref={content} collapsable={false} className="gap-2 px-4 pb-4 pt-2">
           {children}
         </View>
       </ScrollView>

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useShownFeedback } from '@/context/feedback';
+import { useFeedback, useShownFeedback } from '@/context/feedback';
 import { radii, shadows } from '@/theme/tokens';
 
 import { Rise } from '../animations/Rise';
@@ -14,7 +14,8 @@ const BRIEF_MS = 3_500;
 const LONG_MS = 8_000;
 
 export function NoticeOutlet(): ReactElement {
-  const { notice, dismissNotice } = useShownFeedback();
+  const { notice } = useShownFeedback();
+  const { dismissNotice } = useFeedback();
   const { bottom } = useSafeAreaInsets();
   const expire = useEffectEvent(dismissNotice);
 

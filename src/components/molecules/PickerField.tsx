@@ -32,12 +32,12 @@ export function PickerField({
         aria-label={label}
         accessibilityHint={value}
         aria-describedby={valueId}
-        className={`min-h-field flex-row items-center gap-1 rounded-field border bg-white py-1 pl-4 pr-3 ${error ? 'border-danger' : 'border-muted'}`}
+        className={`mt-1.5 min-h-field flex-row items-center gap-1 rounded-field border bg-white py-1 pl-4 pr-3 ${error ? 'border-danger' : 'border-muted'}`}
         {...press}
       >
         <View className="flex-1">
           {!!value && <Txt variant="caption">{label}</Txt>}
-          <Txt id={valueId} color={value ? 'ink' : 'muted'} numberOfLines={1}>
+          <Txt id={valueId} color={value ? 'ink' : 'muted'} numberOfLines={2}>
             {value || label}
           </Txt>
         </View>

@@ -49,7 +49,10 @@ interface PillChoiceProps<Value> {
   disabled?: boolean;
 }
 
-/** One of a few values, all in view. */
+/** So few fit one line, which they then fill. */
+const FEW_PILLS = 3;
+
+/** One of a few values, all in view. Choosing moves none of them. */
 export function PillChoice<Value>({
   label,
   choices,
@@ -64,9 +67,8 @@ export function PillChoice<Value>({
           key={String(value)}
           role="radio"
           aria-checked={value === chosen}
-          className="grow"
+          className={choices.length <= FEW_PILLS ? 'grow' : ''}
           label={name}
-          icon={value === chosen ? 'check' : undefined}
           selected={value === chosen}
           disabled={disabled}
           onPress={() => onChoose(value)}

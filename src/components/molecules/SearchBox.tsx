@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -16,22 +16,25 @@ interface SearchBoxProps {
 
 export function SearchBox({ value, onChangeText, className = '' }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View
-      className={`min-h-target flex-row items-center rounded-pill border border-hairline bg-white pl-3.5 ${className}`}
+      className={`min-h-target flex-row items-center rounded-pill border bg-white pl-3.5 ${isFocused ? 'border-navy' : 'border-hairline'} ${className}`}
     >
       <Glyph name="magnify" color="muted" size={22} />
       <TextInput
         aria-label={t('common.search')}
         placeholder={t('common.search')}
         placeholderTextColor={palette.muted}
-        className="min-h-target min-w-0 flex-1 rounded-pill px-2 font-regular text-[16px] text-ink"
+        className="min-h-target min-w-0 flex-1 px-2 font-regular text-[1rem] text-ink web:outline-none"
         enterKeyHint="search"
         autoComplete="off"
         autoCorrect={false}
         maxLength={LIMITS.nameLength}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
       {value !== '' && (
         <GlyphButton

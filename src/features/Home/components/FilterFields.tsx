@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
 import { ChoiceField } from '@/components/molecules/ChoiceField';
 import { DateField } from '@/components/molecules/DateField';
+import { FieldPair } from '@/components/molecules/FieldPair';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { PERIODS, type Day } from '@/domain/days';
 import { byId } from '@/domain/directory';
@@ -26,9 +26,8 @@ export function ClientFilterFields({ filter, onChange }: FilterFieldsProps): Rea
   const nameOf = useNames();
   const ownProjects = projects.filter(({ clientId }) => clientId === (filter.clientId ?? clientId));
   return (
-    <View className="flex-row gap-2">
+    <FieldPair>
       <ChoiceField
-        className="flex-1"
         label={t('field.clientId')}
         choices={[
           { value: undefined, label: t('home.allClients') },
@@ -38,7 +37,6 @@ export function ClientFilterFields({ filter, onChange }: FilterFieldsProps): Rea
         onChoose={(clientId) => onChange({ ...filter, clientId, projectId: undefined })}
       />
       <ChoiceField
-        className="flex-1"
         label={t('field.projectId')}
         choices={[
           { value: undefined, label: t('home.allProjects') },
@@ -57,7 +55,7 @@ export function ClientFilterFields({ filter, onChange }: FilterFieldsProps): Rea
           })
         }
       />
-    </View>
+    </FieldPair>
   );
 }
 
@@ -85,22 +83,20 @@ export function DateFilterFields({ filter, onChange }: FilterFieldsProps): React
           onChange({ ...filter, period: period ?? undefined, from: undefined, to: undefined })
         }
       />
-      <View className="flex-row gap-2">
+      <FieldPair>
         <DateField
-          className="flex-1"
           dayStyle="numeric"
           label={t('home.fromDate')}
           chosen={from}
           onChoose={(day) => setRange(day, to)}
         />
         <DateField
-          className="flex-1"
           dayStyle="numeric"
           label={t('home.toDate')}
           chosen={to}
           onChoose={(day) => setRange(from, day)}
         />
-      </View>
+      </FieldPair>
     </>
   );
 }

@@ -25,8 +25,8 @@ export function SkyBand({
   const { data: tally } = useTallyQuery(scope?.filter ?? resolve({ period: figures }));
 
   return (
-    <View className="bg-sky px-5 pb-10">
-      <View className="min-h-target flex-row flex-wrap items-center justify-between gap-x-2 pt-1">
+    <View className="bg-sky px-5 pb-10 pt-1">
+      <View className="min-h-target flex-row flex-wrap content-center items-center justify-between gap-x-2">
         <Txt role="heading" variant="strong" color="on-sky">
           {format.day(today, 'weekday')}
         </Txt>

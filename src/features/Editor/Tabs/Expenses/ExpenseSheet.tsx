@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import type { Phrase } from '@/domain/habits';
@@ -61,9 +61,8 @@ export function ExpenseSheet({ expense }: { expense: Expense }): ReactElement {
           />
         }
       />
-      <View className="flex-row gap-2">
+      <FieldPair>
         <RowValue
-          className="flex-1"
           place={place}
           field="amount"
           next="vatRate"
@@ -72,7 +71,6 @@ export function ExpenseSheet({ expense }: { expense: Expense }): ReactElement {
           value={expense.amount}
         />
         <RowValue
-          className="flex-1"
           place={place}
           field="vatRate"
           kind={rateKind}
@@ -88,7 +86,7 @@ export function ExpenseSheet({ expense }: { expense: Expense }): ReactElement {
             />
           }
         />
-      </View>
+      </FieldPair>
       <ReceiptField expense={expense} />
     </RowSheet>
   );

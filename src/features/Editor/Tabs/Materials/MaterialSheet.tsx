@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/atoms/Pill';
+import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers, PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import type { KnownMaterial } from '@/domain/habits';
@@ -94,9 +95,8 @@ export function MaterialSheet({ material }: { material: Material }): ReactElemen
         offers={<NameOffers material={material} place={place} />}
       />
       <View>
-        <View className="flex-row gap-2">
+        <FieldPair>
           <RowValue
-            className="flex-1"
             place={place}
             field="quantity"
             next="unitPrice"
@@ -104,14 +104,13 @@ export function MaterialSheet({ material }: { material: Material }): ReactElemen
             value={material.quantity}
           />
           <RowText
-            className="flex-1"
             place={place}
             field="unit"
             next="unitPrice"
             autoCapitalize="none"
             value={material.unit}
           />
-        </View>
+        </FieldPair>
         <UnitChips rowId={material.id} chosen={material.unit} />
       </View>
       <RowValue

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Callout } from '@/components/molecules/Callout';
+import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers, PillChoice } from '@/components/molecules/PillRow';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
@@ -97,10 +97,9 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
           />
         );
       })}
-      <View className="flex-row gap-2">
+      <FieldPair>
         <RowValue
           {...shared}
-          className="flex-1"
           field="distance"
           next="purpose"
           kind={distanceKind(unit)}
@@ -112,11 +111,10 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
           onTyped={() => actions.ownDistance(id)}
         />
         <VehicleField segment={segment} disabled={readOnly} />
-      </View>
-      <View className="flex-row gap-2">
+      </FieldPair>
+      <FieldPair>
         <RowValue
           {...shared}
-          className="flex-1"
           field="odoStart"
           next="odoEnd"
           kind={odometerKind(unit)}
@@ -137,13 +135,12 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
         />
         <RowValue
           {...shared}
-          className="flex-1"
           field="odoEnd"
           next="purpose"
           kind={odometerKind(unit)}
           value={odoEnd}
         />
-      </View>
+      </FieldPair>
       <RowText
         {...shared}
         field="purpose"

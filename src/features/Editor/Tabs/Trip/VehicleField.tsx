@@ -58,7 +58,6 @@ export function VehicleField({
   return (
     <>
       <PickerField
-        className="flex-1"
         label={t('field.vehicleId')}
         value={byId(vehicles, segment.vehicleId)?.name}
         disabled={disabled}

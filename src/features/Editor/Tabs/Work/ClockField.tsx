@@ -76,7 +76,6 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
   return (
     <>
       <RowValue
-        className="flex-1"
         place={{ section: 'work', rowId: entry.id }}
         field={which}
         next={next}

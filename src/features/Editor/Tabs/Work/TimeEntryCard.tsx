@@ -6,6 +6,7 @@ import { Card } from '@/components/atoms/Card';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
+import { FieldPair } from '@/components/molecules/FieldPair';
 import { PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { breakKind } from '@/domain/input/kinds';
@@ -48,20 +49,19 @@ export function TimeEntryCard({
           onPress={() => remove('times', entry.id)}
         />
       </View>
-      <View className="flex-row gap-2">
+      <FieldPair>
         <ClockField entry={entry} which="start" />
         <ClockField entry={entry} which="end" />
-      </View>
+      </FieldPair>
       <NextDayQuestion entry={entry} />
-      <View className="flex-row gap-2">
+      <FieldPair>
         <RowValue
-          className="flex-[5]"
           place={{ section: 'work', rowId: entry.id }}
           field="breakMin"
           kind={breakKind}
           value={entry.breakMin}
         />
-        <View className="flex-[6] pt-1">
+        <View className="pt-2.5">
           <PillRow>
             {USUAL_BREAKS.map((length) => (
               <Pill
@@ -80,7 +80,7 @@ export function TimeEntryCard({
             ))}
           </PillRow>
         </View>
-      </View>
+      </FieldPair>
       <EntryWarnings entry={entry} />
     </Card>
   );
