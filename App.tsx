@@ -14,6 +14,7 @@ import { LayerHost } from '@/components/molecules/Layer';
 import { NoticeOutlet } from '@/components/molecules/NoticeOutlet';
 import { QuestionOutlet } from '@/components/molecules/QuestionOutlet';
 import { FeedbackProvider } from '@/context/feedback';
+import { AppLock } from '@/features/Unlock/components/AppLock';
 import { UnlockGate } from '@/features/Unlock/screens/UnlockGate';
 import { startTranslations } from '@/i18n';
 import { ScreenStack } from '@/navigation/ScreenStack';
@@ -32,18 +33,20 @@ export default function App(): ReactElement {
           <View className="flex-1 items-center bg-neutral-soft">
             <View className="w-full max-w-column flex-1 overflow-hidden bg-page">
               <FeedbackProvider>
-                <LayerHost>
-                  <CrashGuard>
-                    <UnlockGate>
-                      {/* This one keeps the store, and with it any changes that are not yet saved. */}
-                      <CrashGuard>
-                        <ScreenStack />
-                      </CrashGuard>
-                    </UnlockGate>
-                  </CrashGuard>
-                  <QuestionOutlet />
-                </LayerHost>
-                <NoticeOutlet />
+                <AppLock>
+                  <LayerHost>
+                    <CrashGuard>
+                      <UnlockGate>
+                        {/* This one keeps the store, and with it any changes that are not yet saved. */}
+                        <CrashGuard>
+                          <ScreenStack />
+                        </CrashGuard>
+                      </UnlockGate>
+                    </CrashGuard>
+                    <QuestionOutlet />
+                  </LayerHost>
+                  <NoticeOutlet />
+                </AppLock>
               </FeedbackProvider>
             </View>
           </View>

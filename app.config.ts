@@ -23,6 +23,8 @@ export default {
     // The key never leaves the device, so a system backup could not be opened anywhere else.
     allowBackup: false,
     blockedPermissions: [
+      // The gallery needs none. expo-screen-capture asks for it to notice screenshots.
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -42,7 +44,8 @@ export default {
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-sqlite', { useSQLCipher: true }],
-    ['expo-secure-store', { faceIDPermission: 'Face ID unlocks your records.' }],
+    'expo-secure-store',
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your records.' }],
     'expo-font',
     [
       'expo-image-picker',

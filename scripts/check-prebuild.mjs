@@ -49,7 +49,9 @@ assert.deepEqual(
     releaseInternet: fateOf('INTERNET', release),
     releaseMicrophone: fateOf('RECORD_AUDIO', release),
     releaseOverlay: fateOf('SYSTEM_ALERT_WINDOW', release),
+    releaseAllPhotos: fateOf('READ_MEDIA_IMAGES', release),
     developmentInternet: fateOf('INTERNET', debug),
+    iosFaceId: infoPlist.includes('Face ID unlocks your records.'),
     iosMicrophone: infoPlist.includes('NSMicrophoneUsageDescription'),
   },
   {
@@ -59,7 +61,9 @@ assert.deepEqual(
     releaseInternet: 'removed',
     releaseMicrophone: 'removed',
     releaseOverlay: 'removed',
+    releaseAllPhotos: 'removed',
     developmentInternet: 'granted',
+    iosFaceId: true,
     iosMicrophone: false,
   },
 );

@@ -7,6 +7,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/AppState/AppState', () => jest.requireActual('./fakes/appState'));
+
 // Nothing has a size without a screen, and FlashList draws only the rows that fit.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = () => ({ x: 0, y: 0, width: 360, height: 2000 });

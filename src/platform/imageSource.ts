@@ -14,6 +14,7 @@ import type { ImageSource, PickRequest, PickStatus } from './contracts';
 import { deliverInTurn, type ChosenFile } from './imagePreparation';
 import { preferences } from './preferences';
 import { reencodeImage } from './reencodeImage';
+import { withSystemScreen } from './systemScreens';
 
 const TARGET_PREFERENCE = 'image-pick-target';
 /** Where the picker and the manipulator leave their copies. */
@@ -67,7 +68,7 @@ export const imageSource: ImageSource = {
   pick: (request, receive) =>
     sweepingAfter(async (): Promise<PickStatus> => {
       await preferences.write(TARGET_PREFERENCE, request.target);
-      const result = await launch(request);
+      const result = await withSystemScreen(() => launch(request));
       if (!result) return 'denied';
       if (result.canceled) return 'cancelled';
       await deliverInTurn(result.assets.map(chosenFile), receive);

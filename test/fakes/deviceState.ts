@@ -25,6 +25,12 @@ export function blankDevice() {
     diskFull: false,
     hasSqlCipher: true,
     padsDecryptedData: false,
+    hasScreenLock: true,
+    promptAnswer: 'owner' as 'owner' | 'cancel' | 'fault',
+    ownerPrompts: [] as string[],
+    isHiddenInSwitcher: false,
+    /** What happens while the camera or the gallery is open. */
+    duringPick: null as (() => Promise<void>) | null,
     cameraDenied: false,
     nextPick: [] as GalleryFile[],
     pendingPick: [] as GalleryFile[],

@@ -27,6 +27,7 @@ export async function requestCameraPermissionsAsync() {
 }
 
 export async function launchImageLibraryAsync({ allowsMultipleSelection = false } = {}) {
+  await device.duringPick?.();
   return resultOf(device.nextPick.splice(0).slice(0, allowsMultipleSelection ? undefined : 1));
 }
 

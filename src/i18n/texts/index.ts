@@ -6,6 +6,7 @@ export { history } from './history';
 export { home } from './home';
 export { input } from './input';
 export { launch } from './launch';
+export { lock } from './lock';
 export { media } from './media';
 export { money } from './money';
 export { problem } from './problem';

@@ -6,6 +6,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
 import { LANGUAGES } from '@/domain/settings';
 
+import { AppLockSetting } from '../components/AppLockSetting';
 import { RecordingSettings } from '../components/RecordingSettings';
 import { ChoiceRow } from '../components/SettingRows';
 import { SettingsGroup } from '../components/SettingsGroup';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
             title={t('settings.language')}
             choices={languages}
           />
+          <AppLockSetting />
         </SettingsGroup>
         <Txt variant="detail" className="px-1 pt-2">
           {t('settings.disclaimer')}

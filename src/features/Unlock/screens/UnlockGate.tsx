@@ -9,6 +9,7 @@ import { deviceLanguage } from '@/platform/deviceLocale';
 import { useSettingsQuery } from '@/store/api/settings';
 import { bundledFonts } from '@/theme/fonts';
 
+import { useReportLockSetting } from '../components/AppLock';
 import { useLaunch } from '../hooks/useLaunch';
 import { ObstacleScreen } from './ObstacleScreen';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -19,6 +20,11 @@ function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
   const { i18n } = useTranslation();
   const { data: settings } = useSettingsQuery();
   const language = settings?.locale ?? deviceLanguage();
+  const isLockOn = settings?.appLock ?? false;
+  const reportLockSetting = useReportLockSetting();
+
+  // Before the first paint, so that no record is ever seen ahead of the lock.
+  useLayoutEffect(() => reportLockSetting(isLockOn), [isLockOn, reportLockSetting]);
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);

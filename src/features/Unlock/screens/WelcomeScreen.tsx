@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Card } from '@/components/atoms/Card';
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
@@ -11,8 +12,10 @@ import { ChoiceField } from '@/components/molecules/ChoiceField';
 import { Page } from '@/components/molecules/Page';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { useFeedback } from '@/context/feedback';
+import { AppLockRow } from '@/features/Settings/components/AppLockRow';
 import { useCurrencyChoices, useUnitChoices } from '@/features/Settings/hooks/useChoices';
 import { deviceUnits } from '@/platform/deviceLocale';
+import { screenLock } from '@/platform/screenLock';
 import { useCreateSettingsMutation } from '@/store/api/settings';
 
 import mark from '../../../../assets/adaptive-icon.png';
@@ -22,7 +25,7 @@ export function WelcomeScreen(): ReactElement {
   const { top } = useSafeAreaInsets();
   const { attempt } = useFeedback();
   const [createSettings] = useCreateSettingsMutation();
-  const [first, setFirst] = useState(deviceUnits);
+  const [first, setFirst] = useState(() => ({ ...deviceUnits(), appLock: false }));
   const currencies = useCurrencyChoices();
   const units = useUnitChoices();
 
@@ -54,6 +57,14 @@ export function WelcomeScreen(): ReactElement {
             chosen={first.unit}
             onChoose={(unit) => setFirst({ ...first, unit })}
           />
+          {screenLock.isSupported && (
+            <Card>
+              <AppLockRow
+                isOn={first.appLock}
+                onChange={(appLock) => setFirst({ ...first, appLock })}
+              />
+            </Card>
+          )}
           <View className="flex-row items-center gap-3">
             <GlyphDisc name="shield-lock-outline" tone="success" />
             <Txt variant="detail" color="heading" className="flex-1">

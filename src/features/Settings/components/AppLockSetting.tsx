@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GlyphDisc } from '@/components/atoms/Glyph';
+import { Txt } from '@/components/atoms/Txt';
+import { screenLock } from '@/platform/screenLock';
+import { useSettings } from '@/store/api/settings';
+
+import { useSaveSettings } from '../hooks/useSaveSettings';
+import { AppLockRow } from './AppLockRow';
+
+export function AppLockSetting(): ReactElement {
+  const { t } = useTranslation();
+  const isOn = useSettings().appLock;
+  const save = useSaveSettings();
+  if (screenLock.isSupported) {
+    return <AppLockRow isOn={isOn} onChange={(appLock) => save({ appLock })} />;
+  }
+  return (
+    <View className="min-h-field flex-row items-center gap-3 px-4 py-2">
+      <GlyphDisc name="lock-off-outline" size={36} tone="neutral" />
+      <View className="flex-1">
+        <Txt>{t('lock.title')}</Txt>
+        <Txt variant="detail">{t('lock.unsupported')}</Txt>
+      </View>
+    </View>
+  );
+}
