@@ -9,6 +9,7 @@ import { ClientsScreen } from '@/features/Clients/screens/ClientsScreen';
 import { EditorScreen } from '@/features/Editor/screens/EditorScreen';
 import { SignatureScreen } from '@/features/Editor/screens/SignatureScreen';
 import { HomeScreen } from '@/features/Home/screens/HomeScreen';
+import { LogbookScreen } from '@/features/Logbook/screens/LogbookScreen';
 import { SettingsScreen } from '@/features/Settings/screens/SettingsScreen';
 import { VehiclesScreen } from '@/features/Vehicles/screens/VehiclesScreen';
 import { palette } from '@/theme/tokens';
@@ -45,6 +46,7 @@ export function ScreenStack(): ReactElement {
         <Stack.Screen name="Clients" component={ClientsScreen} />
         <Stack.Screen name="Client" component={ClientScreen} />
         <Stack.Screen name="Project" component={ClientScreen} />
+        <Stack.Screen name="Logbook" component={LogbookScreen} />
         <Stack.Screen name="Vehicles" component={VehiclesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -9,6 +9,7 @@ export type Routes = {
   Clients: { add?: boolean; forRecordId?: string } | undefined;
   Client: { clientId: string; projectId?: undefined };
   Project: { clientId: string; projectId: string };
+  Logbook: undefined;
   Vehicles: undefined;
   Settings: undefined;
 };

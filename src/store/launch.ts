@@ -7,6 +7,7 @@ import { settingsApi } from './api/settings';
 import { createAppStore, type AppStore } from './createStore';
 import { recallHomeView } from './homeView';
 import { tidyImages } from './images';
+import { refreshPro } from './pro';
 
 export type { Obstacle };
 
@@ -21,6 +22,7 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
   ]);
   if (settings.isSuccess && directory.isSuccess) {
     void store.dispatch(tidyImages());
+    void store.dispatch(refreshPro());
     return store;
   }
   await workspace.db.close();

@@ -1,17 +1,32 @@
+import type { ChainBreak } from '@/domain/logbook/chain';
+import { addMissingSegment } from '@/domain/logbook/finalizing';
 import { findProblems, type Problem } from '@/domain/record/problems';
+import type { Removal } from '@/domain/record/protection';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal, toFailure } from '@/domain/refusal';
+import { newId } from '@/platform/ids';
 import {
   correctRecord,
   deleteRecord,
   finalizeRecord,
+  loadCorrectionProblems,
   saveDraft,
   voidRecord,
 } from '@/services/records/commands';
+import { loadRemoval } from '@/services/records/guard';
 import { repeatRecord } from '@/services/records/repeat';
 
+import { directoryApi } from './api/directory';
 import type { AppThunk } from './createStore';
-import { currentRecord, editInBackground, refreshLists, type RecordEdit } from './editing';
+import {
+  applyEdit,
+  beginRecord,
+  currentRecord,
+  editInBackground,
+  refreshLists,
+  tryEdit,
+  type RecordEdit,
+} from './editing';
 import { changed, opened } from './openRecords';
 
 /** Resolves when every change to an open draft is stored, and throws if that fails. */
@@ -31,9 +46,10 @@ const showStored =
 
 export const finalize =
   (id: string): AppThunk<Promise<Problem[]>> =>
-  async (dispatch, _getState, { workspace, drafts }) => {
+  async (dispatch, getState, { workspace, drafts }) => {
+    const { data: directory } = directoryApi.endpoints.directory.select()(getState());
     // An untouched record is not stored yet, so its problems are found here.
-    const obvious = findProblems(dispatch(currentRecord(id)));
+    const obvious = findProblems(dispatch(currentRecord(id)), directory?.vehicles);
     if (obvious.length > 0) return obvious;
     await dispatch(ensureSaved(id));
     const { record, problems } = await finalizeRecord(workspace, id);
@@ -57,6 +73,11 @@ export const cancelCorrection =
     if (record) dispatch(changed({ id, record, uncorrected: null }));
   };
 
+export const checkCorrection =
+  (corrected: JobRecord): AppThunk<Promise<Problem[]>> =>
+  (_dispatch, _getState, { workspace }) =>
+    loadCorrectionProblems(workspace, corrected);
+
 export const saveCorrection =
   (corrected: JobRecord, reason: string): AppThunk<Promise<Problem[]>> =>
   async (dispatch, _getState, { workspace }) => {
@@ -70,6 +91,11 @@ export const markVoid =
   async (dispatch, _getState, { workspace }) => {
     dispatch(showStored(await voidRecord(workspace, id, reason)));
   };
+
+export const findRemoval =
+  (record: JobRecord): AppThunk<Promise<Removal>> =>
+  (_dispatch, _getState, { workspace }) =>
+    loadRemoval(workspace, record);
 
 export const removeRecord =
   ({ id, status }: JobRecord): AppThunk<Promise<void>> =>
@@ -108,4 +134,15 @@ export const repeat =
     drafts.track(record.id, record);
     dispatch(opened({ record, blank: null }));
     return record.id;
+  };
+
+/** Makes a draft with the segment that closes a gap, on the date of the segment after it. */
+export const beginMissingTrip =
+  (gap: ChainBreak): AppThunk<{ id: string; rowId: string }> =>
+  (dispatch) => {
+    const id = dispatch(beginRecord({ type: 'trip', date: gap.after.date }));
+    const rowId = newId();
+    const { after } = dispatch(tryEdit(id, (record) => addMissingSegment(record, rowId, gap)));
+    dispatch(applyEdit(after));
+    return { id, rowId };
   };

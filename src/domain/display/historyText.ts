@@ -44,6 +44,9 @@ export function valueText(value: HistoryValue, format: Formatter, t: TFunction):
 export function changeTitle({ kind, entity, subject, field }: Change, t: TFunction): string {
   const what = t(`history.entity.${entity}`);
   if (kind === 'add') return `${what} ${t('history.added')}`;
+  // What leaves a vehicle is one of its segments.
+  if (kind === 'remove' && entity === 'vehicle')
+    return `${t('history.entity.segment')} ${subject}`.trim() + ` ${t('history.removed')}`;
   if (kind === 'remove') return `${what} ${t('history.removed')}`;
   if (kind === 'void') return `${what} ${t('history.voided')}`;
   const row = `${what} ${subject}`.trim();

@@ -1,7 +1,8 @@
-import type { DayRange } from '../days';
-import type { PeriodLock, Vehicle } from '../directory';
+import { monthRange, type DayRange, type Month } from '../days';
+import { isStrictOn, type PeriodLock, type Vehicle } from '../directory';
 import { inUnit, sumSegments, type Distance } from '../distance';
 import type { Correction } from '../record/history';
+import { Refusal } from '../refusal';
 import { chainBreaks, inChainOrder, type ChainBreak, type Drive } from './chain';
 import { reasonFor, withdrawnFrom } from './notes';
 
@@ -89,4 +90,12 @@ export function openDrafts({ lines }: Logbook): LogbookLine[] {
     .filter(
       (line, index, all) => all.findIndex(({ recordId }) => recordId === line.recordId) === index,
     );
+}
+
+/** Why a month cannot be locked, if it cannot. The logbook must be that of this month. */
+export function lockObstacle(logbook: Logbook, month: Month): Refusal | null {
+  if (!isStrictOn(logbook.vehicle, monthRange(month).to)) return new Refusal('notStrict');
+  if (logbook.locks.length > 0) return new Refusal('periodLocked');
+  const count = openDrafts(logbook).length;
+  return count > 0 ? new Refusal('openDrafts', { count }) : null;
 }

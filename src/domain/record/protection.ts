@@ -3,7 +3,10 @@ import { byId, isStrictOn, type Directory, type PeriodLock } from '../directory'
 import { sameData } from '../equality';
 import type { JobRecord, Segment } from './types';
 
-export function lockedSegments(record: JobRecord, locks: readonly PeriodLock[]): Segment[] {
+export function lockedSegments(
+  record: Pick<JobRecord, 'date' | 'segments'>,
+  locks: readonly PeriodLock[],
+): Segment[] {
   const month = monthOf(record.date);
   return record.segments.filter((segment) =>
     locks.some((lock) => lock.vehicleId === segment.vehicleId && lock.month === month),

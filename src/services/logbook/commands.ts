@@ -1,8 +1,7 @@
 import { periodLocks } from '@/db/schema';
 import { monthRange, type Month } from '@/domain/days';
-import { isStrictOn } from '@/domain/directory';
 import type { Gap } from '@/domain/logbook/chain';
-import { openDrafts } from '@/domain/logbook/logbook';
+import { lockObstacle } from '@/domain/logbook/logbook';
 import { gapNote, reasonFor } from '@/domain/logbook/notes';
 import { Refusal } from '@/domain/refusal';
 import { newId } from '@/platform/ids';
@@ -49,12 +48,11 @@ export function lockMonth(
 ): Promise<void> {
   return db.write(async (sql) => {
     await assertPro(sql);
-    const range = monthRange(month);
-    const logbook = await readLogbook(sql, { vehicleId, ...range });
-    if (!isStrictOn(logbook.vehicle, range.to)) throw new Refusal('notStrict');
-    if (logbook.locks.length > 0) throw new Refusal('periodLocked');
-    const count = openDrafts(logbook).length;
-    if (count > 0) throw new Refusal('openDrafts', { count });
+    const obstacle = lockObstacle(
+      await readLogbook(sql, { vehicleId, ...monthRange(month) }),
+      month,
+    );
+    if (obstacle) throw obstacle;
     await sql
       .insert(periodLocks)
       .values({ id: newId(), vehicleId, month, lockedAt: clock.now().at });

@@ -2,13 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/atoms/Badge';
 import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap } from '@/components/molecules/Page';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
-import { lockedSegments } from '@/domain/record/protection';
 import { photosOf } from '@/domain/record/rows';
 import { signState } from '@/domain/record/signing';
 import { recordTotals } from '@/domain/record/totals';
@@ -16,11 +14,11 @@ import type { Attachment } from '@/domain/record/types';
 import { StateBadges } from '@/features/Home/components/recordLook';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { ImageTile, TileGrid } from '@/features/Images/components/Tiles';
-import { useDirectory } from '@/store/api/directory';
 import { useHistoryQuery } from '@/store/api/records';
 
 import { AmountRow } from '../components/AmountRow';
 import { ClassParts } from '../components/ClassParts';
+import { LockedBadge } from '../components/LockedBadge';
 import { useRowText } from '../hooks/useRowText';
 import { HistoryList } from './HistoryList';
 import {
@@ -52,7 +50,6 @@ function TripSection({ record }: SectionProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useRowText();
-  const locked = lockedSegments(record, useDirectory().locks);
   if (record.segments.length === 0) return null;
   return (
     <ReportCard
@@ -62,11 +59,7 @@ function TripSection({ record }: SectionProps): ReactElement | null {
       <ClassParts segments={record.segments} />
       {record.segments.map((segment) => (
         <AmountRow key={segment.id} {...text.segment(segment)}>
-          {locked.includes(segment) && (
-            <View className="flex-row">
-              <Badge tone="warning" label={t('refusal.periodLocked')} />
-            </View>
-          )}
+          <LockedBadge date={record.date} segment={segment} />
         </AmountRow>
       ))}
     </ReportCard>

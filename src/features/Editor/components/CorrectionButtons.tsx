@@ -7,13 +7,14 @@ import { useFeedback } from '@/context/feedback';
 import { changesBetween } from '@/domain/record/changes';
 import type { Change } from '@/domain/record/history';
 import { sameContent, tidied } from '@/domain/record/lifecycle';
-import { findProblems, type Problem } from '@/domain/record/problems';
+import type { Problem } from '@/domain/record/problems';
 import type { JobRecord } from '@/domain/record/types';
 import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
-import { cancelCorrection, saveCorrection } from '@/store/recordCommands';
+import { cancelCorrection, checkCorrection, saveCorrection } from '@/store/recordCommands';
 
+import { useGapGate } from '../hooks/useGapGate';
 import { ChangeLine } from '../Report/ChangeLine';
 import { ReasonSheet } from './ReasonSheet';
 
@@ -29,7 +30,8 @@ export function CorrectionButtons({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const directory = useDirectory();
-  const { ask, notify } = useFeedback();
+  const { ask, attempt, notify } = useFeedback();
+  const gate = useGapGate(onProblems);
   const [changes, setChanges] = useState<Change[] | null>(null);
   const { id } = uncorrected;
 
@@ -45,24 +47,25 @@ export function CorrectionButtons({
   // Back leaves the correction, and not the record.
   usePreventRemove(true, () => void cancel());
 
-  const review = (): void => {
+  const review = async (): Promise<void> => {
     const record = dispatch(currentRecord(id));
-    const problems = findProblems(record);
+    const problems = await dispatch(checkCorrection(record));
     const found = changesBetween(uncorrected, tidied(record), directory);
-    if (problems.length > 0) onProblems(problems);
+    if (problems.length > 0) gate.block(problems, () => attempt(review));
     else if (found.length === 0) notify({ text: t('editor.nothingChanged') });
     else setChanges(found);
   };
   const save = async (reason: string): Promise<void> => {
     const problems = await dispatch(saveCorrection(dispatch(currentRecord(id)), reason));
-    if (problems.length > 0) onProblems(problems);
+    if (problems.length > 0) gate.block(problems, () => attempt(review));
     else notify({ text: t('editor.corrected'), tone: 'success' });
   };
 
   return (
     <>
       <PillButton kind="plain" label={t('common.cancel')} onPress={cancel} />
-      <PillButton className="grow" label={t('common.save')} onPress={review} />
+      <PillButton className="grow" label={t('common.save')} onPress={() => attempt(review)} />
+      {gate.sheet}
       {changes && (
         <ReasonSheet
           title={t('editor.reviewCorrection')}

@@ -9,6 +9,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { finalize } from '@/store/recordCommands';
 
 import { useEditor } from '../hooks/editorContext';
+import { useGapGate } from '../hooks/useGapGate';
 
 export function FinalizeButton({
   onProblems,
@@ -19,18 +20,22 @@ export function FinalizeButton({
   const dispatch = useAppDispatch();
   const { recordId } = useEditor();
   const { attempt, notify } = useFeedback();
+  const gate = useGapGate(onProblems);
   const finish = async (): Promise<void> => {
     Keyboard.dismiss();
     const problems = await dispatch(finalize(recordId));
-    if (problems.length > 0) onProblems(problems);
+    if (problems.length > 0) gate.block(problems, () => attempt(finish));
     else notify({ text: t('editor.finalized'), tone: 'success' });
   };
   return (
-    <PillButton
-      className="grow"
-      icon="check"
-      label={t('editor.finalize')}
-      onPress={() => attempt(finish)}
-    />
+    <>
+      <PillButton
+        className="grow"
+        icon="check"
+        label={t('editor.finalize')}
+        onPress={() => attempt(finish)}
+      />
+      {gate.sheet}
+    </>
   );
 }

@@ -6,14 +6,12 @@ import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Txt } from '@/components/atoms/Txt';
 import { TopBar } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
-import { removalOf } from '@/domain/record/protection';
 import type { RecordType } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
-import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
-import { markVoid, removeRecord, restoreDraft } from '@/store/recordCommands';
+import { findRemoval, markVoid, removeRecord, restoreDraft } from '@/store/recordCommands';
 
 import { ReasonSheet } from './ReasonSheet';
 
@@ -23,13 +21,12 @@ function DeleteButton({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const directory = useDirectory();
   const { ask, attempt, notify } = useFeedback();
   const [isVoiding, setIsVoiding] = useState(false);
 
   const remove = async (): Promise<void> => {
     const record = dispatch(currentRecord(id));
-    const removal = removalOf(record, directory);
+    const removal = await dispatch(findRemoval(record));
     if (removal === 'locked') throw new Refusal('periodLocked');
     if (removal === 'void') return setIsVoiding(true);
     const question = {

@@ -9,7 +9,7 @@ import { Txt } from '@/components/atoms/Txt';
 
 const ACTIONS = [
   { screen: 'Clients', icon: 'account-group-outline', label: 'clients.short' },
-  { screen: 'Vehicles', icon: 'van-utility', label: 'vehicles.title' },
+  { screen: 'Logbook', icon: 'notebook-outline', label: 'logbook.title' },
   { screen: 'Settings', icon: 'cog-outline', label: 'settings.title' },
 ] as const;
 

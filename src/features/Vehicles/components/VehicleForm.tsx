@@ -1,31 +1,31 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useFormikContext } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
-import { FormSheet, FormText, FormValue, readableValue } from '@/components/molecules/FormSheet';
+import { FormSheet, FormText, FormValue } from '@/components/molecules/FormSheet';
 import { ToggleRow } from '@/components/molecules/ListRow';
 import { PillChoice } from '@/components/molecules/PillRow';
-import type { Typed } from '@/components/molecules/ValueField';
-import { byId, type Vehicle } from '@/domain/directory';
+import { byId } from '@/domain/directory';
 import { odometerKind } from '@/domain/input/kinds';
 import { EntryActions } from '@/features/Clients/components/EntryActions';
 import { nameRule } from '@/features/Clients/components/nameRule';
 import { useUnitChoices } from '@/features/Settings/hooks/useChoices';
 import { newId } from '@/platform/ids';
 import { useDirectory, useSaveVehicleMutation, useUsageQuery } from '@/store/api/directory';
+import { useIsLogbookFixedQuery } from '@/store/api/logbook';
 import { useSettings } from '@/store/api/settings';
 
-interface VehicleValues extends Pick<Vehicle, 'name' | 'plate' | 'unit'> {
-  startOdo: Typed;
-  isDefault: boolean;
-}
+import { StrictFields } from './StrictFields';
+import { READING_RULES, useReadingError, type VehicleValues } from './vehicleValues';
 
 function VehicleFields({ id, isNew }: { id: string; isNew: boolean }): ReactElement {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<VehicleValues>();
   const isUsed = !!useUsageQuery({ kind: 'vehicle', id }).data;
+  const isFixed = !!useIsLogbookFixedQuery(isNew ? skipToken : id).data;
   const plate = useRef<TextInput>(null);
   const odometer = useRef<TextInput>(null);
   return (
@@ -51,14 +51,17 @@ function VehicleFields({ id, isNew }: { id: string; isNew: boolean }): ReactElem
           className="flex-1"
           label={t('field.odoStart')}
           kind={odometerKind(values.unit)}
+          readOnly={isFixed}
+          error={useReadingError('startOdo')}
           inputRef={odometer}
         />
       </View>
+      <StrictFields isUsed={isUsed} isFixed={isFixed} />
       <PillChoice
         label={t('settings.unit')}
         choices={useUnitChoices()}
         chosen={values.unit}
-        disabled={isUsed}
+        disabled={isUsed || isFixed}
         onChoose={(unit) => setFieldValue('unit', unit)}
       />
       {isUsed && <Txt variant="detail">{t('refusal.unitFixed')}</Txt>}
@@ -98,6 +101,9 @@ export function VehicleForm({
     plate: vehicle?.plate ?? '',
     unit: vehicle?.unit ?? unit,
     startOdo: { value: vehicle?.startOdo ?? null, unread: null },
+    isStrict: vehicle?.mode === 'strict',
+    strictFrom: vehicle?.strictFrom ?? null,
+    strictFromOdo: { value: vehicle?.strictFromOdo ?? null, unread: null },
     isDefault: vehicle ? defaultVehicleId === id : vehicles.every(({ archived }) => archived),
   });
 
@@ -105,9 +111,14 @@ export function VehicleForm({
     <FormSheet
       title={t(vehicleId ? 'vehicles.editVehicle' : 'vehicles.newVehicle')}
       initialValues={initialValues}
-      rules={{ name: nameRule(vehicles, id, t), startOdo: readableValue() }}
-      onSave={async (values) => {
-        await saveVehicle({ ...values, id, startOdo: values.startOdo.value }).unwrap();
+      rules={{ name: nameRule(vehicles, id, t), ...READING_RULES }}
+      onSave={async ({ isStrict, strictFrom, strictFromOdo, ...values }) => {
+        const strictMode = {
+          mode: isStrict ? 'strict' : 'simple',
+          strictFrom,
+          strictFromOdo: strictFromOdo.value,
+        } as const;
+        await saveVehicle({ ...values, id, startOdo: values.startOdo.value, strictMode }).unwrap();
         await onSaved?.(id);
       }}
       onClose={onClose}

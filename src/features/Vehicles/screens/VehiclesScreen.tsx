@@ -10,6 +10,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Page, TopBar } from '@/components/molecules/Page';
 import type { Vehicle } from '@/domain/directory';
+import { joined } from '@/domain/text';
 import { archivedLast } from '@/features/Clients/components/archivedLast';
 import { useDirectory } from '@/store/api/directory';
 import { useSettings } from '@/store/api/settings';
@@ -45,7 +46,11 @@ export function VehiclesScreen(): ReactElement {
             <ListRow
               icon="van-utility"
               title={vehicle.name}
-              hint={[vehicle.plate, t(`common.unit.${vehicle.unit}`)].filter(Boolean).join(' · ')}
+              hint={joined(
+                vehicle.plate,
+                t(`common.unit.${vehicle.unit}`),
+                vehicle.mode === 'strict' && t('vehicles.strict'),
+              )}
               trailing={badge(vehicle)}
               onPress={() => setForm({ vehicleId: vehicle.id })}
             />

@@ -7,15 +7,18 @@ import { Glyph } from '@/components/atoms/Glyph';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
+import type { Day } from '@/domain/days';
 import { moveRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 
+import { LockedBadge } from '../../components/LockedBadge';
 import { RowProblem } from '../../components/RowProblem';
 import { useEditor } from '../../hooks/editorContext';
 import { useRowText } from '../../hooks/useRowText';
 
 interface SegmentCardProps {
   segment: Segment;
+  date: Day;
   index: number;
   count: number;
   isDragged: boolean;
@@ -24,6 +27,7 @@ interface SegmentCardProps {
 
 export function SegmentCard({
   segment,
+  date,
   index,
   count,
   isDragged,
@@ -70,6 +74,7 @@ export function SegmentCard({
               {t('trip.addEndReading')}
             </Txt>
           )}
+          <LockedBadge date={date} segment={segment} />
           <RowProblem rowId={segment.id} />
         </Tappable>
         {count > 1 && (

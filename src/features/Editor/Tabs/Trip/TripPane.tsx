@@ -15,7 +15,7 @@ import { SegmentSheet } from './SegmentSheet';
 import { useTripActions } from './useTripActions';
 
 function SegmentList({ context }: { context: TripContext }): ReactElement {
-  const { segments } = useRecord();
+  const { segments, date } = useRecord();
   const { edit } = useEditor();
   const actions = useTripActions(context);
   const open = byId(segments, useTarget().rowId);
@@ -32,6 +32,7 @@ function SegmentList({ context }: { context: TripContext }): ReactElement {
         renderItem={({ item, drag, isActive }) => (
           <SegmentCard
             segment={item}
+            date={date}
             index={segments.indexOf(item)}
             count={segments.length}
             isDragged={isActive}

@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { ActionBar } from '@/components/molecules/ActionBar';
+import { Callout } from '@/components/molecules/Callout';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Sheet } from '@/components/molecules/Sheet';
+import { useFeedback } from '@/context/feedback';
+import { useFormat } from '@/context/format';
+import { useToday } from '@/context/useToday';
+import { monthRange, type Month } from '@/domain/days';
+import {
+  lockObstacle,
+  openDrafts,
+  unexplainedGaps,
+  type Logbook,
+  type LogbookLine,
+} from '@/domain/logbook/logbook';
+import { useRowText } from '@/features/Editor/hooks/useRowText';
+import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
+import { Paywall } from '@/features/Pro/components/Paywall';
+import { useLockMonthMutation } from '@/store/api/logbook';
+import { useSettings } from '@/store/api/settings';
+
+function DraftsSheet({
+  drafts,
+  onClose,
+}: {
+  drafts: LogbookLine[];
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const rowText = useRowText();
+  const links = useRecordLinks();
+  return (
+    <Sheet title={t('logbook.lock.draftsTitle')} onClose={onClose}>
+      <FormScroll>
+        <Callout tone="warning" text={t('refusal.openDrafts', { count: drafts.length })} />
+        <View className="-mx-4">
+          {drafts.map(({ recordId, date, segment }) => (
+            <ListRow
+              key={recordId}
+              icon="pencil-outline"
+              title={rowText.segment(segment).title}
+              hint={format.day(date, 'weekday')}
+              onPress={() => {
+                onClose();
+                links.open({ id: recordId, target: { section: 'trip' } });
+              }}
+            />
+          ))}
+        </View>
+      </FormScroll>
+    </Sheet>
+  );
+}
+
+interface LockButtonProps {
+  /** Null without a vehicle, and undefined while the month loads. */
+  logbook: Logbook | null | undefined;
+  month: Month;
+}
+
+/** It is there for everyone, and leads to the paywall before any other check. */
+export function LockButton({ logbook, month }: LockButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { proActive } = useSettings();
+  const { ask, attempt, notify } = useFeedback();
+  const [lockMonth] = useLockMonthMutation();
+  const [sheet, setSheet] = useState<'paywall' | 'drafts' | null>(null);
+  const close = (): void => setSheet(null);
+
+  const lock = async (): Promise<void> => {
+    if (!proActive) return setSheet('paywall');
+    if (!logbook) return notify({ text: t('logbook.lock.needsVehicle') });
+    const obstacle = lockObstacle(logbook, month);
+    if (obstacle?.code === 'openDrafts') return setSheet('drafts');
+    if (obstacle) throw obstacle;
+
+    const { from, to } = monthRange(month);
+    const names = { month: format.day(from, 'month'), vehicle: logbook.vehicle.name };
+    const count = unexplainedGaps(logbook).length;
+    const message = [
+      t('logbook.lock.message', names),
+      count > 0 && t('logbook.lock.gaps', { count }),
+      today <= to && t('logbook.lock.notOver'),
+    ];
+    const question = {
+      title: t('logbook.lock.title', names),
+      message: message.filter(Boolean).join('\n\n'),
+      tone: 'warning',
+    } as const;
+    if (!(await ask(question))) return;
+    await lockMonth({ vehicleId: logbook.vehicle.id, month }).unwrap();
+    notify({ text: t('logbook.lock.done', names), tone: 'success' });
+  };
+
+  return (
+    <ActionBar>
+      <PillButton
+        className="grow"
+        icon="lock-outline"
+        label={t('logbook.lock.action')}
+        disabled={logbook === undefined || !!logbook?.locks.length}
+        onPress={() => attempt(lock)}
+      />
+      {sheet === 'paywall' && <Paywall onClose={close} />}
+      {sheet === 'drafts' && logbook && (
+        <DraftsSheet drafts={openDrafts(logbook)} onClose={close} />
+      )}
+    </ActionBar>
+  );
+}

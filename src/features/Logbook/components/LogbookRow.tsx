@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Card } from '@/components/atoms/Card';
+import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { Tappable } from '@/components/atoms/Tappable';
+import { Txt } from '@/components/atoms/Txt';
+import { Callout } from '@/components/molecules/Callout';
+import { useFormat } from '@/context/format';
+import { gapText } from '@/domain/display/gapText';
+import type { LogbookLine, LoggedGap } from '@/domain/logbook/logbook';
+import { joined } from '@/domain/text';
+import { useRowText } from '@/features/Editor/hooks/useRowText';
+import { HistoryList } from '@/features/Editor/Report/HistoryList';
+import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
+
+function GapLine({ gap, onResolve }: { gap: LoggedGap; onResolve: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const text = gapText(gap, format, t);
+  if (!gap.explanation)
+    return (
+      <Callout
+        tone="danger"
+        text={text}
+        action={{ label: t('logbook.gap.resolve'), run: onResolve }}
+      />
+    );
+  const { reason, at } = gap.explanation;
+  return (
+    <Callout
+      tone="neutral"
+      text={`${text}\n${joined(`${t('editor.reason')}: ${reason}`, format.moment(at))}`}
+    />
+  );
+}
+
+interface LogbookRowProps {
+  line: LogbookLine;
+  isLocked: boolean;
+  onResolve: (gap: LoggedGap) => void;
+}
+
+/** One segment, with the gap that stands before it and the corrections that it has had. */
+export function LogbookRow({ line, isLocked, onResolve }: LogbookRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const links = useRecordLinks();
+  const { segment, date, status, gap, corrections, recordId: id } = line;
+  // The screen names the vehicle, and this card the segment, so neither is said again.
+  const { title, detail, amount } = useRowText().segment({ ...segment, vehicleId: null });
+  const history = corrections.map((correction) => ({ ...correction, subject: '' }));
+  const struck = status === 'voided' ? 'line-through' : '';
+  const target = { section: 'trip', rowId: segment.id } as const;
+
+  return (
+    <View className="gap-2 px-4 pb-2">
+      {gap && <GapLine gap={gap} onResolve={() => onResolve(gap)} />}
+      <Card testID="logbook-row">
+        <View className="flex-row items-center">
+          <Tappable className="flex-1 py-2.5 pl-4" onPress={() => links.open({ id, target })}>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Txt variant="section">{format.day(date, 'weekday')}</Txt>
+              {status !== 'final' && (
+                <Badge
+                  tone={status === 'voided' ? 'danger' : 'neutral'}
+                  label={t(`common.badge.${status}`)}
+                />
+              )}
+            </View>
+            <Txt variant="strong" numberOfLines={3} className={struck}>
+              {title}
+            </Txt>
+            <Txt variant="detail" numberOfLines={3} className={struck}>
+              {detail}
+            </Txt>
+          </Tappable>
+          <View className="items-end self-stretch">
+            <Txt variant="figure" className={`px-3 pt-2 ${struck}`}>
+              {amount}
+            </Txt>
+            {status === 'final' && (
+              <GlyphButton
+                icon={isLocked ? 'lock-outline' : 'pencil-outline'}
+                color={isLocked ? 'muted' : 'action'}
+                label={t(isLocked ? 'refusal.periodLocked' : 'editor.correct')}
+                onPress={() => links.open({ id, target, correct: true })}
+              />
+            )}
+          </View>
+        </View>
+        {history.length > 0 && (
+          <View className="gap-2.5 px-4 pb-3">
+            <HistoryList corrections={history} />
+          </View>
+        )}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { bilingual } from '../bilingual';
+
+export const pro = bilingual(
+  {
+    name: 'Pro',
+    title: 'Strict logbook with Pro',
+    features: {
+      chain: 'Odometer checks',
+      chainHint: 'Each trip must start where the last one ended.',
+      locks: 'Locked months',
+      locksHint: 'Close a month, and its trips never change again.',
+      corrections: 'Visible corrections',
+      correctionsHint: 'Old values stay, struck out, with your reason.',
+    },
+    buy: 'Buy',
+    restore: 'Restore',
+    waiting: 'Waiting for the store',
+    testStore: 'This is a test purchase. Nothing is charged.',
+    unavailable: 'Store unavailable, try later.',
+    nothingToRestore: 'The store knows of no earlier purchase.',
+    active: 'Pro is active',
+    activeHint: 'Strict logbooks and locked months are open to you',
+    get: 'Get Pro',
+    getHint: 'Buy it, or restore a purchase',
+  },
+  {
+    name: 'Pro',
+    title: 'Strenges Fahrtenbuch mit Pro',
+    features: {
+      chain: 'Tachoprüfung',
+      chainHint: 'Jede Fahrt beginnt dort, wo die letzte endete.',
+      locks: 'Gesperrte Monate',
+      locksHint: 'Die Fahrten eines gesperrten Monats ändern sich nie mehr.',
+      corrections: 'Sichtbare Korrekturen',
+      correctionsHint: 'Alte Werte bleiben durchgestrichen stehen, mit Grund.',
+    },
+    buy: 'Kaufen',
+    restore: 'Wiederherstellen',
+    waiting: 'Warten auf den Store',
+    testStore: 'Dies ist ein Testkauf. Es wird nichts berechnet.',
+    unavailable: 'Store nicht erreichbar, bitte später versuchen.',
+    nothingToRestore: 'Der Store kennt keinen früheren Kauf.',
+    active: 'Pro ist aktiv',
+    activeHint: 'Strenge Fahrtenbücher und Monatssperren sind freigeschaltet',
+    get: 'Pro holen',
+    getHint: 'Kaufen oder einen Kauf wiederherstellen',
+  },
+);
