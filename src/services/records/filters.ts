@@ -1,4 +1,5 @@
-import { and, desc, eq, gte, lte, sql as raw, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, or, sql as raw, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Sql } from '@/db/database';
 import { clients, projects, records, tripSegments } from '@/db/schema';
@@ -39,16 +40,40 @@ export function matchesFilter({
   );
 }
 
-/** Every word must stand in the record, its client's name or its project's name. */
-export function matchesSearch(search: string): SQL | undefined {
+/** Whether `column` points to an entry whose name holds the word. Undefined when none does. */
+async function namedWith(
+  sql: Sql,
+  word: string,
+  table: typeof clients | typeof projects,
+  column: SQLiteColumn,
+): Promise<SQL | undefined> {
+  const named = await sql
+    .select({ id: table.id })
+    .from(table)
+    .where(raw`instr(${table.searchText}, ${word})`);
+  if (named.length === 0) return undefined;
+  // One parameter, however many they are.
+  const ids = JSON.stringify(named.map(({ id }) => id));
+  return raw`+${column} IN (SELECT value FROM json_each(${ids}))`;
+}
+
+/**
+ * Every word must stand in the record, its client's name or its project's name. The names are
+ * searched here, once, and not again for each record.
+ */
+export async function matchesSearch(sql: Sql, search: string): Promise<SQL | undefined> {
+  const conditions = [];
   // SQLite refuses a query with a thousand conditions, which a pasted page of text would make.
-  return and(
-    ...foldedWords(search.slice(0, LIMITS.nameLength)).map(
-      (word) => raw`(instr(${records.searchText}, ${word})
-        OR instr((SELECT search_text FROM ${clients} WHERE id = ${records.clientId}), ${word})
-        OR instr((SELECT search_text FROM ${projects} WHERE id = ${records.projectId}), ${word}))`,
-    ),
-  );
+  for (const word of new Set(foldedWords(search.slice(0, LIMITS.nameLength)))) {
+    conditions.push(
+      or(
+        raw`instr(${records.searchText}, ${word})`,
+        await namedWith(sql, word, clients, records.clientId),
+        await namedWith(sql, word, projects, records.projectId),
+      ),
+    );
+  }
+  return and(...conditions);
 }
 
 /** The date of the nth newest matching record. Null when there are fewer. */

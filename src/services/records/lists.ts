@@ -71,7 +71,7 @@ export async function listRecords(
   before: Day | null = null,
   isAbandoned: () => boolean = () => false,
 ): Promise<RecordPage> {
-  const matchesWords = matchesSearch(search);
+  const matchesWords = search && (await db.read((sql) => matchesSearch(sql, search)));
   const earlierThan = (day: Day | null): SQL | undefined =>
     and(
       matchesFilter({ ...filter, to: day ? undefined : filter.to }),
