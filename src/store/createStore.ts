@@ -11,6 +11,7 @@ import type { Workspace } from '@/services/workspace';
 
 import { serviceApi } from './api/base';
 import { DraftQueue } from './draftQueue';
+import { closeUnlessHeld, refreshLists } from './editing';
 import { homeViewReducer } from './homeView';
 import { changed, openRecordsReducer } from './openRecords';
 
@@ -35,8 +36,10 @@ export function createAppStore(workspace: Workspace): AppStore {
     const before = store.getState().openRecords[id]?.failure;
     if (before?.code === failure?.code) return;
     store.dispatch(changed({ id, failure }));
-    // A retry that succeeds after the editor was left must still reach the lists.
-    if (!failure) store.dispatch(serviceApi.util.invalidateTags(['Records']));
+    if (failure) return;
+    // The retry may have succeeded after the editor was left.
+    store.dispatch(refreshLists());
+    void store.dispatch(closeUnlessHeld(id));
   });
   const store = configureStore({
     reducer,

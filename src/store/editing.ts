@@ -72,11 +72,17 @@ export const holdRecord =
     dispatch(held({ id, by: 1 }));
   };
 
-/** A record whose changes could not be saved stays open, and the queue keeps trying. */
 export const releaseRecord =
   (id: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { workspace, drafts }) => {
+  (dispatch) => {
     dispatch(held({ id, by: -1 }));
+    return dispatch(closeUnlessHeld(id));
+  };
+
+/** A record whose changes could not be saved stays open, and the queue keeps trying. */
+export const closeUnlessHeld =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { workspace, drafts }) => {
     const failure = await drafts.flush(id);
     const open = getState().openRecords[id];
     if (!open || open.holders > 0) return;

@@ -110,7 +110,16 @@ export const removeRecord =
 export const restoreDraft =
   (record: JobRecord): AppThunk<Promise<void>> =>
   async (dispatch, getState, { workspace, drafts }) => {
-    await saveDraft(workspace, null, record);
+    try {
+      await saveDraft(workspace, null, record);
+    } catch (error) {
+      if (toFailure(error).code !== 'storage') throw error;
+      // Undo is offered only once, so the queue takes over and keeps trying.
+      if (!getState().openRecords[record.id]) dispatch(opened({ record, blank: null }));
+      drafts.track(record.id, null);
+      drafts.submit(record);
+      return void (await drafts.flush(record.id));
+    }
     // Its editor may still be sliding away, and be opened again before it lets go.
     if (getState().openRecords[record.id]) drafts.track(record.id, record);
     dispatch(refreshLists());
