@@ -6,6 +6,7 @@ const STEPS = [
   'lint',
   'typecheck',
   'test:unit',
+  'check:kills',
   'build:e2e',
   'test:e2e',
   'check:bundles',

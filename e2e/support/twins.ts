@@ -1,5 +1,5 @@
 /** Runs the browser twins of `src/platform` in a bare page, without the app around them. */
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 
 import type { BrowserContext, Page } from '@playwright/test';
 import { build } from 'esbuild';
@@ -14,7 +14,7 @@ declare global {
 
 async function bundle() {
   const { outputFiles } = await build({
-    entryPoints: { twins: join(__dirname, 'twinsEntry.ts') },
+    entryPoints: { twins: 'e2e/support/twinsEntry.ts' },
     bundle: true,
     write: false,
     outdir: FOLDER,
@@ -22,7 +22,7 @@ async function bundle() {
     globalName: 'twins',
     resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js'],
     alias: { 'react-native': 'react-native-web' },
-    loader: { '.wasm': 'file', '.js': 'jsx' },
+    loader: { '.wasm': 'file', '.js': 'jsx', '.sql': 'text' },
     jsx: 'automatic',
     define: {
       __DEV__: 'false',

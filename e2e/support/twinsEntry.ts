@@ -10,6 +10,7 @@ export { keyStore } from '@/platform/keyStore';
 
 export * from '../../test/cipherContract';
 export * from '../../test/storageContract';
+export * from './storedData';
 
 export const pad = createRef<SignaturePadHandle>();
 

@@ -1,0 +1,69 @@
+/** `main <kills> <seed>` kills a writer at seeded moments. Started with `write`, it is the writer. */
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { keyStore } from '@/platform/keyStore';
+
+import { deviceFolder, freshDevice } from '../device';
+import { device } from '../fakes/deviceState';
+import { randomFor } from '../random';
+import { checkSurvivors, type Stored } from './survivors';
+import { writeUntilKilled } from './writer';
+
+/** Each phone's first kill falls into its first launch. */
+const KILLS_PER_PHONE = 10;
+
+const journalFile = () => join(deviceFolder(), 'journal');
+
+async function killWriter(name: string, cue: string, delayMs: number) {
+  writeFileSync(journalFile(), '');
+  const phone = JSON.stringify({ folder: deviceFolder(), keys: [...device.secureStore] });
+  const writer = spawn(process.execPath, [process.argv[1], 'write', name, phone], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const ended = once(writer, 'exit');
+  for await (const line of createInterface(writer.stdout)) if (line === cue) break;
+  await sleep(delayMs);
+  writer.kill('SIGKILL');
+  assert.deepEqual(await ended, [null, 'SIGKILL'], 'The writer ended by itself.');
+}
+
+async function killRepeatedly(kills: number, seed: string) {
+  const random = randomFor(seed);
+  const counts = { acknowledged: 0, inWrite: 0 };
+  let stored: Stored = new Map();
+  for (let kill = 0; kill < kills; kill += 1) {
+    const isFirstLaunch = kill % KILLS_PER_PHONE === 0;
+    if (isFirstLaunch) {
+      freshDevice();
+      // The fake secure store does not outlive a process, so the key is made here.
+      await keyStore.create();
+      stored = new Map();
+    }
+    const delayMs = random.between(0, isFirstLaunch ? 40 : 200);
+    await killWriter(`${seed} ${kill}`, isFirstLaunch ? 'opening' : 'writing', delayMs);
+    const found = await checkSurvivors(stored, readFileSync(journalFile(), 'utf8'));
+    stored = found.stored;
+    counts.acknowledged += found.acknowledged;
+    counts.inWrite += Number(found.wasInWrite);
+  }
+  freshDevice();
+  console.log(
+    `${kills} kills, ${counts.inWrite} of them during a database write. ` +
+      `All ${counts.acknowledged} acknowledged writes were kept.`,
+  );
+}
+
+const [first, ...rest] = process.argv.slice(2);
+if (first === 'write') {
+  const { folder, keys } = JSON.parse(rest[1]);
+  Object.assign(device, { folder, secureStore: new Map(keys) });
+  void writeUntilKilled(rest[0], journalFile());
+} else {
+  void killRepeatedly(Number(first), rest[0]);
+}
