@@ -1,0 +1,159 @@
+/** A user who taps and types at random, and now and then must find the way back to Home. */
+import { expect, type Page } from '@playwright/test';
+
+import * as texts from '../../src/i18n/texts';
+import { randomFor, type Random } from '../../test/random';
+import { sampleImage } from './sampleImages';
+import { drawSignature } from './steps';
+
+type Language = 'en' | 'de';
+/** The walk may change the language. */
+const inBoth = (text: (language: Language) => string) => [text('en'), text('de')];
+
+const HOME = inBoth((language) => texts.home[language].newRecord);
+const WAYS_OUT = (['confirm', 'back'] as const).map((key) =>
+  inBoth((language) => texts.common[language][key]),
+);
+/** The disk has room, so any of these stands for a fault in the app. */
+const BAD_SIGNS = [
+  ...inBoth((language) => texts.launch[language].crashTitle),
+  ...inBoth((language) => texts.refusal[language].storage),
+  ...inBoth((language) => texts.refusal[language].notFound),
+  ...inBoth((language) => texts.common[language].loadFailed),
+  ...inBoth((language) => texts.editor[language].unsaved),
+  ...['NaN', 'undefined', '[object', 'Invalid Date', 'Infinity', '{{'],
+];
+const MISSING_TEXT = new RegExp(`\\b(${Object.keys(texts).join('|')})\\.[a-z]\\w+`);
+
+const NUMBERS = ['8', '12', '1230', '17:00', '12,5', '45210', '0', '-3', '7:', '1.234,56', '24:00'];
+const WORDS = ['Yard', 'Müller', 'Łódź 🚐', '=1+1', `<b>&"'%_\\`, '  ', 'Long name '.repeat(20)];
+const ODDITIES = ['', '9'.repeat(30), '1e3', 'x'.repeat(201), '\u202Eabc', '__proto__'];
+
+const STEPS_BETWEEN_RETURNS = 60;
+
+/** The controls that are not covered or disabled. It leaves them in `window.controls`. */
+function findControls() {
+  const roles = ['button', 'tab', 'radio', 'switch', 'checkbox', 'option', 'link'];
+  const selector = ['input', 'textarea', ...roles.map((role) => `[role=${role}]`)].join();
+  const found = [...document.querySelectorAll<HTMLInputElement>(selector)].filter(
+    (control) =>
+      control.checkVisibility() &&
+      !control.readOnly &&
+      !control.closest('[inert], [aria-hidden=true], [aria-disabled=true], :disabled'),
+  );
+  Object.assign(window, { controls: found });
+  return found.map((control) => ({
+    name: control.ariaLabel ?? control.textContent,
+    takesText: control.matches('textarea, input:not([type=checkbox], [type=time], [type=file])'),
+    takesNumber: /numeric|decimal/.test(control.inputMode),
+    isInDialog: !!control.closest('[role=dialog]'),
+  }));
+}
+
+function centreOf(index: number) {
+  const control = (window as unknown as { controls: Element[] }).controls[index];
+  control.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  const { x, y, width, height } = control.getBoundingClientRect();
+  return [x + width / 2, y + height / 2] as const;
+}
+
+export class RandomWalk {
+  /** What was done, for the report of a failure. */
+  readonly trail: string[] = [];
+  readonly visits = new Map<string, number>();
+  private readonly random: Random;
+
+  constructor(
+    private readonly page: Page,
+    seed: string,
+  ) {
+    this.random = randomFor(seed);
+  }
+
+  async walk(steps: number) {
+    const photo = await sampleImage(this.page, 'photo.jpg', 80, 60);
+    const noPhoto = { ...photo, buffer: Buffer.from('no image') };
+    this.page.on('filechooser', (chooser) =>
+      chooser.setFiles(this.trail.length % 4 ? photo : noPhoto).catch(() => undefined),
+    );
+    for (let step = 1; step <= steps; step += 1) {
+      await this.step();
+      await this.settle();
+      if (step % STEPS_BETWEEN_RETURNS === 0 || step === steps) await this.returnHome();
+    }
+  }
+
+  private async controls() {
+    let found: ReturnType<typeof findControls> = [];
+    const count = async () => (found = await this.page.evaluate(findControls)).length;
+    await expect.poll(count, 'a screen without controls').toBeGreaterThan(0);
+    return found;
+  }
+
+  private async tap(index: number, times = 1) {
+    const [x, y] = await this.page.evaluate(centreOf, index);
+    for (let tap = 0; tap < times; tap += 1) await this.page.touchscreen.tap(x, y);
+  }
+
+  private async step() {
+    const { page, random, trail, visits } = this;
+    if (random.chance(0.01)) {
+      trail.push('restart');
+      return void (await page.reload());
+    }
+    if (random.chance(0.02)) {
+      trail.push('Escape');
+      return page.keyboard.press('Escape');
+    }
+    if (random.chance(0.5) && (await page.getByTestId('signature-pad').isVisible())) {
+      trail.push('draw');
+      await drawSignature(page);
+    }
+
+    // Of a few controls the least used, which leads the walk into the corners.
+    const controls = await this.controls();
+    const kind = (index: number) => controls[index].name.replace(/\d+/g, '').slice(0, 24);
+    const [index] = Array.from({ length: 3 }, () => random.between(0, controls.length - 1)).sort(
+      (a, b) => (visits.get(kind(a)) ?? 0) - (visits.get(kind(b)) ?? 0),
+    );
+    visits.set(kind(index), (visits.get(kind(index)) ?? 0) + 1);
+    const { name, takesText, takesNumber } = controls[index];
+    const taps = !takesText && random.chance(0.08) ? 2 : 1;
+    trail.push(`tap ${taps} × ${name.slice(0, 40)}`);
+    await this.tap(index, taps);
+    if (!takesText) return;
+
+    const text = random.pick(random.chance(0.15) ? ODDITIES : takesNumber ? NUMBERS : WORDS);
+    trail.push(`type ${JSON.stringify(text.slice(0, 40))}`);
+    await page.keyboard.press('ControlOrMeta+a');
+    await page.keyboard.press('Backspace');
+    await (text.length > 8 ? page.keyboard.insertText(text) : page.keyboard.type(text));
+  }
+
+  /** Waits for the screen to stand still, and reads it. */
+  private async settle() {
+    let text = '';
+    for (let looks = 0, before = null; text !== before && looks < 10; looks += 1) {
+      before = text;
+      await this.page.waitForTimeout(30);
+      text = await this.page.evaluate(() => document.body.innerText);
+    }
+    expect(BAD_SIGNS.filter((sign) => text.includes(sign))).toEqual([]);
+    expect(text).not.toMatch(MISSING_TEXT);
+  }
+
+  private async returnHome() {
+    await expect(async () => {
+      const controls = await this.controls();
+      const isInDialog = controls.some((control) => control.isInDialog);
+      if (!isInDialog && controls.some(({ name }) => HOME.includes(name))) return;
+      const wayOut = WAYS_OUT.map((names) =>
+        controls.findIndex(({ name }) => names.includes(name)),
+      ).find((index) => index >= 0);
+      this.trail.push(`leave by ${wayOut === undefined ? 'Escape' : controls[wayOut].name}`);
+      await (wayOut === undefined ? this.page.keyboard.press('Escape') : this.tap(wayOut));
+      throw new Error('No way leads back to Home.');
+    }).toPass({ intervals: [100], timeout: 60_000 });
+    await this.settle();
+  }
+}
