@@ -61,6 +61,11 @@ export function chooseNext(...chosen: GalleryFile[]) {
   device.nextPick = chosen;
 }
 
+/** What the user chooses when the document picker next opens. Otherwise they cancel. */
+export function chooseDocumentNext(bytes: Uint8Array, name = 'chosen.mwbackup') {
+  device.nextDocument = { name, bytes };
+}
+
 /** What Android holds for the app after ending it behind the picker. */
 export function leavePendingPick(...chosen: GalleryFile[]) {
   device.pendingPick = chosen;

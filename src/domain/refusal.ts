@@ -1,5 +1,9 @@
 const REFUSAL_CODES = [
   'storage',
+  'passwordShort',
+  'notABackup',
+  'backupNewer',
+  'backupDamaged',
   'notFound',
   'recordFinal',
   'recordNotFinal',

@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { useFeedback } from '@/context/feedback';
+import { BackupScreen } from '@/features/Backup/screens/BackupScreen';
 import { ClientScreen } from '@/features/Clients/screens/ClientScreen';
 import { ClientsScreen } from '@/features/Clients/screens/ClientsScreen';
 import { EditorScreen } from '@/features/Editor/screens/EditorScreen';
@@ -43,6 +44,7 @@ export function ScreenStack(): ReactElement {
           component={SignatureScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Clients" component={ClientsScreen} />
         <Stack.Screen name="Client" component={ClientScreen} />
         <Stack.Screen name="Project" component={ClientScreen} />

@@ -2,6 +2,7 @@ import type { EditorTarget } from '@/features/Editor/hooks/editorContext';
 
 export type Routes = {
   Home: undefined;
+  Backup: undefined;
   /** `correct` opens a final record for correction straight away. */
   Editor: { id: string; target?: EditorTarget; correct?: boolean };
   Signature: { id: string };

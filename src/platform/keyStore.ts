@@ -12,7 +12,9 @@ export const keyStore: KeyStore = {
 
   async create(): Promise<string> {
     const key = await randomKey();
-    await setItemAsync(ENTRY, key);
+    await keyStore.save(key);
     return key;
   },
+
+  save: (key) => setItemAsync(ENTRY, key),
 };

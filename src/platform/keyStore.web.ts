@@ -26,6 +26,11 @@ export const keyStore: KeyStore = {
 
   async create(): Promise<string> {
     const key = await randomKey();
+    await keyStore.save(key);
+    return key;
+  },
+
+  async save(key): Promise<void> {
     const wrapper = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, [
       'encrypt',
       'decrypt',
@@ -36,6 +41,5 @@ export const keyStore: KeyStore = {
     await shelf.put(ENTRY, { wrapper, iv, sealed });
     // Asks the browser not to evict the data. Not awaited: Firefox puts the question to the user.
     void navigator.storage.persist();
-    return key;
   },
 };

@@ -6,7 +6,7 @@ import { newId } from '@/platform/ids';
 
 import type { Workspace } from './workspace';
 
-const FOLDER = 'attachments';
+export const ATTACHMENT_FOLDER = 'attachments';
 const THUMBNAIL_SUFFIX = '.thumb';
 
 export interface PlainImage {
@@ -38,7 +38,7 @@ export async function storeImage(
   const attachment = {
     id,
     kind,
-    path: `${FOLDER}/${id}`,
+    path: `${ATTACHMENT_FOLDER}/${id}`,
     mime: image.mime,
     caption: '',
     createdAt: clock.now().at,
@@ -66,7 +66,7 @@ export async function loadImage(
 
 /** Deletes the files that no row points to. Call it only at launch, before any image is added. */
 export async function sweepOrphans({ db }: Workspace): Promise<void> {
-  const present = await files.list(FOLDER);
+  const present = await files.list(ATTACHMENT_FOLDER);
   if (present.length === 0) return;
   const rows = await db.read((sql) => sql.select({ path: attachments.path }).from(attachments));
   const wanted = new Set(rows.flatMap(({ path }) => [path, path + THUMBNAIL_SUFFIX]));

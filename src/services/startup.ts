@@ -3,9 +3,8 @@ import { databases } from '@/platform/databases';
 import { instanceLock } from '@/platform/instanceLock';
 import { keyStore } from '@/platform/keyStore';
 
+import { databaseOf, liveGeneration, removeOtherGenerations } from './generations';
 import { deviceClock, type Clock, type Workspace } from './workspace';
-
-export const DATABASE_NAME = 'records.db';
 
 /** Why the data did not open. None of these changes anything on the device. */
 export type Obstacle = 'alreadyOpen' | 'keyMissing' | 'newer' | 'failed';
@@ -13,13 +12,16 @@ export type Obstacle = 'alreadyOpen' | 'keyMissing' | 'newer' | 'failed';
 export async function openWorkspace(clock: Clock = deviceClock): Promise<Workspace | Obstacle> {
   try {
     if (!(await instanceLock.claim())) return 'alreadyOpen';
-    const storedKey = await keyStore.read();
+    const [storedKey, live] = await Promise.all([keyStore.read(), liveGeneration()]);
     // A new key beside an old database would lock the user out for good.
-    if (storedKey === null && (await databases.exists(DATABASE_NAME))) return 'keyMissing';
+    if (storedKey === null && (await databases.exists(databaseOf(live)))) return 'keyMissing';
     const key = storedKey ?? (await keyStore.create());
-    const db = await openDatabase(DATABASE_NAME, key);
+    const db = await openDatabase(databaseOf(live), key);
     if (db === 'wrongKey') return 'keyMissing';
-    return db === 'newer' ? db : { db, key, clock };
+    if (db === 'newer') return db;
+    // They only take up room, and the next launch tries again.
+    await removeOtherGenerations(live).catch(() => undefined);
+    return { db, key, clock };
   } catch {
     return 'failed';
   }
@@ -27,8 +29,10 @@ export async function openWorkspace(clock: Clock = deviceClock): Promise<Workspa
 
 /** Gives up data that cannot be opened. Its attachments are swept once the new database is open. */
 export async function startEmpty(clock: Clock = deviceClock): Promise<Workspace | Obstacle> {
-  return databases.remove(DATABASE_NAME).then(
-    () => openWorkspace(clock),
-    () => 'failed',
-  );
+  try {
+    await databases.remove(databaseOf(await liveGeneration()));
+  } catch {
+    return 'failed';
+  }
+  return openWorkspace(clock);
 }

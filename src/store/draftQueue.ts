@@ -62,6 +62,16 @@ export class DraftQueue {
     clearTimeout(draft?.retry);
   }
 
+  /** Resolves to the number of drafts whose latest state could not be stored. */
+  async flushAll(): Promise<number> {
+    const failures = await Promise.all([...this.drafts.keys()].map((id) => this.flush(id)));
+    return failures.filter(Boolean).length;
+  }
+
+  async forgetAll(): Promise<void> {
+    await Promise.all([...this.drafts.keys()].map((id) => this.forget(id)));
+  }
+
   private async write(id: string, draft: Draft): Promise<Failure | null> {
     clearTimeout(draft.retry);
     let failure: Failure | null = null;

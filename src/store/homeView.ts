@@ -27,6 +27,9 @@ export const recallHomeView = (): ViewThunk => (dispatch) =>
     )
     .catch(ignore);
 
+export const forgetHomeView = (): Promise<void> =>
+  preferences.write(PREFERENCE, JSON.stringify(FIRST_HOME_VIEW)).catch(ignore);
+
 export const showHomeView =
   (view: HomeView): ViewThunk =>
   (dispatch) => {

@@ -35,6 +35,7 @@ export function blankDevice() {
     nextPick: [] as GalleryFile[],
     pendingPick: [] as GalleryFile[],
     shared: [] as { uri: string; mimeType?: string }[],
+    nextDocument: null as { name: string; bytes: Uint8Array } | null,
     nextFolder: null as string | null,
     drawOnPad: null as ((png: Uint8Array) => void) | null,
     region: {

@@ -1,3 +1,4 @@
+export { backup } from './backup';
 export { clients } from './clients';
 export { common } from './common';
 export { editor } from './editor';

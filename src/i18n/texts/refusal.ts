@@ -3,6 +3,10 @@ import { bilingual } from '../bilingual';
 export const refusal = bilingual(
   {
     storage: "Could not save. Your phone's storage may be full.",
+    passwordShort: 'Use at least {{limit}} characters.',
+    notABackup: 'This file is not a backup from this app, or it is damaged.',
+    backupNewer: 'This backup is from a newer version. Update the app to restore it.',
+    backupDamaged: 'Wrong password or damaged file',
     notFound: 'This no longer exists.',
     recordFinal: 'This record is final. Use Correct to change it.',
     recordNotFinal: 'This record is still a draft.',
@@ -30,6 +34,10 @@ export const refusal = bilingual(
   },
   {
     storage: 'Speichern fehlgeschlagen. Vielleicht ist der Speicher voll.',
+    passwordShort: 'Bitte mindestens {{limit}} Zeichen verwenden.',
+    notABackup: 'Diese Datei ist keine Sicherung dieser App, oder sie ist beschädigt.',
+    backupNewer: 'Diese Sicherung stammt aus einer neueren Version. Bitte die App aktualisieren.',
+    backupDamaged: 'Falsches Passwort oder beschädigte Datei',
     notFound: 'Das existiert nicht mehr.',
     recordFinal: 'Dieser Eintrag ist abgeschlossen. Änderungen gehen über Korrigieren.',
     recordNotFinal: 'Dieser Eintrag ist noch ein Entwurf.',

@@ -6,6 +6,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
 import { LANGUAGES } from '@/domain/settings';
 import { ProSettings } from '@/features/Pro/components/ProSettings';
+import { BackupSettings } from '@/features/Backup/components/BackupSettings';
 
 import { AppLockSetting } from '../components/AppLockSetting';
 import { RecordingSettings } from '../components/RecordingSettings';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
       <FormScroll>
         <RecordingSettings />
         <ProSettings />
+        <BackupSettings />
         <SettingsGroup title={t('settings.app')}>
           <ChoiceRow
             name="locale"

@@ -1,20 +1,28 @@
 import { useEffect, useState } from 'react';
 
+import { requiredContext } from '@/context/requiredContext';
 import type { AppStore } from '@/store/createStore';
 import { launch, type Obstacle } from '@/store/launch';
 
-export type Launcher = () => Promise<AppStore | Obstacle>;
+type Relaunch = (launcher?: () => Promise<AppStore | Obstacle>) => Promise<void>;
 
-interface Launch {
-  /** Null while the data is being opened. */
+interface Launched {
+  /** Null while the data is first being opened. */
   result: AppStore | Obstacle | null;
-  relaunch: (launcher?: Launcher) => Promise<void>;
+  /** Goes up with each relaunch. */
+  count: number;
 }
 
-export function useLaunch(): Launch {
-  const [result, setResult] = useState<Launch['result']>(null);
+export const [RelaunchContext, useRelaunch] = requiredContext<Relaunch>('Relaunching');
+
+export function useLaunch(): Launched & { relaunch: Relaunch } {
+  const [launched, setLaunched] = useState<Launched>({ result: null, count: 0 });
   useEffect(() => {
-    void launch().then(setResult);
+    void launch().then((result) => setLaunched({ result, count: 0 }));
   }, []);
-  return { result, relaunch: async (launcher = launch) => setResult(await launcher()) };
+  const relaunch: Relaunch = async (launcher = launch) => {
+    const result = await launcher();
+    setLaunched(({ count }) => ({ result, count: count + 1 }));
+  };
+  return { ...launched, relaunch };
 }

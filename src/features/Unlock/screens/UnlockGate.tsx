@@ -10,7 +10,7 @@ import { useSettingsQuery } from '@/store/api/settings';
 import { bundledFonts } from '@/theme/fonts';
 
 import { useReportLockSetting } from '../components/AppLock';
-import { useLaunch } from '../hooks/useLaunch';
+import { RelaunchContext, useLaunch } from '../hooks/useLaunch';
 import { ObstacleScreen } from './ObstacleScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
@@ -40,7 +40,7 @@ function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
 /** Opens the encrypted data behind the splash screen, and shows its children once that is done. */
 export function UnlockGate({ children }: PropsWithChildren): ReactElement | null {
   const [hasFonts, fontError] = useFonts(bundledFonts);
-  const { result, relaunch } = useLaunch();
+  const { result, count, relaunch } = useLaunch();
   const isReady = (hasFonts || !!fontError) && result !== null;
 
   useEffect(() => {
@@ -48,10 +48,16 @@ export function UnlockGate({ children }: PropsWithChildren): ReactElement | null
   }, [isReady]);
 
   if (!isReady) return null;
-  if (typeof result === 'string') return <ObstacleScreen obstacle={result} relaunch={relaunch} />;
   return (
-    <Provider store={result}>
-      <FirstLaunchGate>{children}</FirstLaunchGate>
-    </Provider>
+    <RelaunchContext value={relaunch}>
+      {typeof result === 'string' ? (
+        <ObstacleScreen obstacle={result} />
+      ) : (
+        // Keyed, so that no screen outlives the data that a restore has replaced.
+        <Provider key={count} store={result}>
+          <FirstLaunchGate>{children}</FirstLaunchGate>
+        </Provider>
+      )}
+    </RelaunchContext>
   );
 }

@@ -12,6 +12,7 @@ import { ChoiceField } from '@/components/molecules/ChoiceField';
 import { Page } from '@/components/molecules/Page';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { useFeedback } from '@/context/feedback';
+import { RestoreButton } from '@/features/Backup/components/RestoreButton';
 import { AppLockRow } from '@/features/Settings/components/AppLockRow';
 import { useCurrencyChoices, useUnitChoices } from '@/features/Settings/hooks/useChoices';
 import { deviceUnits } from '@/platform/deviceLocale';
@@ -71,6 +72,7 @@ export function WelcomeScreen(): ReactElement {
               {t('launch.privacy')}
             </Txt>
           </View>
+          <RestoreButton kind="plain" className="-my-2" />
         </View>
       </ScrollView>
       <ActionBar>

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/molecules/ListRow';
+import { SettingsGroup } from '@/features/Settings/components/SettingsGroup';
+
+import { useLastBackupText } from '../hooks/useLastBackupText';
+
+export function BackupSettings(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lastBackup = useLastBackupText();
+  return (
+    <SettingsGroup title={t('backup.group')}>
+      <ListRow
+        icon="backup-restore"
+        title={t('backup.title')}
+        hint={lastBackup}
+        aria-label={t('backup.title')}
+        accessibilityHint={lastBackup}
+        onPress={() => navigation.navigate('Backup')}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { Layer } from '@/components/molecules/Layer';
+import type { Progress } from '@/domain/backup';
+
+interface ProgressDialogProps {
+  title: string;
+  progress: Progress;
+  onCancel: () => void;
+}
+
+/** Only its button cancels: a tap that keeps the screen awake must not undo a minute's work. */
+export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const stage = t(`backup.stage.${progress.stage}`);
+  const percent = Math.floor(progress.share * 100);
+  return (
+    <Layer label={title} onDismiss={() => undefined}>
+      <View className="flex-1 justify-center p-6" pointerEvents="box-none">
+        <ScrollView className="grow-0 rounded-pill bg-white" contentContainerClassName="gap-3 p-5">
+          <Txt role="heading" variant="title" color="navy">
+            {title}
+          </Txt>
+          <Txt variant="control" aria-live="polite">
+            {stage}
+          </Txt>
+          <View
+            accessible
+            role="progressbar"
+            aria-label={stage}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            className="h-2 overflow-hidden rounded-full bg-pill"
+          >
+            <View className="h-2 bg-action" style={{ width: `${percent}%` }} />
+          </View>
+          <Txt variant="detail">{t('backup.keepOpen')}</Txt>
+          <PillButton kind="outline" label={t('common.cancel')} onPress={onCancel} />
+        </ScrollView>
+      </View>
+    </Layer>
+  );
+}

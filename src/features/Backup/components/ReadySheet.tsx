@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { Callout } from '@/components/molecules/Callout';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { Sheet } from '@/components/molecules/Sheet';
+import { useFeedback } from '@/context/feedback';
+import { useSaveSettings } from '@/features/Settings/hooks/useSaveSettings';
+import { outbox } from '@/platform/outbox';
+import type { ReadyBackup } from '@/store/backup';
+
+interface ReadySheetProps {
+  backup: ReadyBackup;
+  onClose: () => void;
+}
+
+/** It stays open after sharing, since a share sheet does not say whether it was cancelled. */
+export function ReadySheet({ backup, onClose }: ReadySheetProps): ReactElement {
+  const { file, createdAt, unreadableImages, unsavedDrafts } = backup;
+  const { t } = useTranslation();
+  const { ask, attempt, notify } = useFeedback();
+  const saveSettings = useSaveSettings();
+  const [hasLeft, setHasLeft] = useState(false);
+
+  const noteAsMade = async (): Promise<void> => {
+    setHasLeft(true);
+    await saveSettings({ lastBackupAt: createdAt });
+  };
+  const share = async (): Promise<void> => {
+    await outbox.share(file);
+    await noteAsMade();
+  };
+  const saveToFolder = async (): Promise<void> => {
+    const name = await outbox.saveToFolder?.(file);
+    if (!name) return;
+    notify({ text: t('backup.savedAs', { name }), tone: 'success' });
+    await noteAsMade();
+  };
+  const close = async (): Promise<void> => {
+    if (!hasLeft) {
+      if (!(await ask({ title: t('backup.dropTitle'), message: t('backup.dropMessage') }))) return;
+      await attempt(() => outbox.discard(file));
+    }
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={t('backup.ready')}
+      onClose={close}
+      actions={
+        <>
+          {outbox.saveToFolder && (
+            <PillButton
+              kind="soft"
+              className="grow"
+              label={t('backup.saveToFolder')}
+              onPress={() => attempt(saveToFolder)}
+            />
+          )}
+          <PillButton
+            kind={hasLeft ? 'soft' : 'main'}
+            className="grow"
+            label={t(outbox.downloads ? 'backup.download' : 'backup.share')}
+            onPress={() => attempt(share)}
+          />
+          {hasLeft && <PillButton className="grow" label={t('common.done')} onPress={onClose} />}
+        </>
+      }
+    >
+      <FormScroll>
+        <Txt variant="strong" className="px-1">
+          {file.name}
+        </Txt>
+        <Txt color="heading" className="px-1">
+          {t('backup.readyHelp')}
+        </Txt>
+        {unreadableImages > 0 && (
+          <Callout
+            tone="warning"
+            text={t('backup.unreadableImages', { count: unreadableImages })}
+          />
+        )}
+        {unsavedDrafts > 0 && (
+          <Callout tone="warning" text={t('backup.unsavedDrafts', { count: unsavedDrafts })} />
+        )}
+      </FormScroll>
+    </Sheet>
+  );
+}

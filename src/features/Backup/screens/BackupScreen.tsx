@@ -1,0 +1,66 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/atoms/Card';
+import { GlyphDisc, type GlyphName } from '@/components/atoms/Glyph';
+import { Txt } from '@/components/atoms/Txt';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
+
+import { CreateButton } from '../components/CreateButton';
+import { RestoreButton } from '../components/RestoreButton';
+import { useLastBackupText } from '../hooks/useLastBackupText';
+
+interface TaskCardProps extends PropsWithChildren {
+  icon: GlyphName;
+  title: string;
+  status?: string;
+  help: string;
+}
+
+function TaskCard({ icon, title, status, help, children }: TaskCardProps): ReactElement {
+  return (
+    <Card className="mt-1 gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <GlyphDisc name={icon} />
+        <View className="flex-1">
+          <Txt role="heading" variant="strong">
+            {title}
+          </Txt>
+          {!!status && <Txt variant="control">{status}</Txt>}
+        </View>
+      </View>
+      <Txt variant="detail">{help}</Txt>
+      {children}
+    </Card>
+  );
+}
+
+export function BackupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const lastBackup = useLastBackupText();
+  return (
+    <Page>
+      <TopBar title={t('backup.title')} />
+      <FormScroll>
+        <TaskCard
+          icon="shield-lock-outline"
+          title={t('backup.createTitle')}
+          status={lastBackup}
+          help={t('backup.createHelp')}
+        >
+          <CreateButton />
+        </TaskCard>
+        <TaskCard
+          icon="backup-restore"
+          title={t('backup.restoreTitle')}
+          help={t('backup.restoreHelp')}
+        >
+          <RestoreButton kind="outline" />
+        </TaskCard>
+        <HomeBarGap />
+      </FormScroll>
+    </Page>
+  );
+}

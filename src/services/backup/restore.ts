@@ -1,0 +1,133 @@
+import { openDatabase, type Database } from '@/db/database';
+import { settings } from '@/db/schema';
+import type { Counts, Watcher } from '@/domain/backup';
+import { databases } from '@/platform/databases';
+import { files } from '@/platform/files';
+import { newId } from '@/platform/ids';
+import type { IncomingFile } from '@/platform/inboxContract';
+import { keyStore } from '@/platform/keyStore';
+import { randomKey } from '@/platform/randomKey';
+
+import { ATTACHMENT_FOLDER } from '../attachments';
+import { databaseOf, liveGeneration, makeLive } from '../generations';
+import { loadSettings } from '../settings';
+import type { Workspace } from '../workspace';
+import { frameReader } from './frames';
+import { readHeader } from './header';
+import { pacer } from './pace';
+import { passwordKey } from './passwordKey';
+import { countContents } from './tables';
+import { readManifest, unpack } from './unpack';
+
+/** A backup that lies unpacked and verified beside the live data, which it has not touched. */
+export interface StagedRestore {
+  createdAt: number;
+  counts: Counts;
+  /** Null when the live data cannot be opened. */
+  currentCounts: Counts | null;
+  unreadableImages: number;
+  /** Makes it the live data from the next `openWorkspace` on. If this throws, nothing changed. */
+  switchOver(): Promise<void>;
+  /** Deletes it, unless it has become the live data. */
+  discard(): Promise<void>;
+}
+
+/** Where a restore is unpacked. */
+interface Staging {
+  generation: number;
+  key: string;
+  /** The device has lost its key, and gets this one only with the switch. */
+  isNewKey: boolean;
+  pathPrefix: string;
+}
+
+async function newStaging(): Promise<Staging> {
+  const storedKey = await keyStore.read();
+  return {
+    generation: (await liveGeneration()) + 1,
+    key: storedKey ?? (await randomKey()),
+    isNewKey: storedKey === null,
+    pathPrefix: `${ATTACHMENT_FOLDER}/${newId()}-`,
+  };
+}
+
+async function withStaged<Result>(
+  { generation, key }: Staging,
+  job: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const db = await openDatabase(databaseOf(generation), key);
+  if (typeof db === 'string') throw new Error(`The unpacked backup did not open: ${db}.`);
+  return job(db).finally(() => db.close());
+}
+
+async function removeStaged({ generation, pathPrefix }: Staging): Promise<void> {
+  if ((await liveGeneration()) >= generation) return;
+  await databases.remove(databaseOf(generation));
+  for (const path of await files.list(ATTACHMENT_FOLDER)) {
+    if (path.startsWith(pathPrefix)) await files.remove(path);
+  }
+}
+
+async function switchOver(
+  staging: Staging,
+  current: Workspace | null,
+  lastBackupAt: number,
+): Promise<void> {
+  const { appLock = false, proActive = false } = (current && (await loadSettings(current))) ?? {};
+  await withStaged(staging, (db) =>
+    db.write(async (sql) => {
+      const kept = await sql
+        .update(settings)
+        .set({ appLock, proActive, lastBackupAt })
+        .returning({ id: settings.id });
+      // Had it been deleted meanwhile, opening it would have made an empty one.
+      if (kept.length === 0) throw new Error('The unpacked backup is gone.');
+    }),
+  );
+  if (staging.isNewKey) await keyStore.save(staging.key);
+  await makeLive(staging.generation);
+}
+
+/** Throws at once for a file that no password could open. */
+export async function checkBackup(file: IncomingFile): Promise<void> {
+  await file.read(readHeader);
+}
+
+/** `current` is null when the live data cannot be opened. */
+export function stageRestore(
+  current: Workspace | null,
+  file: IncomingFile,
+  password: string,
+  watcher: Watcher,
+): Promise<StagedRestore> {
+  return file.read(async (next) => {
+    const pace = pacer(watcher);
+    const header = await readHeader(next);
+    const reader = frameReader(await passwordKey(password, header, pace), header, next, file.size);
+    const manifest = await readManifest(reader);
+
+    const staging = await newStaging();
+    // Whatever this leaves is swept at the next launch.
+    const discard = (): Promise<void> => removeStaged(staging).catch(() => undefined);
+    try {
+      await databases.remove(databaseOf(staging.generation));
+      const { key: deviceKey, pathPrefix } = staging;
+      const found = await withStaged(staging, (db) =>
+        db.write(async (sql) => ({
+          unreadableImages: await unpack(sql, { reader, manifest, deviceKey, pathPrefix, pace }),
+          counts: await countContents(sql),
+        })),
+      );
+      return {
+        ...found,
+        createdAt: manifest.createdAt,
+        currentCounts: current && (await current.db.read(countContents)),
+        switchOver: () => switchOver(staging, current, manifest.createdAt),
+        discard,
+      };
+    } catch (error) {
+      await discard();
+      throw error;
+    }
+  });
+}

@@ -1,0 +1,74 @@
+/** Reads a backup's frames into an empty database, and checks that nothing is missing. */
+import { eq } from 'drizzle-orm';
+
+import type { Sql } from '@/db/database';
+import { SCHEMA_VERSION } from '@/db/migrate';
+import { attachments } from '@/db/schema';
+import { Refusal } from '@/domain/refusal';
+import { seal, unseal } from '@/platform/cipher';
+import { files } from '@/platform/files';
+
+import { sealedFile } from '../attachments';
+import { damaged, type Frame, type FrameReader, type Manifest, type Table } from './frames';
+import type { Pace } from './pace';
+import { describeTables, insertRows } from './tables';
+
+export interface Unpacking {
+  reader: FrameReader;
+  manifest: Manifest;
+  deviceKey: string;
+  /** The start of every path that this restore writes an image to. */
+  pathPrefix: string;
+  pace: Pace;
+}
+
+export async function readManifest(reader: FrameReader): Promise<Manifest> {
+  const frame = await reader.frame();
+  if (frame.kind !== 'manifest') throw damaged();
+  if (frame.schemaVersion > SCHEMA_VERSION) throw new Refusal('backupNewer');
+  return frame;
+}
+
+function tableNamed(wanted: string, { tables }: Manifest): Table {
+  const table = tables.find(({ name }) => name === wanted);
+  if (!table) throw damaged();
+  return table;
+}
+
+async function unpackImage(
+  sql: Sql,
+  { reader, manifest, deviceKey }: Unpacking,
+  { id, size, length }: Frame & { kind: 'image' },
+): Promise<void> {
+  const [row] = await sql
+    .select({ id: attachments.id, path: attachments.path })
+    .from(attachments)
+    .where(eq(attachments.id, id));
+  if (!row) throw damaged();
+  const file = sealedFile(row, size);
+  const plain = await unseal(manifest.attachmentKey, file.id, await reader.bytes(length));
+  if (!plain) throw damaged();
+  await files.write(file.path, await seal(deviceKey, file.id, plain));
+}
+
+/** Resolves to the number of images that were already unreadable when the backup was made. */
+export async function unpack(sql: Sql, unpacking: Unpacking): Promise<number> {
+  const { reader, manifest, pathPrefix, pace } = unpacking;
+  const shapeOf = (tables: Table[]): string =>
+    JSON.stringify(tables.map(({ name, columns }) => [name, columns]));
+  if (shapeOf(manifest.tables) !== shapeOf(await describeTables(sql))) throw damaged();
+
+  let frame = await reader.frame();
+  while (frame.kind !== 'end') {
+    if (frame.kind === 'manifest') throw damaged();
+    if (frame.kind === 'image') await unpackImage(sql, unpacking, frame);
+    else await insertRows(sql, tableNamed(frame.table, manifest), frame.rows, pathPrefix);
+    await pace('data', reader.share());
+    frame = await reader.frame();
+  }
+
+  const unpacked = await describeTables(sql);
+  const isWhole = unpacked.every(({ name, rows }) => rows === tableNamed(name, manifest).rows);
+  if (!isWhole || reader.share() !== 1) throw damaged();
+  return frame.unreadableImages;
+}

@@ -1,0 +1,38 @@
+/**
+ * A restore builds a second database beside the live one, as the next generation. The highest
+ * generation that has a marker file is live, so writing one new file switches all data at once.
+ * The first generation, 0, needs no marker.
+ */
+import { databases } from '@/platform/databases';
+import { files } from '@/platform/files';
+
+const FOLDER = 'generations';
+
+const markerOf = (generation: number): string => `${FOLDER}/${generation}`;
+
+async function generations(): Promise<number[]> {
+  const marked = (await files.list(FOLDER)).map((path) => Number(path.slice(FOLDER.length + 1)));
+  // An interrupted write leaves a file whose name is no number.
+  return [0, ...marked.filter(Number.isInteger)];
+}
+
+export function databaseOf(generation: number): string {
+  return generation === 0 ? 'records.db' : `records-${generation}.db`;
+}
+
+export async function liveGeneration(): Promise<number> {
+  return Math.max(...(await generations()));
+}
+
+export function makeLive(generation: number): Promise<void> {
+  return files.write(markerOf(generation), new TextEncoder().encode(databaseOf(generation)));
+}
+
+/** Deletes the databases that a restore replaced or left unfinished. None of them may be open. */
+export async function removeOtherGenerations(live: number): Promise<void> {
+  for (const generation of [...(await generations()), live + 1]) {
+    if (generation === live || !(await databases.exists(databaseOf(generation)))) continue;
+    await databases.remove(databaseOf(generation));
+    await files.remove(markerOf(generation));
+  }
+}
