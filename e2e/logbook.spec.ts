@@ -8,7 +8,7 @@ import {
   startWithStrictVan,
   strictSwitch,
 } from './support/logbookSteps';
-import { button, field, finalize, getStarted } from './support/steps';
+import { button, field, finalize, getStarted, newRecord } from './support/steps';
 
 const rows = (page: Page) => page.getByTestId('logbook-row');
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
@@ -120,6 +120,15 @@ test('a month locks once its drafts are final, and stays locked without Pro', as
   await expect(page.getByRole('alert')).toHaveText('Period locked.');
   await button(page, 'Back').tap();
 
+  await button(page, 'Back').tap();
+  await newRecord(page, 'Trip');
+  await button(page, 'Add segment').tap();
+  await expect(shown(page, 'Period locked. Choose another vehicle or date.')).toBeVisible();
+  await expect(button(page, 'Vehicle')).not.toContainText('Van');
+  await button(page, 'Done').tap();
+  await button(page, 'Back').tap();
+
+  await button(page, 'Logbook').tap();
   await button(page, 'Period locked.').tap();
   await expect(page.getByRole('dialog').getByText('Period locked.')).toBeVisible();
   for (const name of ['From', 'To', 'Distance', 'Start odometer', 'End odometer', 'Purpose'])
@@ -154,4 +163,30 @@ test('Lock period and strict mode lead to the paywall, and only "ok" opens them'
   await expect(strictSwitch(page)).toBeChecked();
   await button(page, 'Save').tap();
   await expect(shown(page, 'A strict logbook needs this reading.')).toBeVisible();
+});
+
+test('a vehicle with trips becomes strict from a stated reading, and then stays so', async ({
+  page,
+}) => {
+  await getStarted(page);
+  await button(page, 'Logbook').tap();
+  await button(page, 'Add vehicle').tap();
+  await field(page, 'Vehicle name').fill('Van');
+  await button(page, 'Save').tap();
+  await button(page, 'Back').tap();
+  await draftByReadings(page, 'Site', '2040', '2000');
+  await finalizeAndLeave(page);
+
+  await button(page, 'Logbook').tap();
+  await button(page, 'Make strict').tap();
+  await strictSwitch(page).tap();
+  await button(page, 'Buy').tap();
+  await field(page, 'Reading then').fill('1990');
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toHaveText('Gap of 10 km between 1,990 and 2,000.');
+
+  await button(page, 'Vehicles').tap();
+  await row(page, 'Strict logbook').tap();
+  await expect(strictSwitch(page)).toBeDisabled();
+  await expect(field(page, 'Start odometer')).not.toBeEditable();
 });

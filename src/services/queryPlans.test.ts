@@ -19,6 +19,9 @@ import {
 } from '../../test/workspace';
 import { BERLIN } from '../../test/zones';
 import { loadUseCount, saveClient, saveProject, saveVehicle } from './directory';
+import { explainGap, lockMonth } from './logbook/commands';
+import { loadDrivenMonths } from './logbook/read';
+import { loadIsLogbookFixed } from './logbook/strictMode';
 import { loadClientHabits, loadNearbyEntries } from './memory/clientHabits';
 import { findWay, loadTripContext } from './memory/driving';
 import { loadHabits } from './memory/habits';
@@ -33,7 +36,9 @@ const plans: [Statement, string[]][] = [];
 
 beforeAll(async () => {
   const statements: Statement[] = [];
-  const workspace = await watchedWorkspace(await freshWorkspace(), (next) => statements.push(next));
+  const workspace = await watchedWorkspace(await freshWorkspace({ proActive: true }), (next) =>
+    statements.push(next),
+  );
   const clientId = await addClient(workspace);
   const projectId = await addProject(workspace, clientId);
   const vehicleId = await addVehicle(workspace);
@@ -69,6 +74,19 @@ beforeAll(async () => {
   });
   await loadUseCount(workspace, { kind: 'vehicle', id: vehicleId });
   await deleteRecord(workspace, (await repeatRecord(workspace, final.id)).id);
+  const strictId = await addVehicle(workspace, { mode: 'strict', startOdo: 0 });
+  await explainGap(workspace, {
+    vehicleId: strictId,
+    gap: { expected: 0, found: 5 },
+    reason: 'Yard',
+  });
+  await addFinal(workspace, {
+    clientId,
+    segments: [aSegment({ vehicleId: strictId, odoStart: 5, odoEnd: 9 })],
+  });
+  await loadIsLogbookFixed(workspace, strictId);
+  await loadDrivenMonths(workspace, strictId);
+  await lockMonth(workspace, { vehicleId: strictId, month: '2026-03' });
   const filters: RecordFilter[] = [
     {},
     { clientId },

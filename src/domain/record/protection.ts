@@ -1,16 +1,18 @@
-import { monthOf } from '../days';
+import { monthOf, type Day } from '../days';
 import { byId, isStrictOn, type Directory, type PeriodLock } from '../directory';
 import { sameData } from '../equality';
 import type { JobRecord, Segment } from './types';
 
-export function lockedSegments(
-  record: Pick<JobRecord, 'date' | 'segments'>,
+export function isLockedOn(
   locks: readonly PeriodLock[],
-): Segment[] {
-  const month = monthOf(record.date);
-  return record.segments.filter((segment) =>
-    locks.some((lock) => lock.vehicleId === segment.vehicleId && lock.month === month),
-  );
+  vehicleId: string | null,
+  day: Day,
+): boolean {
+  return locks.some((lock) => lock.vehicleId === vehicleId && lock.month === monthOf(day));
+}
+
+export function lockedSegments(record: JobRecord, locks: readonly PeriodLock[]): Segment[] {
+  return record.segments.filter(({ vehicleId }) => isLockedOn(locks, vehicleId, record.date));
 }
 
 /** Whether a write would alter a locked month, by any way in or out. Null is "no record". */

@@ -25,7 +25,7 @@ export const pro = bilingual(
   },
   {
     name: 'Pro',
-    title: 'Strenges Fahrtenbuch mit Pro',
+    title: 'Fahrtenbuch mit Pro',
     features: {
       chain: 'Tachoprüfung',
       chainHint: 'Jede Fahrt beginnt dort, wo die letzte endete.',

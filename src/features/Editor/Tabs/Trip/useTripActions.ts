@@ -1,9 +1,12 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useFeedback } from '@/context/feedback';
 import { byId } from '@/domain/directory';
 import { convertDistance } from '@/domain/distance';
 import type { UsualRoute } from '@/domain/habits';
 import { withClient } from '@/domain/record/lifecycle';
+import { isLockedOn } from '@/domain/record/protection';
 import {
   addRoute,
   knownWay,
@@ -36,7 +39,9 @@ export interface TripActions {
 
 export function useTripActions(context: TripContext): TripActions {
   const dispatch = useAppDispatch();
-  const { clients } = useDirectory();
+  const { t } = useTranslation();
+  const { notify } = useFeedback();
+  const { clients, locks } = useDirectory();
   const { recordId, edit, goTo } = useEditor();
   // The segments whose distance came from memory, and so may follow their places.
   const [remembered] = useState(() => new Set<string>());
@@ -79,7 +84,16 @@ export function useTripActions(context: TripContext): TripActions {
       const rowId = newId();
       const added: Segment[] = [];
       const isAdded = await edit((record) => {
-        const next = addRoute(record, rowId, onwardRoute(record, context), context);
+        const route = onwardRoute(record, context);
+        // Refusing here would leave no way to enter another vehicle's trip in that month.
+        const isLocked = isLockedOn(locks, route.vehicleId, record.date);
+        if (isLocked) notify({ text: t('logbook.lock.withoutVehicle'), tone: 'warning' });
+        const next = addRoute(
+          record,
+          rowId,
+          isLocked ? { ...route, vehicleId: null } : route,
+          context,
+        );
         added.push(...next.segments.slice(-1));
         return next;
       });
