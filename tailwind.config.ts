@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 
-import { palette, radii, sizes, typefaces } from './src/theme/tokens';
+import { largeTextGrowth, palette, radii, sizes, typefaces } from './src/theme/tokens';
 
 const inPixels = (values: Record<string, number>): Record<string, string> =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [name, `${value}px`]));
@@ -8,6 +8,12 @@ const inPixels = (values: Record<string, number>): Record<string, string> =>
 const steps = Object.fromEntries(
   Array.from({ length: 193 }, (_, halves) => [halves / 2, halves * 2]),
 );
+
+/** Browsers have no `maxFontSizeMultiplier`. */
+const cappedSize = (size: number, line: number): [string, string] => [
+  `min(${size / 16}rem, ${size * largeTextGrowth}px)`,
+  String(line / size),
+];
 
 export default {
   content: ['./App.tsx', './src/**/*.tsx'],
@@ -21,6 +27,7 @@ export default {
     // As on a phone, a browser's text size then enlarges text and not the gaps around it.
     spacing: inPixels({ ...steps, ...sizes, px: 1 }),
     extend: {
+      fontSize: { large: cappedSize(20, 28), hero: cappedSize(30, 36) },
       borderRadius: inPixels(radii),
     },
   },

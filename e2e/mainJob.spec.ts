@@ -102,24 +102,6 @@ async function finalTrip(page: Page) {
   await expect(button(page, 'Correct')).toBeVisible();
 }
 
-test('Repeat takes two taps, and a usual route there and back five', async ({ page }) => {
-  await finalTrip(page);
-  await button(page, 'Back').tap();
-
-  await button(page, 'Repeat').tap();
-  await button(page, 'Finalize').tap();
-  await expect(button(page, 'Correct')).toBeVisible();
-  await button(page, 'Back').tap();
-
-  await newRecord(page, 'Trip');
-  await page.getByRole('button', { name: /^Yard → Site/ }).tap();
-  await button(page, 'Return trip').tap();
-  await button(page, 'Finalize').tap();
-  await expect(button(page, 'Correct')).toBeVisible();
-  await button(page, 'Back').tap();
-  await expect(page.getByTestId('tally-distance')).toHaveText('50 km');
-});
-
 test('a correction keeps the old value and its reason', async ({ page }) => {
   await finalTrip(page);
   await button(page, 'Correct').tap();

@@ -65,6 +65,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
           };
           waiting.current?.(false);
           waiting.current = resolve;
+          setNotice(null);
           setQuestion({ ...asked, answer });
         }),
       attempt: async (task) => {

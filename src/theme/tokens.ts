@@ -41,6 +41,9 @@ export const typefaces = {
 
 export const sizes = { target: 48, field: 56, column: 560 } as const;
 
+/** How far titles and large figures follow the user's text size. */
+export const largeTextGrowth = 1.5;
+
 export const shadows = {
   card: '0 1px 2px rgba(16, 24, 40, 0.06)',
   raised: '0 4px 12px rgba(16, 24, 40, 0.18)',

@@ -8,7 +8,10 @@ import { Txt } from './Txt';
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
   const { text, ground } = tones[tone];
   return (
-    <View className="rounded-badge px-1.5 py-0.5" style={{ backgroundColor: palette[ground] }}>
+    <View
+      className="max-w-full rounded-badge px-1.5 py-0.5"
+      style={{ backgroundColor: palette[ground] }}
+    >
       <Txt variant="caption" color={text}>
         {label}
       </Txt>

@@ -40,7 +40,7 @@ export function Pill({
             variant="control"
             color={selected ? 'navy' : 'heading'}
             numberOfLines={props.role === 'radio' ? undefined : 1}
-            className="max-w-[16rem] shrink"
+            className="!max-w-[16rem] shrink"
           >
             {label}
           </Txt>

@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { palette, type ColorName } from '@/theme/tokens';
+import { largeTextGrowth, palette, type ColorName } from '@/theme/tokens';
 
 const VARIANTS = {
-  title: ['font-bold text-xl', 'ink'],
+  title: ['font-bold text-xl web:text-large', 'ink'],
   strong: ['font-bold text-base', 'ink'],
   body: ['font-regular text-base', 'ink'],
   control: ['font-medium text-sm', 'heading'],
   detail: ['font-regular text-sm', 'muted'],
   caption: ['font-medium text-xs', 'muted'],
   section: ['font-bold text-xs uppercase tracking-wider', 'heading'],
-  hero: ['font-figure text-3xl', 'navy'],
-  total: ['font-figure text-xl', 'navy'],
+  hero: ['font-figure text-3xl web:text-hero', 'navy'],
+  total: ['font-figure text-xl web:text-large', 'navy'],
   figure: ['font-figure text-base', 'navy'],
   smallFigure: ['font-figure text-sm', 'navy'],
 } satisfies Record<string, [string, ColorName]>;
+
+/** Text that is large already grows less, as it does in the phones' own apps. */
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+  title: largeTextGrowth,
+  total: largeTextGrowth,
+  hero: largeTextGrowth,
+};
 
 interface TxtProps extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -32,7 +39,8 @@ export function Txt({
   const [classes, usualColor] = VARIANTS[variant];
   return (
     <Text
-      className={`${classes} ${className}`}
+      className={`max-w-full ${classes} ${className}`}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       style={[{ color: palette[color ?? usualColor], fontVariant: ['tabular-nums'] }, style]}
       {...props}
     />

@@ -23,8 +23,13 @@ export function useFormFocus(): FormFocus | null {
   return useContext(FocusContext);
 }
 
+interface FormScrollProps extends PropsWithChildren {
+  /** It may hold no control, so a keyboard has to reach the column itself to scroll it. */
+  forReading?: boolean;
+}
+
 /** A scrolling column that keeps the active field and its offers above the keyboard. */
-export function FormScroll({ children }: PropsWithChildren): ReactElement {
+export function FormScroll({ forReading, children }: FormScrollProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const activeField = useRef<View>(null);
@@ -54,6 +59,7 @@ export function FormScroll({ children }: PropsWithChildren): ReactElement {
     <FocusContext value={{ activeId, activate, reveal }}>
       <ScrollView
         ref={scroller}
+        tabIndex={forReading ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => {

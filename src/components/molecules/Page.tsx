@@ -38,7 +38,7 @@ export function TopBar({ title, subtitle, children }: TopBarProps): ReactElement
         onPress={() => navigation.isFocused() && navigation.goBack()}
       />
       <View className="flex-1 pl-1">
-        <Txt role="heading" variant={subtitle ? 'strong' : 'title'} numberOfLines={2}>
+        <Txt role="heading" variant={subtitle ? 'strong' : 'title'}>
           {title}
         </Txt>
         {subtitle}

@@ -106,7 +106,7 @@ export function RecordReport({ record }: SectionProps): ReactElement {
   const isCorrected = history.some(({ recordId, kind }) => recordId && kind !== 'gap');
 
   return (
-    <FormScroll>
+    <FormScroll forReading>
       <JobHeading record={record}>
         <View className="mt-1.5 flex-row flex-wrap gap-1">
           <StateBadges

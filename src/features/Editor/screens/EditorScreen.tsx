@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Page } from '@/components/molecules/Page';
+import { useFeedback } from '@/context/feedback';
 import { useAppDispatch } from '@/store/hooks';
 import { beginCorrection } from '@/store/recordCommands';
 
@@ -18,6 +19,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { dismissNotice } = useFeedback();
   const { id, target, correct } = params;
   const open = useHeldRecord(id);
   const isCorrectable = open?.record.status === 'final' && open.record.voidedAt === null;
@@ -32,6 +34,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
     return <RecordForm open={open} firstTarget={target} />;
 
   const startCorrecting = (): void => {
+    dismissNotice();
     navigation.setParams({ target: undefined });
     dispatch(beginCorrection(id));
   };

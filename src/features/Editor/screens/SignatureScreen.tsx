@@ -60,7 +60,7 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
   return (
     <>
       <View className="flex-1">
-        <FormScroll>
+        <FormScroll forReading>
           <JobHeading record={record} />
           <WorkSection record={record} />
           <MaterialsSection record={record} />

@@ -10,7 +10,7 @@ import { Layer } from '@/components/molecules/Layer';
 import { useFormat } from '@/context/format';
 import { RECORD_TYPES } from '@/domain/record/types';
 import type { NewRecord } from '@/store/editing';
-import { palette, radii } from '@/theme/tokens';
+import { largeTextGrowth, palette, radii } from '@/theme/tokens';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { TYPE_GLYPHS } from './recordLook';
@@ -70,6 +70,7 @@ export function NewRecordButton({
                   key={type}
                   icon={TYPE_GLYPHS[type]}
                   label={t(`common.type.${type}`)}
+                  labelMaxFontSizeMultiplier={largeTextGrowth}
                   color={palette.navy}
                   style={[ROUND, { backgroundColor: palette.white }]}
                   onPress={() => {

@@ -12,7 +12,7 @@ import { newId } from '@/platform/ids';
 import { useTimedRecordQuery } from '@/store/api/records';
 import { beginRecord, editInBackground, type NewRecord, type RecordEdit } from '@/store/editing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { palette, radii } from '@/theme/tokens';
+import { largeTextGrowth, palette, radii } from '@/theme/tokens';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 
@@ -55,6 +55,7 @@ export function TimerDock({
       <FAB
         icon="timer-outline"
         label={t('work.startTimer')}
+        labelMaxFontSizeMultiplier={largeTextGrowth}
         color={palette.navy}
         style={{ alignSelf: 'flex-end', borderRadius: radii.pill, backgroundColor: palette.pill }}
         onPress={start}

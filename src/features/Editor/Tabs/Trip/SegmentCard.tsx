@@ -50,7 +50,7 @@ export function SegmentCard({
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            className="w-11 items-center justify-center"
+            className="w-11 items-center justify-center web:touch-none"
             onPressIn={onDrag}
           >
             <Glyph name="drag-vertical" color="muted" />

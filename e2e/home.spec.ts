@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import {
+  addClientInRecord,
+  addSegment,
+  addTimeEntry,
+  button,
+  field,
+  finalize,
+  getStarted,
+  newRecord,
+} from './support/steps';
+
+const rows = (page: Page) => page.getByTestId('record-row');
+
+/** A final work report for Müller today, and a draft trip the day before. */
+test.beforeEach(async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-10T18:00:00+02:00') });
+  await getStarted(page);
+  await newRecord(page, 'Trip');
+  await button(page, 'Private / no client').tap();
+  await button(page, 'Today').tap();
+  await page.getByRole('radio', { name: 'Yesterday' }).tap();
+  await addSegment(page, 'Yard', 'Harbour', '12');
+  await button(page, 'Back').tap();
+  await newRecord(page, 'Work report');
+  await addClientInRecord(page, 'Müller');
+  await addTimeEntry(page, '8', '12');
+  await finalize(page);
+  await button(page, 'Back').tap();
+  await expect(rows(page)).toHaveCount(2);
+});
+
+test('filters drive the totals and are remembered, and search words are not', async ({ page }) => {
+  await button(page, 'Filter').tap();
+  await page.getByRole('radio', { name: 'Trip', exact: true }).tap();
+  await button(page, 'Done').tap();
+  await expect(page.getByTestId('tally-hours')).toHaveText('0.00 h');
+  await field(page, 'Search').fill('muller');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+
+  await page.reload();
+  await expect(rows(page)).toHaveText([/Harbour/]);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('muller');
+  await button(page, 'Remove filter: Trip').tap();
+  await field(page, 'Search').fill('muller');
+  await expect(rows(page)).toHaveText([/Müller/]);
+  await field(page, 'Search').fill('');
+  await button(page, '1 draft to finish').tap();
+  await expect(rows(page)).toHaveText([/Draft/]);
+});
+
+test("the calendar shows a day's records, and starts one on a forgotten day", async ({ page }) => {
+  await button(page, 'Calendar').tap();
+  await page.getByRole('button', { name: / 9 June 2026, has a draft/ }).tap();
+  await expect(rows(page)).toHaveText([/Harbour/]);
+  await page.getByRole('button', { name: / 8 June 2026$/ }).tap();
+  await button(page, 'Work report').tap();
+  await field(page, 'Work done').fill('Boiler service');
+  await button(page, 'Back').tap();
+  await expect(rows(page)).toHaveText([/^8Jun.*Boiler service/]);
+});
+
+test('a double tap makes one record, and an untouched one leaves nothing', async ({ page }) => {
+  await newRecord(page, 'Combined');
+  await button(page, 'Back').tap();
+  await button(page, 'Repeat').first().dblclick();
+  await button(page, 'Finalize').dblclick();
+  await expect(button(page, 'Correct')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('tally-hours')).toHaveText('8.00 h');
+  await expect(rows(page)).toHaveCount(3);
+});

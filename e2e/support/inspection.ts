@@ -1,0 +1,50 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+/** The serious and critical faults that axe finds on the screen in view. */
+export async function accessFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`));
+}
+
+/** The texts in view that are cut short, or that stick out of the window where nothing scrolls. */
+export function clippedTexts(page: Page) {
+  return page.evaluate(() => {
+    const scrollsSideways = (element: Element | null): boolean =>
+      !!element &&
+      (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+        scrollsSideways(element.parentElement));
+    return [...document.querySelectorAll('#root *')]
+      .filter((element) =>
+        [...element.childNodes].some(
+          (node) => node.nodeType === Node.TEXT_NODE && node.textContent?.trim(),
+        ),
+      )
+      .filter(
+        (element) =>
+          element.tagName !== 'TEXTAREA' &&
+          element.checkVisibility({ opacityProperty: true }) &&
+          !element.closest('[aria-hidden="true"]'),
+      )
+      .filter((element) => {
+        const ink = document.createRange();
+        ink.selectNodeContents(element);
+        const { left, right } = ink.getBoundingClientRect();
+        const isCut =
+          getComputedStyle(element).overflow !== 'visible' &&
+          (element.scrollWidth > element.clientWidth + 1 ||
+            element.scrollHeight > element.clientHeight + 4);
+        return isCut || ((left < 0 || right > innerWidth) && !scrollsSideways(element));
+      })
+      .map((element) => element.textContent ?? '');
+  });
+}
+
+/** As the browser's own setting does: text grows, and the window stays as it is. */
+export async function setTextScale(page: Page, scale: number) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.enable');
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+}

@@ -1,0 +1,154 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import {
+  addClientInRecord,
+  addSegment,
+  addTimeEntry,
+  button,
+  field,
+  finalize,
+  getStarted,
+  newRecord,
+  tab,
+} from './support/steps';
+
+/** Counts the taps that reach the page during a job. Typing is free, but not the tap into a field. */
+async function tapsFor(page: Page, job: () => Promise<unknown>) {
+  const counter = await page.evaluateHandle(() => {
+    const taps = { count: 0 };
+    addEventListener('touchstart', () => (taps.count += 1), { capture: true });
+    return taps;
+  });
+  await job();
+  return counter.evaluate(({ count }) => count);
+}
+
+/** Types where the app has put the cursor, and presses the keyboard's "next". */
+async function typeInto(input: Locator, text: string) {
+  await expect(input).toBeFocused();
+  await input.pressSequentially(text);
+  await input.press('Enter');
+}
+
+const offer = (page: Page, name: RegExp) => page.getByRole('button', { name });
+
+/** Leaves two clients, so that none is prefilled, and one finished day for Miller. */
+test.beforeEach(async ({ page }) => {
+  await getStarted(page);
+  await newRecord(page, 'Combined');
+  await addClientInRecord(page, 'Miller');
+  await button(page, 'Today').tap();
+  await page.getByRole('radio', { name: 'Yesterday' }).tap();
+  await tab(page, 'Trip').tap();
+  await addSegment(page, 'Yard', 'Site', '12,5');
+  await button(page, 'Return trip').tap();
+  await tab(page, 'Work').tap();
+  await addTimeEntry(page, '730', '16', '30');
+  await tab(page, 'Materials').tap();
+  await button(page, 'Add material').tap();
+  await field(page, 'Material').fill('Socket');
+  await field(page, 'Unit price').fill('4.20');
+  await button(page, 'Done').tap();
+  await finalize(page);
+  await button(page, 'Back').tap();
+  await button(page, 'Clients').tap();
+  await button(page, 'Add client').tap();
+  await field(page, 'Client name').fill('Novak');
+  await button(page, 'Save').tap();
+  await button(page, 'Add project').waitFor();
+  await page.reload();
+  await button(page, 'Repeat').waitFor();
+});
+
+test('trips: a usual route takes 5 taps, Repeat 2 and a new route at most 10', async ({ page }) => {
+  const total = page.getByTestId('distance-total');
+  const usual = await tapsFor(page, async () => {
+    await newRecord(page, 'Trip');
+    await offer(page, /^Yard → Site/).tap();
+    await button(page, 'Return trip').tap();
+    await finalize(page);
+  });
+  expect(usual).toBe(5);
+  await expect(page.getByRole('heading', { name: 'Miller' })).toBeVisible();
+  await expect(total).toHaveText('25 km');
+  await button(page, 'Back').tap();
+
+  await expect(page.getByTestId('record-row')).toHaveCount(2);
+  const repeated = await tapsFor(page, async () => {
+    await button(page, 'Repeat').first().tap();
+    await finalize(page);
+  });
+  expect(repeated).toBe(2);
+  await expect(total).toHaveText('25 km');
+  await button(page, 'Back').tap();
+
+  const fresh = await tapsFor(page, async () => {
+    await newRecord(page, 'Trip');
+    await button(page, 'Novak').tap();
+    await button(page, 'Add segment').tap();
+    await expect(field(page, 'From')).toHaveValue('Yard');
+    await typeInto(field(page, 'To'), 'Mill Lane');
+    await typeInto(field(page, 'Distance'), '8');
+    await typeInto(field(page, 'Purpose'), 'Survey');
+    await button(page, 'Done').tap();
+    await button(page, 'Return trip').tap();
+    await finalize(page);
+  });
+  expect(fresh).toBe(7);
+  await expect(total).toHaveText('16 km');
+});
+
+test('work: a usual day takes 5 taps, a known material 2 and the timer 1 and 1', async ({
+  page,
+}) => {
+  const day = await tapsFor(page, async () => {
+    await newRecord(page, 'Work report');
+    await button(page, 'Miller').tap();
+    await offer(page, /^Same as last time/).tap();
+    await finalize(page);
+  });
+  expect(day).toBe(5);
+  await expect(page.getByTestId('net-hours')).toHaveText('8.00 h');
+  await button(page, 'Back').tap();
+
+  await newRecord(page, 'Work report');
+  await tab(page, 'Materials').tap();
+  const material = await tapsFor(page, async () => {
+    await offer(page, /^Socket/).tap();
+    await expect(field(page, 'Quantity')).toBeFocused();
+    await button(page, 'Done').tap();
+  });
+  expect(material).toBe(2);
+  await expect(page.getByTestId('materials-total')).toHaveText('€4.20');
+  await button(page, 'Back').tap();
+
+  expect(await tapsFor(page, () => button(page, 'Start timer').tap())).toBe(1);
+  await expect(page.getByRole('timer')).toBeVisible();
+  expect(await tapsFor(page, () => button(page, 'Stop timer').tap())).toBe(1);
+  await expect(button(page, 'Start timer')).toBeVisible();
+});
+
+test('combined: a whole day takes 5 taps, and 2 by Repeat', async ({ page }) => {
+  const expectWholeDay = async () => {
+    await expect(page.getByTestId('distance-total')).toHaveText('25 km');
+    await expect(page.getByTestId('net-hours')).toHaveText('8.00 h');
+    await expect(page.getByText('Socket', { exact: true })).toBeHidden();
+    await button(page, 'Back').tap();
+  };
+  const repeated = await tapsFor(page, async () => {
+    await button(page, 'Repeat').tap();
+    await finalize(page);
+  });
+  expect(repeated).toBe(2);
+  await expectWholeDay();
+
+  const usual = await tapsFor(page, async () => {
+    await newRecord(page, 'Combined');
+    await button(page, 'Miller').tap();
+    await offer(page, /^Use the usual day/).tap();
+    await finalize(page);
+  });
+  expect(usual).toBe(5);
+  await expectWholeDay();
+});

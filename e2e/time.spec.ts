@@ -1,0 +1,53 @@
+import { expect, test } from './support/fixtures';
+import { addTimeEntry, button, field, getStarted, newRecord } from './support/steps';
+
+test('a night shift counts once it is confirmed, and says that the clocks changed', async ({
+  page,
+}) => {
+  await page.clock.install({ time: new Date('2026-03-28T20:00:00+01:00') });
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await addTimeEntry(page, '22', '6');
+  const hours = page.getByTestId('net-hours');
+  await expect(hours).toHaveText('0.00 h');
+  await page.getByRole('switch', { name: 'Ends next day' }).tap();
+  await expect(hours).toHaveText('7.00 h');
+  await expect(page.getByText(/The clocks went forward/)).toBeVisible();
+  await field(page, 'End').fill('130');
+  await expect(hours).toHaveText('3.50 h');
+});
+
+test('"5" after 08:00 offers 17:00, and an overlap names the other entry', async ({ page }) => {
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await addTimeEntry(page, '8', '5');
+  await button(page, 'I meant 17:00').tap();
+  await button(page, '45 min').tap();
+  await expect(page.getByTestId('net-hours')).toHaveText('8.25 h');
+  await addTimeEntry(page, '16', '18');
+  await expect(page.getByText(/Overlaps Time entry 1, .*08:00–17:00/)).toBeVisible();
+  await button(page, 'Remove').last().tap();
+  await expect(page.getByTestId('net-hours')).toHaveText('8.25 h');
+  await button(page, 'Undo').tap();
+  await expect(page.getByTestId('net-hours')).toHaveText('10.25 h');
+});
+
+test('the timer counts pauses as a break, and asks when it ran past midnight', async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-10T21:00:00+02:00') });
+  await getStarted(page);
+  await button(page, 'Start timer').tap();
+  await button(page, 'Pause').waitFor();
+  await page.clock.fastForward('01:00:00');
+  await button(page, 'Pause').tap();
+  await button(page, 'Resume').waitFor();
+  await page.clock.fastForward('30:00');
+  await button(page, 'Resume').tap();
+  await button(page, 'Pause').waitFor();
+  await page.clock.fastForward('10:00:00');
+  await button(page, 'Stop timer').tap();
+  await expect(page.getByText('The timer ran past midnight')).toBeVisible();
+  await button(page, 'Enter the real end').tap();
+  await field(page, 'End').fill('2330');
+  await expect(field(page, 'Break (min)')).toHaveValue('30');
+  await expect(page.getByTestId('net-hours')).toHaveText('2.00 h');
+});
