@@ -53,9 +53,9 @@ test('filters drive the totals and are remembered, and search words are not', as
 
 test("the calendar shows a day's records, and starts one on a forgotten day", async ({ page }) => {
   await button(page, 'Calendar').tap();
-  await page.getByRole('button', { name: / 9 June 2026, has a draft/ }).tap();
+  await page.getByRole('button', { name: / 9 June, has a draft/ }).tap();
   await expect(rows(page)).toHaveText([/Harbour/]);
-  await page.getByRole('button', { name: / 8 June 2026$/ }).tap();
+  await page.getByRole('button', { name: / 8 June$/ }).tap();
   await button(page, 'Work report').tap();
   await field(page, 'Work done').fill('Boiler service');
   await button(page, 'Back').tap();
@@ -71,4 +71,20 @@ test('a double tap makes one record, and an untouched one leaves nothing', async
   await button(page, 'Back').tap();
   await expect(page.getByTestId('tally-hours')).toHaveText('8.00 h');
   await expect(rows(page)).toHaveCount(3);
+});
+
+test('Home keeps its place while a record is open', async ({ page }) => {
+  for (let repeats = 0; repeats < 6; repeats += 1) {
+    await button(page, 'Repeat').first().tap();
+    await button(page, 'Back').tap();
+  }
+  const oldest = rows(page).filter({ hasText: 'Harbour' });
+  await page.mouse.move(180, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(oldest).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await oldest.tap();
+  await button(page, 'Back').tap();
+  await expect(oldest).toBeInViewport({ ratio: 1 });
 });

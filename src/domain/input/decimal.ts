@@ -14,6 +14,8 @@ export interface DecimalRules {
   /** Lower-case words that may stand beside the number. The first is the field's own unit. */
   units?: readonly string[];
   /** Words that name another unit, which get their own message. */
+  /** What the message about another unit calls this field's own. */
+  unitName?: string;
   isOtherUnit?: (word: string) => boolean;
 }
 
@@ -73,7 +75,9 @@ export function readDecimal(text: string, rules: DecimalRules, region: Region): 
 
   const unit = before || after;
   if (unit && !rules.units?.map(withoutAbbreviationDots).includes(unit)) {
-    return unreadable(rules.isOtherUnit?.(unit) ? 'wrongUnit' : 'notANumber');
+    return rules.isOtherUnit?.(unit)
+      ? unreadable('wrongUnit', { unit: rules.unitName ?? '' })
+      : unreadable('notANumber');
   }
 
   // An odometer shows leading zeros, and people copy them.

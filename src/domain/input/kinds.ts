@@ -30,9 +30,12 @@ const CURRENCY_WORDS: Record<string, string[]> = {
   INR: ['₹', 'rs'],
 };
 
-function distanceWords(unit: DistanceUnit): Pick<DecimalRules, 'units' | 'isOtherUnit'> {
+function distanceWords(
+  unit: DistanceUnit,
+): Pick<DecimalRules, 'units' | 'unitName' | 'isOtherUnit'> {
   return {
     units: UNIT_WORDS[unit],
+    unitName: unit,
     isOtherUnit: (word) => [...UNIT_WORDS.km, ...UNIT_WORDS.mi, 'm'].includes(word),
   };
 }
@@ -75,6 +78,7 @@ export function moneyKind(currency: string): ValueKind {
         sign.replace(/^[a-z]+/, ''),
         ...(CURRENCY_WORDS[currency] ?? []),
       ],
+      unitName: currency,
       isOtherUnit: (word) => /[$€£¥₹]/.test(word) || CURRENCIES.includes(word.toUpperCase()),
     };
   };

@@ -6,7 +6,7 @@ export const input = bilingual(
     unfinished: 'Digits are missing after the decimal mark.',
     ambiguous:
       'This mark could mean thousands or decimals. Leave it out, or use your usual decimal mark.',
-    wrongUnit: 'That is another unit than this field takes.',
+    wrongUnit: 'This field takes {{unit}}, and that is another unit.',
     wholeNumbersOnly: 'Whole numbers only.',
     tooManyDecimals: 'At most {{count}} decimals.',
     aboveZero: 'Must be more than 0.',
@@ -22,7 +22,7 @@ export const input = bilingual(
     unfinished: 'Nach dem Komma fehlen Ziffern.',
     ambiguous:
       'Das Zeichen kann Tausender oder Nachkommastellen meinen. Weglassen oder das übliche Dezimalzeichen nutzen.',
-    wrongUnit: 'Dieses Feld erwartet eine andere Einheit.',
+    wrongUnit: 'Dieses Feld erwartet {{unit}}, keine andere Einheit.',
     wholeNumbersOnly: 'Nur ganze Zahlen.',
     tooManyDecimals: 'Höchstens {{count}} Nachkommastellen.',
     aboveZero: 'Muss größer als 0 sein.',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
+import { LongList } from '@/components/molecules/LongList';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { FEW_CHOICES } from '@/components/molecules/PickerSheet';
 import { SearchBox } from '@/components/molecules/SearchBox';
@@ -50,11 +50,9 @@ export function ClientsScreen({ route: { params } }: ScreenProps<'Clients'>): Re
       {own.length > FEW_CHOICES && (
         <SearchBox className="mx-4 mt-3" value={search} onChangeText={setSearch} />
       )}
-      <FlashList
+      <LongList
         data={archivedLast(matching(own, search, ({ key }) => key))}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 16 }}
         ListEmptyComponent={
           own.length === 0 ? (

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Txt } from '@/components/atoms/Txt';
 import { Callout } from '@/components/molecules/Callout';
+import { LongList } from '@/components/molecules/LongList';
+import type { LongListHandle } from '@/components/molecules/longListProps';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
 import { shiftDay, type Day } from '@/domain/days';
@@ -22,7 +23,6 @@ interface DayTotal extends Tally {
 }
 
 type Item = DayTotal | RecordSummary;
-export type RecordListRef = FlashListRef<Item>;
 
 const CLEAR_OF_BUTTONS = 88;
 
@@ -60,7 +60,7 @@ interface RecordListProps {
   query: ListQuery;
   header: ReactElement;
   empty: ReactElement | null;
-  listRef?: Ref<RecordListRef>;
+  listRef?: Ref<LongListHandle>;
 }
 
 /** Records by day, newest first. It loads a page at a time and draws only what is in view. */
@@ -73,19 +73,15 @@ export function RecordList({ query, header, empty, listRef }: RecordListProps): 
   const isComplete = !!data && !hasNextPage;
 
   return (
-    <FlashList
-      ref={listRef}
+    <LongList
+      listRef={listRef}
       data={items}
       keyExtractor={(item) => ('day' in item ? item.day : item.id)}
       getItemType={(item) => ('day' in item ? 'day' : 'record')}
       renderItem={({ item }) =>
         'day' in item ? <DayHeading total={item} /> : <RecordCard record={item} />
       }
-      // Otherwise a new record at the top would push the band out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onEndReached={() => hasNextPage && void fetchNextPage()}
-      onEndReachedThreshold={1.5}
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={{ paddingBottom: bottom + CLEAR_OF_BUTTONS }}>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/atoms/Card';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
+import type { LongListHandle } from '@/components/molecules/longListProps';
 import { MonthCalendar } from '@/components/molecules/MonthCalendar';
 import { Page } from '@/components/molecules/Page';
 import { SearchBox } from '@/components/molecules/SearchBox';
@@ -19,7 +20,7 @@ import { FilterSheet } from '../components/FilterSheet';
 import { HomeEmpty } from '../components/HomeEmpty';
 import { NewRecordButton } from '../components/NewRecordButton';
 import { QuickActions } from '../components/QuickActions';
-import { RecordList, type RecordListRef } from '../components/RecordList';
+import { RecordList } from '../components/RecordList';
 import { SkyBand } from '../components/SkyBand';
 import { TimerDock } from '../components/TimerDock';
 import { UnsavedWarning } from '../components/UnsavedWarning';
@@ -34,7 +35,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const today = useToday();
-  const list = useRef<RecordListRef>(null);
+  const list = useRef<LongListHandle>(null);
   const { filter, setFilter } = useHomeView();
   const [search, setSearch] = useState('');
   const [calendar, setCalendar] = useState<CalendarState | null>(null);
