@@ -63,7 +63,7 @@ export function chooseNext(...chosen: GalleryFile[]) {
 
 /** What the user chooses when the document picker next opens. Otherwise they cancel. */
 export function chooseDocumentNext(bytes: Uint8Array, name = 'chosen.mwbackup') {
-  device.nextDocument = { name, bytes };
+  device.nextDocument = { name, content: bytes };
 }
 
 /** What Android holds for the app after ending it behind the picker. */

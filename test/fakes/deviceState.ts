@@ -35,7 +35,8 @@ export function blankDevice() {
     nextPick: [] as GalleryFile[],
     pendingPick: [] as GalleryFile[],
     shared: [] as { uri: string; mimeType?: string }[],
-    nextDocument: null as { name: string; bytes: Uint8Array } | null,
+    /** Its content is the bytes, or the URI of a file that is too large to hold. */
+    nextDocument: null as { name: string; content: Uint8Array | string } | null,
     nextFolder: null as string | null,
     drawOnPad: null as ((png: Uint8Array) => void) | null,
     region: {

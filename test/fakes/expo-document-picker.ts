@@ -9,6 +9,7 @@ export async function getDocumentAsync() {
   if (!chosen) return { canceled: true, assets: null };
   const copy = new File(new Directory(Paths.cache, 'DocumentPicker'), 'copy');
   copy.create({ intermediates: true });
-  copy.write(chosen.bytes);
+  if (typeof chosen.content !== 'string') copy.write(chosen.content);
+  else await new File(chosen.content).copy(copy, { overwrite: true });
   return { canceled: false, assets: [{ name: chosen.name, uri: copy.uri }] };
 }

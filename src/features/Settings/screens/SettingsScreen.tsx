@@ -5,8 +5,8 @@ import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
 import { LANGUAGES } from '@/domain/settings';
-import { ProSettings } from '@/features/Pro/components/ProSettings';
 import { BackupSettings } from '@/features/Backup/components/BackupSettings';
+import { ProSettings } from '@/features/Pro/components/ProSettings';
 
 import { AppLockSetting } from '../components/AppLockSetting';
 import { RecordingSettings } from '../components/RecordingSettings';
@@ -24,8 +24,8 @@ export function SettingsScreen(): ReactElement {
       <TopBar title={t('settings.title')} />
       <FormScroll>
         <RecordingSettings />
-        <ProSettings />
         <BackupSettings />
+        <ProSettings />
         <SettingsGroup title={t('settings.app')}>
           <ChoiceRow
             name="locale"
