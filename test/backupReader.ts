@@ -13,10 +13,15 @@ export interface Part {
   stored: Buffer;
 }
 
-function frameCipher(header: Buffer, password: string) {
-  const options = { c: header.readUInt32BE(12), dkLen: 32 };
+function keyFrom(header: Buffer, password: string) {
   const secret = new Uint8Array(Buffer.from(password.normalize('NFKC')));
-  const key = pbkdf2(sha256, secret, new Uint8Array(header.subarray(20)), options);
+  const salt = new Uint8Array(header.subarray(20));
+  return pbkdf2(sha256, secret, salt, { c: header.readUInt32BE(12), dkLen: 32 });
+}
+
+/** A test may bring the key itself, since 600,000 rounds are slow under Jest. */
+function frameCipher(header: Buffer, secret: string | Uint8Array) {
+  const key = typeof secret === 'string' ? keyFrom(header, secret) : secret;
   return (position: number) => {
     const nonce = Buffer.alloc(12);
     nonce.writeUInt32BE(position, 8);
@@ -24,8 +29,8 @@ function frameCipher(header: Buffer, password: string) {
   };
 }
 
-export function readParts(file: Buffer, password: string) {
-  const cipherAt = frameCipher(file.subarray(0, HEADER_BYTES), password);
+export function readParts(file: Buffer, secret: string | Uint8Array) {
+  const cipherAt = frameCipher(file.subarray(0, HEADER_BYTES), secret);
   const parts: Part[] = [];
   for (let start = HEADER_BYTES; start < file.length;) {
     const frameEnd = start + 4 + file.readUInt32BE(start);
