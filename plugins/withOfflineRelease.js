@@ -3,15 +3,24 @@ const path = require('node:path');
 
 const { AndroidConfig, withDangerousMod } = require('expo/config-plugins');
 
+/** The last four come with the downloader behind the PDF preview, which opens local files only. */
+const NETWORK_PERMISSIONS = [
+  'INTERNET',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'WAKE_LOCK',
+];
+
 const releaseManifest = {
   manifest: {
     $: {
       'xmlns:android': 'http://schemas.android.com/apk/res/android',
       'xmlns:tools': 'http://schemas.android.com/tools',
     },
-    'uses-permission': [
-      { $: { 'android:name': 'android.permission.INTERNET', 'tools:node': 'remove' } },
-    ],
+    'uses-permission': NETWORK_PERMISSIONS.map((name) => ({
+      $: { 'android:name': `android.permission.${name}`, 'tools:node': 'remove' },
+    })),
   },
 };
 

@@ -27,6 +27,11 @@ export function segmentDistance({ odoStart, odoEnd, distance }: Segment): number
   return odoEnd >= odoStart ? (odoEnd - odoStart) * MILLI : null;
 }
 
+export function drivenIn(segment: Segment): Distance | null {
+  const milli = segmentDistance(segment);
+  return milli === null ? null : { milli, unit: segment.unit };
+}
+
 /** Readings this far apart are usually a slip, so the user must vouch for that exact distance. */
 export function needsLongConfirmation(segment: Segment): boolean {
   const distance = segmentDistance(segment) ?? 0;

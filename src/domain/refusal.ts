@@ -5,6 +5,8 @@ const REFUSAL_CODES = [
   'backupNewer',
   'backupDamaged',
   'notFound',
+  'nothingToExport',
+  'tooManyForPdf',
   'recordFinal',
   'recordNotFinal',
   'recordVoided',

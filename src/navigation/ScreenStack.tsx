@@ -9,6 +9,9 @@ import { ClientScreen } from '@/features/Clients/screens/ClientScreen';
 import { ClientsScreen } from '@/features/Clients/screens/ClientsScreen';
 import { EditorScreen } from '@/features/Editor/screens/EditorScreen';
 import { SignatureScreen } from '@/features/Editor/screens/SignatureScreen';
+import { ExportResultScreen } from '@/features/Exports/screens/ExportResultScreen';
+import { ExportsScreen } from '@/features/Exports/screens/ExportsScreen';
+import { ReportExportScreen } from '@/features/Exports/screens/ReportExportScreen';
 import { HomeScreen } from '@/features/Home/screens/HomeScreen';
 import { LogbookScreen } from '@/features/Logbook/screens/LogbookScreen';
 import { SettingsScreen } from '@/features/Settings/screens/SettingsScreen';
@@ -45,6 +48,9 @@ export function ScreenStack(): ReactElement {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Exports" component={ExportsScreen} />
+        <Stack.Screen name="ReportExport" component={ReportExportScreen} />
+        <Stack.Screen name="ExportResult" component={ExportResultScreen} />
         <Stack.Screen name="Clients" component={ClientsScreen} />
         <Stack.Screen name="Client" component={ClientScreen} />
         <Stack.Screen name="Project" component={ClientScreen} />

@@ -1,4 +1,6 @@
+import type { ExportFormat } from '@/domain/exports/request';
 import type { EditorTarget } from '@/features/Editor/hooks/editorContext';
+import type { OutgoingFile } from '@/platform/outboxContract';
 
 export type Routes = {
   Home: undefined;
@@ -6,6 +8,9 @@ export type Routes = {
   /** `correct` opens a final record for correction straight away. */
   Editor: { id: string; target?: EditorTarget; correct?: boolean };
   Signature: { id: string };
+  Exports: undefined;
+  ReportExport: { id: string };
+  ExportResult: { file: OutgoingFile; fileFormat: ExportFormat };
   /** `forRecordId` gives a new client to that record and leads back to it. */
   Clients: { add?: boolean; forRecordId?: string } | undefined;
   Client: { clientId: string; projectId?: undefined };

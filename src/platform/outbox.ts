@@ -1,9 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import type { Outbox, OutgoingFile } from './outboxContract';
 import { OUTBOX_FOLDER, outboxPlaceFor } from './outboxFolder';
+import { withSystemScreen } from './systemScreens';
 
 /** Where expo-print leaves its PDFs. */
 const PRINT_FOLDER = 'Print';
@@ -17,7 +17,9 @@ const nullOn =
   };
 
 async function saveToFolder({ uri, name }: OutgoingFile): Promise<string | null> {
-  const folder = await Directory.pickDirectoryAsync().catch(nullOn('ERR_PICKER_CANCELLED'));
+  const folder = await withSystemScreen(() => Directory.pickDirectoryAsync()).catch(
+    nullOn('ERR_PICKER_CANCELLED'),
+  );
   if (!folder) return null;
   // A copy into a chosen folder always takes its source's name, so the source is renamed meanwhile.
   const source = new File(uri);
@@ -57,11 +59,12 @@ export const outbox: Outbox = {
 
   discard: async ({ uri }) => removeFolder(new File(uri).parentDirectory),
 
-  share: ({ uri, name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),
+  share: ({ uri, name, mime }) =>
+    withSystemScreen(() => shareAsync(uri, { mimeType: mime, dialogTitle: name })),
 
   downloads: false,
 
-  saveToFolder: Platform.OS === 'android' ? saveToFolder : null,
+  saveToFolder: process.env.EXPO_OS === 'android' ? saveToFolder : null,
 
   async sweep(): Promise<void> {
     for (const name of [OUTBOX_FOLDER, PRINT_FOLDER]) {

@@ -47,7 +47,10 @@ export interface LogbookSources extends Pick<Logbook, 'vehicle' | 'locks'> {
 const counted = <Item extends LoggedDrive>(drives: readonly Item[]): Item[] =>
   drives.filter(({ status }) => status !== 'voided');
 
-function concerns({ segment }: Drive, { entity, entityId, kind, field }: Correction): boolean {
+export function concerns(
+  { segment }: Drive,
+  { entity, entityId, kind, field }: Correction,
+): boolean {
   return entity === 'record' ? kind === 'void' || field === 'date' : entityId === segment.id;
 }
 

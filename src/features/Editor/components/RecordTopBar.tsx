@@ -8,6 +8,7 @@ import { TopBar } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
 import type { RecordType } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
+import { ExportReportButton } from '@/features/Exports/components/ExportReportButton';
 import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
@@ -97,6 +98,7 @@ export function RecordTopBar({ id, type, phase, isEarlier }: RecordTopBarProps):
         )
       }
     >
+      {phase === 'draft' && <ExportReportButton id={id} compact />}
       {isEarlier && phase !== 'correcting' && (
         <GlyphButton
           icon="repeat"

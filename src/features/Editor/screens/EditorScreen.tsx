@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Page } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
+import { ExportReportButton } from '@/features/Exports/components/ExportReportButton';
 import { useAppDispatch } from '@/store/hooks';
 import { beginCorrection } from '@/store/recordCommands';
 
@@ -56,6 +57,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
             label={t('editor.correct')}
             onPress={startCorrecting}
           />
+          <ExportReportButton id={id} />
         </RecordActionBar>
       )}
     </Page>

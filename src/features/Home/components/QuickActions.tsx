@@ -10,6 +10,7 @@ import { Txt } from '@/components/atoms/Txt';
 const ACTIONS = [
   { screen: 'Clients', icon: 'account-group-outline', label: 'clients.short' },
   { screen: 'Logbook', icon: 'notebook-outline', label: 'logbook.title' },
+  { screen: 'Exports', icon: 'file-export-outline', label: 'exports.title' },
   { screen: 'Settings', icon: 'cog-outline', label: 'settings.title' },
 ] as const;
 

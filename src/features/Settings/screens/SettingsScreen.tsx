@@ -5,6 +5,8 @@ import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
 import { LANGUAGES } from '@/domain/settings';
+import { CompanySettings } from '@/features/Exports/components/CompanySettings';
+import { ProSettings } from '@/features/Pro/components/ProSettings';
 import { BackupSettings } from '@/features/Backup/components/BackupSettings';
 import { ProSettings } from '@/features/Pro/components/ProSettings';
 
@@ -24,6 +26,8 @@ export function SettingsScreen(): ReactElement {
       <TopBar title={t('settings.title')} />
       <FormScroll>
         <RecordingSettings />
+        <CompanySettings />
+        <ProSettings />
         <BackupSettings />
         <ProSettings />
         <SettingsGroup title={t('settings.app')}>

@@ -1,0 +1,75 @@
+import { minorDigits } from '../currencies';
+import type { Day } from '../days';
+import type { Formatter } from '../display/formatter';
+import { hundredthsOfHours, showClock, showScaled } from '../display/numbers';
+import type { Distance } from '../distance';
+import { clockOf, dayOf, type Moment } from '../moments';
+import type { Region } from '../region';
+
+/** One value with its two spellings: for people in a PDF, and for spreadsheets in a CSV. */
+interface Figure {
+  shown(format: Formatter): string;
+  plain(region: Region): string;
+}
+
+export type Cell = string | Figure;
+
+export interface Column<Line> {
+  title: string;
+  cell(line: Line): Cell;
+}
+
+export function shownText(cell: Cell, format: Formatter): string {
+  return typeof cell === 'string' ? cell : cell.shown(format);
+}
+
+/** A missing value makes an empty cell, never a zero. */
+function figure<Value>(
+  shown: (value: Value, format: Formatter) => string,
+  plain: (value: Value, region: Region) => string,
+): (value: Value | null | undefined) => Cell {
+  return (value) =>
+    value === null || value === undefined
+      ? ''
+      : { shown: (format) => shown(value, format), plain: (region) => plain(value, region) };
+}
+
+export const dayCell = figure<Day>(
+  (day, format) => format.day(day, 'numeric'),
+  (day) => day,
+);
+
+export const timeCell = figure<Moment>(
+  (moment, format) => format.time(moment),
+  (moment, region) => `${dayOf(moment)} ${showClock(clockOf(moment), region)}`,
+);
+
+export const wholeCell = figure<number>((value, format) => format.whole(value), String);
+
+export const hoursCell = figure<number>(
+  (minutes, format) => format.hours(minutes),
+  (minutes, region) => showScaled(hundredthsOfHours(minutes), 2, region, 2),
+);
+
+export const distanceCell = figure<Distance>(
+  (distance, format) => format.distance(distance),
+  ({ milli }, region) => showScaled(milli, 3, region),
+);
+
+export const quantityCell = figure<number>(
+  (milli, format) => format.quantity(milli),
+  (milli, region) => showScaled(milli, 3, region),
+);
+
+export const rateCell = figure<number>(
+  (millionths, format) => format.rate(millionths),
+  (millionths, region) => showScaled(millionths, 4, region),
+);
+
+export function moneyCell(minor: number | null | undefined, currency: string): Cell {
+  const digits = minorDigits(currency);
+  return figure<number>(
+    (value, format) => format.money(value, currency),
+    (value, region) => showScaled(value, digits, region, digits),
+  )(minor);
+}

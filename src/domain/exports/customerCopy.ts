@@ -1,0 +1,35 @@
+/** What may reach a customer: nothing about commutes or private drives, in rows or in history. */
+import type { Correction } from '../record/history';
+import { tidied } from '../record/lifecycle';
+import type { JobRecord } from '../record/types';
+
+/** With a vehicle, only the trips made in it stay. */
+export function customerCopy(record: JobRecord, vehicleId?: string): JobRecord {
+  const segments = record.segments.filter(
+    (row) => row.tripClass === 'business' && (!vehicleId || row.vehicleId === vehicleId),
+  );
+  return tidied({ ...record, segments });
+}
+
+/** The history of `copy`, with only those segments that were business throughout. */
+export function customerHistory(copy: JobRecord, history: readonly Correction[]): Correction[] {
+  const onceOther = new Set(
+    history
+      .filter(({ oldValue, newValue }) =>
+        [...oldValue, ...newValue].some(
+          (part) => part.kind === 'tripClass' && part.tripClass !== 'business',
+        ),
+      )
+      .map(({ entityId }) => entityId),
+  );
+  // A change of order names every segment. It is filed under the record's id, so it stays out.
+  const segmentIds = new Set([
+    ...copy.segments.map(({ id }) => id),
+    ...history.filter(({ kind }) => kind === 'remove').map(({ entityId }) => entityId),
+  ]);
+  return history.filter(({ entity, entityId }) =>
+    entity === 'segment'
+      ? segmentIds.has(entityId) && !onceOther.has(entityId)
+      : entity !== 'vehicle',
+  );
+}

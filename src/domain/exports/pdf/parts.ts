@@ -1,0 +1,89 @@
+/** The blocks that the four documents are built from. */
+import { changeTitle, valueText } from '../../display/historyText';
+import type { Correction } from '../../record/history';
+import { joined } from '../../text';
+import { shownText, type Column } from '../cells';
+import type { Wording } from '../context';
+import { groupBy } from '../sums';
+import { markup, type Content, type Markup } from './markup';
+
+export interface PrintedColumn<Line> extends Column<Line> {
+  /** Dates and figures stay on one line. Without a look, a column takes the room that is left. */
+  look?: 'tight' | 'figure' | 'status' | 'route';
+  /** Stands beneath the value. */
+  below?(line: Line): Content;
+}
+
+export const tight = <Line>(column: Column<Line>): PrintedColumn<Line> => ({
+  ...column,
+  look: 'tight',
+});
+
+export const figure = <Line>(column: Column<Line>): PrintedColumn<Line> => ({
+  ...column,
+  look: 'figure',
+});
+
+export const note = (text: string): Content => text && markup`<span class="note">${text}</span>`;
+export const mark = (text: string | false): Content =>
+  text && markup`<span class="mark"><b>${text}</b></span>`;
+export const flag = (text: string | false): Content => text && markup`<p class="flag">${text}</p>`;
+
+export function row<Line>(
+  columns: PrintedColumn<Line>[],
+  line: Line,
+  { format }: Wording,
+  look = '',
+): Markup {
+  const cells = columns.map(
+    (column) =>
+      markup`<td class="${column.look}">${shownText(column.cell(line), format)}${column.below?.(line)}</td>`,
+  );
+  return markup`<tr class="${look}">${cells}</tr>`;
+}
+
+/** Its values stand under the last columns, and its label takes those before them. */
+export function totalRow(columnCount: number, label: string, values: string[]): Markup {
+  const span = String(columnCount - values.length);
+  const cells = values.map((value) => markup`<td class="figure">${value}</td>`);
+  return markup`<tr class="total"><td colspan="${span}">${label}</td>${cells}</tr>`;
+}
+
+export function table<Line>(columns: PrintedColumn<Line>[], rows: Content): Markup {
+  const heads = columns.map(({ title, look }) => markup`<th class="${look}">${title}</th>`);
+  return markup`<table><thead><tr>${heads}</tr></thead><tbody>${rows}</tbody></table>`;
+}
+
+export function heading(title: string, detail = ''): Markup {
+  return markup`<h2>${title} <small>${detail}</small></h2>`;
+}
+
+export interface SumLine {
+  label: string;
+  value: string;
+  /** It explains the line above it. */
+  isPart?: boolean;
+}
+
+export function sums(lines: SumLine[]): Markup {
+  const rows = lines.map(
+    ({ label, value, isPart }) =>
+      markup`<tr class="${isPart ? 'part' : 'main'}"><td>${label}</td><td class="figure">${value}</td></tr>`,
+  );
+  return markup`<table class="sums">${rows}</table>`;
+}
+
+/** Corrections by the reason that covers them, with each old value struck out. */
+export function changes(history: readonly Correction[], { t, format }: Wording): Markup[] {
+  const line = (change: Correction): Markup => {
+    const [before, after] = [change.oldValue, change.newValue].map(
+      (value) => valueText(value, format, t) || (change.kind === 'edit' ? t('history.empty') : ''),
+    );
+    return markup`<p class="prose">${changeTitle(change, t)}${(before || after) && ': '}<s>${before}</s>${before && after && ' → '}${after}</p>`;
+  };
+  return groupBy(history, ({ groupId }) => groupId).map(([, group]) => {
+    const [{ reason, at }] = group;
+    const why = joined(reason && `${t('editor.reason')}: ${reason}`, format.moment(at));
+    return markup`<div class="changes">${group.map(line)}<b>${why}</b></div>`;
+  });
+}

@@ -1,0 +1,30 @@
+import type { RecordFilter } from '../listing';
+
+export const EXPORT_KINDS = ['report', 'project', 'billing', 'mileage'] as const;
+export type ExportKind = (typeof EXPORT_KINDS)[number];
+
+export const EXPORT_FORMATS = ['pdf', 'csv'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export const MOST_RECORDS_IN_A_PDF = 500;
+
+/** Which document is made, and of which records. */
+export interface ExportScope {
+  kind: ExportKind;
+  filter: RecordFilter;
+  /** The one record of a single report. */
+  recordId?: string;
+}
+
+export interface ExportRequest extends ExportScope {
+  fileFormat: ExportFormat;
+}
+
+/** Why a request that matches this many records makes no file. */
+export function exportObstacle(
+  fileFormat: ExportFormat,
+  count: number,
+): 'nothingToExport' | 'tooManyForPdf' | null {
+  if (count === 0) return 'nothingToExport';
+  return fileFormat === 'pdf' && count > MOST_RECORDS_IN_A_PDF ? 'tooManyForPdf' : null;
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormSheet, FormText } from '@/components/molecules/FormSheet';
+import { ListRow } from '@/components/molecules/ListRow';
+import { useFeedback } from '@/context/feedback';
+import { tidyLine } from '@/domain/text';
+import { PickMessages } from '@/features/Images/components/ImageSourceSheet';
+import { SealedImage } from '@/features/Images/components/SealedImage';
+import { useImagePick } from '@/features/Images/hooks/useImagePick';
+import { SheetRow } from '@/features/Settings/components/SettingRows';
+import { SettingsGroup } from '@/features/Settings/components/SettingsGroup';
+import { useSaveSettings } from '@/features/Settings/hooks/useSaveSettings';
+import { useLogoQuery, useSetLogoMutation } from '@/store/api/exports';
+import { useSettings } from '@/store/api/settings';
+
+/** It names no record, so a pick that Android interrupts is dropped and not added to one. */
+const LOGO_PICK = { several: false, target: '{}' };
+
+export function CompanySettings(): ReactElement {
+  const { t } = useTranslation();
+  const { attempt } = useFeedback();
+  const { companyName } = useSettings();
+  const save = useSaveSettings();
+  const logo = useLogoQuery().data;
+  const [setLogo] = useSetLogoMutation();
+  const picker = useImagePick(LOGO_PICK, ({ mime, bytes }) =>
+    attempt(() => setLogo({ mime, bytes }).unwrap()),
+  );
+
+  return (
+    <>
+      <SettingsGroup title={t('exports.company.title')}>
+        <SheetRow
+          icon="domain"
+          title={t('exports.company.name')}
+          hint={companyName || t('exports.company.nameHint')}
+          sheet={(close) => (
+            <FormSheet
+              title={t('exports.company.title')}
+              initialValues={{ companyName }}
+              rules={{}}
+              onSave={(values) => save({ companyName: tidyLine(values.companyName) })}
+              onClose={close}
+            >
+              <FormText
+                name="companyName"
+                label={t('exports.company.name')}
+                autoCapitalize="words"
+                autoFocus
+              />
+            </FormSheet>
+          )}
+        />
+        <ListRow
+          icon="image-outline"
+          title={t('exports.company.logo')}
+          aria-label={t('exports.company.logo')}
+          hint={t(logo ? 'exports.company.logoChange' : 'exports.company.logoHint')}
+          trailing={
+            logo && (
+              <View className="h-10 w-20">
+                <SealedImage image={logo} size="full" label={t('exports.company.logo')} />
+              </View>
+            )
+          }
+          onPress={() => picker.pick('gallery')}
+        />
+        {logo && (
+          <ListRow
+            icon="trash-can-outline"
+            title={t('exports.company.removeLogo')}
+            trailing={false}
+            onPress={() => attempt(() => setLogo(null).unwrap())}
+          />
+        )}
+      </SettingsGroup>
+      <PickMessages picker={picker} />
+    </>
+  );
+}

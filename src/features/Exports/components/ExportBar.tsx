@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { ActionBar } from '@/components/molecules/ActionBar';
+import { Callout } from '@/components/molecules/Callout';
+import { failureText } from '@/context/feedback';
+import {
+  exportObstacle,
+  MOST_RECORDS_IN_A_PDF,
+  type ExportRequest,
+} from '@/domain/exports/request';
+import { RecordActionBar } from '@/features/Editor/components/RecordActionBar';
+
+import { useExportRun } from '../hooks/useExportRun';
+
+function Progress({ share }: { share: number }): ReactElement {
+  const { t } = useTranslation();
+  const percent = Math.round(share * 100);
+  return (
+    <View className="grow gap-1.5">
+      <Txt variant="control">{t('exports.working')}</Txt>
+      <View
+        role="progressbar"
+        aria-label={t('exports.working')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-1.5 overflow-hidden rounded-full bg-pill"
+      >
+        <View className="h-full min-w-2 bg-action" style={{ width: `${percent}%` }} />
+      </View>
+    </View>
+  );
+}
+
+interface ExportBarProps {
+  request: ExportRequest;
+  /** The records that match the filters. Undefined while they are counted, or without filters. */
+  matches?: number;
+}
+
+/** Says how many records match or why they make no file, and runs the export. */
+export function ExportBar({ request, matches }: ExportBarProps): ReactElement {
+  const { t } = useTranslation();
+  const run = useExportRun();
+  if (run.progress !== null) {
+    // This bar ignores the second half of a double tap on Export, which would land on Cancel.
+    return (
+      <RecordActionBar>
+        <Progress share={run.progress} />
+        <PillButton kind="outline" label={t('common.cancel')} onPress={run.cancel} />
+      </RecordActionBar>
+    );
+  }
+  const isSingle = request.kind === 'report';
+  const code =
+    matches === undefined
+      ? null
+      : exportObstacle(request.fileFormat, isSingle ? Math.min(matches, 1) : matches);
+  return (
+    <ActionBar>
+      {code && (
+        <Callout
+          className="w-full"
+          tone="warning"
+          text={failureText({ code, params: { limit: MOST_RECORDS_IN_A_PDF } }, t)}
+        />
+      )}
+      {!!matches && (
+        <Txt role="status" variant="control">
+          {t('exports.matches', { count: matches })}
+        </Txt>
+      )}
+      <PillButton
+        className="grow"
+        label={t('exports.run')}
+        disabled={code !== null || (isSingle && !request.recordId)}
+        onPress={() => run.start(request)}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,22 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+
+import type { Choice } from '@/components/molecules/PickerSheet';
+import { useFormat } from '@/context/format';
+import type { ExportScope } from '@/domain/exports/request';
+import { joined } from '@/domain/text';
+import { useNames } from '@/features/Clients/hooks/useNames';
+import { useReportChoicesQuery } from '@/store/api/exports';
+
+/** The records that a single report can be made of, newest first. Other kinds have none. */
+export function useReportChoices(scope: ExportScope): Choice<string>[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useNames();
+  const { currentData = [] } = useReportChoicesQuery(scope.kind === 'report' ? scope : skipToken);
+  return currentData.map(({ id, date, clientId, headline, status }) => ({
+    value: id,
+    label: joined(format.day(date, 'numeric'), nameOf(clientId) ?? t('common.noClient')),
+    hint: joined(status === 'draft' && t('common.badge.draft'), headline),
+  }));
+}

@@ -1,0 +1,95 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Txt } from '@/components/atoms/Txt';
+import { ActionBar } from '@/components/molecules/ActionBar';
+import { Callout } from '@/components/molecules/Callout';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { Page, TopBar } from '@/components/molecules/Page';
+import { useFeedback } from '@/context/feedback';
+import { useFormat } from '@/context/format';
+import { paperFor } from '@/domain/exports/pdf/paper';
+import { outbox } from '@/platform/outbox';
+import { PdfPreview } from '@/platform/PdfPreview';
+import type { PdfPreviewHandle } from '@/platform/printerContract';
+
+/** Previews a PDF, or hands a CSV straight on. Done leads back to where the export began. */
+export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { region } = useFormat();
+  const { attempt, notify } = useFeedback();
+  const { file, fileFormat } = route.params;
+  const isPdf = fileFormat === 'pdf';
+  const preview = useRef<PdfPreviewHandle>(null);
+  const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
+
+  useEffect(() => {
+    if (!isPdf) void attempt(() => outbox.share(file));
+  }, [attempt, file, isPdf]);
+
+  const saveToFolder = async (): Promise<void> => {
+    const name = await outbox.saveToFolder?.(file);
+    if (name) notify({ text: t('exports.savedAs', { name }), tone: 'success' });
+  };
+  const browserLabel = isPdf ? 'exports.print' : 'exports.download';
+
+  return (
+    <Page>
+      <TopBar
+        title={t(isPdf ? 'exports.preview' : 'exports.title')}
+        subtitle={
+          isPdf && (
+            <Txt variant="caption" numberOfLines={1}>
+              {file.name}
+            </Txt>
+          )
+        }
+      />
+      {hasPreviewFailed && (
+        <Callout className="m-4" tone="warning" text={t('exports.previewFailed')} />
+      )}
+      {isPdf ? (
+        <View className="flex-1 border-t border-hairline">
+          <PdfPreview
+            ref={preview}
+            file={file}
+            paper={paperFor(region)}
+            accessibilityLabel={t('exports.preview')}
+            onError={() => setHasPreviewFailed(true)}
+          />
+        </View>
+      ) : (
+        <FormScroll>
+          <EmptyState icon="file-table-outline" title={t('exports.ready')} help={file.name} />
+          <Callout text={t('exports.unencrypted')} />
+        </FormScroll>
+      )}
+      <ActionBar>
+        {outbox.saveToFolder && (
+          <PillButton
+            kind="soft"
+            className="w-full"
+            label={t('exports.saveToFolder')}
+            onPress={() => attempt(saveToFolder)}
+          />
+        )}
+        <PillButton
+          kind="outline"
+          className="grow"
+          label={t('common.done')}
+          onPress={() => navigation.isFocused() && navigation.dispatch(StackActions.pop(2))}
+        />
+        <PillButton
+          className="grow"
+          label={t(outbox.downloads ? browserLabel : 'exports.share')}
+          onPress={() => attempt(() => preview.current?.send() ?? outbox.share(file))}
+        />
+      </ActionBar>
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Txt } from '@/components/atoms/Txt';
+import { ChoiceField } from '@/components/molecules/ChoiceField';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { Page, TopBar } from '@/components/molecules/Page';
+import { PillChoice } from '@/components/molecules/PillRow';
+import { EXPORT_KINDS, type ExportFormat, type ExportKind } from '@/domain/exports/request';
+import type { ChosenFilter } from '@/domain/homeView';
+import { useHomeView } from '@/features/Home/hooks/useHomeView';
+import { useExportCountQuery } from '@/store/api/exports';
+
+import { ExportBar } from '../components/ExportBar';
+import { ExportFilters } from '../components/ExportFilters';
+import { FormatChoice } from '../components/FormatChoice';
+import { useReportChoices } from '../hooks/useReportChoices';
+
+export function ExportsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const home = useHomeView();
+  const [kind, setKind] = useState<ExportKind>('project');
+  const [fileFormat, setFileFormat] = useState<ExportFormat>('pdf');
+  // It starts from what Home shows, less the two filters that have no field here.
+  const [filter, setFilter] = useState<ChosenFilter>({
+    ...home.filter,
+    type: undefined,
+    status: undefined,
+  });
+  const [pickedId, setPickedId] = useState<string>();
+
+  const scope = { kind, filter: home.resolve(filter) };
+  const matches = useExportCountQuery(scope).data;
+  const choices = useReportChoices(scope);
+  const recordId = (choices.find(({ value }) => value === pickedId) ?? choices[0])?.value;
+
+  return (
+    <Page>
+      <TopBar title={t('exports.title')} />
+      <FormScroll>
+        <Txt variant="section" className="mt-1">
+          {t('exports.document')}
+        </Txt>
+        <PillChoice
+          label={t('exports.document')}
+          choices={EXPORT_KINDS.map((value) => ({ value, label: t(`exports.kind.${value}`) }))}
+          chosen={kind}
+          onChoose={setKind}
+        />
+        <Txt variant="detail">{t(`exports.hint.${kind}`)}</Txt>
+        {recordId && (
+          <ChoiceField
+            label={t('exports.record')}
+            choices={choices}
+            chosen={recordId}
+            onChoose={setPickedId}
+          />
+        )}
+        {recordId && (matches ?? 0) > choices.length && (
+          <Txt variant="detail">{t('exports.newestOnly', { count: choices.length })}</Txt>
+        )}
+        <FormatChoice chosen={fileFormat} onChoose={setFileFormat} />
+        <Txt variant="section">{t('home.filter')}</Txt>
+        <ExportFilters filter={filter} onChange={setFilter} />
+      </FormScroll>
+      <ExportBar request={{ ...scope, fileFormat, recordId }} matches={matches} />
+    </Page>
+  );
+}

@@ -1,0 +1,21 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+
+import type { OutgoingFile } from './outboxContract';
+import { outboxPlaceFor } from './outboxFolder';
+import type { Printer } from './printerContract';
+
+let lastJob: Promise<unknown> = Promise.resolve();
+
+export const printer: Printer = {
+  async toPdf(html, { width, height, margin }, name): Promise<OutgoingFile> {
+    // Only iOS reads these. Android takes the page margins of the HTML.
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    // Two calls at once hang, and a cancelled export may still be printing.
+    const job = lastJob.then(() => printToFileAsync({ html, width, height, margins }));
+    lastJob = job.catch(() => undefined);
+    const printed = new File((await job).uri);
+    await printed.move(outboxPlaceFor(name));
+    return { name, mime: 'application/pdf', uri: printed.uri };
+  },
+};

@@ -1,0 +1,87 @@
+import { sql as raw, type SQL } from 'drizzle-orm';
+
+import { records, tripSegments } from '@/db/schema';
+import type { Column } from '@/domain/exports/cells';
+import { csvWriter } from '@/domain/exports/csv';
+import { billingLines, inPartyOrder, jobCsvColumns, reportLines } from '@/domain/exports/jobTable';
+import { mileageCsvColumns, mileageLines } from '@/domain/exports/mileageTable';
+import { projectCsvColumns, projectLines } from '@/domain/exports/projectTable';
+import type { JobRecord } from '@/domain/record/types';
+import { Refusal } from '@/domain/refusal';
+import type { Append } from '@/platform/outboxContract';
+
+import type { Workspace } from '../workspace';
+import type { ExportPlan } from './plan';
+import { readReport } from './report';
+import { forEachPage, hasRow, inScope } from './selection';
+
+/** Is told how much is done, and may throw to end the export. */
+export type Step = (done: number, total: number) => Promise<void>;
+
+/** A stretch of the file: some of the records, oldest first, and the lines that they make. */
+interface Part<Line> {
+  where?: SQL;
+  lines(page: JobRecord[]): Line[];
+}
+
+export async function writeCsv(
+  workspace: Workspace,
+  plan: ExportPlan,
+  append: Append,
+  step: Step,
+): Promise<void> {
+  const { request, context, count } = plan;
+  const { db } = workspace;
+
+  const write = async <Line>(columns: Column<Line>[], parts: Part<Line>[]): Promise<void> => {
+    const writer = csvWriter(columns, context.format.region);
+    let [done, written] = [0, 0];
+    await append(writer.head);
+    for (const { where, lines } of parts) {
+      await forEachPage(workspace, request, where, async (page) => {
+        const own = lines(page);
+        await append(writer.rows(own));
+        written += own.length;
+        // A record that was driven in two vehicles comes twice.
+        done = Math.min(done + page.length, count);
+        await step(done, count);
+      });
+    }
+    // Drafts whose rows are all empty match, and still make no line.
+    if (written === 0) throw new Refusal('nothingToExport');
+  };
+
+  switch (request.kind) {
+    case 'report': {
+      const { record, history } = await db.read((sql) => readReport(sql, plan));
+      const writer = csvWriter(jobCsvColumns('report', context), context.format.region);
+      return append(writer.head + writer.rows(reportLines(record, history, context)));
+    }
+    case 'project':
+      return write(projectCsvColumns(context), [{ lines: (page) => projectLines(page, context) }]);
+    case 'billing': {
+      const { clientId, projectId } = records;
+      const parties = await db.read((sql) =>
+        sql.selectDistinct({ clientId, projectId }).from(records).where(inScope(request)),
+      );
+      return write(
+        jobCsvColumns('billing', context),
+        inPartyOrder(parties, context).map((party) => ({
+          // The plus keeps SQLite among the client's records, not all those without a project.
+          where: party.projectId
+            ? raw`${projectId} = ${party.projectId}`
+            : raw`${clientId} IS ${party.clientId} AND +${projectId} IS NULL`,
+          lines: (page) => billingLines(page, context),
+        })),
+      );
+    }
+    case 'mileage':
+      return write(
+        mileageCsvColumns(context),
+        plan.vehicleIds.map((id) => ({
+          where: hasRow(tripSegments, raw`+${tripSegments.vehicleId} IS ${id}`),
+          lines: (page) => mileageLines(page, id),
+        })),
+      );
+  }
+}

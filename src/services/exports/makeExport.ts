@@ -1,0 +1,50 @@
+import type { Wording } from '@/domain/exports/context';
+import { paperFor } from '@/domain/exports/pdf/paper';
+import type { ExportRequest } from '@/domain/exports/request';
+import { outbox } from '@/platform/outbox';
+import type { OutgoingFile } from '@/platform/outboxContract';
+import { printer } from '@/platform/printer';
+
+import type { Workspace } from '../workspace';
+import { writeCsv, type Step } from './csv';
+import { composeHtml } from './pdf';
+import { readPlan } from './plan';
+
+export interface ExportWatch {
+  /** From 0 to 1. */
+  onProgress?: (share: number) => void;
+  signal?: AbortSignal;
+}
+
+/** The screen gets a turn this often, to show progress and to take a tap on Cancel. */
+const TURN_MS = 50;
+
+function stepper({ onProgress, signal }: ExportWatch): Step {
+  let lastTurn = Date.now();
+  return async (done, total) => {
+    if (Date.now() - lastTurn >= TURN_MS) {
+      onProgress?.(done / total);
+      await new Promise((resolve) => setTimeout(resolve));
+      lastTurn = Date.now();
+    }
+    if (signal?.aborted) throw new Error('The export was cancelled.');
+  };
+}
+
+/** Makes the file and leaves it in the outbox. After a failure or cancellation nothing is left. */
+export async function makeExport(
+  workspace: Workspace,
+  request: ExportRequest,
+  wording: Wording,
+  watch: ExportWatch = {},
+): Promise<OutgoingFile> {
+  const plan = await workspace.db.read((sql) => readPlan(sql, request, wording));
+  const name = `${plan.stem}.${request.fileFormat}`;
+  const step = stepper(watch);
+  if (request.fileFormat === 'csv') {
+    const label = { name, mime: 'text/csv' };
+    return outbox.write(label, (append) => writeCsv(workspace, plan, append, step));
+  }
+  const paper = paperFor(wording.format.region);
+  return printer.toPdf(await composeHtml(workspace, plan, paper, step), paper, name);
+}

@@ -1,0 +1,106 @@
+import { and, eq, gt, isNull, lte, sql as raw, type SQL } from 'drizzle-orm';
+
+import type { Sql } from '@/db/database';
+import { expenses, materials, records, tripSegments } from '@/db/schema';
+import type { Day } from '@/domain/days';
+import { PRIVATE_CLIENT_ID } from '@/domain/directory';
+import type { ExportScope } from '@/domain/exports/request';
+import type { RecordSummary } from '@/domain/listing';
+import type { JobRecord } from '@/domain/record/types';
+
+import { matchesFilter, NEWEST_FIRST } from '../records/filters';
+import { readRecords } from '../records/read';
+import type { Workspace } from '../workspace';
+
+const PAGE_SIZE = 250;
+/** The picker of a single report offers this many. Filters reach the older ones. */
+const MOST_CHOICES = 200;
+
+type RowTable = typeof tripSegments | typeof materials | typeof expenses;
+
+export const hasRow = (table: RowTable, that: SQL = raw`1`): SQL =>
+  raw`EXISTS (SELECT 1 FROM ${table} WHERE ${table.recordId} = ${records.id} AND ${that})`;
+
+const IS_BILLABLE = raw`${records.clientId} IS NOT ${PRIVATE_CLIENT_ID} AND (${records.netMinutes} > 0
+  OR ${hasRow(materials)} OR ${hasRow(expenses)}
+  OR ${hasRow(tripSegments, eq(tripSegments.tripClass, 'business'))})`;
+
+/** The records that a document is made of. */
+export function inScope({ kind, filter, recordId }: ExportScope): SQL | undefined {
+  return and(
+    recordId ? eq(records.id, recordId) : matchesFilter(filter),
+    kind === 'mileage' ? hasRow(tripSegments) : isNull(records.voidedAt),
+    kind === 'billing' ? IS_BILLABLE : undefined,
+  );
+}
+
+export function countMatches({ db }: Workspace, scope: ExportScope): Promise<number> {
+  return db.read(async (sql) => sql.$count(records, inScope(scope)));
+}
+
+export type ReportChoice = Pick<RecordSummary, 'id' | 'date' | 'clientId' | 'headline' | 'status'>;
+
+/** Newest first. */
+export function listReportChoices({ db }: Workspace, scope: ExportScope): Promise<ReportChoice[]> {
+  const { id, date, clientId, headline, status } = records;
+  return db.read((sql) =>
+    sql
+      .select({ id, date, clientId, headline, status })
+      .from(records)
+      .where(inScope(scope))
+      .orderBy(...NEWEST_FIRST)
+      .limit(MOST_CHOICES),
+  );
+}
+
+/** Oldest first. */
+export async function readMatches(sql: Sql, where: SQL | undefined): Promise<JobRecord[]> {
+  const found = await sql
+    .select({ id: records.id })
+    .from(records)
+    .where(where)
+    .orderBy(records.date, records.createdAt);
+  const ids = found.map(({ id }) => id);
+  return ids.length > 0 ? readRecords(sql, ids) : [];
+}
+
+/**
+ * Hands over the matching records oldest first, in pages of whole days, so that a day's segments
+ * can be put in order. Other jobs reach the database between the pages.
+ */
+export async function forEachPage(
+  { db }: Workspace,
+  scope: ExportScope,
+  part: SQL | undefined,
+  visit: (page: JobRecord[]) => Promise<void>,
+): Promise<void> {
+  // SQLite walks an index between one pair of bounds only, so a page's own replace the filter's.
+  const between = (after: Day | null, last: Day | undefined): SQL | undefined => {
+    const { from, to } = scope.filter;
+    const filter = { ...scope.filter, from: after ? undefined : from, to: last ? undefined : to };
+    return and(
+      inScope({ ...scope, filter }),
+      part,
+      after ? gt(records.date, after) : undefined,
+      last ? lte(records.date, last) : undefined,
+    );
+  };
+  const readAfter = (after: Day | null): Promise<{ page: JobRecord[]; last?: Day }> =>
+    db.read(async (sql) => {
+      const [end] = await sql
+        .select({ date: records.date })
+        .from(records)
+        .where(between(after, undefined))
+        .orderBy(records.date)
+        .limit(1)
+        .offset(PAGE_SIZE - 1);
+      return { page: await readMatches(sql, between(after, end?.date)), last: end?.date };
+    });
+
+  let after: Day | null = null;
+  do {
+    const { page, last } = await readAfter(after);
+    await visit(page);
+    after = last ?? null;
+  } while (after);
+}
