@@ -5,9 +5,8 @@ import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
 import { LANGUAGES } from '@/domain/settings';
-import { CompanySettings } from '@/features/Exports/components/CompanySettings';
-import { ProSettings } from '@/features/Pro/components/ProSettings';
 import { BackupSettings } from '@/features/Backup/components/BackupSettings';
+import { CompanySettings } from '@/features/Exports/components/CompanySettings';
 import { ProSettings } from '@/features/Pro/components/ProSettings';
 
 import { AppLockSetting } from '../components/AppLockSetting';
@@ -27,7 +26,6 @@ export function SettingsScreen(): ReactElement {
       <FormScroll>
         <RecordingSettings />
         <CompanySettings />
-        <ProSettings />
         <BackupSettings />
         <ProSettings />
         <SettingsGroup title={t('settings.app')}>
