@@ -1,4 +1,18 @@
-import { and, asc, desc, eq, gt, gte, isNull, lt, ne, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  between,
+  desc,
+  eq,
+  gt,
+  gte,
+  isNull,
+  lt,
+  ne,
+  or,
+  sql as raw,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { Sql } from '@/db/database';
 import { corrections, records, tripSegments } from '@/db/schema';
@@ -51,13 +65,21 @@ export async function readPrevious(
   return readDrives(sql, vehicle.id, earlier, { direction: desc, limit: 1 });
 }
 
-/** The reasons for a vehicle's gaps and the segments taken out of its logbook, oldest first. */
-export async function readNotes(sql: Sql, vehicleId: string): Promise<Correction[]> {
+/** Oldest first: a vehicle's withdrawn segments, and the reasons for gaps near these start readings. */
+export async function readNotes(
+  sql: Sql,
+  vehicleId: string,
+  starts: readonly (number | null)[],
+): Promise<Correction[]> {
+  // Reasons pile up with the years, so those of other readings stay in the database.
+  const sorted = starts.filter((start) => start !== null).sort((a, b) => a - b);
+  const found = raw`json_extract(${corrections.newValue}, '$[0].reading')`;
+  const isNear = between(found, sorted[0] ?? null, sorted.at(-1) ?? null);
   const rows = await sql
     .select()
     .from(corrections)
-    .where(and(eq(corrections.entityId, vehicleId), ne(corrections.kind, 'edit')))
-    .orderBy(corrections.at, corrections.seq);
+    .where(and(eq(corrections.entityId, vehicleId), or(eq(corrections.kind, 'remove'), isNear)))
+    .orderBy(raw`rowid`);
   return rows.map(toCorrection);
 }
 
@@ -77,9 +99,13 @@ export async function readChainProblems(
       ...(await readDrives(sql, vehicle.id, and(others, eq(date, record.date)))),
       ...(await readDrives(sql, vehicle.id, and(others, gt(date, record.date)), { limit: 1 })),
     ];
-    // The reasons grow with the years, so they are read only when there is something to explain.
-    if (chainProblems(record, { vehicle, drives, notes: [] }).length === 0) continue;
-    const notes = await readNotes(sql, vehicle.id);
+    const breaks = chainProblems(record, { vehicle, drives, notes: [] });
+    if (breaks.length === 0) continue;
+    const notes = await readNotes(
+      sql,
+      vehicle.id,
+      breaks.map(({ gap }) => gap?.found ?? null),
+    );
     problems.push(...chainProblems(record, { vehicle, drives, notes }));
   }
   return problems;

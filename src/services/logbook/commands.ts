@@ -31,7 +31,7 @@ export function explainGap(
 ): Promise<void> {
   return db.write(async (sql) => {
     if ((await readVehicle(sql, vehicleId)).mode !== 'strict') throw new Refusal('notStrict');
-    if (reasonFor(gap, await readNotes(sql, vehicleId))) return;
+    if (reasonFor(gap, await readNotes(sql, vehicleId, [gap.found]))) return;
     await appendHistory(sql, {
       recordId: null,
       changes: [gapNote(vehicleId, gap)],

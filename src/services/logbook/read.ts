@@ -45,15 +45,20 @@ export async function readLogbook(sql: Sql, query: LogbookQuery): Promise<Logboo
       ),
     )
     .orderBy(raw`rowid`);
+  const drives = await readDrives(sql, vehicle.id, inRange);
   const months = between(periodLocks.month, monthOf(range.from), monthOf(range.to));
 
   return assembleLogbook({
     vehicle,
     range,
-    drives: await readDrives(sql, vehicle.id, inRange),
+    drives,
     previous: await readPrevious(sql, vehicle, range.from),
     corrections: history.map(toCorrection),
-    notes: await readNotes(sql, vehicle.id),
+    notes: await readNotes(
+      sql,
+      vehicle.id,
+      drives.map(({ segment }) => segment.odoStart),
+    ),
     locks: await sql
       .select()
       .from(periodLocks)
