@@ -11,8 +11,10 @@ const BARE_CANVAS = `
   }
   .m-signature-pad--footer, img { display: none; }`;
 
-function bytesOf(dataUri: string): Uint8Array {
-  return Uint8Array.from(atob(dataUri.slice(dataUri.indexOf(',') + 1)), (c) => c.charCodeAt(0));
+/** Ink too faint to see is trimmed to nothing, which the library reports as "data:,". */
+function bytesOf(dataUri: string): Uint8Array | null {
+  const base64 = dataUri.slice(dataUri.indexOf(',') + 1);
+  return base64 ? Uint8Array.from(atob(base64), (c) => c.charCodeAt(0)) : null;
 }
 
 export function SignaturePad({

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
@@ -9,38 +9,47 @@ import { PillButton } from '../atoms/PillButton';
 import type { ClockPickerProps } from './clockPickerProps';
 import { Sheet } from './Sheet';
 
-/** The system's time picker: a dialog on Android, and wheels in a sheet on iOS. */
-export function ClockPicker({ title, initial, onChoose, onClose }: ClockPickerProps): ReactElement {
-  const { t } = useTranslation();
-  const { hour12 } = useFormat().region;
-  // Any date serves, as long as no clock changes on it.
-  const [time, setTime] = useState(() => new Date(2001, 0, 10, 0, initial));
-  const choose = (chosen: Date): void => {
-    onClose();
-    onChoose(chosen.getHours() * 60 + chosen.getMinutes());
-  };
+interface SystemPickerProps extends Pick<ClockPickerProps, 'title' | 'onClose'> {
+  initial: Date;
+  onChoose: (time: Date) => void;
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="time"
-        value={time}
-        is24Hour={!hour12}
-        onValueChange={(_event, chosen) => choose(chosen)}
-        onDismiss={onClose}
-      />
-    );
-  }
+/** Opened once, by hand. The library's component would reset the dial whenever the form redraws. */
+function ClockDialog({ initial, onChoose, onClose }: SystemPickerProps): null {
+  const { hour12 } = useFormat().region;
+  const choose = useEffectEvent(onChoose);
+  const close = useEffectEvent(onClose);
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: initial,
+      is24Hour: !hour12,
+      onValueChange: (_event, chosen) => choose(chosen),
+      onDismiss: () => close(),
+      onError: () => close(),
+    }),
+  );
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss('time').catch(() => undefined);
+  }, []);
+  return null;
+}
+
+function ClockWheels({ title, initial, onChoose, onClose }: SystemPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [time, setTime] = useState(initial);
   return (
     <Sheet
       title={title}
       onClose={onClose}
       actions={
-        <PillButton className="grow" label={t('common.done')} onPress={() => choose(time)} />
+        <PillButton className="grow" label={t('common.done')} onPress={() => onChoose(time)} />
       }
     >
       <View className="items-center">
         <DateTimePicker
+          testID="clock-wheels"
           mode="time"
           display="spinner"
           themeVariant="light"
@@ -49,5 +58,22 @@ export function ClockPicker({ title, initial, onChoose, onClose }: ClockPickerPr
         />
       </View>
     </Sheet>
+  );
+}
+
+/** The system's time picker: a dialog on Android, and wheels in a sheet on iOS. */
+export function ClockPicker({ title, initial, onChoose, onClose }: ClockPickerProps): ReactElement {
+  const SystemPicker = Platform.OS === 'android' ? ClockDialog : ClockWheels;
+  return (
+    <SystemPicker
+      title={title}
+      // Any date serves, as long as no clock changes on it.
+      initial={new Date(2001, 0, 10, 0, initial)}
+      onChoose={(time) => {
+        onClose();
+        onChoose(time.getHours() * 60 + time.getMinutes());
+      }}
+      onClose={onClose}
+    />
   );
 }
