@@ -1,5 +1,7 @@
 /** Image files made on the spot, in the form that Playwright's file chooser takes. */
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
+
+import { button } from './steps';
 
 export const GPS_MARKER = 'GPS-DATUM-MARKER';
 
@@ -38,4 +40,13 @@ export async function sidewaysPhoto(page: Page) {
   ]);
   const start = Buffer.from([0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2]);
   return { ...photo, buffer: Buffer.concat([start, exif, photo.buffer.subarray(2)]) };
+}
+
+type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
+
+/** Starts in the open sheet that offers Camera and Gallery. */
+export async function chooseFromGallery(page: Page, files: ChosenFiles) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Gallery').tap();
+  await (await chooser).setFiles(files);
 }

@@ -7,6 +7,9 @@ export const media = bilingual(
     camera: 'Camera',
     gallery: 'Gallery',
     photo: 'Photo {{number}}',
+    photosHelp: 'Show the job before and after. Photos are stored without their location.',
+    previous: 'Previous photo',
+    next: 'Next photo',
     adding: 'Encrypting {{done}} of {{total}}…',
     denied: {
       camera:
@@ -15,7 +18,7 @@ export const media = bilingual(
     },
     openSettings: 'Open settings',
     notAnImage: '{{name}} is not an image.',
-    tooLarge: '{{name}} is larger than 50 MB.',
+    tooLarge: '{{name}} is larger than {{limit}} MB.',
     unnamedFile: 'A file',
     pickFailed: 'The image could not be fetched. Check that there is free storage.',
     damaged: 'Image damaged',
@@ -37,6 +40,10 @@ export const media = bilingual(
     camera: 'Kamera',
     gallery: 'Galerie',
     photo: 'Foto {{number}}',
+    photosHelp:
+      'Zeigen Sie den Zustand vorher und nachher. Fotos werden ohne Standort gespeichert.',
+    previous: 'Vorheriges Foto',
+    next: 'Nächstes Foto',
     adding: 'Verschlüssele {{done}} von {{total}}…',
     denied: {
       camera:
@@ -45,7 +52,7 @@ export const media = bilingual(
     },
     openSettings: 'Einstellungen öffnen',
     notAnImage: '{{name}} ist kein Bild.',
-    tooLarge: '{{name}} ist größer als 50 MB.',
+    tooLarge: '{{name}} ist größer als {{limit}} MB.',
     unnamedFile: 'Eine Datei',
     pickFailed: 'Das Bild ließ sich nicht laden. Bitte den freien Speicher prüfen.',
     damaged: 'Bild beschädigt',

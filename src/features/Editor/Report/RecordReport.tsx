@@ -31,14 +31,20 @@ import {
 import { SignatureBlock } from './SignatureBlock';
 
 function Gallery({ images }: { images: { image: Attachment; label: string }[] }): ReactElement {
-  const [open, setOpen] = useState<(typeof images)[number] | null>(null);
+  const [index, setIndex] = useState(-1);
+  const open = images[index];
   return (
     <TileGrid>
-      {images.map((item) => (
-        <ImageTile key={item.image.id} {...item} onPress={() => setOpen(item)} />
+      {images.map((item, place) => (
+        <ImageTile key={item.image.id} {...item} onPress={() => setIndex(place)} />
       ))}
       {open && (
-        <ImageViewer image={open.image} title={open.label} onClose={() => setOpen(null)}>
+        <ImageViewer
+          image={open.image}
+          title={open.label}
+          series={{ index, count: images.length, show: setIndex }}
+          onClose={() => setIndex(-1)}
+        >
           {open.image.caption !== '' && <Txt>{open.image.caption}</Txt>}
         </ImageViewer>
       )}

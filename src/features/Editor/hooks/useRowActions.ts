@@ -6,6 +6,7 @@ import { removeRow, restoreRow } from '@/domain/record/rows';
 import type { JobRecord, RowList } from '@/domain/record/types';
 import { newId } from '@/platform/ids';
 import type { Clock } from '@/services/workspace';
+import type { RecordEdit } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { undoRemoval } from '@/store/recordCommands';
 
@@ -23,27 +24,38 @@ export function useAddRow(section: RowSection): (add: AddRow, field?: FieldName)
   };
 }
 
-/** Removes a row and offers Undo. */
-export function useRemoveRow(): (list: RowList, rowId: string) => Promise<boolean> {
+type Restore = (record: JobRecord, earlier: JobRecord) => JobRecord;
+
+/** Removes something and offers Undo, which also works after the editor was left. */
+export function useRemoval(): (remove: RecordEdit, restore: Restore) => Promise<boolean> {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const { attempt, notify } = useFeedback();
   const dispatch = useAppDispatch();
 
-  return async (list, rowId) => {
+  return async (remove, restore) => {
     const states: JobRecord[] = [];
-    const isRemoved = await edit((record) => {
+    const isRemoved = await edit((record, clock) => {
       states.push(record);
-      return removeRow(record, list, rowId);
+      return remove(record, clock);
     });
     const earlier = states.at(-1);
     if (!isRemoved || !earlier) return false;
     const undo = (): unknown =>
-      dispatch(undoRemoval(earlier, (record) => restoreRow(record, earlier, list, rowId)));
+      dispatch(undoRemoval(earlier, (record) => restore(record, earlier)));
     notify({
       text: t('editor.removed'),
       action: { label: t('common.undo'), run: () => attempt(undo) },
     });
     return true;
   };
+}
+
+export function useRemoveRow(): (list: RowList, rowId: string) => Promise<boolean> {
+  const remove = useRemoval();
+  return (list, rowId) =>
+    remove(
+      (record) => removeRow(record, list, rowId),
+      (record, earlier) => restoreRow(record, earlier, list, rowId),
+    );
 }

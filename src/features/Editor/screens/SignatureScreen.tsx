@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
@@ -11,10 +11,12 @@ import { Field, FieldError } from '@/components/molecules/Field';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
+import { useFormat } from '@/context/format';
 import { withoutEmptyRows } from '@/domain/record/rows';
 import { sign } from '@/domain/record/signing';
+import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
-import { isBlank } from '@/domain/text';
+import { isBlank, joined } from '@/domain/text';
 import type { SignaturePadHandle } from '@/platform/contracts';
 import { newId } from '@/platform/ids';
 import { SignaturePad } from '@/platform/SignaturePad';
@@ -26,11 +28,30 @@ import { sealImage } from '@/store/images';
 import { useHeldRecord } from '../hooks/useHeldRecord';
 import { JobHeading, MaterialsSection, WorkSection } from '../Report/ReportSections';
 
+const PAD_SHARE_OF_WINDOW = 0.28;
+
+/** The details may need scrolling, so the figures that are signed for stand at the top as well. */
+function KeyFigures({ record }: { record: JobRecord }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { minutes, materials } = recordTotals(record);
+  if (record.materials.length === 0) return null;
+  return (
+    <Txt variant="strong" color="navy">
+      {joined(
+        record.times.length > 0 && format.hours(minutes),
+        `${t('editor.section.materials')} ${format.money(materials, record.currency)}`,
+      )}
+    </Txt>
+  );
+}
+
 function SigningForm({ record }: { record: JobRecord }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { attempt } = useFeedback();
+  const padHeight = useWindowDimensions().height * PAD_SHARE_OF_WINDOW;
   const pad = useRef<SignaturePadHandle>(null);
   const { id: recordId, clientId, projectId } = record;
   const lastSigner = useClientHabitsQuery(clientId ? { recordId, clientId, projectId } : skipToken)
@@ -55,13 +76,16 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
   const clear = (): void => {
     pad.current?.clear();
     setHasInk(false);
+    setLacks({ ...lacks, ink: false });
   };
 
   return (
     <>
       <View className="flex-1">
         <FormScroll forReading>
-          <JobHeading record={record} />
+          <JobHeading record={record}>
+            <KeyFigures record={record} />
+          </JobHeading>
           <WorkSection record={record} />
           <MaterialsSection record={record} />
         </FormScroll>
@@ -74,7 +98,10 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
           onChangeText={setTypedName}
           error={lacks.name && isBlank(signerName) ? t('refusal.nameNeeded') : undefined}
         />
-        <View className="h-44 shrink overflow-hidden rounded-field border-2 border-dashed border-muted">
+        <View
+          className="shrink overflow-hidden rounded-field border-2 border-dashed border-muted"
+          style={{ height: padHeight }}
+        >
           <SignaturePad
             ref={pad}
             accessibilityLabel={t('media.signHere')}
@@ -85,8 +112,11 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
           />
           {!hasInk && (
             <View className="absolute inset-0 items-center justify-center" pointerEvents="none">
-              <Txt color="muted">{t('media.signHere')}</Txt>
-              <FieldError text={lacks.ink ? t('media.padEmpty') : undefined} />
+              {lacks.ink ? (
+                <FieldError text={t('media.padEmpty')} />
+              ) : (
+                <Txt color="muted">{t('media.signHere')}</Txt>
+              )}
             </View>
           )}
         </View>
@@ -106,7 +136,10 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
 /** Made to be handed to the customer: it shows this job, and nothing else. */
 export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>): ReactElement {
   const { t } = useTranslation();
+  const { dismissNotice } = useFeedback();
   const open = useHeldRecord(params.id);
+  // A notice that is still up would lie on the pad, and its Undo is not for the customer.
+  useEffect(() => dismissNotice(), [dismissNotice]);
   return (
     <Page>
       <TopBar title={t('media.signTitle')} />

@@ -13,11 +13,39 @@ import type { StoredImage } from '@/services/attachments';
 
 import { SealedImage } from './SealedImage';
 
+/** An image's place among several, and how to show another of them. */
+interface Series {
+  index: number;
+  count: number;
+  show: (index: number) => void;
+}
+
+function SeriesButtons({ index, count, show }: Series): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <GlyphButton
+        icon="chevron-left"
+        label={t('media.previous')}
+        disabled={index === 0}
+        onPress={() => show(index - 1)}
+      />
+      <GlyphButton
+        icon="chevron-right"
+        label={t('media.next')}
+        disabled={index === count - 1}
+        onPress={() => show(index + 1)}
+      />
+    </>
+  );
+}
+
 interface ImageViewerProps extends PropsWithChildren {
   image: StoredImage;
   title: string;
   onClose: () => void;
   onRemove?: () => unknown;
+  series?: Series;
 }
 
 /** An image on the whole screen. Its children, such as a caption, stand beneath it. */
@@ -26,6 +54,7 @@ export function ImageViewer({
   title,
   onClose,
   onRemove,
+  series,
   children,
 }: ImageViewerProps): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +80,7 @@ export function ImageViewer({
                 onPress={onRemove}
               />
             )}
+            {series && series.count > 1 && <SeriesButtons {...series} />}
             <PillButton className="grow" label={t('common.done')} onPress={onClose} />
           </ActionBar>
         </View>

@@ -41,20 +41,50 @@ export function ImageTile({
   );
 }
 
-export function DashedTile({
+/** One image in a form, such as a receipt. */
+export function ImageRow({
+  image,
   label,
   onPress,
-  isWide,
-}: TileProps & { isWide?: boolean }): ReactElement {
+}: TileProps & { image: Attachment }): ReactElement {
   return (
-    <Tappable className={isWide ? 'w-full' : 'w-1/3 p-1'} onPress={onPress}>
-      <View
-        className={`items-center justify-center gap-1.5 rounded-card border-2 border-dashed border-muted bg-white p-2 ${isWide ? 'min-h-field flex-row' : 'aspect-square'}`}
-      >
-        <Glyph name="camera-plus-outline" size={28} />
-        <Txt variant="control" color="navy" className="text-center">
+    <Tappable
+      aria-label={label}
+      className="flex-row items-center gap-3 overflow-hidden rounded-field border border-muted bg-white pr-3"
+      onPress={onPress}
+    >
+      <View className="h-20 w-20">
+        <SealedImage image={image} size="thumbnail" label={label} />
+      </View>
+      <Txt className="flex-1">{label}</Txt>
+      <Glyph name="chevron-right" color="muted" />
+    </Tappable>
+  );
+}
+
+const DASHED =
+  'items-center justify-center gap-1.5 rounded-card border-2 border-dashed border-muted bg-white';
+
+interface DashedTileProps extends TileProps {
+  isWide?: boolean;
+  /** Makes a wide tile stand in for an empty grid. */
+  help?: string;
+}
+
+export function DashedTile({ label, onPress, isWide, help }: DashedTileProps): ReactElement {
+  const wideShape = help ? 'px-6 py-10' : 'min-h-field flex-row p-2';
+  return (
+    <Tappable aria-label={label} className={isWide ? 'w-full' : 'w-1/3 p-1'} onPress={onPress}>
+      <View className={`${DASHED} ${isWide ? wideShape : 'aspect-square p-1'}`}>
+        <Glyph name="camera-plus-outline" size={help ? 40 : 28} />
+        <Txt variant={help ? 'strong' : 'control'} color="navy" className="text-center">
           {label}
         </Txt>
+        {!!help && (
+          <Txt variant="detail" className="text-center">
+            {help}
+          </Txt>
+        )}
       </View>
     </Tappable>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LIMITS } from '@/domain/limits';
 import type { PickRequest, PreparedImage } from '@/platform/contracts';
 import { imageSource } from '@/platform/imageSource';
 
@@ -33,7 +34,13 @@ export function useImagePick(
       .pick({ ...request, from }, async ({ image, refusal, name, index, count }) => {
         setProgress(t('media.adding', { done: index + 1, total: count }));
         if (image) await receive(image);
-        else complain(t(`media.${refusal}`, { name: name ?? t('media.unnamedFile') }));
+        else
+          complain(
+            t(`media.${refusal}`, {
+              name: name ?? t('media.unnamedFile'),
+              limit: LIMITS.pickedImageMegabytes,
+            }),
+          );
       })
       .catch(() => complain(t('media.pickFailed')));
     setProgress(null);

@@ -69,12 +69,16 @@ export function PhotosPane(): ReactElement {
   return (
     <FormScroll>
       <PickMessages picker={picker} />
-      <TileGrid>
-        <DashedTile label={t('media.addPhoto')} onPress={add} />
-        {photos.map((photo, index) => (
-          <PhotoTile key={photo.id} photo={photo} number={index + 1} onOpen={setOpenId} />
-        ))}
-      </TileGrid>
+      {photos.length === 0 ? (
+        <DashedTile isWide label={t('media.addPhoto')} help={t('media.photosHelp')} onPress={add} />
+      ) : (
+        <TileGrid>
+          <DashedTile label={t('media.addPhoto')} onPress={add} />
+          {photos.map((photo, index) => (
+            <PhotoTile key={photo.id} photo={photo} number={index + 1} onOpen={setOpenId} />
+          ))}
+        </TileGrid>
+      )}
       {isChoosing && (
         <ImageSourceSheet
           title={t('media.addPhoto')}
@@ -86,13 +90,18 @@ export function PhotosPane(): ReactElement {
         <ImageViewer
           image={open}
           title={t('media.photo', { number: photos.indexOf(open) + 1 })}
+          series={{
+            index: photos.indexOf(open),
+            count: photos.length,
+            show: (index) => setOpenId(photos[index]?.id ?? null),
+          }}
           onClose={() => setOpenId(null)}
           onRemove={() => {
             setOpenId(null);
             return remove('attachments', open.id);
           }}
         >
-          <CaptionField photoId={open.id} />
+          <CaptionField key={open.id} photoId={open.id} />
         </ImageViewer>
       )}
     </FormScroll>

@@ -8,11 +8,12 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { useFeedback } from '@/context/feedback';
-import { problemsBeforeSigning, withoutSignature, withSignature } from '@/domain/record/signing';
 import { byId } from '@/domain/directory';
+import { problemsBeforeSigning, withoutSignature, withSignature } from '@/domain/record/signing';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useProblemText } from '../../hooks/useProblemText';
+import { useRemoval } from '../../hooks/useRowActions';
 import { SignatureBlock } from '../../Report/SignatureBlock';
 
 export function SignaturePane(): ReactElement {
@@ -20,7 +21,8 @@ export function SignaturePane(): ReactElement {
   const navigation = useNavigation();
   const { notify } = useFeedback();
   const record = useRecord();
-  const { edit, goTo } = useEditor();
+  const { goTo } = useEditor();
+  const removeWithUndo = useRemoval();
   const text = useProblemText(record);
   const { signature } = record;
   const drawing = byId(record.attachments, signature?.attachmentId);
@@ -45,16 +47,8 @@ export function SignaturePane(): ReactElement {
       </FormScroll>
     );
   }
-  const remove = async (): Promise<void> => {
-    if (!(await edit(withoutSignature))) return;
-    notify({
-      text: t('editor.removed'),
-      action: {
-        label: t('common.undo'),
-        run: () => edit((draft) => withSignature(draft, signature, drawing)),
-      },
-    });
-  };
+  const remove = (): Promise<boolean> =>
+    removeWithUndo(withoutSignature, (draft) => withSignature(draft, signature, drawing));
   return (
     <FormScroll>
       <Card className="p-4">

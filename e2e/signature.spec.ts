@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import {
+  addClientInRecord,
+  addTimeEntry,
+  button,
+  drawSignature,
+  field,
+  getStarted,
+  newRecord,
+  sign,
+  tab,
+} from './support/steps';
+
+async function startReport(page: Page) {
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await addClientInRecord(page, 'Müller Bau');
+  await addTimeEntry(page, '8', '1230', '30');
+}
+
+test('the customer sees the job, and an empty name or pad is refused', async ({ page }) => {
+  await startReport(page);
+  await tab(page, 'Materials').tap();
+  await button(page, 'Add material').tap();
+  await field(page, 'Material').fill('Cable');
+  await field(page, 'Quantity').fill('2');
+  await field(page, 'Unit price').fill('5');
+  await button(page, 'Done').tap();
+  await tab(page, 'Signature').tap();
+  await button(page, 'Get signature').tap();
+  await expect(page.getByText('4.00 h · Materials €10.00')).toBeInViewport();
+
+  await drawSignature(page);
+  await field(page, "Signer's name").fill('  ');
+  await button(page, 'Accept').tap();
+  await expect(page.getByRole('alert')).toHaveText(['Enter a name.']);
+  await field(page, "Signer's name").fill('Site manager');
+  await button(page, 'Clear').tap();
+  await button(page, 'Accept').tap();
+  await expect(page.getByRole('alert')).toHaveText(['Please sign in the box.']);
+  await button(page, 'Back').tap();
+  await expect(page.getByText('Not signed yet')).toBeVisible();
+});
+
+test('a returning customer signs in three taps, and another never sees the name', async ({
+  page,
+}) => {
+  await startReport(page);
+  await tab(page, 'Signature').tap();
+  await sign(page, 'Site manager');
+  await button(page, 'Sign again').waitFor();
+  await button(page, 'Back').tap();
+  await newRecord(page, 'Work report');
+
+  await tab(page, 'Signature').tap();
+  await button(page, 'Get signature').tap();
+  await expect(field(page, "Signer's name")).toHaveValue('Site manager');
+  await drawSignature(page);
+  await button(page, 'Accept').tap();
+  await expect(page.getByAltText('Signature of Site manager')).toBeAttached();
+
+  await button(page, 'Back').tap();
+  await button(page, 'Clients').tap();
+  await button(page, 'Add client').tap();
+  await field(page, 'Client name').fill('Nowak');
+  await button(page, 'Save').tap();
+  await button(page, 'Add project').waitFor();
+  await page.reload();
+  await newRecord(page, 'Work report');
+  await button(page, 'Choose client').tap();
+  await page.getByRole('dialog').getByText('Nowak').tap();
+  await tab(page, 'Signature').tap();
+  await button(page, 'Get signature').tap();
+  await expect(field(page, "Signer's name")).toHaveValue('');
+  await expect(page.getByText(/Müller|Site manager/).filter({ visible: true })).toHaveCount(0);
+});
+
+test('Undo brings a signature back after leaving the editor, but never lies on the pad', async ({
+  page,
+}) => {
+  await startReport(page);
+  await tab(page, 'Signature').tap();
+  await sign(page, 'Site manager');
+  await button(page, 'Remove').tap();
+  await button(page, 'Back').tap();
+  await button(page, 'Undo').tap();
+  await page.getByTestId('record-row').tap();
+  await tab(page, 'Signature').tap();
+  await expect(page.getByAltText('Signature of Site manager')).toBeAttached();
+
+  await button(page, 'Remove').tap();
+  await button(page, 'Undo').waitFor();
+  await button(page, 'Get signature').tap();
+  await button(page, 'Accept').waitFor();
+  expect(await button(page, 'Undo').count()).toBe(0);
+});
