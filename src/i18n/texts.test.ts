@@ -19,6 +19,9 @@ const textsIn = (language: 'en' | 'de') =>
   new Map(Object.entries(texts).flatMap(([name, both]) => flattened(name, both[language])));
 const [english, german] = [textsIn('en'), textsIn('de')];
 const keys = new Set([...english.keys()].map((key) => key.replace(/_(one|other)$/, '')));
+/** A whole group may be fetched at once. */
+const withGroups = (key: string) => [key, key.slice(0, key.lastIndexOf('.'))];
+const asked = new Set(captured(allCode, /\bt\(\s*'([^']+)'/g));
 
 test('every file of texts is in use', () => {
   const names = readdirSync(join(__dirname, 'texts')).map((file) => file.replace('.ts', ''));
@@ -49,9 +52,9 @@ test('no English phrase stands in for a German one', () => {
 });
 
 test('every text that the code asks for exists', () => {
-  const asked = captured(allCode, /\bt\(\s*'([^']+)'/g);
-  expect(asked.length).toBeGreaterThan(100);
-  expect(asked.filter((key) => !keys.has(key))).toEqual([]);
+  const known = new Set([...keys].flatMap(withGroups));
+  expect(asked.size).toBeGreaterThan(100);
+  expect([...asked].filter((key) => !known.has(key))).toEqual([]);
 });
 
 test('every text is asked for', () => {
@@ -62,6 +65,7 @@ test('every text is asked for', () => {
   );
   const isUsed = (key: string) =>
     allCode.includes(`'${key}'`) ||
+    withGroups(key).some((name) => asked.has(name)) ||
     templates.some((template) =>
       template
         .exec(key)

@@ -49,7 +49,6 @@ export const editor = bilingual(
     signedTitle: 'Change what was signed?',
     signedMessage:
       '{{name}} has signed this. The record will say “Changed after signing” until it is signed again.',
-    finalizedAt: 'Finalized {{time}}',
   },
   {
     section: {
@@ -99,6 +98,5 @@ export const editor = bilingual(
     signedTitle: 'Unterschriebenes ändern?',
     signedMessage:
       '{{name}} hat das unterschrieben. Bis zu einer neuen Unterschrift steht im Eintrag „Nach Unterschrift geändert“.',
-    finalizedAt: 'Abgeschlossen am {{time}}',
   },
 );

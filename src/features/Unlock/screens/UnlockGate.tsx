@@ -20,11 +20,14 @@ function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
   const { i18n } = useTranslation();
   const { data: settings } = useSettingsQuery();
   const language = settings?.locale ?? deviceLanguage();
-  const isLockOn = settings?.appLock ?? false;
+  // Settings that are being read again say nothing about the lock, least of all that it is off.
+  const isLockOn = settings === null ? false : settings?.appLock;
   const reportLockSetting = useReportLockSetting();
 
   // Before the first paint, so that no record is ever seen ahead of the lock.
-  useLayoutEffect(() => reportLockSetting(isLockOn), [isLockOn, reportLockSetting]);
+  useLayoutEffect(() => {
+    if (isLockOn !== undefined) reportLockSetting(isLockOn);
+  }, [isLockOn, reportLockSetting]);
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
