@@ -10,6 +10,7 @@ import { inbox } from '@/platform/inbox';
 import { loadImage } from '@/services/attachments';
 import { createBackup } from '@/services/backup/create';
 import { stageRestore } from '@/services/backup/restore';
+import { loadSettings } from '@/services/settings';
 import type { Workspace } from '@/services/workspace';
 
 import { chooseDocumentNext, deviceFolder } from './device';
@@ -34,7 +35,9 @@ export async function stage(current: Workspace | null, bytes: Uint8Array, passwo
 }
 
 export async function restore(current: Workspace | null, bytes: Uint8Array, password = PASSWORD) {
-  await (await stage(current, bytes, password)).switchOver();
+  await (
+    await stage(current, bytes, password)
+  ).switchOver(current && (await loadSettings(current)));
   return reopenWorkspace();
 }
 

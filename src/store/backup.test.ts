@@ -4,11 +4,13 @@ import { fileURLToPath } from 'node:url';
 import { FIRST_HOME_VIEW } from '@/domain/homeView';
 import * as backups from '@/services/backup/create';
 import { loadRecord } from '@/services/records/read';
+import { loadSettings } from '@/services/settings';
 
 import { backupOf, FEW_ROUNDS, PASSWORD, picked, restore, UNWATCHED } from '../../test/backups';
 import { fillDisk } from '../../test/device';
 import { addClient, closeWorkspace, freshWorkspace } from '../../test/workspace';
 import { directoryApi } from './api/directory';
+import { settingsApi } from './api/settings';
 import { backUp } from './backup';
 import type { AppStore, AppThunk, StoreTools } from './createStore';
 import { applyEdit, beginRecord, currentRecord } from './editing';
@@ -32,6 +34,9 @@ async function unsavedDraft(store: AppStore) {
   return id;
 }
 
+// They run by themselves, and those that a store leaves can be cleared.
+jest.useFakeTimers({ advanceTimers: 1, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
 let store: AppStore;
 
 beforeEach(async () => {
@@ -51,8 +56,7 @@ afterEach(async () => {
   const { drafts, workspace } = store.dispatch(readTools);
   await drafts.forgetAll();
   await workspace.db.close();
-  // The store tells its listeners in the next frame.
-  await new Promise(requestAnimationFrame);
+  jest.clearAllTimers();
 });
 
 it('stores a waiting draft before it makes the backup', async () => {
@@ -85,6 +89,14 @@ it('lets no draft, cache or filter outlive a restore', async () => {
   expect(store.getState().openRecords).toEqual({});
   const { data } = directoryApi.endpoints.directory.select()(store.getState());
   expect(data?.clients.map(({ builtIn }) => builtIn)).toEqual([true]);
+});
+
+it('keeps an app lock that was turned on after the backup', async () => {
+  const file = await picked(await backupOf(store.dispatch(readTools).workspace));
+  await store.dispatch(settingsApi.endpoints.changeSettings.initiate({ appLock: true }));
+  const staged = await openBackup(store, file, PASSWORD, UNWATCHED);
+  store = (await launchRestored(store, staged)) as AppStore;
+  expect(await loadSettings(store.dispatch(readTools).workspace)).toMatchObject({ appLock: true });
 });
 
 it('goes on with the old data when the switch fails', async () => {

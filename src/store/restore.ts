@@ -4,6 +4,7 @@ import { inbox } from '@/platform/inbox';
 import type { IncomingFile } from '@/platform/inboxContract';
 import { checkBackup, stageRestore, type StagedRestore } from '@/services/backup/restore';
 
+import { settingsApi } from './api/settings';
 import type { AppStore, AppThunk, StoreTools } from './createStore';
 import { forgetHomeView } from './homeView';
 import { launch, type Obstacle } from './launch';
@@ -46,7 +47,9 @@ export async function launchRestored(
 ): Promise<AppStore | Obstacle> {
   // First, so that an interruption never leaves the new data behind a filter made for the old.
   await forgetHomeView();
-  await staged.switchOver();
+  // From memory, since a damaged database answers nothing more.
+  const settings = store && settingsApi.endpoints.settings.select()(store.getState()).data;
+  await staged.switchOver(settings ?? null);
   const old = store?.dispatch(readTools);
   await old?.drafts.forgetAll();
   await old?.workspace.db.close().catch(() => undefined);

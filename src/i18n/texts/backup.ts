@@ -12,7 +12,7 @@ export const backup = bilingual(
     create: 'Create backup',
     restoreTitle: 'Restore',
     restoreHelp:
-      'A backup replaces everything on this device. You see what it holds before you confirm.',
+      'A backup replaces everything in this app. You see what it holds before you confirm.',
     restore: 'Restore backup',
     password: 'Password',
     repeatPassword: 'Repeat password',
@@ -50,7 +50,8 @@ export const backup = bilingual(
     },
     compared: '{{name}}: {{now}} now, {{backup}} in the backup',
     counted: '{{name}}: {{backup}} in the backup',
-    replaces: 'Everything now on this device is deleted. This cannot be undone.',
+    replaces:
+      'The backup replaces all records, images and settings in this app. This cannot be undone.',
     restored: 'Backup restored',
     restoreFailed: 'Could not restore. The storage may be full. Nothing has been changed.',
   },
@@ -65,7 +66,7 @@ export const backup = bilingual(
     create: 'Sicherung erstellen',
     restoreTitle: 'Wiederherstellen',
     restoreHelp:
-      'Eine Sicherung ersetzt alles auf diesem Gerät. Vor dem Bestätigen sehen Sie, was sie enthält.',
+      'Eine Sicherung ersetzt alles in dieser App. Vor dem Bestätigen sehen Sie, was sie enthält.',
     restore: 'Sicherung einspielen',
     password: 'Passwort',
     repeatPassword: 'Passwort wiederholen',
@@ -104,7 +105,8 @@ export const backup = bilingual(
     },
     compared: '{{name}}: jetzt {{now}}, in der Sicherung {{backup}}',
     counted: '{{name}}: in der Sicherung {{backup}}',
-    replaces: 'Alles, was jetzt auf diesem Gerät ist, wird endgültig gelöscht.',
+    replaces:
+      'Die Sicherung ersetzt endgültig alle Einträge, Bilder und Einstellungen in dieser App.',
     restored: 'Sicherung wiederhergestellt',
     restoreFailed:
       'Wiederherstellen fehlgeschlagen. Vielleicht ist der Speicher voll. Es wurde nichts verändert.',

@@ -138,7 +138,7 @@ it('reports a disk that fills up at any step, and keeps the old data', async () 
   for (; ; failures += 1) {
     stepsLeft = failures;
     const failure = await stageRestore(workspace, file, PASSWORD, UNWATCHED)
-      .then((staged) => staged.switchOver().finally(staged.discard))
+      .then((staged) => staged.switchOver(null).finally(staged.discard))
       .then(() => null, toFailure);
     fillDisk(false);
     if (!failure) break;

@@ -1,16 +1,17 @@
 import { openDatabase, type Database } from '@/db/database';
 import { settings } from '@/db/schema';
 import type { Counts, Watcher } from '@/domain/backup';
+import type { Settings } from '@/domain/settings';
 import { databases } from '@/platform/databases';
 import { files } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import type { IncomingFile } from '@/platform/inboxContract';
+import { instanceLock } from '@/platform/instanceLock';
 import { keyStore } from '@/platform/keyStore';
 import { randomKey } from '@/platform/randomKey';
 
 import { ATTACHMENT_FOLDER } from '../attachments';
 import { databaseOf, liveGeneration, makeLive } from '../generations';
-import { loadSettings } from '../settings';
 import type { Workspace } from '../workspace';
 import { frameReader } from './frames';
 import { readHeader } from './header';
@@ -19,15 +20,18 @@ import { passwordKey } from './passwordKey';
 import { countContents } from './tables';
 import { readManifest, unpack } from './unpack';
 
+/** What a restore leaves as it was on this device. Both are off where there were no settings. */
+type KeptSettings = Pick<Settings, 'appLock' | 'proActive'> | null;
+
 /** A backup that lies unpacked and verified beside the live data, which it has not touched. */
 export interface StagedRestore {
   createdAt: number;
   counts: Counts;
-  /** Null when the live data cannot be opened. */
+  /** Null when the live data cannot be opened or is damaged. */
   currentCounts: Counts | null;
   unreadableImages: number;
   /** Makes it the live data from the next `openWorkspace` on. If this throws, nothing changed. */
-  switchOver(): Promise<void>;
+  switchOver(kept: KeptSettings): Promise<void>;
   /** Deletes it, unless it has become the live data. */
   discard(): Promise<void>;
 }
@@ -42,6 +46,8 @@ interface Staging {
 }
 
 async function newStaging(): Promise<Staging> {
+  // A launch that failed may not have got as far as claiming the data.
+  if (!(await instanceLock.claim())) throw new Error('The data is open in another window.');
   const storedKey = await keyStore.read();
   return {
     generation: (await liveGeneration()) + 1,
@@ -70,18 +76,18 @@ async function removeStaged({ generation, pathPrefix }: Staging): Promise<void> 
 
 async function switchOver(
   staging: Staging,
-  current: Workspace | null,
+  kept: KeptSettings,
   lastBackupAt: number,
 ): Promise<void> {
-  const { appLock = false, proActive = false } = (current && (await loadSettings(current))) ?? {};
+  const { appLock = false, proActive = false } = kept ?? {};
   await withStaged(staging, (db) =>
     db.write(async (sql) => {
-      const kept = await sql
+      const changed = await sql
         .update(settings)
         .set({ appLock, proActive, lastBackupAt })
         .returning({ id: settings.id });
       // Had it been deleted meanwhile, opening it would have made an empty one.
-      if (kept.length === 0) throw new Error('The unpacked backup is gone.');
+      if (changed.length === 0) throw new Error('The unpacked backup is gone.');
     }),
   );
   if (staging.isNewKey) await keyStore.save(staging.key);
@@ -121,8 +127,8 @@ export function stageRestore(
       return {
         ...found,
         createdAt: manifest.createdAt,
-        currentCounts: current && (await current.db.read(countContents)),
-        switchOver: () => switchOver(staging, current, manifest.createdAt),
+        currentCounts: current && (await current.db.read(countContents).catch(() => null)),
+        switchOver: (kept) => switchOver(staging, kept, manifest.createdAt),
         discard,
       };
     } catch (error) {

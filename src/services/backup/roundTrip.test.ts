@@ -1,4 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { sql as raw } from 'drizzle-orm';
 
 import type { Progress } from '@/domain/backup';
 import { files } from '@/platform/files';
@@ -105,7 +109,7 @@ it('sets the counts beside the current ones, and changes nothing before the swit
   });
   await staged.discard();
   expect([await contentsOf(workspace), storedFiles()]).toEqual(before);
-  await expect(staged.switchOver()).rejects.toThrow('gone');
+  await expect(staged.switchOver(null)).rejects.toThrow('gone');
   expect(await contentsOf(await reopenWorkspace())).toEqual(before[0]);
 });
 
@@ -138,6 +142,23 @@ it.each([
   expect(storedFiles()).not.toContain('records.db');
 });
 
+it('restores over a database that opens but is damaged', async () => {
+  const { workspace, contents, backup } = await sampleBackup();
+  const pages = await workspace.db.read((sql) =>
+    sql.values<[number]>(raw`SELECT rootpage FROM sqlite_master WHERE tbl_name = 'vehicles'`),
+  );
+  await closeWorkspace();
+  const path = join(deviceFolder(), 'documents', 'SQLite', 'records.db');
+  const bytes = readFileSync(path);
+  for (const [page] of pages) if (page > 0) bytes[page * 4096 - 2000] ^= 1;
+  writeFileSync(path, bytes);
+
+  const staged = await stage(await reopenWorkspace(), backup);
+  expect(staged.currentCounts).toBeNull();
+  await staged.switchOver(null);
+  expect(await contentsOf(await reopenWorkspace())).toEqual(contents);
+});
+
 it('takes a password however its accents were composed', async () => {
   const backup = await backupOf(await freshWorkspace(), PASSWORD.normalize('NFC'));
   const staged = await stage(null, backup, PASSWORD.normalize('NFD'));
@@ -163,7 +184,7 @@ it.each([
 
   const staged = await stage(workspace, await backupOf(workspace));
   expect(staged.unreadableImages).toBe(1);
-  await staged.switchOver();
+  await staged.switchOver(null);
   expect(await contentsOf(await reopenWorkspace())).toEqual(contents);
 });
 

@@ -71,7 +71,7 @@ export function ReadySheet({ backup, onClose }: ReadySheetProps): ReactElement {
       }
     >
       <FormScroll>
-        <Txt variant="strong" className="px-1">
+        <Txt variant="control" color="navy" className="px-1">
           {file.name}
         </Txt>
         <Txt color="heading" className="px-1">

@@ -56,7 +56,7 @@ export function RestoreButton(look: Look): ReactElement {
             void releaseBackup();
           }}
         >
-          <Txt color="heading" className="px-1" numberOfLines={2}>
+          <Txt variant="control" color="navy" className="px-1" numberOfLines={2}>
             {file.name}
           </Txt>
         </PasswordSheet>

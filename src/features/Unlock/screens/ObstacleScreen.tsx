@@ -47,6 +47,8 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactEleme
               label={t('common.retry')}
               onPress={() => relaunch()}
             />
+            {/* No retry mends a damaged database. */}
+            {obstacle === 'failed' && <RestoreButton kind="plain" />}
             {isKeyMissing && (
               <PillButton kind="plain" label={t('launch.startEmpty')} onPress={startEmpty} />
             )}
