@@ -2,7 +2,7 @@ import { addRow, patchRow, removeRow } from '@/domain/record/rows';
 import type { JobRecord } from '@/domain/record/types';
 import { files } from '@/platform/files';
 
-import { AMERICAN, exportPdf } from '../../../test/exporting';
+import { AMERICAN, exportCsv, exportPdf } from '../../../test/exporting';
 import {
   addClient,
   addDraft,
@@ -160,4 +160,14 @@ it('shows the corrections of a trip without a vehicle too', async () => {
   await correct(workspace, { ...record, segments: [{ ...segments[0]!, distance: 9_000 }] }, 'Map');
   const { text } = await exportPdf(workspace, { kind: 'mileage' });
   expect(text).toContain('~12 km~ → 9 km Segment removed: ~7 km · Private~ Reason: Map');
+});
+
+it('makes no empty file of a draft whose only row is empty', async () => {
+  const workspace = await freshWorkspace();
+  const segments = [aSegment({ from: '', to: '', purpose: '', distance: null })];
+  await addDraft(workspace, { segments });
+  for (const kind of ['billing', 'mileage'] as const) {
+    for (const make of [exportPdf, exportCsv])
+      await expect(make(workspace, { kind })).rejects.toMatchObject({ code: 'nothingToExport' });
+  }
 });

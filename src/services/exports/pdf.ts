@@ -50,7 +50,7 @@ async function loadImages(
 
 async function readMileage(
   sql: Sql,
-  { context, recorded, vehicleIds }: ExportPlan,
+  { context, span, vehicleIds }: ExportPlan,
   records: JobRecord[],
 ): Promise<MileageSources> {
   const { filter } = context;
@@ -61,7 +61,7 @@ async function readMileage(
     .where(inArray(corrections.recordId, ids))
     .orderBy(raw`rowid`);
   // One client's records may be few among years of driving.
-  const { from, to } = filter.clientId ? recorded : filter;
+  const { from, to } = filter.clientId ? span : filter;
   const logbooks: Logbook[] = [];
   for (const vehicleId of vehicleIds) {
     if (vehicleId && context.vehicle(vehicleId)?.mode === 'strict')

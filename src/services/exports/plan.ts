@@ -23,8 +23,6 @@ export interface ExportPlan {
   context: ExportContext;
   settings: Settings;
   count: number;
-  /** From the first record to the last. */
-  recorded: DayRange;
   /** As asked for. An open end is that of the records. */
   span: DayRange;
   /** The mileage summary's parts, in order. Null stands for the segments without a vehicle. */
@@ -70,7 +68,6 @@ export async function readPlan(
     context,
     settings,
     count: found.count,
-    recorded: { from: found.from, to: found.to },
     span,
     vehicleIds: filter.vehicleId
       ? [filter.vehicleId]

@@ -1,4 +1,5 @@
 import type { JobRecord } from '../../record/types';
+import { Refusal } from '../../refusal';
 import { joined } from '../../text';
 import type { ExportContext } from '../context';
 import { billingLines, inPartyOrder, jobColumns, type JobLine } from '../jobTable';
@@ -82,6 +83,7 @@ function lineRows(lines: readonly JobLine[], context: ExportContext): Markup {
 export function billingBody(records: readonly JobRecord[], context: ExportContext): Content {
   const { t } = context;
   const lines = billingLines(inPartyOrder(records, context), context);
+  if (lines.length === 0) throw new Refusal('nothingToExport');
   const parties = groupBy(lines, ({ record }) => `${record.clientId} ${record.projectId}`);
   return [
     flag(t('exports.notAnInvoice')),

@@ -7,6 +7,7 @@ import type { Correction } from '../../record/history';
 import { routeLabel } from '../../record/routes';
 import { distanceByClass } from '../../record/totals';
 import type { JobRecord } from '../../record/types';
+import { Refusal } from '../../refusal';
 import { joined } from '../../text';
 import { shownText } from '../cells';
 import type { ExportContext } from '../context';
@@ -141,6 +142,7 @@ export function mileageBody(
     const logbook = book && filter.clientId ? { ...book, withdrawals: [] } : book;
     return lines.length > 0 || logbook?.withdrawals.length ? { id, lines, logbook } : [];
   });
+  if (parts.length === 0) throw new Refusal('nothingToExport');
   const everyLine = parts.flatMap(({ lines }) => lines);
   return [
     parts.map(({ id, lines, logbook }) => {
