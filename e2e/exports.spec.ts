@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { parse } from 'papaparse';
 import { extractImages, extractText, getDocumentProxy } from 'unpdf';
@@ -113,6 +114,7 @@ test('a signed report becomes a PDF with its photos and references, offline', as
   await button(page, 'Done').tap();
 
   await finalize(page);
+  await page.screenshot({ path: test.info().outputPath('final.png') });
   await button(page, 'Export this report').tap();
   await button(page, 'Export').tap();
   const { text, images, width } = await printPreview(page, 'final');
@@ -208,6 +210,40 @@ test('three records of a project become a CSV of three rows, offline', async ({
     await button(page, kind === 'Single report' ? 'Done' : 'Back').tap();
   }
   await expect(button(page, 'New record')).toBeVisible();
+});
+
+test('slow work shows its progress, and can be cancelled and started again', async ({ page }) => {
+  await getStarted(page);
+  await button(page, 'Settings').tap();
+  await pickImages(page, 'Logo', [[300, 100]]);
+  await button(page, 'Remove logo').waitFor();
+  await button(page, 'Back').tap();
+  await newRecord(page, 'Work report');
+  await field(page, 'Work done').fill('Sealed the joints.');
+  await button(page, 'Back').tap();
+  await button(page, 'Exports').tap();
+  await page.getByText('1 record matches').waitFor();
+  const checks = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']);
+  expect((await checks.analyze()).violations).toEqual([]);
+
+  // The export waits at the logo until the test lets it go on.
+  const hold = await page.evaluateHandle(() => {
+    const decrypt = crypto.subtle.decrypt.bind(crypto.subtle);
+    const { promise, resolve } = Promise.withResolvers<void>();
+    crypto.subtle.decrypt = (...args) => promise.then(() => decrypt(...args));
+    return { release: resolve };
+  });
+  await button(page, 'Export').tap();
+  await button(page, 'Confirm').tap();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('progress.png') });
+  await button(page, 'Cancel').tap();
+  await hold.evaluate(({ release }) => release());
+  await choose(page, 'Billing preparation');
+  await expect(page.getByText('No records match')).toBeVisible();
+  await choose(page, 'Single report');
+  await button(page, 'Export').tap();
+  expect((await printPreview(page, 'second')).text).toContain('Work done Sealed the joints.');
 });
 
 test.describe('in Germany', () => {

@@ -113,7 +113,7 @@ function lineRows(
     const shown = [...discreetHistory(own, line.segment), ...discreetHistory(removed)];
     return [
       row(columns, line, context, line.record.voidedAt === null ? '' : 'voided'),
-      shown.length > 0 && wide('aside', changes(shown, context)),
+      shown.length > 0 && wide('aside attached', changes(shown, context)),
     ];
   };
   if (!logbook) return table(columns, lines.map(lineRow));

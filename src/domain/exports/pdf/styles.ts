@@ -49,7 +49,7 @@ td.tight, td.figure { white-space: nowrap; }
 .status { width: 66pt; overflow-wrap: normal; }
 .route { width: 26%; }
 .aside td { padding-top: 1.5pt; border-top: 0; }
-.total { break-before: avoid; }
+.total, .attached { break-before: avoid; }
 .total td { border-top: 1pt solid ${palette.navy}; font-weight: 700; }
 .total + .total td { border-top: 0; }
 .voided td { color: ${palette.muted}; text-decoration: line-through; }

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import type { Correction } from '@/domain/record/history';
-import { uniqueBy } from '@/domain/text';
+import { joined, uniqueBy } from '@/domain/text';
 
-import { joined } from '../hooks/useRowText';
 import { ChangeLine } from './ChangeLine';
 
 /** Corrections by the reason that covers them, oldest first. */

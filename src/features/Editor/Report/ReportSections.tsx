@@ -9,11 +9,11 @@ import { dayOf } from '@/domain/moments';
 import { netMinutes } from '@/domain/record/time';
 import { recordTotals } from '@/domain/record/totals';
 import { REFERENCES, type JobRecord } from '@/domain/record/types';
-import { isBlank } from '@/domain/text';
+import { isBlank, joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
 import { AmountRow } from '../components/AmountRow';
-import { joined, useRowText } from '../hooks/useRowText';
+import { useRowText } from '../hooks/useRowText';
 
 export interface SectionProps {
   record: JobRecord;
@@ -53,7 +53,7 @@ export function JobHeading({ record, children }: PropsWithChildren<SectionProps>
   return (
     <Card className="gap-0.5 p-4">
       <Txt role="heading" variant="title" className={record.voidedAt ? 'line-through' : ''}>
-        {nameOf(record.clientId)}
+        {nameOf(record.clientId) ?? t('common.noClient')}
       </Txt>
       <Txt color="heading">{joined(nameOf(record.projectId), format.day(record.date))}</Txt>
       {references.length > 0 && (

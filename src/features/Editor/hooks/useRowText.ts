@@ -22,8 +22,6 @@ interface RowText {
   shifts(shifts: readonly Shift[]): string;
 }
 
-export { joined };
-
 /** Puts rows into words, the same on their tabs and in the report. */
 export function useRowText(): RowText {
   const { t } = useTranslation();

@@ -24,26 +24,26 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
   const { region } = useFormat();
   const { attempt, notify } = useFeedback();
   const { file, fileFormat } = route.params;
-  const isPdf = fileFormat === 'pdf';
+  const hasPreview = fileFormat === 'pdf';
   const preview = useRef<PdfPreviewHandle>(null);
   const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
 
   useEffect(() => {
-    if (!isPdf) void attempt(() => outbox.share(file));
-  }, [attempt, file, isPdf]);
+    if (!hasPreview) void attempt(() => outbox.share(file));
+  }, [attempt, file, hasPreview]);
 
   const saveToFolder = async (): Promise<void> => {
     const name = await outbox.saveToFolder?.(file);
     if (name) notify({ text: t('exports.savedAs', { name }), tone: 'success' });
   };
-  const browserLabel = isPdf ? 'exports.print' : 'exports.download';
+  const browserLabel = hasPreview ? 'exports.print' : 'exports.download';
 
   return (
     <Page>
       <TopBar
-        title={t(isPdf ? 'exports.preview' : 'exports.title')}
+        title={t(hasPreview ? 'exports.preview' : 'exports.title')}
         subtitle={
-          isPdf && (
+          hasPreview && (
             <Txt variant="caption" numberOfLines={1}>
               {file.name}
             </Txt>
@@ -53,7 +53,7 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
       {hasPreviewFailed && (
         <Callout className="m-4" tone="warning" text={t('exports.previewFailed')} />
       )}
-      {isPdf ? (
+      {hasPreview ? (
         <View className="flex-1 border-t border-hairline">
           <PdfPreview
             ref={preview}

@@ -7,12 +7,13 @@ import { headlineOf } from '@/domain/record/lifecycle';
 import { addRoutes } from '@/domain/record/routes';
 import { hasSection } from '@/domain/record/sections';
 import { addShifts } from '@/domain/record/time';
+import { joined } from '@/domain/text';
 import { newId } from '@/platform/ids';
 
 import { OfferCard } from '../../components/OfferCard';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useClientHabits, useTripContext } from '../../hooks/useMemory';
-import { joined, useRowText } from '../../hooks/useRowText';
+import { useRowText } from '../../hooks/useRowText';
 
 /** Offers the client's usual route and hours, for whichever of the two is still empty. */
 export function UsualDay(): ReactElement | null {

@@ -8,12 +8,12 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { useFormat } from '@/context/format';
 import { routesToOffer } from '@/domain/habits';
 import { onwardRoute, returnRoute, routeLabel, type TripContext } from '@/domain/record/routes';
+import { joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
 import { OfferCard } from '../../components/OfferCard';
 import { useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
-import { joined } from '../../hooks/useRowText';
 import type { TripActions } from './useTripActions';
 
 const MOST_ROUTES = 12;
