@@ -1,6 +1,6 @@
 // Builds the iOS and Android release bundles and checks that no browser-only code is in them.
 import assert from 'node:assert/strict';
-import { readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { runExpo } from './lib/expo.mjs';
@@ -8,9 +8,16 @@ import { runExpo } from './lib/expo.mjs';
 const OUTPUT = '.expo/bundle-check';
 const PLATFORMS = ['ios', 'android'];
 const BROWSER_ONLY = [
-  /node_modules\/(@journeyapps\/wa-sqlite|signature_pad|react-native-web|react-dom)\//,
+  /node_modules\/(@journeyapps\/wa-sqlite|idb|signature_pad|react-native-web|react-dom)\//,
   /^\/?src\/.*\.web\.tsx?$/,
 ];
+/** Finds the helpers of browser twins, whose names do not give them away. */
+const BROWSER_API =
+  /(?<![.\w])(document\.(createElement|body|addEventListener)|(window|navigator|localStorage|crypto\.subtle)\.\w|indexedDB|createImageBitmap|OffscreenCanvas)/;
+
+const PHONE_TWINS = readdirSync('src', { recursive: true })
+  .filter((file) => /\.web\.tsx?$/.test(file))
+  .map((file) => `/src/${file.replaceAll('\\', '/').replace(/\.web\.tsx?$/, '')}`);
 
 const readJson = (file) => JSON.parse(readFileSync(path.join(OUTPUT, file), 'utf8'));
 
@@ -24,11 +31,21 @@ runExpo(['export', ...platforms, ...bytecode, '--source-maps', '--output-dir', O
 for (const platform of PLATFORMS) {
   const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
   // The source map lists each file by its path, which minified code no longer shows.
-  const files = readJson(`${bundle}.map`).sources.map((file) => file.replaceAll('\\', '/'));
+  const { sources, sourcesContent } = readJson(`${bundle}.map`);
+  const files = sources.map((file) => file.replaceAll('\\', '/'));
 
   assert.ok(files.includes('/App.tsx'), `The ${platform} source map does not list the app.`);
   assert.deepEqual(
-    files.filter((file) => BROWSER_ONLY.some((pattern) => pattern.test(file))),
+    PHONE_TWINS.filter((twin) => !files.includes(`${twin}.ts`) && !files.includes(`${twin}.tsx`)),
+    [],
+    `The ${platform} bundle lacks the phone's side of a twin.`,
+  );
+  assert.deepEqual(
+    files.filter(
+      (file, index) =>
+        BROWSER_ONLY.some((pattern) => pattern.test(file)) ||
+        (/^\/src\/.*\.tsx?$/.test(file) && BROWSER_API.test(sourcesContent[index])),
+    ),
     [],
     `The ${platform} bundle holds browser-only code.`,
   );
