@@ -57,7 +57,7 @@ export const backup = bilingual(
   },
   {
     group: 'Ihre Daten',
-    title: 'Sichern & Wiederherstellen',
+    title: 'Datensicherung',
     never: 'Noch keine Sicherung',
     last: 'Letzte Sicherung: {{when}}',
     createTitle: 'Sichern',
@@ -95,7 +95,7 @@ export const backup = bilingual(
     previewTitle: 'Daten ersetzen?',
     madeAt: 'Sicherung vom {{when}}',
     now: 'Jetzt',
-    inBackup: 'Sicherung',
+    inBackup: 'Backup',
     counts: {
       records: 'Einträge',
       clients: 'Kunden',

@@ -12,7 +12,7 @@ import { COUNTED } from '@/domain/backup';
 import { deviceZone, momentAt } from '@/domain/moments';
 import type { StagedRestore } from '@/store/restore';
 
-const COLUMN = 'w-[30%] text-right';
+const COLUMN = 'w-[28%] text-right';
 
 function CountTable({ counts, currentCounts }: StagedRestore): ReactElement {
   const { t } = useTranslation();
