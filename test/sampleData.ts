@@ -5,6 +5,9 @@ import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { withImage } from '@/domain/record/images';
 import { sign } from '@/domain/record/signing';
 import { storeImage } from '@/services/attachments';
+import { saveVehicle } from '@/services/directory';
+import { lockMonth } from '@/services/logbook/commands';
+import { SIMPLE_MODE } from '@/services/logbook/strictMode';
 import { correctRecord } from '@/services/records/commands';
 import { changeSettings } from '@/services/settings';
 
@@ -12,9 +15,7 @@ import {
   addClient,
   addDraft,
   addFinal,
-  addLock,
   addProject,
-  addVehicle,
   aMaterial,
   anExpense,
   aRecord,
@@ -42,8 +43,17 @@ export const SAMPLE_IMAGES = {
 export async function addSampleData(workspace: TestWorkspace) {
   const clientId = await addClient(workspace, 'Müller & Łódź', 'Sample Street 1');
   const projectId = await addProject(workspace, clientId, 'Roof', 'R-1');
-  const vehicleId = await addVehicle(workspace, { mode: 'strict', startOdo: 45_210 });
-  await changeSettings(workspace, { companyName: 'Sample Roofing', defaultVehicleId: vehicleId });
+  await changeSettings(workspace, { companyName: 'Sample Roofing', proActive: true });
+  const vehicleId = randomUUID();
+  await saveVehicle(workspace, {
+    id: vehicleId,
+    name: 'Van',
+    plate: 'SAMPLE 1',
+    startOdo: 45_210,
+    unit: 'km',
+    isDefault: true,
+    strictMode: { ...SIMPLE_MODE, mode: 'strict' },
+  });
 
   const segment = aSegment({ vehicleId, odoStart: 45_210, odoEnd: 45_230 });
   const trip = await addFinal(workspace, {
@@ -56,7 +66,9 @@ export async function addSampleData(workspace: TestWorkspace) {
     { ...trip, segments: [{ ...segment, odoEnd: 45_228 }] },
     'Misread',
   );
-  await addLock(workspace, vehicleId, '2026-02');
+  await lockMonth(workspace, { vehicleId, month: '2026-02' });
+  // Pro belongs to a device. Without it, a restored copy equals this one in every column.
+  await changeSettings(workspace, { proActive: false });
 
   const { photo, thumbnail, signature } = SAMPLE_IMAGES;
   const mime = 'image/png';
