@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { accessFaults } from './support/inspection';
 import {
   draftByReadings,
   giveReason,
@@ -19,7 +20,9 @@ async function finalizeAndLeave(page: Page) {
   await button(page, 'Back').tap();
 }
 
-test('a gap blocks Finalize until its segment is added or a reason is given', async ({ page }) => {
+test('a gap blocks Finalize until it is closed or explained, as the PDF shows too', async ({
+  page,
+}) => {
   await startWithStrictVan(page, '45.210');
   await draftByReadings(page, 'Site', '45320', '45300');
   await button(page, 'Finalize').tap();
@@ -43,6 +46,23 @@ test('a gap blocks Finalize until its segment is added or a reason is given', as
   await expect(rows(page)).toHaveText([/45,210–45,300/, /45,300–45,320/, /45,315–45,340/]);
   await expect(shown(page, /Overlap of 5 km.*\sReason: Dial misread/)).toBeVisible();
   await expect(page.getByTestId('month-distance')).toHaveText('135 km');
+
+  const explained = await shown(page, /Overlap of 5 km/).innerText();
+  const month = await page
+    .getByRole('button', { name: /^[A-Z][a-z]+ \d{4}$/ })
+    .getByText(/\d{4}/)
+    .innerText();
+  await button(page, 'Lock period').tap();
+  await button(page, 'Confirm').tap();
+  await expect(shown(page, /^Locked on/)).toBeVisible();
+  await button(page, 'Back').tap();
+  await button(page, 'Exports').tap();
+  await page.getByRole('radio', { name: 'Mileage summary' }).tap();
+  await button(page, 'Export').tap();
+  await button(page, 'Confirm').tap();
+  const pdf = page.getByTitle('Preview').contentFrame().locator('body');
+  for (const text of [explained, `Locked months: ${month}`, '135 km'])
+    await expect(pdf).toContainText(text);
 });
 
 test('corrections and voided trips stay visible, and the gaps they open show', async ({ page }) => {
@@ -71,6 +91,7 @@ test('corrections and voided trips stay visible, and the gaps they open show', a
   await expect(corrected.getByTestId('new-value')).toHaveText(['45,228', '18 km']);
   await expect(corrected).toContainText('Reason: Misread the dial');
   await expect(page.getByRole('alert')).toHaveText('Gap of 2 km between 45,228 and 45,230.');
+  expect(await accessFaults(page)).toEqual([]);
   await button(page, 'Resolve').tap();
   await giveReason(page, 'Moved in the yard');
   await expect(page.getByRole('alert')).toHaveCount(0);

@@ -37,7 +37,7 @@ export function Callout({
             aria-live="polite"
             variant="control"
             color={color}
-            className="flex-1"
+            className="min-w-0 flex-1"
           >
             {text}
           </Txt>

@@ -87,6 +87,8 @@ export function Field(props: FieldProps): ReactElement {
         <TextInput
           mode="outlined"
           activeOutlineColor={palette.navy}
+          outlineColor={input.readOnly ? palette.hairline : undefined}
+          textColor={input.readOnly ? palette.muted : undefined}
           outlineStyle={{ borderRadius: radii.field }}
           style={{ fontSize: textSize(16), height: input.multiline ? undefined : height }}
           ref={inputRef as Ref<never>}

@@ -70,10 +70,10 @@ export function LogbookRow({ line, isLocked, onResolve }: LogbookRowProps): Reac
                 />
               )}
             </View>
-            <Txt variant="strong" numberOfLines={3} className={struck}>
+            <Txt variant="strong" className={struck}>
               {title}
             </Txt>
-            <Txt variant="detail" numberOfLines={3} className={struck}>
+            <Txt variant="detail" className={struck}>
               {detail}
             </Txt>
           </Tappable>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { Card } from '@/components/atoms/Card';
 import { Txt } from '@/components/atoms/Txt';
 import { Callout } from '@/components/molecules/Callout';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { LongList } from '@/components/molecules/LongList';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { monthRange, type Month } from '@/domain/days';
@@ -87,14 +87,12 @@ export function MonthList({ logbook, month }: MonthListProps): ReactElement {
 
   return (
     <>
-      <FlashList
+      <LongList
         data={lines}
-        extraData={isLocked}
         keyExtractor={({ segment }) => segment.id}
         renderItem={({ item }) => (
           <LogbookRow line={item} isLocked={isLocked} onResolve={setResolving} />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<MonthSummary logbook={logbook} month={month} />}
         ListEmptyComponent={
           <EmptyState
@@ -104,7 +102,7 @@ export function MonthList({ logbook, month }: MonthListProps): ReactElement {
           />
         }
         ListFooterComponent={
-          withdrawals.length === 0 ? null : (
+          withdrawals.length === 0 ? undefined : (
             <Card className="mx-4 mb-3 gap-2.5 p-4">
               <Txt role="heading" variant="section">
                 {t('logbook.withdrawn')}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { ChoiceField } from '@/components/molecules/ChoiceField';
@@ -15,11 +16,26 @@ import { byId } from '@/domain/directory';
 import { joined } from '@/domain/text';
 import { archivedLast } from '@/features/Clients/components/archivedLast';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
+import { useTextScale } from '@/platform/textScale';
 import { useDirectory } from '@/store/api/directory';
 import { useSettings } from '@/store/api/settings';
 
 import { LockButton } from '../components/LockButton';
 import { VehicleLogbook } from '../components/VehicleLogbook';
+
+/** Above this, the word would leave the title no room. */
+const LARGEST_SCALE_FOR_WORDS = 1.3;
+
+function VehiclesButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const button = { label: t('vehicles.title'), onPress: () => navigation.navigate('Vehicles') };
+  return useTextScale() > LARGEST_SCALE_FOR_WORDS ? (
+    <GlyphButton icon="van-utility" {...button} />
+  ) : (
+    <PillButton kind="plain" {...button} />
+  );
+}
 
 function NoVehicle({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +57,6 @@ function NoVehicle({ onAdd }: { onAdd: () => void }): ReactElement {
 
 export function LogbookScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const vehicles = archivedLast(useDirectory().vehicles);
   const { defaultVehicleId } = useSettings();
   const [chosenId, choose] = useState<string | null>(null);
@@ -54,17 +69,13 @@ export function LogbookScreen(): ReactElement {
         title={t('logbook.title')}
         subtitle={
           vehicles.length === 1 && (
-            <Txt variant="caption" numberOfLines={1}>
+            <Txt variant="caption" numberOfLines={2}>
               {joined(vehicle?.name, vehicle?.plate)}
             </Txt>
           )
         }
       >
-        <PillButton
-          kind="plain"
-          label={t('vehicles.title')}
-          onPress={() => navigation.navigate('Vehicles')}
-        />
+        <VehiclesButton />
       </TopBar>
       {vehicles.length > 1 && (
         <View className="bg-white px-4">

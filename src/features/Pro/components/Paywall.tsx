@@ -79,15 +79,18 @@ export function Paywall({ onUnlocked, onClose }: PaywallProps): ReactElement {
     >
       <FormScroll>
         {isTestStore && <Callout text={t('pro.testStore')} />}
-        {FEATURES.map(({ name, icon }) => (
-          <View key={name} className="flex-row items-center gap-3 py-0.5">
-            <GlyphDisc name={icon} tone="warning" />
-            <View className="flex-1">
-              <Txt variant="strong">{t(`pro.features.${name}`)}</Txt>
-              <Txt variant="detail">{t(`pro.features.${name}Hint`)}</Txt>
+        {/* A stop for the Tab key, which could not scroll this text otherwise. */}
+        <View role="list" tabIndex={0} className="gap-3">
+          {FEATURES.map(({ name, icon }) => (
+            <View key={name} role="listitem" className="flex-row items-center gap-3">
+              <GlyphDisc name={icon} tone="warning" />
+              <View className="flex-1">
+                <Txt variant="strong">{t(`pro.features.${name}`)}</Txt>
+                <Txt variant="detail">{t(`pro.features.${name}Hint`)}</Txt>
+              </View>
             </View>
-          </View>
-        ))}
+          ))}
+        </View>
         <Txt variant="caption">{t('settings.disclaimer')}</Txt>
       </FormScroll>
     </Sheet>

@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
 import { DateField } from '@/components/molecules/DateField';
+import { FieldPair } from '@/components/molecules/FieldPair';
 import { FormValue } from '@/components/molecules/FormSheet';
 import { ToggleRow } from '@/components/molecules/ListRow';
 import { useFormat } from '@/context/format';
@@ -57,9 +57,8 @@ export function StrictFields({ isUsed, isFixed }: StrictFieldsProps): ReactEleme
         </Txt>
       )}
       {!isFixed && isStrict && strictFrom && (
-        <View className="flex-row gap-2">
+        <FieldPair>
           <DateField
-            className="flex-1"
             label={t('vehicles.strictFrom')}
             dayStyle="numeric"
             chosen={strictFrom}
@@ -67,12 +66,11 @@ export function StrictFields({ isUsed, isFixed }: StrictFieldsProps): ReactEleme
           />
           <FormValue
             name="strictFromOdo"
-            className="flex-1"
             label={t('vehicles.strictFromOdo')}
             kind={odometerKind(unit)}
             error={readingError}
           />
-        </View>
+        </FieldPair>
       )}
       {isOffering && <Paywall onUnlocked={() => turn(true)} onClose={() => setIsOffering(false)} />}
     </>

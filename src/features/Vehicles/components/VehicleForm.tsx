@@ -2,9 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useFormikContext } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
+import { FieldPair } from '@/components/molecules/FieldPair';
 import { FormSheet, FormText, FormValue } from '@/components/molecules/FormSheet';
 import { ToggleRow } from '@/components/molecules/ListRow';
 import { PillChoice } from '@/components/molecules/PillRow';
@@ -37,10 +38,9 @@ function VehicleFields({ id, isNew }: { id: string; isNew: boolean }): ReactElem
         autoFocus={isNew}
         onNext={() => plate.current?.focus()}
       />
-      <View className="flex-row gap-2">
+      <FieldPair>
         <FormText
           name="plate"
-          className="flex-1"
           label={t('field.plate')}
           autoCapitalize="characters"
           inputRef={plate}
@@ -48,14 +48,13 @@ function VehicleFields({ id, isNew }: { id: string; isNew: boolean }): ReactElem
         />
         <FormValue
           name="startOdo"
-          className="flex-1"
           label={t('field.odoStart')}
           kind={odometerKind(values.unit)}
           readOnly={isFixed}
           error={useReadingError('startOdo')}
           inputRef={odometer}
         />
-      </View>
+      </FieldPair>
       <StrictFields isUsed={isUsed} isFixed={isFixed} />
       <PillChoice
         label={t('settings.unit')}
