@@ -60,7 +60,7 @@ export const media = bilingual(
     signAgain: 'Neu unterschreiben',
     unsignedTitle: 'Noch nicht unterschrieben',
     unsignedHelp: 'Geben Sie das Handy weiter. Der Kunde sieht nur diesen Auftrag.',
-    signTitle: 'Bitte prüfen und unterschreiben',
+    signTitle: 'Prüfen & unterschreiben',
     signHere: 'Hier unterschreiben',
     clear: 'Leeren',
     accept: 'Annehmen',

@@ -62,30 +62,28 @@ export function ImageRow({
   );
 }
 
-const DASHED =
-  'items-center justify-center gap-1.5 rounded-card border-2 border-dashed border-muted bg-white';
-
 interface DashedTileProps extends TileProps {
-  isWide?: boolean;
-  /** Makes a wide tile stand in for an empty grid. */
+  /** Makes the tile large, to stand in for an empty grid. */
   help?: string;
 }
 
-export function DashedTile({ label, onPress, isWide, help }: DashedTileProps): ReactElement {
-  const wideShape = help ? 'px-6 py-10' : 'min-h-field flex-row p-2';
+/** It takes the full width, so that its label fits at any text size. */
+export function DashedTile({ label, onPress, help }: DashedTileProps): ReactElement {
   return (
-    <Tappable aria-label={label} className={isWide ? 'w-full' : 'w-1/3 p-1'} onPress={onPress}>
-      <View className={`${DASHED} ${isWide ? wideShape : 'aspect-square p-1'}`}>
-        <Glyph name="camera-plus-outline" size={help ? 40 : 28} />
-        <Txt variant={help ? 'strong' : 'control'} color="navy" className="text-center">
-          {label}
+    <Tappable
+      aria-label={label}
+      className={`items-center justify-center gap-1.5 rounded-card border-2 border-dashed border-muted bg-white ${help ? 'px-6 py-10' : 'min-h-field flex-row p-2'}`}
+      onPress={onPress}
+    >
+      <Glyph name="camera-plus-outline" size={help ? 40 : 28} />
+      <Txt variant={help ? 'strong' : 'control'} color="navy" className="shrink text-center">
+        {label}
+      </Txt>
+      {!!help && (
+        <Txt variant="detail" className="text-center">
+          {help}
         </Txt>
-        {!!help && (
-          <Txt variant="detail" className="text-center">
-            {help}
-          </Txt>
-        )}
-      </View>
+      )}
     </Tappable>
   );
 }

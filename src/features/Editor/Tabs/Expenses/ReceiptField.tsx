@@ -33,7 +33,7 @@ export function ReceiptField({ expense }: { expense: Expense }): ReactElement {
       {receipt ? (
         <ImageRow image={receipt} label={t('field.receipt')} onPress={() => setIsViewing(true)} />
       ) : (
-        <DashedTile isWide label={t('media.addReceipt')} onPress={() => setIsChoosing(true)} />
+        <DashedTile label={t('media.addReceipt')} onPress={() => setIsChoosing(true)} />
       )}
       <PickMessages picker={picker} />
       {isChoosing && (

@@ -69,16 +69,16 @@ export function PhotosPane(): ReactElement {
   return (
     <FormScroll>
       <PickMessages picker={picker} />
-      {photos.length === 0 ? (
-        <DashedTile isWide label={t('media.addPhoto')} help={t('media.photosHelp')} onPress={add} />
-      ) : (
-        <TileGrid>
-          <DashedTile label={t('media.addPhoto')} onPress={add} />
-          {photos.map((photo, index) => (
-            <PhotoTile key={photo.id} photo={photo} number={index + 1} onOpen={setOpenId} />
-          ))}
-        </TileGrid>
-      )}
+      <DashedTile
+        label={t('media.addPhoto')}
+        help={photos.length === 0 ? t('media.photosHelp') : undefined}
+        onPress={add}
+      />
+      <TileGrid>
+        {photos.map((photo, index) => (
+          <PhotoTile key={photo.id} photo={photo} number={index + 1} onOpen={setOpenId} />
+        ))}
+      </TileGrid>
       {isChoosing && (
         <ImageSourceSheet
           title={t('media.addPhoto')}
