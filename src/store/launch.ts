@@ -3,6 +3,7 @@ import { openWorkspace, startEmpty, type Obstacle } from '@/services/startup';
 import type { Workspace } from '@/services/workspace';
 
 import { directoryApi } from './api/directory';
+import { recordsApi } from './api/records';
 import { settingsApi } from './api/settings';
 import { createAppStore, type AppStore } from './createStore';
 import { recallHomeView } from './homeView';
@@ -14,10 +15,13 @@ export type { Obstacle };
 async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obstacle> {
   if (typeof workspace === 'string') return workspace;
   const store = createAppStore(workspace);
-  // These two subscriptions are never ended: every screen relies on both being loaded.
+  // These subscriptions are never ended. Every screen relies on the first two being loaded.
   const [settings, directory] = await Promise.all([
     store.dispatch(settingsApi.endpoints.settings.initiate()),
     store.dispatch(directoryApi.endpoints.directory.initiate()),
+    // With these, Home is drawn once and nothing on it jumps.
+    store.dispatch(recordsApi.endpoints.hasRecords.initiate()),
+    store.dispatch(recordsApi.endpoints.timedRecord.initiate()),
     store.dispatch(recallHomeView()),
   ]);
   if (settings.isSuccess && directory.isSuccess) {

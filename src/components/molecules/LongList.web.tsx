@@ -12,7 +12,8 @@ export function LongList<Item>({
   return (
     <FlatList
       ref={listRef as Ref<FlatList<Item>>}
-      initialNumToRender={8}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
       windowSize={5}
       {...LONG_LIST_HABITS}
       {...props}

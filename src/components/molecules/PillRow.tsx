@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { GlyphName } from '../atoms/Glyph';
@@ -29,13 +29,33 @@ export interface Offer {
   take: () => unknown;
 }
 
-/** Values that fill a field in one tap. */
+const OfferPill = memo(function OfferPill({
+  index,
+  onTake,
+  ...look
+}: Omit<Offer, 'take'> & { index: number; onTake: (index: number) => unknown }): ReactElement {
+  return <Pill {...look} onPress={() => onTake(index)} />;
+});
+
+/** Values that fill a field in one tap. A keystroke redraws only those whose label it changes. */
 export function Offers({ offers }: { offers: readonly Offer[] }): ReactElement | null {
+  const latest = useRef(offers);
+  useLayoutEffect(() => {
+    latest.current = offers;
+  });
+  const take = (index: number): unknown => latest.current[index]?.take();
+
   if (offers.length === 0) return null;
   return (
     <PillRow>
-      {offers.map(({ label, icon, take }, index) => (
-        <Pill key={`${index} ${label}`} label={label} icon={icon} onPress={take} />
+      {offers.map(({ label, icon }, index) => (
+        <OfferPill
+          key={`${index} ${label}`}
+          index={index}
+          label={label}
+          icon={icon}
+          onTake={take}
+        />
       ))}
     </PillRow>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,11 @@ import { useNames } from '@/features/Clients/hooks/useNames';
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { figuresText, StateBadges, TYPE_GLYPHS } from './recordLook';
 
-export function RecordCard({ record }: { record: RecordSummary }): ReactElement {
+export const RecordCard = memo(function RecordCard({
+  record,
+}: {
+  record: RecordSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
@@ -71,4 +75,4 @@ export function RecordCard({ record }: { record: RecordSummary }): ReactElement 
       </Card>
     </View>
   );
-}
+});
