@@ -11,6 +11,7 @@ import {
   tryPassword,
 } from './support/backupSteps';
 import { expect, origin, test } from './support/fixtures';
+import { accessFaults } from './support/inspection';
 import { sampleImage } from './support/sampleImages';
 import {
   addClientInRecord,
@@ -220,4 +221,22 @@ test('a new backup needs a good password twice, and can be cancelled', async ({ 
   await expect(secret(page, 'Repeat password')).toHaveValue('12345678');
   await submit(page, 'Cancel');
   await expect(page.getByText('No backup yet').last()).toBeVisible();
+});
+
+test("the first screen takes a phone's version 1 backup, and its sheets pass axe", async ({
+  page,
+}) => {
+  await page.goto('/');
+  await chooseFile(page, 'Restore backup', 'test/fixtures/v1/sample.mwbackup');
+  await secret(page, 'Password').waitFor();
+  expect(await accessFaults(page)).toEqual([]);
+  await tryPassword(page, 'Sample für v1');
+  await expectCount(page, 'Records: 0 now, 3 in the backup');
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Confirm').tap();
+
+  await expect(rows(page)).toHaveCount(3);
+  await rows(page).filter({ hasText: 'Signed' }).tap();
+  await expect(page.getByText('Иванов said "fine" 👍').last()).toBeVisible();
+  await expect(page.locator('img[src^="data:image/png"]')).toHaveCount(2);
 });
