@@ -1,5 +1,12 @@
 import type { TFunction } from 'i18next';
-import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toFailure, type Failure } from '@/domain/refusal';
@@ -25,7 +32,8 @@ export interface Question {
 
 export interface Feedback {
   notify(notice: Notice): void;
-  dismissNotice(): void;
+  /** With a tone, only a notice of that tone goes. */
+  dismissNotice(tone?: Tone): void;
   /** Resolves to whether the user confirmed. */
   ask(question: Question): Promise<boolean>;
   /** Runs a task and tells the user why, if it fails. Resolves to whether it went through. */
@@ -53,10 +61,14 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   // A question that another replaces counts as declined, or its caller would wait for ever.
   const waiting = useRef<(confirmed: boolean) => void>(null);
 
+  const dismissNotice = useCallback<Feedback['dismissNotice']>(
+    (tone) => setNotice((shown) => (tone && shown?.tone !== tone ? shown : null)),
+    [],
+  );
   const feedback = useMemo<Feedback>(
     () => ({
       notify: setNotice,
-      dismissNotice: () => setNotice(null),
+      dismissNotice,
       ask: (asked) =>
         new Promise((resolve) => {
           const answer = (confirmed: boolean): void => {
@@ -65,7 +77,6 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
           };
           waiting.current?.(false);
           waiting.current = resolve;
-          setNotice(null);
           setQuestion({ ...asked, answer });
         }),
       attempt: async (task) => {
@@ -78,7 +89,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
         }
       },
     }),
-    [t],
+    [dismissNotice, t],
   );
   const showing = useMemo(() => ({ notice, question }), [notice, question]);
 

@@ -28,7 +28,7 @@ export function ScreenStack(): ReactElement {
   const isStill = useTheme().animation.scale === 0;
   const { dismissNotice } = useFeedback();
   const visited = useRef(new Set<string>());
-  // On a screen that has just opened, the last one's "Record finalized" would mislead.
+  // On a screen that has just opened, the last one's notice would mislead, or offer a customer Undo.
   const noteVisit = (key: string): void => {
     if (visited.current.size > 0 && !visited.current.has(key)) dismissNotice();
     visited.current.add(key);

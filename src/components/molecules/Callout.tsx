@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/platform/textScale';
 import { palette, tones, type Tone } from '@/theme/tokens';
 
 import { Glyph, TONE_GLYPHS } from '../atoms/Glyph';
@@ -14,6 +15,9 @@ interface CalloutProps extends PropsWithChildren {
   className?: string;
 }
 
+/** Beyond this, the action leaves the message too little room beside it. */
+const LARGE_TEXT = 1.3;
+
 /** A pastel message. Only its action and children take touches. */
 export function Callout({
   text,
@@ -23,14 +27,21 @@ export function Callout({
   children,
 }: CalloutProps): ReactElement {
   const { text: color, ground } = tones[tone];
+  const isStacked = useTextScale() > LARGE_TEXT;
   return (
     <View
       className={`rounded-field px-3 ${className}`}
       style={{ backgroundColor: palette[ground] }}
       pointerEvents="box-none"
     >
-      <View className="flex-row items-center gap-2" pointerEvents="box-none">
-        <View className="flex-1 flex-row items-center gap-2 py-2.5" pointerEvents="none">
+      <View
+        className={isStacked ? 'items-end' : 'flex-row items-center gap-2'}
+        pointerEvents="box-none"
+      >
+        <View
+          className={`flex-row items-center gap-2 py-2.5 ${isStacked ? 'self-stretch' : 'flex-1'}`}
+          pointerEvents="none"
+        >
           <Glyph name={TONE_GLYPHS[tone]} color={color} size={20} />
           <Txt
             role={tone === 'danger' ? 'alert' : 'status'}
@@ -44,7 +55,7 @@ export function Callout({
         </View>
         {action && (
           <Tappable
-            className="min-h-target min-w-target max-w-[45%] items-center justify-center px-1"
+            className={`min-h-target min-w-target items-center justify-center px-1 ${isStacked ? 'max-w-full' : 'max-w-[45%]'}`}
             onPress={action.run}
           >
             <Txt variant="strong" color={color} className="underline">

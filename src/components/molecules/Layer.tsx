@@ -11,6 +11,7 @@ import {
 import { Pressable, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useFeedback } from '@/context/feedback';
 import { requiredContext } from '@/context/requiredContext';
 import { takeKeys } from '@/platform/overlay';
 
@@ -52,6 +53,10 @@ export function Layer({ label, onDismiss, children }: LayerProps): ReactElement 
   const id = useId();
   const { ids, setIds } = useLayerStack();
   const dismiss = useEffectEvent(onDismiss);
+  const { dismissNotice } = useFeedback();
+
+  // The last step's "Saved" would lie on top of this one's text.
+  useLayoutEffect(() => dismissNotice('success'), [dismissNotice]);
 
   useLayoutEffect(() => {
     setIds((others) => [...others, id]);

@@ -32,12 +32,8 @@ export function ListRow({
     >
       {icon && <GlyphDisc name={icon} size={36} tone={tone} />}
       <View className="flex-1">
-        <Txt numberOfLines={3}>{title}</Txt>
-        {!!hint && (
-          <Txt variant="detail" numberOfLines={3}>
-            {hint}
-          </Txt>
-        )}
+        <Txt>{title}</Txt>
+        {!!hint && <Txt variant="detail">{hint}</Txt>}
       </View>
       {trailing ?? <Glyph name="chevron-right" color="muted" />}
     </Tappable>

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { Glyph } from '../atoms/Glyph';
 import { Pill } from '../atoms/Pill';
 import { Txt } from '../atoms/Txt';
 
@@ -9,6 +10,8 @@ export interface PillTab<Key> {
   key: Key;
   label: string;
   count: number;
+  /** Shows a tick, for a tab that holds one thing at most. */
+  isDone?: boolean;
   hasProblem: boolean;
 }
 
@@ -46,7 +49,7 @@ export function PillTabs<Key extends string>({
       keyboardShouldPersistTaps="handled"
     >
       <View role="tablist" className="flex-row gap-2 px-4 pt-1">
-        {tabs.map(({ key, label, count, hasProblem }) => (
+        {tabs.map(({ key, label, count, isDone, hasProblem }) => (
           <Pill
             key={key}
             role="tab"
@@ -60,6 +63,8 @@ export function PillTabs<Key extends string>({
             trailing={
               hasProblem ? (
                 <View testID="problem-dot" className="h-2.5 w-2.5 rounded-full bg-danger" />
+              ) : isDone ? (
+                <Glyph name="check" size={16} />
               ) : (
                 count > 0 && <Txt variant="smallFigure">{count}</Txt>
               )

@@ -1,5 +1,5 @@
-/** What may reach a customer: nothing about commutes or private drives, in rows or in history. */
-import type { Correction } from '../record/history';
+/** What may reach a customer: nothing about other clients, commutes or private drives. */
+import type { ChangedEntity, Correction } from '../record/history';
 import { tidied } from '../record/lifecycle';
 import type { JobRecord } from '../record/types';
 
@@ -9,6 +9,15 @@ export function customerCopy(record: JobRecord, vehicleId?: string): JobRecord {
     (row) => row.tripClass === 'business' && (!vehicleId || row.vehicleId === vehicleId),
   );
   return tidied({ ...record, segments });
+}
+
+const NAMING_NOBODY: readonly ChangedEntity[] = ['time', 'material', 'expense'];
+
+/** Until a correction moved the record to this client, its names and places were another's. */
+function sinceTheirs(history: readonly Correction[]): Correction[] {
+  const move = history.filter(({ field }) => field === 'clientId').at(-1);
+  const last = history.map(({ groupId }) => groupId).lastIndexOf(move?.groupId ?? '');
+  return history.filter(({ entity }, index) => index > last || NAMING_NOBODY.includes(entity));
 }
 
 /** The history of `copy`, with only those segments that were business throughout. */
@@ -27,7 +36,7 @@ export function customerHistory(copy: JobRecord, history: readonly Correction[])
     ...copy.segments.map(({ id }) => id),
     ...history.filter(({ kind }) => kind === 'remove').map(({ entityId }) => entityId),
   ]);
-  return history.filter(({ entity, entityId }) =>
+  return sinceTheirs(history).filter(({ entity, entityId }) =>
     entity === 'segment'
       ? segmentIds.has(entityId) && !onceOther.has(entityId)
       : entity !== 'vehicle',

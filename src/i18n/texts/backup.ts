@@ -69,7 +69,7 @@ export const backup = bilingual(
       'Eine Sicherung ersetzt alles in dieser App. Vor dem Bestätigen sehen Sie, was sie enthält.',
     restore: 'Sicherung einspielen',
     password: 'Passwort',
-    repeatPassword: 'Passwort wiederholen',
+    repeatPassword: 'Wiederholung',
     passwordNeeded: 'Bitte das Passwort eingeben.',
     passwordsDiffer: 'Die beiden Passwörter sind verschieden.',
     noRecovery:

@@ -31,7 +31,7 @@ export const launch = bilingual(
   },
   {
     appName: 'Mileage Work Report',
-    tagline: 'Fahrten, Stunden und Arbeitsberichte mit wenigen Tipps.',
+    tagline: 'Fahrten, Stunden und Arbeitsberichte im Handumdrehen.',
     privacy: 'Alles bleibt verschlüsselt auf diesem Gerät. Kein Konto, kein Tracking.',
     getStarted: 'Los geht’s',
     keyMissing: {

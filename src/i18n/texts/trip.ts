@@ -27,7 +27,7 @@ export const trip = bilingual(
     moveDown: 'Nach unten',
     usualRoutes: 'Übliche Strecken',
     emptyTitle: 'Wohin ging die Fahrt?',
-    emptyHelp: 'Eine Strecke einmal eintippen. Danach genügt ein Tipp.',
+    emptyHelp: 'Eine Strecke einmal eintippen. Danach genügt ein Fingertipp.',
     noPlaces: 'Noch keine Orte',
     privateTrip: 'Privatfahrt',
     lastReading: 'Zuletzt: {{reading}}',

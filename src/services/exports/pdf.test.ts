@@ -75,6 +75,21 @@ describe('a single report', () => {
     expect(text).toContain('Image damaged');
   });
 
+  it('names no other client that the record was first filed under', async () => {
+    const workspace = await freshWorkspace();
+    const times = [aTimeEntry('08:00', '12:00')];
+    const clientId = await addClient(workspace, 'Neighbour');
+    const record = await addFinal(workspace, { clientId, orderRef: 'THEIR-1', times });
+    const moved = { ...record, clientId: await addClient(workspace, 'Miller'), orderRef: 'OWN-1' };
+    await correct(workspace, moved, 'Wrong client');
+    await correct(workspace, { ...moved, orderRef: 'OWN-2' }, 'New order');
+
+    const scope = { kind: 'report', recordId: record.id } as const;
+    const { text } = await exportPdf(workspace, scope);
+    expect(text).toContain('~OWN-1~ → OWN-2');
+    expect(text).not.toMatch(/Neighbour|THEIR-1/);
+  });
+
   it('falls back on thumbnails rather than outgrow a web view', async () => {
     const workspace = await freshWorkspace();
     const large = { ...png('x'.repeat(3_000_000)), thumbnail: png('small').bytes };

@@ -39,6 +39,9 @@ export function ContextBar({ type, date, clientId, projectId }: ContextBarProps)
   const chips = clients.filter(({ value }, index) =>
     value === PRIVATE_CLIENT_ID ? type === 'trip' : index < CLIENT_CHIPS,
   );
+  const chosen = (name: 'client' | 'project', id: string, width = 'shrink'): ReactElement => (
+    <Pill selected className={width} label={nameOf(id) ?? ''} onPress={() => setPicker(name)} />
+  );
 
   return (
     <View className="flex-row items-center border-b border-hairline bg-white">
@@ -53,53 +56,44 @@ export function ContextBar({ type, date, clientId, projectId }: ContextBarProps)
             : format.day(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'numeric')}
         </Txt>
       </Tappable>
-      <View className="flex-1">
-        <PillRow key={clientId} endGap>
-          {clientId ? (
-            <Pill
-              selected
-              icon="account-outline"
-              label={nameOf(clientId) ?? ''}
-              onPress={() => setPicker('client')}
-            />
-          ) : (
-            <>
+      {clientId && (projectId || projects.length === 0) ? (
+        <View className="flex-1 flex-row gap-2 pr-4">
+          {chosen('client', clientId)}
+          {projectId && chosen('project', projectId)}
+        </View>
+      ) : (
+        <View className="flex-1">
+          <PillRow key={clientId} endGap>
+            {clientId ? (
+              chosen('client', clientId, '!max-w-36')
+            ) : (
+              <>
+                <Pill
+                  icon="account-search-outline"
+                  label={clients.length > 1 ? '' : t('editor.chooseClient')}
+                  aria-label={t('editor.chooseClient')}
+                  onPress={() => setPicker('client')}
+                />
+                {chips.map(({ value, label }) => (
+                  <Pill
+                    key={value}
+                    label={label}
+                    onPress={() => edit((record) => withClient(record, value))}
+                  />
+                ))}
+              </>
+            )}
+            {projects.slice(0, CLIENT_CHIPS).map(({ id, name }) => (
               <Pill
-                icon="account-search-outline"
-                label={clients.length > 1 ? '' : t('editor.chooseClient')}
-                aria-label={t('editor.chooseClient')}
-                onPress={() => setPicker('client')}
+                key={id}
+                icon="plus"
+                label={name}
+                onPress={() => edit((record) => ({ ...record, projectId: id }))}
               />
-              {chips.map(({ value, label }) => (
-                <Pill
-                  key={value}
-                  label={label}
-                  onPress={() => edit((record) => withClient(record, value))}
-                />
-              ))}
-            </>
-          )}
-          {projectId ? (
-            <Pill
-              selected
-              icon="folder-outline"
-              label={nameOf(projectId) ?? ''}
-              onPress={() => setPicker('project')}
-            />
-          ) : (
-            projects
-              .slice(0, CLIENT_CHIPS)
-              .map(({ id, name }) => (
-                <Pill
-                  key={id}
-                  icon="plus"
-                  label={name}
-                  onPress={() => edit((record) => ({ ...record, projectId: id }))}
-                />
-              ))
-          )}
-        </PillRow>
-      </View>
+            ))}
+          </PillRow>
+        </View>
+      )}
       <RecordPicker name={picker} onClose={() => setPicker(null)} />
     </View>
   );

@@ -91,7 +91,6 @@ export function RecordTopBar({ id, type, phase, isEarlier }: RecordTopBarProps):
           <Txt
             variant="caption"
             color={phase === 'unsaved' ? 'danger' : phase === 'correcting' ? 'warning' : 'muted'}
-            numberOfLines={1}
           >
             {t(`editor.phase.${phase}`)}
           </Txt>

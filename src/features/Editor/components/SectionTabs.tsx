@@ -19,6 +19,7 @@ const CountedTabs = memo(function CountedTabs({
     key,
     label: t(`editor.section.${key}`),
     count: counts[key],
+    isDone: key === 'signature' && counts.signature > 0,
     hasProblem: problems.some(({ section }) => section === key),
   }));
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
@@ -136,10 +136,7 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
 /** Made to be handed to the customer: it shows this job, and nothing else. */
 export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>): ReactElement {
   const { t } = useTranslation();
-  const { dismissNotice } = useFeedback();
   const open = useHeldRecord(params.id);
-  // A notice that is still up would lie on the pad, and its Undo is not for the customer.
-  useEffect(() => dismissNotice(), [dismissNotice]);
   return (
     <Page>
       <TopBar title={t('media.signTitle')} />

@@ -42,13 +42,7 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
     <Page>
       <TopBar
         title={t(hasPreview ? 'exports.preview' : 'exports.title')}
-        subtitle={
-          hasPreview && (
-            <Txt variant="caption" numberOfLines={1}>
-              {file.name}
-            </Txt>
-          )
-        }
+        subtitle={hasPreview && <Txt variant="caption">{file.name}</Txt>}
       />
       {hasPreviewFailed && (
         <Callout className="m-4" tone="warning" text={t('exports.previewFailed')} />

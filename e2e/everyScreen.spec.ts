@@ -1,0 +1,47 @@
+import { expect, test } from './support/fixtures';
+import { accessFaults, clippedTexts, setTextScale } from './support/inspection';
+import { startTour, tourEditor, tourFirstSteps, tourHome, TYPED } from './support/tour';
+import { tourExports, tourLogbook, tourSettings } from './support/tourTools';
+
+const PHONE = { width: 360, height: 640 };
+const VIEWS = [
+  { name: 'English on a phone', language: 'en', viewport: PHONE, textScale: 1, axe: true },
+  { name: 'German on a phone', language: 'de', viewport: PHONE, textScale: 1 },
+  { name: 'English at 200%', language: 'en', viewport: PHONE, textScale: 2 },
+  { name: 'German at 200%', language: 'de', viewport: PHONE, textScale: 2 },
+  { name: 'a wide window', language: 'en', viewport: { width: 1280, height: 800 }, textScale: 1 },
+] as const;
+
+const isOurWording = (text: string) => !Object.values(TYPED).some((typed) => text.includes(typed));
+
+for (const view of VIEWS) {
+  test.describe(view.name, () => {
+    test.use({ viewport: view.viewport, locale: view.language === 'de' ? 'de-DE' : 'en-GB' });
+
+    test('every screen is whole and accessible', async ({ page }) => {
+      test.slow();
+      const faults: string[] = [];
+      let count = 0;
+      await setTextScale(page, view.textScale);
+      const tour = startTour(page, view.language, async (screen) => {
+        // Labels rise and lists measure themselves within a few frames.
+        await page.waitForTimeout(250);
+        const found = [
+          ...(await clippedTexts(page)).filter(isOurWording).map((text) => `clipped: ${text}`),
+          ...('axe' in view ? await accessFaults(page) : []),
+        ];
+        faults.push(...found.map((fault) => `${screen}: ${fault}`));
+        const file = `${String((count += 1)).padStart(2, '0')}-${screen}.png`;
+        await page.screenshot({ path: test.info().outputPath(file) });
+      });
+
+      await tourFirstSteps(tour);
+      await tourEditor(tour);
+      await tourLogbook(tour);
+      await tourExports(tour);
+      await tourHome(tour);
+      await tourSettings(tour);
+      expect(faults).toEqual([]);
+    });
+  });
+}
