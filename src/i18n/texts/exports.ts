@@ -36,8 +36,6 @@ export const exportTexts = bilingual(
     share: 'Share',
     print: 'Print or save',
     download: 'Download again',
-    saveToFolder: 'Save to folder',
-    savedAs: 'Saved as {{name}}',
     company: {
       title: 'Header of your PDFs',
       name: 'Company name',
@@ -118,8 +116,6 @@ export const exportTexts = bilingual(
     share: 'Teilen',
     print: 'Drucken oder speichern',
     download: 'Erneut herunterladen',
-    saveToFolder: 'In Ordner speichern',
-    savedAs: 'Gespeichert als {{name}}',
     company: {
       title: 'Kopf Ihrer PDFs',
       name: 'Firmenname',

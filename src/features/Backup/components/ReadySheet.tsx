@@ -5,6 +5,7 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { Callout } from '@/components/molecules/Callout';
 import { FormScroll } from '@/components/molecules/FormScroll';
+import { SaveToFolderButton } from '@/components/molecules/SaveToFolderButton';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useFeedback } from '@/context/feedback';
 import { useSaveSettings } from '@/features/Settings/hooks/useSaveSettings';
@@ -20,7 +21,7 @@ interface ReadySheetProps {
 export function ReadySheet({ backup, onClose }: ReadySheetProps): ReactElement {
   const { file, createdAt, unreadableImages, unsavedDrafts } = backup;
   const { t } = useTranslation();
-  const { ask, attempt, notify } = useFeedback();
+  const { ask, attempt } = useFeedback();
   const saveSettings = useSaveSettings();
   const [hasLeft, setHasLeft] = useState(false);
 
@@ -30,12 +31,6 @@ export function ReadySheet({ backup, onClose }: ReadySheetProps): ReactElement {
   };
   const share = async (): Promise<void> => {
     await outbox.share(file);
-    await noteAsMade();
-  };
-  const saveToFolder = async (): Promise<void> => {
-    const name = await outbox.saveToFolder?.(file);
-    if (!name) return;
-    notify({ text: t('backup.savedAs', { name }), tone: 'success' });
     await noteAsMade();
   };
   const close = async (): Promise<void> => {
@@ -52,14 +47,7 @@ export function ReadySheet({ backup, onClose }: ReadySheetProps): ReactElement {
       onClose={close}
       actions={
         <>
-          {outbox.saveToFolder && (
-            <PillButton
-              kind="soft"
-              className="grow"
-              label={t('backup.saveToFolder')}
-              onPress={() => attempt(saveToFolder)}
-            />
-          )}
+          <SaveToFolderButton file={file} onSaved={noteAsMade} />
           <PillButton
             kind={hasLeft ? 'soft' : 'main'}
             className="grow"

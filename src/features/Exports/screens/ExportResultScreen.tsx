@@ -10,6 +10,7 @@ import { Callout } from '@/components/molecules/Callout';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
+import { SaveToFolderButton } from '@/components/molecules/SaveToFolderButton';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { paperFor } from '@/domain/exports/pdf/paper';
@@ -22,7 +23,7 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { region } = useFormat();
-  const { attempt, notify } = useFeedback();
+  const { attempt } = useFeedback();
   const { file, fileFormat } = route.params;
   const hasPreview = fileFormat === 'pdf';
   const preview = useRef<PdfPreviewHandle>(null);
@@ -32,10 +33,6 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
     if (!hasPreview) void attempt(() => outbox.share(file));
   }, [attempt, file, hasPreview]);
 
-  const saveToFolder = async (): Promise<void> => {
-    const name = await outbox.saveToFolder?.(file);
-    if (name) notify({ text: t('exports.savedAs', { name }), tone: 'success' });
-  };
   const browserLabel = hasPreview ? 'exports.print' : 'exports.download';
 
   return (
@@ -64,14 +61,7 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
         </FormScroll>
       )}
       <ActionBar>
-        {outbox.saveToFolder && (
-          <PillButton
-            kind="soft"
-            className="w-full"
-            label={t('exports.saveToFolder')}
-            onPress={() => attempt(saveToFolder)}
-          />
-        )}
+        <SaveToFolderButton file={file} />
         <PillButton
           kind="outline"
           className="grow"
