@@ -14,8 +14,9 @@ export interface ListQuery {
 }
 
 const PAGE_SIZE = 30;
-/** A search reads this many records at a time, and lets other jobs and the screen in between. */
-const SEARCH_STRIDE = 2_000;
+/** A search reads some records at a time, and lets other jobs and the screen in between. */
+const SHORTEST_STRIDE = 250;
+const STRIDE_MS = 8;
 
 async function readSummaries(
   sql: Sql,
@@ -64,6 +65,11 @@ async function readPage(sql: Sql, where: SQL | undefined): Promise<RecordPage> {
 
 const letOthersRun = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
+/** As many records as this device is likely to search in `STRIDE_MS`. */
+function nextStride(stride: number, tookMs: number): number {
+  return Math.max(SHORTEST_STRIDE, Math.floor(stride * Math.min(2, STRIDE_MS / tookMs)));
+}
+
 /** The next page of records, newest first, from the days before `before`. */
 export async function listRecords(
   { db }: Workspace,
@@ -81,9 +87,11 @@ export async function listRecords(
 
   const found: RecordSummary[] = [];
   let next = before;
+  let stride = SHORTEST_STRIDE;
   do {
+    const start = performance.now();
     const { from, ...page } = await db.read(async (sql) => {
-      const strideStart = await dateOfNth(sql, earlierThan(next), SEARCH_STRIDE);
+      const strideStart = await dateOfNth(sql, earlierThan(next), stride);
       const inStride = strideStart ? gte(records.date, strideStart) : undefined;
       return {
         ...(await readPage(sql, and(inStride, earlierThan(next), matchesWords))),
@@ -93,6 +101,7 @@ export async function listRecords(
     found.push(...page.records);
     next = page.before ?? from;
     if (found.length > 0) break;
+    stride = nextStride(stride, performance.now() - start);
     if (next) await letOthersRun();
   } while (next && !isAbandoned());
   return { records: found, before: next };
