@@ -2,7 +2,7 @@ import type { BrowserContext } from '@playwright/test';
 
 import { expect, origin, test as base } from './support/fixtures';
 import { button, field, tab } from './support/steps';
-import { aWholeDay, storeDrafts } from './support/storeDrafts';
+import { aWholeDay, storeRecords } from './support/storeRecords';
 
 const COULD_NOT_SAVE = 'Could not save.';
 
@@ -19,7 +19,7 @@ const test = base.extend<{ fullDisk: Awaited<ReturnType<typeof startOnFullDisk>>
   fullDisk: async ({ openProfile, problems }, provide, { outputDir }) => {
     // Chromium remembers for a while that there was room, so it is restarted.
     const before = await openProfile(`${outputDir}/profile`);
-    await storeDrafts(before, [aWholeDay({ workText: 'Fuse' })]);
+    await storeRecords(before, [aWholeDay({ workText: 'Fuse' })]);
     await before.close();
     await provide(await startOnFullDisk(await openProfile(`${outputDir}/profile`)));
     // The block storage reports each refusal to the console.

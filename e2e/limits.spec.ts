@@ -3,10 +3,10 @@ import { writeFileSync } from 'node:fs';
 import { aMaterial, aSegment } from '../test/builders';
 import { expect, test } from './support/fixtures';
 import { button, field, tab } from './support/steps';
-import { aWholeDay, storeDrafts } from './support/storeDrafts';
+import { aWholeDay, storeRecords } from './support/storeRecords';
 
 test('text and numbers beyond a limit are refused with its name', async ({ context, page }) => {
-  await storeDrafts(context, [aWholeDay({ segments: [aSegment({ odoStart: 1, odoEnd: 9 })] })]);
+  await storeRecords(context, [aWholeDay({ segments: [aSegment({ odoStart: 1, odoEnd: 9 })] })]);
   await page.goto('/');
   await page.getByTestId('record-row').tap();
   const refuses = async (name: string, most: string, beyond: string, message: string) => {
@@ -37,7 +37,7 @@ test('text and numbers beyond a limit are refused with its name', async ({ conte
 
 test('a full record takes no further row or photo', async ({ context, page }) => {
   const materials = Array.from({ length: 200 }, () => aMaterial());
-  await storeDrafts(context, [aWholeDay({ materials })], 100);
+  await storeRecords(context, [aWholeDay({ materials })], 100);
   await page.goto('/');
   await page.getByTestId('record-row').tap();
 

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { expect, test } from './support/fixtures';
 import { RandomWalk } from './support/randomWalk';
-import { aWholeDay, storeDrafts } from './support/storeDrafts';
+import { aWholeDay, storeRecords } from './support/storeRecords';
 
 const steps = Number(process.env.WALK_STEPS ?? 120);
 
@@ -13,7 +13,11 @@ for (const seed of (process.env.WALK_SEEDS ?? '1').split(',')) {
     page,
   }) => {
     test.setTimeout(120_000 + steps * 1_000);
-    await storeDrafts(context, [aWholeDay(), aWholeDay(), aWholeDay()], 1);
+    // Random typing seldom completes a record, so the walk begins with some.
+    const records = Array.from({ length: 12 }, (_, index) =>
+      aWholeDay({ status: index % 3 ? 'final' : 'draft' }),
+    );
+    await storeRecords(context, records, 1);
     await page.goto('/');
     const user = new RandomWalk(page, seed);
     try {

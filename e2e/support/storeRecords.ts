@@ -17,13 +17,13 @@ export function aWholeDay(values: Partial<JobRecord> = {}) {
   });
 }
 
-/** Stores drafts before the app starts, which then opens on Home. */
-export async function storeDrafts(context: BrowserContext, records: JobRecord[], photosEach = 0) {
+/** Stores records before the app starts, which then opens on Home. */
+export async function storeRecords(context: BrowserContext, records: JobRecord[], photosEach = 0) {
   const page = await openTwins(context);
   await page.evaluate(
-    async ([drafts, photos]) => {
+    async ([all, photos]) => {
       await twins.passFirstLaunch();
-      for (const draft of drafts) await twins.storeDraft(draft, photos, 80);
+      for (const record of all) await twins.storeRecord(record, photos, 80);
     },
     [records, photosEach] as const,
   );

@@ -3,7 +3,7 @@ import { sql as raw } from 'drizzle-orm';
 
 import type { JobRecord } from '@/domain/record/types';
 import { storeImage } from '@/services/attachments';
-import { saveDraft } from '@/services/records/commands';
+import { finalizeRecord, saveDraft } from '@/services/records/commands';
 import { createSettings } from '@/services/settings';
 import { openWorkspace } from '@/services/startup';
 import type { Workspace } from '@/services/workspace';
@@ -50,7 +50,7 @@ async function noisyJpeg(width: number) {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-export function storeDraft(record: JobRecord, photoCount = 0, photoWidth = 1_600) {
+export function storeRecord(record: JobRecord, photoCount = 0, photoWidth = 1_600) {
   return inWorkspace(async (workspace) => {
     const [bytes, thumbnail] = [await noisyJpeg(photoWidth), await noisyJpeg(photoWidth / 5)];
     const attachments = [];
@@ -58,6 +58,7 @@ export function storeDraft(record: JobRecord, photoCount = 0, photoWidth = 1_600
       const image = { mime: 'image/jpeg', bytes, thumbnail };
       attachments.push(await storeImage(workspace, 'photo', image));
     }
-    await saveDraft(workspace, null, { ...record, attachments });
+    await saveDraft(workspace, null, { ...record, status: 'draft', attachments });
+    if (record.status === 'final') await finalizeRecord(workspace, record.id);
   });
 }
