@@ -11,6 +11,8 @@ type Language = 'en' | 'de';
 const inBoth = (text: (language: Language) => string) => [text('en'), text('de')];
 
 const HOME = inBoth((language) => texts.home[language].newRecord);
+const FINAL = inBoth((language) => texts.common[language].badge.final);
+const CORRECT = inBoth((language) => texts.editor[language].correct);
 const WAYS_OUT = (['confirm', 'back'] as const).map((key) =>
   inBoth((language) => texts.common[language][key]),
 );
@@ -29,7 +31,7 @@ const NUMBERS = ['8', '12', '1230', '17:00', '12,5', '45210', '0', '-3', '7:', '
 const WORDS = ['Yard', 'Müller', 'Łódź 🚐', '=1+1', `<b>&"'%_\\`, '  ', 'Long name '.repeat(20)];
 const ODDITIES = ['', '9'.repeat(30), '1e3', 'x'.repeat(201), '\u202Eabc', '__proto__'];
 
-const STEPS_BETWEEN_RETURNS = 60;
+const STEPS_BETWEEN_RETURNS = 30;
 
 /** The controls that are not covered or disabled. It leaves them in `window.controls`. */
 function findControls() {
@@ -77,10 +79,26 @@ export class RandomWalk {
       chooser.setFiles(this.trail.length % 4 ? photo : noPhoto).catch(() => undefined),
     );
     for (let step = 1; step <= steps; step += 1) {
+      if (step % (2 * STEPS_BETWEEN_RETURNS) === 1) await this.beginCorrection();
       await this.step();
       await this.settle();
       if (step % STEPS_BETWEEN_RETURNS === 0 || step === steps) await this.returnHome();
     }
+  }
+
+  /** Chance alone seldom leads into a correction, so every second outing starts in one. */
+  private async beginCorrection() {
+    for (const names of [FINAL, CORRECT]) {
+      await this.settle();
+      const controls = await this.controls();
+      const index = controls.findIndex(({ name }) => names.some((end) => name.endsWith(end)));
+      if (index < 0) return;
+      this.trail.push(`tap 1 × ${controls[index].name}`);
+      // A new action bar takes no taps at first.
+      await this.page.waitForTimeout(400);
+      await this.tap(index);
+    }
+    await this.settle();
   }
 
   private async controls() {
