@@ -129,6 +129,14 @@ export async function hasRecords({ db }: Workspace): Promise<boolean> {
   return (await db.read((sql) => dateOfNth(sql, undefined, 1))) !== null;
 }
 
+/** From the index alone: old drafts lie scattered, and each would cost a page to decrypt. */
+export async function countDrafts({ db }: Workspace): Promise<number> {
+  const [row] = await db.read((sql) =>
+    sql.select({ drafts: count() }).from(records).where(eq(records.status, 'draft')),
+  );
+  return row?.drafts ?? 0;
+}
+
 export type DayMarks = Record<Day, 'draft' | 'final'>;
 
 /** The days that have records. A day counts as a draft while any of its records is one. */

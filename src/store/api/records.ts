@@ -4,6 +4,7 @@ import type { Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';
 import { loadHistory } from '@/services/records/history';
 import {
+  countDrafts,
   hasRecords,
   listRecords,
   markDays,
@@ -30,6 +31,7 @@ export const recordsApi = serviceApi.injectEndpoints({
       providesTags: ['Records'],
     }),
     hasRecords: build.query<boolean, void>({ query: () => hasRecords, providesTags: ['Records'] }),
+    draftCount: build.query<number, void>({ query: () => countDrafts, providesTags: ['Records'] }),
     dayMarks: build.query<DayMarks, RecordFilter>({
       query: (filter) => (workspace) => markDays(workspace, filter),
       providesTags: ['Records'],
@@ -49,6 +51,7 @@ export const {
   useRecordsInfiniteQuery,
   useTallyQuery,
   useHasRecordsQuery,
+  useDraftCountQuery,
   useDayMarksQuery,
   useTimedRecordQuery,
   useHistoryQuery,

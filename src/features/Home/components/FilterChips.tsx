@@ -7,7 +7,7 @@ import { Pill } from '@/components/atoms/Pill';
 import { useFormat } from '@/context/format';
 import type { ChosenFilter } from '@/domain/homeView';
 import { useNames } from '@/features/Clients/hooks/useNames';
-import { useTallyQuery } from '@/store/api/records';
+import { useDraftCountQuery } from '@/store/api/records';
 
 import { useHomeView } from '../hooks/useHomeView';
 
@@ -17,7 +17,7 @@ export function FilterChips(): ReactElement {
   const format = useFormat();
   const nameOf = useNames();
   const { filter, setFilter } = useHomeView();
-  const drafts = useTallyQuery({ status: 'draft' }).data?.count ?? 0;
+  const drafts = useDraftCountQuery().data ?? 0;
   const { status, clientId, projectId, type, period, from, to } = filter;
 
   const chips: [keyof ChosenFilter, string | undefined][] = [
