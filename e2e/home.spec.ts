@@ -10,6 +10,7 @@ import {
   finalize,
   getStarted,
   newRecord,
+  tab,
 } from './support/steps';
 
 const rows = (page: Page) => page.getByTestId('record-row');
@@ -71,6 +72,38 @@ test('a double tap makes one record, and an untouched one leaves nothing', async
   await button(page, 'Back').tap();
   await expect(page.getByTestId('tally-hours')).toHaveText('8.00 h');
   await expect(rows(page)).toHaveCount(3);
+});
+
+async function tapTwice(page: Page, name: string) {
+  const control = button(page, name).first();
+  await control.tap({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  // With the app's timers stopped, the second tap is prompt however busy the machine is.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2_000));
+  for (let taps = 0; taps < 2; taps += 1) {
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    await page.clock.runFor(100);
+    await page.waitForTimeout(400);
+  }
+  await page.clock.resume();
+}
+
+test('a double tap acts once, though another control appears under the finger', async ({
+  page,
+}) => {
+  await tapTwice(page, 'Start timer');
+  await expect(button(page, 'Pause')).toBeVisible();
+  await tapTwice(page, 'Stop timer');
+  await expect(button(page, 'Start timer')).toBeVisible();
+  await expect(rows(page)).toHaveCount(3);
+
+  await rows(page).filter({ hasText: 'Final' }).tap();
+  await button(page, 'Correct').waitFor();
+  await tapTwice(page, 'Repeat');
+  await tab(page, 'Header').tap();
+  await expect(page.getByText(/Overlaps Müller/)).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(button(page, '3 drafts to finish')).toBeVisible();
 });
 
 test('Home keeps its place while a record is open', async ({ page }) => {

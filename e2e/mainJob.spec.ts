@@ -109,6 +109,7 @@ test('a correction keeps the old value and its reason', async ({ page }) => {
   await field(page, 'Distance').fill('18');
   await button(page, 'Done').tap();
   await button(page, 'Save').tap();
+  await expect(page.getByText('Distance: 12.5 km → 18 km')).toBeVisible();
   await field(page, 'Reason').fill('Detour');
   await button(page, 'Save correction').tap();
   await expect(page.getByText(/Reason: Detour/)).toBeVisible();

@@ -32,8 +32,7 @@ export interface Question {
 
 export interface Feedback {
   notify(notice: Notice): void;
-  /** With a tone, only a notice of that tone goes. */
-  dismissNotice(tone?: Tone): void;
+  dismissNotice(options?: { unlessFailure: boolean }): void;
   /** Resolves to whether the user confirmed. */
   ask(question: Question): Promise<boolean>;
   /** Runs a task and tells the user why, if it fails. Resolves to whether it went through. */
@@ -62,7 +61,8 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   const waiting = useRef<(confirmed: boolean) => void>(null);
 
   const dismissNotice = useCallback<Feedback['dismissNotice']>(
-    (tone) => setNotice((shown) => (tone && shown?.tone !== tone ? shown : null)),
+    (options) =>
+      setNotice((shown) => (options?.unlessFailure && shown?.tone === 'danger' ? shown : null)),
     [],
   );
   const feedback = useMemo<Feedback>(

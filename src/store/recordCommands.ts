@@ -142,6 +142,7 @@ export const repeat =
     const record = await repeatRecord(workspace, earlierId);
     drafts.track(record.id, record);
     dispatch(opened({ record, blank: null }));
+    dispatch(refreshLists());
     return record.id;
   };
 

@@ -55,8 +55,8 @@ export function Layer({ label, onDismiss, children }: LayerProps): ReactElement 
   const dismiss = useEffectEvent(onDismiss);
   const { dismissNotice } = useFeedback();
 
-  // The last step's "Saved" would lie on top of this one's text.
-  useLayoutEffect(() => dismissNotice('success'), [dismissNotice]);
+  // The last step's notice would lie on top of this one's text.
+  useLayoutEffect(() => dismissNotice({ unlessFailure: true }), [dismissNotice]);
 
   useLayoutEffect(() => {
     setIds((others) => [...others, id]);

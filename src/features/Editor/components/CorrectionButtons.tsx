@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
 import { changesBetween } from '@/domain/record/changes';
@@ -16,6 +17,7 @@ import { cancelCorrection, checkCorrection, saveCorrection } from '@/store/recor
 
 import { useGapGate } from '../hooks/useGapGate';
 import { ChangeLine } from '../Report/ChangeLine';
+import { ChangedTotals } from './ChangedTotals';
 import { ReasonSheet } from './ReasonSheet';
 
 interface CorrectionButtonsProps {
@@ -32,7 +34,7 @@ export function CorrectionButtons({
   const directory = useDirectory();
   const { ask, attempt, notify } = useFeedback();
   const gate = useGapGate(onProblems);
-  const [changes, setChanges] = useState<Change[] | null>(null);
+  const [review, setReview] = useState<{ record: JobRecord; changes: Change[] } | null>(null);
   const { id } = uncorrected;
 
   const cancel = async (): Promise<void> => {
@@ -47,36 +49,42 @@ export function CorrectionButtons({
   // Back leaves the correction, and not the record.
   usePreventRemove(true, () => void cancel());
 
-  const review = async (): Promise<void> => {
+  const check = async (): Promise<void> => {
     const record = dispatch(currentRecord(id));
     const problems = await dispatch(checkCorrection(record));
     const found = changesBetween(uncorrected, tidied(record), directory);
-    if (problems.length > 0) gate.block(problems, () => attempt(review));
+    if (problems.length > 0) gate.block(problems, () => attempt(check));
     else if (found.length === 0) notify({ text: t('editor.nothingChanged') });
-    else setChanges(found);
+    else setReview({ record, changes: found });
   };
   const save = async (reason: string): Promise<void> => {
     const problems = await dispatch(saveCorrection(dispatch(currentRecord(id)), reason));
-    if (problems.length > 0) gate.block(problems, () => attempt(review));
+    if (problems.length > 0) gate.block(problems, () => attempt(check));
     else notify({ text: t('editor.corrected'), tone: 'success' });
   };
 
   return (
     <>
-      <PillButton kind="plain" label={t('common.cancel')} onPress={cancel} />
-      <PillButton className="grow" label={t('common.save')} onPress={() => attempt(review)} />
+      <GlyphButton
+        icon="close"
+        className="border border-muted"
+        label={t('common.cancel')}
+        onPress={cancel}
+      />
+      <PillButton className="grow" label={t('common.save')} onPress={() => attempt(check)} />
       {gate.sheet}
-      {changes && (
+      {review && (
         <ReasonSheet
           title={t('editor.reviewCorrection')}
           saveLabel={t('editor.saveCorrection')}
           stock={t('editor.commonReasons')}
           onSave={save}
-          onClose={() => setChanges(null)}
+          onClose={() => setReview(null)}
         >
-          {changes.map((change, index) => (
+          {review.changes.map((change, index) => (
             <ChangeLine key={index} change={change} />
           ))}
+          <ChangedTotals before={uncorrected} after={review.record} />
         </ReasonSheet>
       )}
     </>

@@ -1,21 +1,13 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ActionBar } from '@/components/molecules/ActionBar';
+import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
 
-const DOUBLE_TAP_MS = 350;
-
-/** Takes no touches for an instant after it appears: they would be the second half of a double tap. */
+/** Finalize, Correct and Save take each other's place, so a double tap must not reach the next. */
 export function RecordActionBar({ children }: PropsWithChildren): ReactElement {
-  const [isArmed, setIsArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
-    <View>
+    <DoubleTapGuard>
       <ActionBar>{children}</ActionBar>
-      {!isArmed && <View className="absolute inset-0" onStartShouldSetResponder={() => true} />}
-    </View>
+    </DoubleTapGuard>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Callout } from '@/components/molecules/Callout';
+import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
 import { Page } from '@/components/molecules/Page';
 import { failureText } from '@/context/feedback';
 import type { Problem } from '@/domain/record/problems';
@@ -54,12 +54,15 @@ const FIRST_SECTION: Record<RecordType, Section> = {
 interface RecordFormProps {
   open: OpenRecord;
   firstTarget?: EditorTarget;
+  /** Whether Repeat has just made this draft. */
+  isRepeat?: boolean;
 }
 
 /** The tabbed form, for a draft and for a correction alike. */
 export function RecordForm({
   open: { record, blank, uncorrected, failure },
   firstTarget,
+  isRepeat = false,
 }: RecordFormProps): ReactElement {
   const { t } = useTranslation();
   const { id, type, date, clientId, projectId } = record;
@@ -87,7 +90,7 @@ export function RecordForm({
         <TargetContext value={target}>
           <ProblemsContext value={problems}>
             <Page>
-              <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank} />
+              <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
               <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
               {failure && (
                 <Callout
@@ -97,9 +100,9 @@ export function RecordForm({
                 />
               )}
               <SectionTabs />
-              <View className="flex-1">
+              <DoubleTapGuard className="flex-1" isNeeded={isRepeat}>
                 <Pane />
-              </View>
+              </DoubleTapGuard>
               <RecordActionBar>
                 <SectionTotal />
                 {uncorrected ? (

@@ -21,7 +21,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { dismissNotice } = useFeedback();
-  const { id, target, correct } = params;
+  const { id, target, correct, isRepeat } = params;
   const open = useHeldRecord(id);
   const isCorrectable = open?.record.status === 'final' && open.record.voidedAt === null;
 
@@ -32,7 +32,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
   if (!open) return <Page />;
   const { record } = open;
   if (record.status === 'draft' || open.uncorrected)
-    return <RecordForm open={open} firstTarget={target} />;
+    return <RecordForm open={open} firstTarget={target} isRepeat={isRepeat} />;
 
   const startCorrecting = (): void => {
     dismissNotice();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FAB } from 'react-native-paper';
 
 import { useSinglePress } from '@/components/atoms/useSinglePress';
+import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { startTimer, timedEntry } from '@/domain/record/timer';
@@ -43,43 +44,49 @@ export function TimerDock({
       await dispatch(editInBackground(id, change));
       await refetch();
     });
-  const start = useSinglePress(() =>
-    edit(dispatch(beginRecord({ ...seed, type: 'work' })), (draft, clock) =>
+  const start = useSinglePress(async () => {
+    // The button may outlive the first tap's timer by a frame.
+    if ((await refetch()).data) return;
+    await edit(dispatch(beginRecord({ ...seed, type: 'work' })), (draft, clock) =>
       startTimer(draft, newId(), clock.now()),
-    ),
-  );
+    );
+  });
 
   if (record === undefined) return null;
   if (!entry) {
     return (
-      <FAB
-        icon="timer-outline"
-        label={t('work.startTimer')}
-        labelMaxFontSizeMultiplier={largeTextGrowth}
-        color={palette.navy}
-        style={{ alignSelf: 'flex-end', borderRadius: radii.pill, backgroundColor: palette.pill }}
-        onPress={start}
-      />
+      <DoubleTapGuard key="idle" className="self-end">
+        <FAB
+          icon="timer-outline"
+          label={t('work.startTimer')}
+          labelMaxFontSizeMultiplier={largeTextGrowth}
+          color={palette.navy}
+          style={{ borderRadius: radii.pill, backgroundColor: palette.pill }}
+          onPress={start}
+        />
+      </DoubleTapGuard>
     );
   }
   const { id } = record;
   return (
-    <TimerCard
-      record={record}
-      entry={entry}
-      caption={nameOf(record.clientId)}
-      edit={(change) => edit(id, change)}
-      onOpen={() => links.open({ id, target: { section: 'work' } })}
-      onFixEnd={() =>
-        links.open({ id, target: { section: 'work', rowId: entry.id, field: 'end' } })
-      }
-      onStopped={(minutes) =>
-        notify({
-          text: t('work.stopped', { hours: format.hours(minutes) }),
-          tone: 'success',
-          action: { label: t('common.open'), run: () => links.open({ id }) },
-        })
-      }
-    />
+    <DoubleTapGuard key="running">
+      <TimerCard
+        record={record}
+        entry={entry}
+        caption={nameOf(record.clientId)}
+        edit={(change) => edit(id, change)}
+        onOpen={() => links.open({ id, target: { section: 'work' } })}
+        onFixEnd={() =>
+          links.open({ id, target: { section: 'work', rowId: entry.id, field: 'end' } })
+        }
+        onStopped={(minutes) =>
+          notify({
+            text: t('work.stopped', { hours: format.hours(minutes) }),
+            tone: 'success',
+            action: { label: t('common.open'), run: () => links.open({ id }) },
+          })
+        }
+      />
+    </DoubleTapGuard>
   );
 }

@@ -27,7 +27,8 @@ export function useRecordLinks(): RecordLinks {
     repeat: (earlierId, how = 'push') =>
       attempt(async () => {
         if (!navigation.isFocused()) return;
-        navigation.dispatch(StackActions[how]('Editor', { id: await dispatch(repeat(earlierId)) }));
+        const id = await dispatch(repeat(earlierId));
+        navigation.dispatch(StackActions[how]('Editor', { id, isRepeat: true }));
       }),
   };
 }

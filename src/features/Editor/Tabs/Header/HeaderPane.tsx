@@ -14,6 +14,7 @@ import { useDirectory } from '@/store/api/directory';
 
 import { RecordPicker, type PickerName } from '../../components/RecordPickers';
 import { useEditor, useProblems, useRecord, useTarget } from '../../hooks/editorContext';
+import { EntryWarnings } from '../Work/EntryNotes';
 import { DaySummary } from './DaySummary';
 import { ReferenceFields } from './ReferenceFields';
 import { UsualDay } from './UsualDay';
@@ -46,6 +47,10 @@ export function HeaderPane(): ReactElement {
         />
       )}
       <UsualDay />
+      {/* A repeated or usual day is finalized from here, without a look at its Work tab. */}
+      {record.times.map((entry) => (
+        <EntryWarnings key={entry.id} entry={entry} />
+      ))}
       <Card>
         <DaySummary record={record} onSelect={(section) => goTo({ section })} />
       </Card>
