@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Callout } from '@/components/molecules/Callout';
 import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
@@ -90,18 +91,22 @@ export function RecordForm({
         <TargetContext value={target}>
           <ProblemsContext value={problems}>
             <Page>
-              <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
-              <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
-              {failure && (
-                <Callout
-                  tone="danger"
-                  className="mx-4 mt-2"
-                  text={failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)}
-                />
-              )}
-              <SectionTabs />
               <DoubleTapGuard className="flex-1" isNeeded={isRepeat}>
-                <Pane />
+                <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
+                <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
+                {failure && (
+                  <Callout
+                    tone="danger"
+                    className="mx-4 mt-2"
+                    text={
+                      failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)
+                    }
+                  />
+                )}
+                <SectionTabs />
+                <View className="flex-1">
+                  <Pane />
+                </View>
               </DoubleTapGuard>
               <RecordActionBar>
                 <SectionTotal />
