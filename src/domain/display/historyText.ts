@@ -40,16 +40,27 @@ export function valueText(value: HistoryValue, format: Formatter, t: TFunction):
   return value.map((part) => partText(part, format, t)).join(' · ');
 }
 
+/** A change's old and new value. An order has each of its rows on a numbered line. */
+export function changeTexts(change: Change, format: Formatter, t: TFunction): string[] {
+  return [change.oldValue, change.newValue].map((value) =>
+    change.field === 'order'
+      ? value.map((part, index) => `${index + 1}. ${partText(part, format, t)}`).join('\n')
+      : valueText(value, format, t),
+  );
+}
+
 /** What a change is about, such as "Segment Yard → Site: Distance". */
 export function changeTitle({ kind, entity, subject, field }: Change, t: TFunction): string {
   const what = t(`history.entity.${entity}`);
-  if (kind === 'add') return `${what} ${t('history.added')}`;
+  const row = `${what} ${subject}`.trim();
+  // Other rows are told apart by their values, and an image has none to show.
+  const named = entity === 'photo' ? row : what;
+  if (kind === 'add') return `${named} ${t('history.added')}`;
   // What leaves a vehicle is one of its segments.
   if (kind === 'remove' && entity === 'vehicle')
     return `${t('history.entity.segment')} ${subject}`.trim() + ` ${t('history.removed')}`;
-  if (kind === 'remove') return `${what} ${t('history.removed')}`;
+  if (kind === 'remove') return `${named} ${t('history.removed')}`;
   if (kind === 'void') return `${what} ${t('history.voided')}`;
-  const row = `${what} ${subject}`.trim();
   if (kind === 'gap') return `${row}: ${t('history.gap')}`;
   if (field === 'row') return row;
   if (field === 'name' && entity !== 'material') return `${what} ${t('history.renamed')}`;

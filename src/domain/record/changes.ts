@@ -102,9 +102,9 @@ function entriesOf(record: JobRecord, directory: Names): [ChangedEntity, Entry[]
       receipt: part(row.receiptId, (attachmentId) => ({ kind: 'image', attachmentId })),
     },
   }));
-  const photos = photosOf(record).map((row): Entry => ({
+  const photos = photosOf(record).map((row, index): Entry => ({
     id: row.id,
-    subject: row.caption,
+    subject: row.caption || String(index + 1),
     values: { row: [{ kind: 'image', attachmentId: row.id }], caption: textValue(row.caption) },
   }));
   const signatures = (signature ? [signature] : []).map((row): Entry => ({
