@@ -96,3 +96,44 @@ test('Undo brings a signature back after leaving the editor, but never lies on t
   await button(page, 'Accept').waitFor();
   expect(await button(page, 'Undo').count()).toBe(0);
 });
+
+test('a usual job shows whole above the pad, and a longer one says that there is more', async ({
+  page,
+}) => {
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await addClientInRecord(page, 'Hausverwaltung Schneider & Partner Immobilien GmbH');
+  await addTimeEntry(page, '8', '1230', '30');
+  const workText = page.locator('textarea').first();
+  await workText.fill(
+    'Replaced the kitchen sockets, laid a new cable to the cellar and tested it.',
+  );
+  await tab(page, 'Materials').tap();
+  for (const name of ['Cable', 'Socket', 'Fuse']) {
+    await button(page, 'Add material').tap();
+    await field(page, 'Material').fill(name);
+    await field(page, 'Quantity').fill('25 m');
+    await field(page, 'Unit').fill('m');
+    await field(page, 'Unit price').fill('2');
+    await button(page, 'Done').tap();
+  }
+  const openPad = async () => {
+    await tab(page, 'Signature').tap();
+    await button(page, 'Get signature').tap();
+  };
+  const lastLine = page.getByText('Fuse · 25 m × €2.00');
+  await openPad();
+  await expect(lastLine).toBeInViewport({ ratio: 1 });
+
+  await expect(button(page, 'More below')).toBeHidden();
+
+  await button(page, 'Back').tap();
+  await tab(page, 'Work').tap();
+  await workText.fill('One\nTwo\nThree\nFour\nFive\nSix');
+
+  await openPad();
+
+  await button(page, 'More below').tap();
+  await expect(lastLine).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'More below')).toBeHidden();
+});

@@ -3,6 +3,7 @@ export type InputFaultCode =
   | 'unfinished'
   | 'ambiguous'
   | 'wrongUnit'
+  | 'unitMissing'
   | 'wholeNumbersOnly'
   | 'tooManyDecimals'
   | 'aboveZero'

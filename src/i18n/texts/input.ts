@@ -7,6 +7,7 @@ export const input = bilingual(
     ambiguous:
       'This mark could mean thousands or decimals. Leave it out, or use your usual decimal mark.',
     wrongUnit: 'This field takes {{unit}}, and that is another unit.',
+    unitMissing: 'Choose the unit under “Unit”.',
     wholeNumbersOnly: 'Whole numbers only.',
     tooManyDecimals: 'At most {{count}} decimals.',
     aboveZero: 'Must be more than 0.',
@@ -23,6 +24,7 @@ export const input = bilingual(
     ambiguous:
       'Das Zeichen kann Tausender oder Nachkommastellen meinen. Weglassen oder das übliche Dezimalzeichen nutzen.',
     wrongUnit: 'Dieses Feld erwartet {{unit}}, keine andere Einheit.',
+    unitMissing: 'Bitte die Einheit unter „Einheit“ wählen.',
     wholeNumbersOnly: 'Nur ganze Zahlen.',
     tooManyDecimals: 'Höchstens {{count}} Nachkommastellen.',
     aboveZero: 'Muss größer als 0 sein.',

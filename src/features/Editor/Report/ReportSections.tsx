@@ -5,10 +5,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
-import { dayOf } from '@/domain/moments';
-import { netMinutes } from '@/domain/record/time';
 import { recordTotals } from '@/domain/record/totals';
-import { REFERENCES, type JobRecord } from '@/domain/record/types';
+import type { JobRecord } from '@/domain/record/types';
 import { isBlank, joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
@@ -47,18 +45,16 @@ export function JobHeading({ record, children }: PropsWithChildren<SectionProps>
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
-  const references = REFERENCES.filter((name) => !isBlank(record[name])).map(
-    (name) => `${t(`field.${name}`)} ${record[name]}`,
-  );
+  const references = useRowText().references(record);
   return (
     <Card className="gap-0.5 p-4">
       <Txt role="heading" variant="title" className={record.voidedAt ? 'line-through' : ''}>
         {nameOf(record.clientId) ?? t('common.noClient')}
       </Txt>
       <Txt color="heading">{joined(nameOf(record.projectId), format.day(record.date))}</Txt>
-      {references.length > 0 && (
+      {references !== '' && (
         <Txt variant="detail" selectable>
-          {joined(...references)}
+          {references}
         </Txt>
       )}
       {children}
@@ -69,31 +65,16 @@ export function JobHeading({ record, children }: PropsWithChildren<SectionProps>
 export function WorkSection({ record }: SectionProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const text = useRowText();
   if (record.times.length === 0 && isBlank(record.workText)) return null;
   return (
     <ReportCard
       title={t('editor.section.work')}
       total={{ testID: 'net-hours', text: format.hours(recordTotals(record).minutes) }}
     >
-      {record.times.map((entry) => {
-        const { id, start, end, breakMin } = entry;
-        if (!start || !end) return null;
-        return (
-          <AmountRow
-            key={id}
-            title={`${format.time(start)}–${format.time(end)}`}
-            detail={joined(
-              !!breakMin && t('work.breakOf', { minutes: breakMin }),
-              dayOf(end) !== record.date &&
-                t('work.endsOn', { day: format.day(dayOf(end), 'weekday') }),
-              start.offset !== end.offset && t('work.clocksChanged'),
-            )}
-            amount={
-              record.times.length > 1 ? format.hours(netMinutes(record, entry) ?? 0) : undefined
-            }
-          />
-        );
-      })}
+      {text.times(record).map(({ id, ...line }) => (
+        <AmountRow key={id} {...line} />
+      ))}
       {!isBlank(record.workText) && (
         <Txt color="heading" selectable>
           {record.workText}

@@ -3,10 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/context/format';
 import { segmentDistance } from '@/domain/distance';
 import { containedVat, lineTotal } from '@/domain/money';
+import { dayOf } from '@/domain/moments';
 import { routeLabel } from '@/domain/record/routes';
-import type { Shift } from '@/domain/record/time';
-import type { Expense, Material, Segment } from '@/domain/record/types';
-import { joined } from '@/domain/text';
+import { netMinutes, type Shift } from '@/domain/record/time';
+import {
+  REFERENCES,
+  type Expense,
+  type JobRecord,
+  type Material,
+  type Segment,
+} from '@/domain/record/types';
+import { isBlank, joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
 export interface RowLine {
@@ -17,9 +24,12 @@ export interface RowLine {
 
 interface RowText {
   segment(segment: Segment): RowLine;
-  material(material: Material, currency: string): RowLine;
+  material(material: Material, currency: string, unreadQuantity?: string): RowLine;
   expense(expense: Expense, currency: string): RowLine;
+  /** The complete time entries. A single one has no amount, since that is the total. */
+  times(record: JobRecord): (RowLine & { id: string })[];
   shifts(shifts: readonly Shift[]): string;
+  references(record: JobRecord): string;
 }
 
 /** Puts rows into words, the same on their tabs and in the report. */
@@ -47,8 +57,9 @@ export function useRowText(): RowText {
         amount: milli === null ? '' : format.distance({ milli, unit }),
       };
     },
-    material: (material, currency) => {
+    material: (material, currency, unreadQuantity) => {
       const quantity =
+        unreadQuantity ??
         `${material.quantity === null ? '…' : format.quantity(material.quantity)} ${material.unit}`.trim();
       return {
         title: material.name || t('field.name'),
@@ -70,6 +81,28 @@ export function useRowText(): RowText {
           : '',
       amount: money(expense.amount, currency),
     }),
+    times: (record) =>
+      record.times.flatMap((entry) => {
+        const { id, start, end, breakMin } = entry;
+        if (!start || !end) return [];
+        return {
+          id,
+          title: `${format.time(start)}–${format.time(end)}`,
+          detail: joined(
+            !!breakMin && t('work.breakOf', { minutes: breakMin }),
+            dayOf(end) !== record.date &&
+              t('work.endsOn', { day: format.day(dayOf(end), 'weekday') }),
+            start.offset !== end.offset && t('work.clocksChanged'),
+          ),
+          amount: record.times.length > 1 ? format.hours(netMinutes(record, entry) ?? 0) : '',
+        };
+      }),
+    references: (record) =>
+      joined(
+        ...REFERENCES.map(
+          (name) => !isBlank(record[name]) && `${t(`field.${name}`)} ${record[name]}`,
+        ),
+      ),
     shifts: (shifts) =>
       joined(
         ...shifts.flatMap(({ start, end, breakMin }) => [

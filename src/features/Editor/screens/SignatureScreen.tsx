@@ -8,15 +8,12 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Field, FieldError } from '@/components/molecules/Field';
-import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
-import { useFormat } from '@/context/format';
 import { withoutEmptyRows } from '@/domain/record/rows';
 import { sign } from '@/domain/record/signing';
-import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
-import { isBlank, joined } from '@/domain/text';
+import { isBlank } from '@/domain/text';
 import type { SignaturePadHandle } from '@/platform/contracts';
 import { newId } from '@/platform/ids';
 import { SignaturePad } from '@/platform/SignaturePad';
@@ -25,26 +22,10 @@ import { editInBackground } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { sealImage } from '@/store/images';
 
+import { SigningSummary } from '../components/SigningSummary';
 import { useHeldRecord } from '../hooks/useHeldRecord';
-import { JobHeading, MaterialsSection, WorkSection } from '../Report/ReportSections';
 
-const PAD_SHARE_OF_WINDOW = 0.28;
-
-/** The details may need scrolling, so the figures that are signed for stand at the top as well. */
-function KeyFigures({ record }: { record: JobRecord }): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { minutes, materials } = recordTotals(record);
-  if (record.materials.length === 0) return null;
-  return (
-    <Txt variant="strong" color="navy">
-      {joined(
-        record.times.length > 0 && format.hours(minutes),
-        `${t('editor.section.materials')} ${format.money(materials, record.currency)}`,
-      )}
-    </Txt>
-  );
-}
+const PAD_SHARE_OF_WINDOW = 0.26;
 
 function SigningForm({ record }: { record: JobRecord }): ReactElement {
   const { t } = useTranslation();
@@ -81,15 +62,7 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
 
   return (
     <>
-      <View className="flex-1">
-        <FormScroll forReading>
-          <JobHeading record={record}>
-            <KeyFigures record={record} />
-          </JobHeading>
-          <WorkSection record={record} />
-          <MaterialsSection record={record} />
-        </FormScroll>
-      </View>
+      <SigningSummary record={record} />
       <View className="shrink gap-2 border-t border-hairline bg-white px-4 pb-2 pt-2">
         <Field
           label={t('field.signerName')}

@@ -8,9 +8,9 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers, PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import type { KnownMaterial } from '@/domain/habits';
-import { moneyKind, quantityKind } from '@/domain/input/kinds';
+import { moneyKind } from '@/domain/input/kinds';
+import { quantityKindIn, withUnit } from '@/domain/input/quantity';
 import { lineTotal } from '@/domain/money';
-import { patchRow } from '@/domain/record/rows';
 import type { Material } from '@/domain/record/types';
 import { uniqueBy } from '@/domain/text';
 import { useOlderMaterialsQuery } from '@/store/api/memory';
@@ -35,7 +35,7 @@ function NameOffers({ material, place }: { material: Material; place: RowPlace }
   const take = async (known: KnownMaterial): Promise<void> => {
     if (
       await edit((record) =>
-        patchRow(record, 'materials', material.id, materialFrom(known, currency)),
+        withUnit(record, material.id, materialFrom(known, currency), format.region),
       )
     )
       goTo({ ...place, field: 'quantity' });
@@ -51,9 +51,14 @@ function NameOffers({ material, place }: { material: Material; place: RowPlace }
   return <Offers offers={offers} />;
 }
 
-function UnitChips({ rowId, chosen }: { rowId: string; chosen: string }): ReactElement {
+function UnitChips({
+  chosen,
+  onChoose,
+}: {
+  chosen: string;
+  onChoose: (unit: string) => unknown;
+}): ReactElement {
   const { t } = useTranslation();
-  const { edit } = useEditor();
   const used = useHabits().materials.map(({ unit }) => unit.trim());
   const units = uniqueBy([...used, ...t('money.commonUnits').split('|')].filter(Boolean), (unit) =>
     unit.toLowerCase(),
@@ -61,12 +66,7 @@ function UnitChips({ rowId, chosen }: { rowId: string; chosen: string }): ReactE
   return (
     <PillRow>
       {units.slice(0, MOST_UNITS).map((unit) => (
-        <Pill
-          key={unit}
-          label={unit}
-          selected={unit === chosen}
-          onPress={() => edit((record) => patchRow(record, 'materials', rowId, { unit }))}
-        />
+        <Pill key={unit} label={unit} selected={unit === chosen} onPress={() => onChoose(unit)} />
       ))}
     </PillRow>
   );
@@ -77,6 +77,9 @@ export function MaterialSheet({ material }: { material: Material }): ReactElemen
   const format = useFormat();
   const { currency } = useRecord();
   const place: RowPlace = { section: 'materials', rowId: material.id };
+  const { edit } = useEditor();
+  const setUnit = (unit: string): Promise<boolean> =>
+    edit((record) => withUnit(record, material.id, { unit }, format.region));
   return (
     <RowSheet
       place={place}
@@ -100,7 +103,7 @@ export function MaterialSheet({ material }: { material: Material }): ReactElemen
             place={place}
             field="quantity"
             next="unitPrice"
-            kind={quantityKind}
+            kind={quantityKindIn(material.unit)}
             value={material.quantity}
           />
           <RowText
@@ -109,9 +112,10 @@ export function MaterialSheet({ material }: { material: Material }): ReactElemen
             next="unitPrice"
             autoCapitalize="none"
             value={material.unit}
+            onChangeText={setUnit}
           />
         </FieldPair>
-        <UnitChips rowId={material.id} chosen={material.unit} />
+        <UnitChips chosen={material.unit} onChoose={setUnit} />
       </View>
       <RowValue
         place={place}

@@ -10,7 +10,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { useFormat } from '@/context/format';
 import { MILLI } from '@/domain/arithmetic';
 import { byId } from '@/domain/directory';
-import { addRow } from '@/domain/record/rows';
+import { addRow, unreadKey } from '@/domain/record/rows';
 import type { Material } from '@/domain/record/types';
 
 import { RowCard } from '../../components/RowCard';
@@ -26,15 +26,17 @@ const MOST_CHIPS = 8;
 const MaterialCard = memo(function MaterialCard({
   material,
   currency,
+  unreadQuantity,
 }: {
   material: Material;
   currency: string;
+  unreadQuantity?: string;
 }): ReactElement {
   return (
     <RowCard
       section="materials"
       rowId={material.id}
-      {...useRowText().material(material, currency)}
+      {...useRowText().material(material, currency, unreadQuantity)}
     />
   );
 });
@@ -87,12 +89,17 @@ function AddMaterial({ currency, isEmpty }: { currency: string; isEmpty: boolean
 }
 
 export function MaterialsPane(): ReactElement {
-  const { materials, currency } = useRecord();
+  const { materials, currency, unread } = useRecord();
   const open = byId(materials, useTarget().rowId);
   return (
     <FormScroll>
       {materials.map((material) => (
-        <MaterialCard key={material.id} material={material} currency={currency} />
+        <MaterialCard
+          key={material.id}
+          material={material}
+          currency={currency}
+          unreadQuantity={unread[unreadKey(material.id, 'quantity')]}
+        />
       ))}
       <AddMaterial currency={currency} isEmpty={materials.length === 0} />
       {open && <MaterialSheet key={open.id} material={open} />}
