@@ -51,3 +51,38 @@ test('the timer counts pauses as a break, and asks when it ran past midnight', a
   await expect(field(page, 'Break (min)')).toHaveValue('30');
   await expect(page.getByTestId('net-hours')).toHaveText('2.00 h');
 });
+
+test('a timer left paused overnight says since when, and ends at the pause', async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-10T10:00:00+02:00') });
+  await getStarted(page);
+  await button(page, 'Start timer').tap();
+  await button(page, 'Pause').waitFor();
+  await page.clock.fastForward('06:00:00');
+  await button(page, 'Pause').tap();
+  const card = page.getByTestId('timer-card');
+  await expect(card).toContainText(/Paused since 16:0\d/);
+  await expect(card).toHaveCSS('background-color', 'rgb(254, 240, 199)');
+  await page.clock.fastForward('16:00:00');
+  await expect(card).toContainText(/Paused since 10 Jun, 16:0\d/);
+  await button(page, 'Stop timer').tap();
+  await expect(page.getByText('6.00 h saved as a draft')).toBeVisible();
+});
+
+test.describe('on a 12-hour phone', () => {
+  test.use({ locale: 'en-US' });
+
+  test('"1" to "3" offers the afternoon, and 12am ends the day', async ({ page }) => {
+    await getStarted(page);
+    await newRecord(page, 'Work report');
+    await addTimeEntry(page, '1', '3');
+    await button(page, 'I meant 1:00 PM').tap();
+    await expect(field(page, 'Start')).toHaveValue('1:00 PM');
+    await expect(field(page, 'End')).toHaveValue('3:00 PM');
+    await expect(button(page, '60 min')).toBeInViewport({ ratio: 1 });
+    await field(page, 'Start').fill('10pm');
+    await field(page, 'End').fill('12am');
+    await field(page, 'End').blur();
+    await expect(field(page, 'End')).toHaveValue('12:00 AM');
+    await expect(page.getByTestId('net-hours')).toHaveText('2.00 h');
+  });
+});

@@ -26,6 +26,13 @@ it('takes 24:00 as an end only', () => {
   expect(readClock('24:00', 'start').fault?.code).toBe('midnightAsStart');
 });
 
+it('takes 12am as the end of the day only for an end', () => {
+  expect(
+    ['12am', '12:00 AM', '12:30am', '0:00'].map((text) => readClock(text, 'end').value),
+  ).toEqual([1_440, 1_440, 30, 0]);
+  expect(readClock('12am', 'start').value).toBe(0);
+});
+
 it('reads an empty field as no value', () => {
   expect(readClock(' ', 'start')).toEqual({ value: null });
 });

@@ -130,8 +130,11 @@ export const breakKind: ValueKind = {
 export function clockKind(role: 'start' | 'end'): ValueKind {
   return {
     read: (text) => readClock(text, role),
-    // As "00:00", the end of the day would be read back as its beginning.
-    show: (minutes, region) => (minutes === minutesInDay ? '24:00' : showClock(minutes, region)),
+    // The day's two midnights must differ, or one would be read back as the other.
+    show: (minutes, region) => {
+      if (!region.hour12) return minutes === minutesInDay ? '24:00' : showClock(minutes, region);
+      return role === 'end' && minutes === 0 ? '0:00' : showClock(minutes, region);
+    },
     keys: 'digits',
   };
 }

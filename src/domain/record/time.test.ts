@@ -12,6 +12,7 @@ import {
   endsLater,
   entryZone,
   likelyAfternoon,
+  likelyAfternoonShift,
   moveToDate,
   overlaps,
   setClock,
@@ -91,6 +92,19 @@ describe('midnight', () => {
     expect(likelyAfternoon(typed('08:00', '05:00').times[0])).toBe(minutesOf('17:00'));
     expect(likelyAfternoon(typed('22:00', '01:30').times[0])).toBeNull();
     expect(likelyAfternoon(typed('08:00', '09:00').times[0])).toBeNull();
+  });
+
+  it.each([
+    ['01:00', '17:00', { start: 780, end: 1_020 }],
+    ['01:00', '03:00', { start: 780, end: 900 }],
+    ['06:00', '22:00', { start: 1_080, end: 1_320 }],
+    ['05:00', '13:00', null],
+    ['07:00', '11:00', null],
+    ['08:00', '17:00', null],
+    ['00:30', '03:00', null],
+  ])('takes %s to %s on a 12-hour clock for %j', (start, end, meant) => {
+    const record = typed(start, end);
+    expect(likelyAfternoonShift(record, record.times[0])).toEqual(meant);
   });
 });
 

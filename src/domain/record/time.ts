@@ -17,6 +17,8 @@ export interface Shift {
 }
 
 const HALF_DAY = minutesInDay / 2;
+const ONE_AM = 60;
+const EARLIEST_USUAL_START = 6 * 60;
 
 export function blankTimeEntry(id: string): TimeEntry {
   return { id, start: null, end: null, breakMin: null, timer: null };
@@ -53,6 +55,24 @@ export function clockChange({ start, end }: TimeEntry): number {
 export function likelyAfternoon({ start, end }: TimeEntry): number | null {
   if (!start || !end || end.at >= start.at || clockOf(end) >= HALF_DAY) return null;
   return clockOf(end) + HALF_DAY > clockOf(start) ? clockOf(end) + HALF_DAY : null;
+}
+
+/**
+ * On a 12-hour clock, "1" to "5pm" and "1" to "3" most likely start at 1 PM. Gives the entry as it
+ * would then be, in minutes into the record's day.
+ */
+export function likelyAfternoonShift(
+  record: JobRecord,
+  entry: TimeEntry,
+): Pick<Shift, TimeEnd> | null {
+  if (!entry.start || !entry.end) return null;
+  const start = minutesInto(record.date, entry.start);
+  const end = minutesInto(record.date, entry.end);
+  if (start < ONE_AM || start >= HALF_DAY || end <= start) return null;
+  if (end > start + HALF_DAY) return { start: start + HALF_DAY, end };
+  return start < EARLIEST_USUAL_START && end < HALF_DAY
+    ? { start: start + HALF_DAY, end: end + HALF_DAY }
+    : null;
 }
 
 export function entryZone(entry: TimeEntry, zone: Zone): Zone {

@@ -1,9 +1,12 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { wholeMinute, type Moment } from '../moments';
+import { momentAt, wholeMinute, type Moment, type Zone } from '../moments';
 import { addRow, patchRow } from './rows';
-import { blankTimeEntry, spanMinutes } from './time';
+import { blankTimeEntry, entryZone, spanMinutes } from './time';
 import type { JobRecord, TimeEntry, Timer } from './types';
+
+/** Pauses this long are the night after the real end, and no break. */
+const SHORTEST_NIGHT_MS = 6 * millisecondsInHour;
 
 export interface TimedEntry extends TimeEntry {
   start: Moment;
@@ -41,15 +44,32 @@ export function resumeTimer(record: JobRecord, now: Moment): JobRecord {
   return patchRow(record, 'times', entry.id, { timer });
 }
 
-/** Leaves an ordinary entry in whole minutes, with the time spent paused added to its break. */
-export function stopTimer(record: JobRecord, now: Moment): JobRecord {
+export function pausedSince(entry: TimedEntry, zone: Zone): Moment | null {
+  const { pausedAt } = entry.timer;
+  return pausedAt === null ? null : momentAt(pausedAt, entryZone(entry, zone));
+}
+
+/** Leaves an ordinary entry in whole minutes, with its resumed pauses added to its break. */
+export function stopTimer(record: JobRecord, now: Moment, zone: Zone): JobRecord {
   const entry = timedEntry(record);
   if (!entry) return record;
   const start = wholeMinute(entry.start);
+  // Work that was never resumed ended when it was paused.
+  const last = pausedSince(entry, zone) ?? now;
   // The phone's clock may have been set back while the timer ran.
-  const end = now.at < start.at ? start : wholeMinute(now);
-  const paused = Math.round(pausedSoFar(entry.timer, now.at) / millisecondsInMinute);
+  const end = last.at < start.at ? start : wholeMinute(last);
+  const paused = Math.round(entry.timer.pausedMs / millisecondsInMinute);
   const breakMin =
     Math.min((entry.breakMin ?? 0) + paused, spanMinutes({ start, end }) ?? 0) || null;
   return patchRow(record, 'times', entry.id, { start, end, breakMin, timer: null });
+}
+
+/** Stops a forgotten timer, and leaves its end for the user to enter. */
+export function stopTimerWithoutEnd(record: JobRecord, now: Moment, zone: Zone): JobRecord {
+  const entry = timedEntry(record);
+  if (!entry) return record;
+  const stopped = patchRow(stopTimer(record, now, zone), 'times', entry.id, { end: null });
+  return entry.timer.pausedMs < SHORTEST_NIGHT_MS
+    ? stopped
+    : patchRow(stopped, 'times', entry.id, { breakMin: entry.breakMin });
 }

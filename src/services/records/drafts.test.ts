@@ -170,7 +170,11 @@ describe('the timer', () => {
     await expect(saveDraft(workspace, null, started())).rejects.toThrow('timerRunning');
     const twice = { ...first, times: [...first.times, ...started().times] };
     await expect(saveDraft(workspace, first, twice)).rejects.toThrow('timerRunning');
-    await saveDraft(workspace, first, stopTimer(first, workspace.clock.now()));
+    await saveDraft(
+      workspace,
+      first,
+      stopTimer(first, workspace.clock.now(), workspace.clock.zone),
+    );
     expect(await loadTimedRecord(workspace)).toBeNull();
     await saveDraft(workspace, null, started());
   });
@@ -178,7 +182,11 @@ describe('the timer', () => {
   it('may be stopped, signed for and started again within one save', async () => {
     const first = await addDraft(workspace, started());
     const now = workspace.clock.now();
-    const again = startTimer(signedBy('Signer', stopTimer(first, now)), 'again', now);
+    const again = startTimer(
+      signedBy('Signer', stopTimer(first, now, workspace.clock.zone)),
+      'again',
+      now,
+    );
     await saveDraft(workspace, first, again);
     expect(await loadTimedRecord(workspace)).toEqual(again);
   });

@@ -8,12 +8,14 @@ import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
+import { useToday } from '@/context/useToday';
 import { dayOf, deviceZone, momentAt } from '@/domain/moments';
-import { patchRow } from '@/domain/record/rows';
 import {
+  pausedSince,
   pauseTimer,
   resumeTimer,
   stopTimer,
+  stopTimerWithoutEnd,
   workedMs,
   type TimedEntry,
 } from '@/domain/record/timer';
@@ -32,7 +34,7 @@ function Ticker({ entry }: { entry: TimedEntry }): ReactElement {
   }, []);
   const seconds = workedMs(entry, now) / millisecondsInSecond;
   return (
-    <Txt role="timer" variant="total" color="white">
+    <Txt role="timer" variant="total" color={entry.timer.pausedAt === null ? 'white' : 'warning'}>
       {`${Math.floor(seconds / 3_600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`}
     </Txt>
   );
@@ -62,19 +64,23 @@ export function TimerCard({
   const format = useFormat();
   const { ask } = useFeedback();
   const isPaused = entry.timer.pausedAt !== null;
-  const state = isPaused ? t('work.paused') : t('work.running', { time: format.time(entry.start) });
+  const today = useToday();
+  const since = pausedSince(entry, deviceZone) ?? entry.start;
+  const day = dayOf(since) === today ? '' : `${format.day(dayOf(since), 'short')}, `;
+  const state = t(isPaused ? 'work.paused' : 'work.running', { time: day + format.time(since) });
 
   const stop = async (): Promise<void> => {
     const now = momentAt(Date.now(), deviceZone);
-    const { minutes } = recordTotals(stopTimer({ ...record, times: [entry] }, now));
-    const stopWithoutEnd: RecordEdit = (running) =>
-      patchRow(stopTimer(running, now), 'times', entry.id, { end: null });
+    const end = pausedSince(entry, deviceZone) ?? now;
+    const { minutes } = recordTotals(stopTimer({ ...record, times: [entry] }, now, deviceZone));
+    const stopWithoutEnd: RecordEdit = (running) => stopTimerWithoutEnd(running, now, deviceZone);
     const isConfirmed =
-      dayOf(now) <= record.date ||
+      dayOf(end) <= record.date ||
       (await ask({
         title: t('work.midnightTitle'),
         message: t('work.midnightMessage', {
           start: format.moment(entry.start),
+          end: format.moment(end),
           hours: format.hours(minutes),
         }),
         alternative: {
@@ -82,14 +88,15 @@ export function TimerCard({
           run: async () => (await edit(stopWithoutEnd)) && onFixEnd(),
         },
       }));
-    if (isConfirmed && (await edit((running) => stopTimer(running, now)))) onStopped?.(minutes);
+    if (isConfirmed && (await edit((running) => stopTimer(running, now, deviceZone))))
+      onStopped?.(minutes);
   };
 
   const reading = (
     <>
       {/* A new key restarts the ticks, so that the time does not jump after a pause. */}
       <Ticker key={entry.timer.pausedAt} entry={entry} />
-      <Txt variant="caption" color="pill" numberOfLines={1}>
+      <Txt variant="caption" color={isPaused ? 'warning' : 'pill'} numberOfLines={1}>
         {[state, caption].filter(Boolean).join(' · ')}
       </Txt>
     </>
@@ -97,7 +104,7 @@ export function TimerCard({
   return (
     <View
       testID="timer-card"
-      className="min-h-field flex-row items-center gap-1 rounded-pill bg-navy p-1 pl-5"
+      className={`min-h-field flex-row items-center gap-1 rounded-pill border-2 p-0.5 pl-5 ${isPaused ? 'border-amber bg-warning-soft' : 'border-navy bg-navy'}`}
     >
       {onOpen ? (
         <Tappable className="flex-1" onPress={onOpen}>
@@ -109,6 +116,7 @@ export function TimerCard({
       <GlyphButton
         icon={isPaused ? 'play' : 'pause'}
         color="white"
+        className={isPaused ? 'bg-navy' : ''}
         label={t(isPaused ? 'work.resume' : 'work.pause')}
         onPress={() =>
           edit((running, clock) => (isPaused ? resumeTimer : pauseTimer)(running, clock.now()))

@@ -65,12 +65,15 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
     });
     if (isSet) goTo({ section: 'work', rowId: entry.id, field: next });
   };
+  // Neither the picker nor the AM chip has a 24:00.
+  const choose = (clock: number): Promise<boolean> =>
+    set(which === 'end' && clock === 0 ? minutesInDay : clock);
 
   const offers: Offer[] = [{ label: t('work.now'), take: setToNow }];
   // The number pad cannot type "pm".
-  if (format.region.hour12 && minutes !== null && minutes < minutesInDay) {
+  if (format.region.hour12 && minutes !== null) {
     const flipped = (minutes + HALF_DAY) % minutesInDay;
-    offers.push({ label: format.clock(flipped).slice(-2), take: () => set(flipped) });
+    offers.push({ label: format.clock(flipped).slice(-2), take: () => choose(flipped) });
   }
 
   return (
@@ -99,7 +102,7 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
         <ClockPicker
           title={t(`field.${which}`)}
           initial={moment ? clockOf(moment) : USUAL_TIMES[which]}
-          onChoose={set}
+          onChoose={choose}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -7,20 +7,22 @@ import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
 import { FieldPair } from '@/components/molecules/FieldPair';
-import { PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { breakKind } from '@/domain/input/kinds';
 import { patchRow } from '@/domain/record/rows';
 import { netMinutes } from '@/domain/record/time';
 import type { TimeEntry } from '@/domain/record/types';
+import { useTextScale } from '@/platform/textScale';
 
 import { RowValue } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useRemoveRow } from '../../hooks/useRowActions';
+import { AfternoonOffer } from './AfternoonOffer';
 import { ClockField } from './ClockField';
 import { EntryWarnings, NextDayQuestion } from './EntryNotes';
 
-const USUAL_BREAKS = [15, 30, 45, 60];
+const USUAL_BREAKS = [30, 45, 60];
+const NARROWEST_BREAK_FIELD = 126;
 
 export function TimeEntryCard({
   entry,
@@ -34,6 +36,7 @@ export function TimeEntryCard({
   const { edit } = useEditor();
   const remove = useRemoveRow();
   const minutes = netMinutes(useRecord(), entry);
+  const flexBasis = NARROWEST_BREAK_FIELD * useTextScale();
 
   return (
     <Card testID="time-entry" className="gap-2 px-3 pb-3">
@@ -53,34 +56,35 @@ export function TimeEntryCard({
         <ClockField entry={entry} which="start" />
         <ClockField entry={entry} which="end" />
       </FieldPair>
+      <AfternoonOffer entry={entry} />
       <NextDayQuestion entry={entry} />
-      <FieldPair>
-        <RowValue
-          place={{ section: 'work', rowId: entry.id }}
-          field="breakMin"
-          kind={breakKind}
-          value={entry.breakMin}
-        />
-        <View className="pt-2.5">
-          <PillRow>
-            {USUAL_BREAKS.map((length) => (
-              <Pill
-                key={length}
-                label={String(length)}
-                aria-label={t('work.minutes', { minutes: length })}
-                selected={entry.breakMin === length}
-                onPress={() =>
-                  edit((record) =>
-                    patchRow(record, 'times', entry.id, {
-                      breakMin: entry.breakMin === length ? null : length,
-                    }),
-                  )
-                }
-              />
-            ))}
-          </PillRow>
+      <View className="flex-row flex-wrap items-start gap-x-2">
+        <View className="min-w-0 shrink grow" style={{ flexBasis }}>
+          <RowValue
+            place={{ section: 'work', rowId: entry.id }}
+            field="breakMin"
+            kind={breakKind}
+            value={entry.breakMin}
+          />
         </View>
-      </FieldPair>
+        <View className="max-w-full flex-row flex-wrap gap-x-1 pt-2.5">
+          {USUAL_BREAKS.map((length) => (
+            <Pill
+              key={length}
+              label={String(length)}
+              aria-label={t('work.minutes', { minutes: length })}
+              selected={entry.breakMin === length}
+              onPress={() =>
+                edit((record) =>
+                  patchRow(record, 'times', entry.id, {
+                    breakMin: entry.breakMin === length ? null : length,
+                  }),
+                )
+              }
+            />
+          ))}
+        </View>
+      </View>
       <EntryWarnings entry={entry} />
     </Card>
   );
