@@ -96,7 +96,7 @@ export function TimerCard({
     <>
       {/* A new key restarts the ticks, so that the time does not jump after a pause. */}
       <Ticker key={entry.timer.pausedAt} entry={entry} />
-      <Txt variant="caption" color={isPaused ? 'warning' : 'pill'} numberOfLines={1}>
+      <Txt variant="caption" color={isPaused ? 'warning' : 'pill'} numberOfLines={day ? 2 : 1}>
         {[state, caption].filter(Boolean).join(' · ')}
       </Txt>
     </>
