@@ -16,7 +16,7 @@ const isOurWording = (text: string) => !Object.values(TYPED).some((typed) => tex
 
 for (const view of VIEWS) {
   test.describe(view.name, () => {
-    test.use({ viewport: view.viewport, locale: view.language === 'de' ? 'de-DE' : 'en-GB' });
+    test.use({ viewport: view.viewport, locale: view.language === 'de' ? 'de-DE' : 'en-IE' });
 
     test('every screen is whole and accessible', async ({ page }) => {
       test.slow();

@@ -69,3 +69,21 @@ test('Settings has the disclaimer, owns up to the missing lock and switches lang
   await choose(page, 'Sprache', 'Wie das Gerät');
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
+
+test.describe('a browser in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('starts with dollars, miles, feet and a week from Sunday', async ({ page }) => {
+    await getStarted(page);
+    await expect(page.getByTestId('tally-distance')).toContainText('mi');
+    await newRecord(page, 'Work report');
+    await tab(page, 'Materials').tap();
+    await button(page, 'Add material').tap();
+    await expect(page.getByRole('dialog')).toContainText(/ftlbgal.*USD/);
+    await field(page, 'Material').fill('Pipe');
+    await button(page, 'Done').tap();
+    await button(page, 'Back').tap();
+    await button(page, 'Calendar').tap();
+    await expect(page.getByText('SunMonTueWedThuFriSat')).toBeVisible();
+  });
+});

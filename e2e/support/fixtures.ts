@@ -12,12 +12,12 @@ export const launchOptions = {
   args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--disable-quic'],
 } satisfies LaunchOptions;
 
-/** A small phone in Germany that is set to English. */
+/** A small phone in Germany that is set to English, with a region of euros and kilometres. */
 export const phoneOptions = {
   baseURL: origin,
   viewport: { width: 360, height: 640 },
   hasTouch: true,
-  locale: 'en-GB',
+  locale: 'en-IE',
   timezoneId: 'Europe/Berlin',
   reducedMotion: 'reduce',
 } satisfies BrowserContextOptions;

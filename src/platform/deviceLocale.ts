@@ -1,18 +1,37 @@
 import type { Day as Weekday } from 'date-fns';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
 
 import { CURRENCIES } from '@/domain/currencies';
 import type { Region } from '@/domain/region';
 import { LANGUAGES, type Language, type Settings } from '@/domain/settings';
+
+// A browser reports only its region. Phones report these settings themselves.
+const REGION_CURRENCIES: Record<string, string> = {
+  AU: 'AUD',
+  CA: 'CAD',
+  CH: 'CHF',
+  CZ: 'CZK',
+  DK: 'DKK',
+  GB: 'GBP',
+  IN: 'INR',
+  NO: 'NOK',
+  NZ: 'NZD',
+  PL: 'PLN',
+  SE: 'SEK',
+  US: 'USD',
+  ZA: 'ZAR',
+};
+const MILE_REGIONS = ['GB', 'US'];
+const SUNDAY_REGIONS = ['CA', 'IN', 'US', 'ZA'];
 
 export function deviceRegion(): Region {
   const [{ languageCode, regionCode, decimalSeparator, digitGroupingSeparator }] = getLocales();
   const [{ uses24hourClock, firstWeekday }] = getCalendars();
   const locale = [languageCode ?? 'en', regionCode].filter(Boolean).join('-');
   const decimalMark = decimalSeparator ?? '.';
-  // Phones number the weekdays from Sunday, and browsers from Monday.
-  const weekStartsOn = firstWeekday ? (firstWeekday - (Platform.OS === 'web' ? 0 : 1)) % 7 : 1;
+  const usualStart = SUNDAY_REGIONS.includes(regionCode ?? '') ? 0 : 1;
+  // Phones number the weekdays from 1, for Sunday.
+  const weekStartsOn = firstWeekday ? firstWeekday - 1 : usualStart;
   return {
     locale,
     country: regionCode,
@@ -35,9 +54,13 @@ export function deviceLanguage(): Language {
 }
 
 export function deviceUnits(): Pick<Settings, 'currency' | 'unit'> {
-  const [{ currencyCode, measurementSystem }] = getLocales();
+  const [{ currencyCode, measurementSystem, regionCode }] = getLocales();
+  const currency = currencyCode ?? REGION_CURRENCIES[regionCode ?? ''];
+  const usesMiles = measurementSystem
+    ? measurementSystem !== 'metric'
+    : MILE_REGIONS.includes(regionCode ?? '');
   return {
-    currency: currencyCode && CURRENCIES.includes(currencyCode) ? currencyCode : 'EUR',
-    unit: measurementSystem === 'us' || measurementSystem === 'uk' ? 'mi' : 'km',
+    currency: currency && CURRENCIES.includes(currency) ? currency : 'EUR',
+    unit: usesMiles ? 'mi' : 'km',
   };
 }

@@ -14,6 +14,7 @@ import { lineTotal } from '@/domain/money';
 import type { Material } from '@/domain/record/types';
 import { uniqueBy } from '@/domain/text';
 import { useOlderMaterialsQuery } from '@/store/api/memory';
+import { useSettings } from '@/store/api/settings';
 
 import { LabelledFigure } from '../../components/LabelledFigure';
 import { phraseOffers } from '../../components/phraseOffers';
@@ -60,7 +61,8 @@ function UnitChips({
 }): ReactElement {
   const { t } = useTranslation();
   const used = useHabits().materials.map(({ unit }) => unit.trim());
-  const units = uniqueBy([...used, ...t('money.commonUnits').split('|')].filter(Boolean), (unit) =>
+  const common = t(useSettings().unit === 'mi' ? 'money.unitsWithMiles' : 'money.commonUnits');
+  const units = uniqueBy([...used, ...common.split('|')].filter(Boolean), (unit) =>
     unit.toLowerCase(),
   );
   return (
