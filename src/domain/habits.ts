@@ -34,6 +34,7 @@ export interface Habits {
   descriptions: Phrase[];
   materials: KnownMaterial[];
   categories: KnownCategory[];
+  lastVatRate: number | null;
 }
 
 /** What a job for one client usually looks like. */

@@ -7,7 +7,7 @@ import { dayOf } from '@/domain/moments';
 import { routeOf } from '@/domain/record/routes';
 import { fold, tidyLine, uniqueBy } from '@/domain/text';
 
-import { dateOfNth } from '../records/filters';
+import { dateOfNth, NEWEST_FIRST } from '../records/filters';
 import { toSegment } from '../records/mapping';
 import type { Workspace } from '../workspace';
 
@@ -92,7 +92,7 @@ async function readDriving(
 async function readWork(
   sql: Sql,
   { where, score }: Scope,
-): Promise<Pick<Habits, 'descriptions' | 'materials' | 'categories'>> {
+): Promise<Pick<Habits, 'descriptions' | 'materials' | 'categories' | 'lastVatRate'>> {
   const descriptions = await sql
     .select({ text: records.workText })
     .from(records)
@@ -122,7 +122,15 @@ async function readWork(
     .groupBy(expenses.category)
     .orderBy(desc(score))
     .limit(LONGEST_LIST);
+  const [lastExpense] = await sql
+    .select({ vatRate: expenses.vatRate })
+    .from(records)
+    .crossJoin(expenses)
+    .where(and(where, eq(expenses.recordId, records.id), isNotNull(expenses.amountMinor)))
+    .orderBy(...NEWEST_FIRST, desc(expenses.seq))
+    .limit(1);
   return {
+    lastVatRate: lastExpense?.vatRate ?? null,
     descriptions: toPhrases(descriptions),
     materials: toPhrases(used),
     categories: toPhrases(spent),

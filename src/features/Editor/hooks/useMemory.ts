@@ -14,6 +14,7 @@ const NO_HABITS: Habits = {
   descriptions: [],
   materials: [],
   categories: [],
+  lastVatRate: null,
 };
 
 export function useHabits(): Habits {

@@ -12,6 +12,7 @@ import { useSettings } from '@/store/api/settings';
 
 import { RowCard } from '../../components/RowCard';
 import { useRecord, useTarget } from '../../hooks/editorContext';
+import { useHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
 import { useRowText } from '../../hooks/useRowText';
 import { ExpenseSheet } from './ExpenseSheet';
@@ -40,7 +41,9 @@ export function ExpensesPane(): ReactElement {
   const { defaultVat } = useSettings();
   const add = useAddRow('expenses');
   const open = byId(expenses, useTarget().rowId);
-  const blank = { category: '', amount: null, vatRate: defaultVat, receiptId: null };
+  const { lastVatRate } = useHabits();
+  const vatRate = defaultVat || (expenses.at(-1)?.vatRate ?? lastVatRate ?? 0);
+  const blank = { category: '', amount: null, vatRate, receiptId: null };
 
   return (
     <FormScroll>
