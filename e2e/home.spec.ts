@@ -52,6 +52,54 @@ test('filters drive the totals and are remembered, and search words are not', as
   await expect(rows(page)).toHaveText([/Draft/]);
 });
 
+test('the drafts chip and the totals follow the filter and the search', async ({ page }) => {
+  await field(page, 'Search').fill('xylophone');
+  await expect(page.getByText('Found · 0 records')).toBeVisible();
+  await expect(page.getByTestId('tally-hours')).toHaveText('0.00 h');
+  await field(page, 'Search').fill('mueller');
+  await expect(rows(page)).toHaveText([/Müller08:00–12:00/]);
+  await expect(page.getByTestId('tally-hours')).toHaveText('4.00 h');
+  await expect(button(page, '1 draft to finish')).toBeHidden();
+  await field(page, 'Search').fill('');
+
+  await button(page, 'Start timer').tap();
+  await expect(rows(page).first()).toContainText('Timer running');
+  await expect(button(page, '2 drafts to finish')).toBeVisible();
+  await button(page, 'Filter').tap();
+  await page.getByRole('radio', { name: 'Trip', exact: true }).tap();
+  await button(page, 'Done').tap();
+  await button(page, '1 draft to finish').tap();
+  await expect(rows(page)).toHaveText([/Harbour/]);
+  await button(page, 'Remove filter: Drafts').tap();
+  await expect(button(page, 'Remove filter: Trip')).toBeVisible();
+});
+
+test("the last VAT rate is kept, and a client's page adds the expenses up", async ({ page }) => {
+  const addExpense = async (expectedRate: string, rate: string) => {
+    await tab(page, 'Expenses').tap();
+    await button(page, 'Add expense').tap();
+    await expect(field(page, 'VAT rate')).toHaveValue(expectedRate);
+    await field(page, 'Amount').fill('10');
+    await field(page, 'VAT rate').fill(rate);
+    await button(page, 'Done').tap();
+  };
+  await button(page, 'Repeat').first().tap();
+  await addExpense('0', '19');
+  await addExpense('19', '7');
+  await button(page, 'Back').tap();
+  await button(page, 'Repeat').first().tap();
+  await addExpense('7', '7');
+  await button(page, 'Back').tap();
+
+  await page.getByRole('button', { name: /^Clients/ }).tap();
+  await page.getByRole('button', { name: /Müller/ }).tap();
+  await expect(page.getByTestId('tally-expenses')).toContainText('€30.00');
+  await expect(page.getByText('3 records')).toBeVisible();
+  await expect(rows(page).filter({ visible: true }).first()).toHaveText(
+    /^10Jun\W*Work report08:00/,
+  );
+});
+
 test("the calendar shows a day's records, and starts one on a forgotten day", async ({ page }) => {
   await button(page, 'Calendar').tap();
   await page.getByRole('button', { name: / 9 June, has a draft/ }).tap();

@@ -1,6 +1,7 @@
 import { sumOf } from './arithmetic';
 import type { Day, DayRange } from './days';
 import { addDistances, type DistanceSum } from './distance';
+import type { Moment } from './moments';
 import type { SignState } from './record/signing';
 import type { RecordType } from './record/types';
 
@@ -18,6 +19,13 @@ export interface Tally {
   distance: DistanceSum;
 }
 
+/** In minor units. */
+export interface Spending {
+  currency: string;
+  materials: number;
+  expenses: number;
+}
+
 /** A record as a list shows it. */
 export interface RecordSummary {
   id: string;
@@ -28,6 +36,9 @@ export interface RecordSummary {
   /** The route, or the first line of the work text. */
   headline: string;
   minutes: number;
+  /** When work first began and last ended. Null without work time. */
+  start: Moment | null;
+  end: Moment | null;
   distance: DistanceSum;
   status: 'draft' | 'final';
   signState: SignState;
@@ -42,12 +53,16 @@ export interface RecordPage {
   before: Day | null;
 }
 
+export function addTallies(parts: readonly Tally[]): Tally {
+  return {
+    count: sumOf(parts, (part) => part.count),
+    minutes: sumOf(parts, (part) => part.minutes),
+    distance: addDistances(parts.map((part) => part.distance)),
+  };
+}
+
 /** Voided records stay in lists but leave every total. */
 export function tally(summaries: readonly RecordSummary[]): Tally {
   const counted = summaries.filter((summary) => !summary.isVoided);
-  return {
-    count: counted.length,
-    minutes: sumOf(counted, (summary) => summary.minutes),
-    distance: addDistances(counted.map((summary) => summary.distance)),
-  };
+  return addTallies(counted.map(({ minutes, distance }) => ({ count: 1, minutes, distance })));
 }

@@ -10,16 +10,18 @@ export function largestAmount(currency: string): number {
   return LIMITS.amount * 10 ** minorDigits(currency);
 }
 
-function uncappedTotal({ quantity, unitPrice }: Material): number | null {
+type Priced = Pick<Material, 'quantity' | 'unitPrice'>;
+
+function uncappedTotal({ quantity, unitPrice }: Priced): number | null {
   return quantity === null || unitPrice === null ? null : scaleRounded(quantity, unitPrice, MILLI);
 }
 
-export function isLineTooLarge(material: Material, currency: string): boolean {
+export function isLineTooLarge(material: Priced, currency: string): boolean {
   return Math.abs(uncappedTotal(material) ?? 0) > largestAmount(currency);
 }
 
 /** In minor units. Null while a factor is missing or the line is over the limit. */
-export function lineTotal(material: Material, currency: string): number | null {
+export function lineTotal(material: Priced, currency: string): number | null {
   return isLineTooLarge(material, currency) ? null : uncappedTotal(material);
 }
 

@@ -15,3 +15,12 @@ it('matches every typed word, and puts what begins with them first', () => {
   expect(matching(names, 'muller', fold)).toEqual(['Müller Bau', 'Bäckerei Müller']);
   expect(matching(names, 'MÜL back', fold)).toEqual(['Bäckerei Müller']);
 });
+
+it.each([
+  ['mueller', ['Müller', 'Mueller']],
+  ['1.5', ['NYM 3x1,5']],
+  ['joe', ['Joe']],
+])('finds for %j the spellings %j', (typed, found) => {
+  const names = ['Müller', 'Mueller', 'NYM 3x1,5', 'Joe', 'John'];
+  expect(matching(names, typed, fold).sort()).toEqual(found.sort());
+});

@@ -25,6 +25,18 @@ export function foldedWords(text: string): string[] {
   return fold(text).split(' ').filter(Boolean);
 }
 
+/**
+ * What a folded search word may stand for: "mueller" for Müller, and "1.5" for 1,5. The "ue" of
+ * "Steuer" or "Quelle" is no umlaut, and the end of "Joe" or "Sue" would find far too much.
+ */
+export function spellingsOf(word: string): string[] {
+  const spellings = [word, word.replace(/(a|o|(?<![aeq])u)e(?=.)/g, '$1')].flatMap((spelling) => [
+    spelling,
+    ...['.', ','].map((mark) => spelling.replace(/(?<=\d)[.,](?=\d)/g, mark)),
+  ]);
+  return [...new Set(spellings)];
+}
+
 export function isBlank(text: string): boolean {
   return text.trim() === '';
 }
@@ -45,7 +57,10 @@ export function matching<Item>(
 ): Item[] {
   const words = foldedWords(typed);
   const start = words.join(' ');
-  const found = items.filter((item) => words.every((word) => keyOf(item).includes(word)));
+  const spelled = words.map(spellingsOf);
+  const found = items.filter((item) =>
+    spelled.every((spellings) => spellings.some((word) => keyOf(item).includes(word))),
+  );
   return [
     ...found.filter((item) => keyOf(item).startsWith(start)),
     ...found.filter((item) => !keyOf(item).startsWith(start)),

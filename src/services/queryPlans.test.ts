@@ -28,9 +28,10 @@ import { loadHabits } from './memory/habits';
 import { findMaterials, findPlaces } from './memory/olderPhrases';
 import { correctRecord, deleteRecord } from './records/commands';
 import { loadHistory } from './records/history';
-import { listRecords, markDays, tallyRecords } from './records/lists';
+import { countDrafts, listRecords, markDays, tallyMatches, tallyRecords } from './records/lists';
 import { loadTimedRecord } from './records/read';
 import { repeatRecord } from './records/repeat';
+import { sumSpending } from './records/spending';
 
 const plans: [Statement, string[]][] = [];
 
@@ -103,6 +104,9 @@ beforeAll(async () => {
     await listRecords(workspace, { filter: month, search: 'word muller' }, TODAY);
     await tallyRecords(workspace, month);
     await markDays(workspace, month);
+    await tallyMatches(workspace, { filter: month, search: 'word' });
+    await countDrafts(workspace, { filter });
+    await sumSpending(workspace, month);
   }
   for (const statement of statements) {
     plans.push([statement, await workspace.plan(statement)]);

@@ -21,7 +21,7 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
     store.dispatch(directoryApi.endpoints.directory.initiate()),
     // With these, Home is drawn once and nothing on it jumps.
     store.dispatch(recordsApi.endpoints.hasRecords.initiate()),
-    store.dispatch(recordsApi.endpoints.draftCount.initiate()),
+    store.dispatch(recordsApi.endpoints.draftCount.initiate({ filter: {}, search: '' })),
     store.dispatch(recordsApi.endpoints.timedRecord.initiate()),
     store.dispatch(recallHomeView()),
   ]);

@@ -25,6 +25,11 @@ const [CalendarContext, useCalendar] = requiredContext<MonthCalendarProps & { to
   'A calendar',
 );
 
+export const MARK_LOOKS = {
+  final: { ground: 'bg-pill', outline: '' },
+  draft: { ground: 'bg-warning-soft', outline: 'border border-dashed border-warning' },
+};
+
 const THEME = { calendarBackground: palette.transparent, weekVerticalMargin: 0 };
 
 function MonthHeader(): ReactElement {
@@ -73,14 +78,9 @@ function DayCell({ date }: { date?: { dateString: Day; day: number } }): ReactEl
   if (!date) return null;
   const day = date.dateString;
   const mark = marks?.[day];
-  const ground =
-    day === selected ? 'bg-navy' : mark === 'final' ? 'bg-pill' : mark ? 'bg-warning-soft' : '';
-  const outline =
-    day === today
-      ? 'border-2 border-action'
-      : mark === 'draft'
-        ? 'border border-dashed border-warning'
-        : '';
+  const look = mark ? MARK_LOOKS[mark] : { ground: '', outline: '' };
+  const ground = day === selected ? 'bg-navy' : look.ground;
+  const outline = day === today ? 'border-2 border-action' : look.outline;
   return (
     <Tappable
       aria-label={[format.day(day, 'long'), mark && t(`common.dayMark.${mark}`)]

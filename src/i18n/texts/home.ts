@@ -14,6 +14,7 @@ export const home = bilingual(
     emptyMonthHelp: 'Tap a day to start a record on it.',
     filter: 'Filter',
     filtered: 'Filtered',
+    found: 'Found',
     resetFilters: 'Show everything',
     removeFilter: 'Remove filter: {{name}}',
     allClients: 'All clients',
@@ -31,6 +32,7 @@ export const home = bilingual(
     drafts_other: '{{count}} drafts to finish',
     calendar: 'Calendar',
     list: 'List',
+    timer: { running: 'Timer running', paused: 'Timer paused' },
     unsaved: 'A record is not saved yet. Free some storage and keep the app open.',
   },
   {
@@ -46,6 +48,7 @@ export const home = bilingual(
     emptyMonthHelp: 'Einen Tag antippen, um dort einen Eintrag zu beginnen.',
     filter: 'Filter',
     filtered: 'Gefiltert',
+    found: 'Gefunden',
     resetFilters: 'Alles anzeigen',
     removeFilter: 'Filter entfernen: {{name}}',
     allClients: 'Alle Kunden',
@@ -63,6 +66,7 @@ export const home = bilingual(
     drafts_other: '{{count}} offene Entwürfe',
     calendar: 'Kalender',
     list: 'Liste',
+    timer: { running: 'Timer läuft', paused: 'Timer pausiert' },
     unsaved:
       'Ein Eintrag ist noch nicht gespeichert. Speicher freigeben und die App geöffnet lassen.',
   },

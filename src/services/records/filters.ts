@@ -6,7 +6,7 @@ import { clients, projects, records, tripSegments } from '@/db/schema';
 import type { Day } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
 import type { RecordFilter } from '@/domain/listing';
-import { foldedWords } from '@/domain/text';
+import { foldedWords, spellingsOf } from '@/domain/text';
 
 export const NEWEST_FIRST = [desc(records.date), desc(records.createdAt)];
 
@@ -40,6 +40,9 @@ export function matchesFilter({
   );
 }
 
+const holds = (text: SQLiteColumn, word: string): SQL | undefined =>
+  or(...spellingsOf(word).map((spelling) => raw`instr(${text}, ${spelling})`));
+
 /** Whether `column` points to an entry whose name holds the word. Undefined when none does. */
 async function namedWith(
   sql: Sql,
@@ -47,10 +50,7 @@ async function namedWith(
   table: typeof clients | typeof projects,
   column: SQLiteColumn,
 ): Promise<SQL | undefined> {
-  const named = await sql
-    .select({ id: table.id })
-    .from(table)
-    .where(raw`instr(${table.searchText}, ${word})`);
+  const named = await sql.select({ id: table.id }).from(table).where(holds(table.searchText, word));
   if (named.length === 0) return undefined;
   // One parameter, however many they are.
   const ids = JSON.stringify(named.map(({ id }) => id));
@@ -67,7 +67,7 @@ export async function matchesSearch(sql: Sql, search: string): Promise<SQL | und
   for (const word of new Set(foldedWords(search.slice(0, LIMITS.nameLength)))) {
     conditions.push(
       or(
-        raw`instr(${records.searchText}, ${word})`,
+        holds(records.searchText, word),
         await namedWith(sql, word, clients, records.clientId),
         await namedWith(sql, word, projects, records.projectId),
       ),

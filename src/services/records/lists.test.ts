@@ -8,6 +8,7 @@ import {
   addProject,
   addVehicle,
   aMaterial,
+  anExpense,
   aRecord,
   aSegment,
   aTimeEntry,
@@ -17,9 +18,17 @@ import {
   type TestWorkspace,
 } from '../../../test/workspace';
 import { saveClient } from '../directory';
-import { correctRecord } from './commands';
+import { correctRecord, voidRecord } from './commands';
 import { commitRecord } from './guard';
-import { listRecords, markDays, tallyRecords, type ListQuery } from './lists';
+import {
+  countDrafts,
+  listRecords,
+  markDays,
+  tallyMatches,
+  tallyRecords,
+  type ListQuery,
+} from './lists';
+import { sumSpending } from './spending';
 
 let workspace: TestWorkspace;
 
@@ -55,7 +64,7 @@ describe('a few records', () => {
     });
     const final = await addFinal(workspace, signedBy('Signer', work));
     await correctRecord(workspace, { ...final, orderRef: 'A_1' }, 'Came later');
-    const materials = [aMaterial({ name: "O'Ring" })];
+    const materials = [aMaterial({ name: "O'Ring" }), aMaterial({ name: 'NYM 3x1,5 Steuerbüro' })];
     await addDraft(workspace, {
       id: 'draft',
       clientId: other,
@@ -85,10 +94,16 @@ describe('a few records', () => {
   ])('filtered by %j are %j, in the list and the tally', async (filter, ids) => {
     expect(await idsOf({ filter })).toEqual(ids);
     expect((await tallyRecords(workspace, filter)).count).toBe(ids.length);
+    if (!filter.status)
+      expect(await countDrafts(workspace, { filter })).toBe(ids.includes('draft') ? 1 : 0);
   });
 
   it.each([
     ['muller', ['work', 'trip']],
+    ['Mueller', ['work', 'trip']],
+    ['steuerbuero', ['draft']],
+    ['3x1.5', ['draft']],
+    ['3x1,5', ['draft']],
     ['LODZ müller', ['trip']],
     ['grosse', ['work']],
     ['p-77', ['work']],
@@ -100,7 +115,10 @@ describe('a few records', () => {
     ["' OR 1=1 --", []],
     ['  ', ['draft', 'work', 'trip']],
   ])('searched for %j are %j', async (search, ids) => {
-    expect(await idsOf({ filter: {}, search })).toEqual(ids);
+    const query = { filter: {}, search };
+    expect(await idsOf(query)).toEqual(ids);
+    expect((await tallyMatches(workspace, query)).count).toBe(ids.length);
+    expect(await countDrafts(workspace, query)).toBe(ids.includes('draft') ? 1 : 0);
   });
 
   it('take a pasted page of text as a search', async () => {
@@ -110,6 +128,40 @@ describe('a few records', () => {
   it('mark their days, as a draft while one is open', async () => {
     expect(await markDays(workspace, {})).toEqual({ '2026-02-28': 'final', [TODAY]: 'draft' });
   });
+});
+
+it('spans a record from its first start to its last end', async () => {
+  workspace = await freshWorkspace();
+  const [late, early] = [aTimeEntry('13:00', '15:00'), aTimeEntry('08:00', '09:00')];
+  await addDraft(workspace, {
+    times: [late, early, { ...aTimeEntry('06:00', '07:00'), end: null }],
+  });
+  await addDraft(workspace, { date: '2026-01-01', workText: 'No time yet' });
+  expect((await pagesOf({ filter: {} }))[0]).toMatchObject([
+    { start: early.start, end: late.end },
+    { start: null, end: null },
+  ]);
+});
+
+it("sums a client's spending by currency, rounded by line and without voided records", async () => {
+  workspace = await freshWorkspace();
+  const clientId = await addClient(workspace);
+  const half = () => aMaterial({ quantity: 500, unitPrice: 101 });
+  await addDraft(workspace, { clientId, materials: [half(), half()], expenses: [anExpense()] });
+  await addDraft(workspace, { clientId, currency: 'CHF', expenses: [anExpense({ amount: 70 })] });
+  await addDraft(workspace, { expenses: [anExpense()] });
+  const twice = await addFinal(workspace, {
+    clientId,
+    segments: [aSegment()],
+    expenses: [anExpense()],
+  });
+  await voidRecord(workspace, twice.id, 'Twice');
+  expect(new Set(await sumSpending(workspace, { clientId }))).toEqual(
+    new Set([
+      { currency: 'EUR', materials: 102, expenses: 500 },
+      { currency: 'CHF', materials: 0, expenses: 70 },
+    ]),
+  );
 });
 
 describe('a long history', () => {
@@ -156,6 +208,7 @@ describe('a long history', () => {
     expect(await idsOf({ filter: {}, search: 'rare' })).toEqual(
       idsWhere(({ workText }) => workText === 'rare'),
     );
+    expect((await tallyMatches(workspace, { filter: {}, search: 'usual' })).count).toBe(2_297);
     const absent = { filter: {}, search: 'absent' };
     expect(await listRecords(workspace, absent)).toEqual({ records: [], before: null });
     expect((await listRecords(workspace, absent, null, () => true)).before).not.toBeNull();

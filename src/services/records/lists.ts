@@ -1,12 +1,20 @@
-import { and, count, eq, gte, isNull, lt, sql as raw, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, sql as raw, type SQL } from 'drizzle-orm';
 
 import type { Sql } from '@/db/database';
 import { records } from '@/db/schema';
 import type { Day } from '@/domain/days';
-import type { RecordFilter, RecordPage, RecordSummary, Tally } from '@/domain/listing';
+import {
+  addTallies,
+  type RecordFilter,
+  type RecordPage,
+  type RecordSummary,
+  type Tally,
+} from '@/domain/listing';
+import type { Moment } from '@/domain/moments';
 
 import type { Workspace } from '../workspace';
 import { dateOfNth, matchesFilter, matchesSearch, NEWEST_FIRST } from './filters';
+import { earlierThan, inStrides } from './strides';
 
 export interface ListQuery {
   filter: RecordFilter;
@@ -14,9 +22,17 @@ export interface ListQuery {
 }
 
 const PAGE_SIZE = 30;
-/** A search reads some records at a time, and lets other jobs and the screen in between. */
-const SHORTEST_STRIDE = 250;
-const STRIDE_MS = 8;
+
+/** Beside min() or max(), SQLite takes the offset from that same row. */
+function outermost(pick: 'min' | 'max', end: 'start' | 'end'): SQL<Moment | null> {
+  return raw
+    .raw(
+      `CASE WHEN records.net_minutes > 0 THEN (
+        SELECT json_object('at', ${pick}(${end}_at), 'offset', ${end}_offset) FROM time_entries
+        WHERE time_entries.record_id = records.id AND end_at > start_at) END`,
+    )
+    .mapWith((json: string): Moment | null => JSON.parse(json) as Moment);
+}
 
 async function readSummaries(
   sql: Sql,
@@ -33,6 +49,8 @@ async function readSummaries(
       projectId: records.projectId,
       headline: records.headline,
       minutes: records.netMinutes,
+      start: outermost('min', 'start'),
+      end: outermost('max', 'end'),
       distance: { km: records.kmMilli, mi: records.miMilli },
       status: records.status,
       signState: records.signState,
@@ -63,78 +81,74 @@ async function readPage(sql: Sql, where: SQL | undefined): Promise<RecordPage> {
   return { records: [...first, ...rest], before: lastDay };
 }
 
-const letOthersRun = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
-/** As many records as this device is likely to search in `STRIDE_MS`. */
-function nextStride(stride: number, tookMs: number): number {
-  return Math.max(SHORTEST_STRIDE, Math.floor(stride * Math.min(2, STRIDE_MS / tookMs)));
-}
-
 /** The next page of records, newest first, from the days before `before`. */
 export async function listRecords(
-  { db }: Workspace,
+  workspace: Workspace,
   { filter, search = '' }: ListQuery,
   before: Day | null = null,
   isAbandoned: () => boolean = () => false,
 ): Promise<RecordPage> {
+  const { db } = workspace;
   const matchesWords = search && (await db.read((sql) => matchesSearch(sql, search)));
-  const earlierThan = (day: Day | null): SQL | undefined =>
-    and(
-      matchesFilter({ ...filter, to: day ? undefined : filter.to }),
-      day ? lt(records.date, day) : undefined,
-    );
-  if (!matchesWords) return db.read((sql) => readPage(sql, earlierThan(before)));
+  if (!matchesWords) return db.read((sql) => readPage(sql, earlierThan(before, filter)));
 
-  const found: RecordSummary[] = [];
-  let next = before;
-  let stride = SHORTEST_STRIDE;
-  do {
-    const start = performance.now();
-    const { from, ...page } = await db.read(async (sql) => {
-      const strideStart = await dateOfNth(sql, earlierThan(next), stride);
-      const inStride = strideStart ? gte(records.date, strideStart) : undefined;
-      return {
-        ...(await readPage(sql, and(inStride, earlierThan(next), matchesWords))),
-        from: strideStart,
-      };
-    });
-    found.push(...page.records);
-    next = page.before ?? from;
-    if (found.length > 0) break;
-    stride = nextStride(stride, performance.now() - start);
-    if (next) await letOthersRun();
-  } while (next && !isAbandoned());
-  return { records: found, before: next };
+  let page: RecordPage = { records: [], before: null };
+  const shouldStop = (): boolean => page.records.length > 0 || isAbandoned();
+  const next = await inStrides(workspace, { filter, before, shouldStop }, async (sql, inStride) => {
+    page = await readPage(sql, and(inStride, matchesWords));
+  });
+  return { records: page.records, before: page.before ?? next };
 }
 
-const counted = (filter: RecordFilter): SQL | undefined =>
-  and(matchesFilter(filter), isNull(records.voidedAt));
+const counted = (where: SQL | undefined): SQL | undefined => and(where, isNull(records.voidedAt));
 
-export async function tallyRecords({ db }: Workspace, filter: RecordFilter): Promise<Tally> {
+async function readTally(sql: Sql, where: SQL | undefined): Promise<Tally> {
   const total = (column: unknown): SQL<number> => raw<number>`coalesce(sum(${column}), 0)`;
-  const [row] = await db.read((sql) =>
-    sql
-      .select({
-        count: count(),
-        minutes: total(records.netMinutes),
-        distance: { km: total(records.kmMilli), mi: total(records.miMilli) },
-      })
-      .from(records)
-      .where(counted(filter)),
-  );
+  const [row] = await sql
+    .select({
+      count: count(),
+      minutes: total(records.netMinutes),
+      distance: { km: total(records.kmMilli), mi: total(records.miMilli) },
+    })
+    .from(records)
+    .where(counted(where));
   return row as Tally;
+}
+
+export function tallyRecords({ db }: Workspace, filter: RecordFilter): Promise<Tally> {
+  return db.read((sql) => readTally(sql, matchesFilter(filter)));
+}
+
+/** The totals of everything that `listRecords` would list. */
+export async function tallyMatches(
+  workspace: Workspace,
+  { filter, search }: ListQuery,
+  isAbandoned: () => boolean = () => false,
+): Promise<Tally> {
+  if (!search) return tallyRecords(workspace, filter);
+  const matchesWords = await workspace.db.read((sql) => matchesSearch(sql, search));
+  const parts: Tally[] = [];
+  await inStrides(workspace, { filter, shouldStop: isAbandoned }, async (sql, inStride) => {
+    parts.push(await readTally(sql, and(inStride, matchesWords)));
+  });
+  return addTallies(parts);
 }
 
 export async function hasRecords({ db }: Workspace): Promise<boolean> {
   return (await db.read((sql) => dateOfNth(sql, undefined, 1))) !== null;
 }
 
-/** From the index alone: old drafts lie scattered, and each would cost a page to decrypt. */
-export async function countDrafts({ db }: Workspace): Promise<number> {
-  const [row] = await db.read((sql) =>
-    sql.select({ drafts: count() }).from(records).where(eq(records.status, 'draft')),
+/** Unfiltered, it reads the index alone: each old draft would cost a page to decrypt. */
+export function countDrafts(
+  { db }: Workspace,
+  { filter, search = '' }: ListQuery,
+): Promise<number> {
+  return db.read(async (sql) =>
+    sql.$count(
+      records,
+      and(matchesFilter({ ...filter, status: 'draft' }), await matchesSearch(sql, search)),
+    ),
   );
-  return row?.drafts ?? 0;
 }
 
 export type DayMarks = Record<Day, 'draft' | 'final'>;
@@ -145,7 +159,7 @@ export async function markDays({ db }: Workspace, filter: RecordFilter): Promise
     sql
       .select({ date: records.date, status: raw<'draft' | 'final'>`min(${records.status})` })
       .from(records)
-      .where(counted(filter))
+      .where(counted(matchesFilter(filter)))
       .groupBy(records.date),
   );
   return Object.fromEntries(rows.map(({ date, status }) => [date, status]));

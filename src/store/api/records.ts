@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/days';
-import type { RecordFilter, RecordPage, Tally } from '@/domain/listing';
+import type { RecordFilter, RecordPage, Spending, Tally } from '@/domain/listing';
 import type { Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';
 import { loadHistory } from '@/services/records/history';
@@ -8,11 +8,12 @@ import {
   hasRecords,
   listRecords,
   markDays,
-  tallyRecords,
+  tallyMatches,
   type DayMarks,
   type ListQuery,
 } from '@/services/records/lists';
 import { loadTimedRecord } from '@/services/records/read';
+import { sumSpending } from '@/services/records/spending';
 
 import { serviceApi } from './base';
 
@@ -26,12 +27,20 @@ export const recordsApi = serviceApi.injectEndpoints({
           listRecords(workspace, queryArg, pageParam, () => signal.aborted),
       providesTags: ['Records', 'Directory'],
     }),
-    tally: build.query<Tally, RecordFilter>({
-      query: (filter) => (workspace) => tallyRecords(workspace, filter),
+    tally: build.query<Tally, ListQuery>({
+      query: (query) => (workspace, signal) => tallyMatches(workspace, query, () => signal.aborted),
+      providesTags: ['Records', 'Directory'],
+    }),
+    spending: build.query<Spending[], RecordFilter>({
+      query: (filter) => (workspace, signal) =>
+        sumSpending(workspace, filter, () => signal.aborted),
       providesTags: ['Records'],
     }),
     hasRecords: build.query<boolean, void>({ query: () => hasRecords, providesTags: ['Records'] }),
-    draftCount: build.query<number, void>({ query: () => countDrafts, providesTags: ['Records'] }),
+    draftCount: build.query<number, ListQuery>({
+      query: (query) => (workspace) => countDrafts(workspace, query),
+      providesTags: ['Records', 'Directory'],
+    }),
     dayMarks: build.query<DayMarks, RecordFilter>({
       query: (filter) => (workspace) => markDays(workspace, filter),
       providesTags: ['Records'],
@@ -50,6 +59,7 @@ export const recordsApi = serviceApi.injectEndpoints({
 export const {
   useRecordsInfiniteQuery,
   useTallyQuery,
+  useSpendingQuery,
   useHasRecordsQuery,
   useDraftCountQuery,
   useDayMarksQuery,

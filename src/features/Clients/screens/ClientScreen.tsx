@@ -20,6 +20,7 @@ import { ClientForm } from '../components/ClientForm';
 import { EntryActions } from '../components/EntryActions';
 import { ProjectForm } from '../components/ProjectForm';
 import { ProjectList } from '../components/ProjectList';
+import { SpendingLines } from '../components/SpendingLines';
 
 /** A client, or one of its projects, with its totals and records. */
 export function ClientScreen({
@@ -28,7 +29,7 @@ export function ClientScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clients, projects } = useDirectory();
-  const { data: tally } = useTallyQuery(params);
+  const { data: tally } = useTallyQuery({ filter: params });
   const [isEditing, setIsEditing] = useState(false);
   const [isChoosing, setIsChoosing] = useState(false);
 
@@ -55,6 +56,7 @@ export function ClientScreen({
       </TopBar>
       <RecordList
         query={{ filter: params }}
+        within={project ? 'project' : 'client'}
         header={
           <View className="gap-2 px-4 pt-3">
             <Card className="items-start gap-0.5 p-4">
@@ -67,8 +69,12 @@ export function ClientScreen({
                 </Txt>
               ))}
               {entry.archived && <Badge label={t('common.badge.archived')} />}
-              <View className="mt-2 self-stretch">
+              <View className="mt-2 gap-1 self-stretch">
                 <TallyFigures tally={tally} />
+                <SpendingLines filter={params} />
+                {!!tally?.count && (
+                  <Txt variant="detail">{t('common.records', { count: tally.count })}</Txt>
+                )}
               </View>
             </Card>
             {!project && <ProjectList clientId={client.id} />}

@@ -7,17 +7,18 @@ import { Pill } from '@/components/atoms/Pill';
 import { useFormat } from '@/context/format';
 import type { ChosenFilter } from '@/domain/homeView';
 import { useNames } from '@/features/Clients/hooks/useNames';
+import type { ListQuery } from '@/services/records/lists';
 import { useDraftCountQuery } from '@/store/api/records';
 
 import { useHomeView } from '../hooks/useHomeView';
 
-/** The filters in force, each removable, and the way to the unfinished drafts. */
-export function FilterChips(): ReactElement {
+/** The filters in force, each removable, and the way to the drafts among the `listed` records. */
+export function FilterChips({ listed }: { listed: ListQuery }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
   const { filter, setFilter } = useHomeView();
-  const drafts = useDraftCountQuery().data ?? 0;
+  const drafts = useDraftCountQuery(listed).data ?? 0;
   const { status, clientId, projectId, type, period, from, to } = filter;
 
   const chips: [keyof ChosenFilter, string | undefined][] = [
@@ -49,7 +50,7 @@ export function FilterChips(): ReactElement {
         <Pill
           icon="pencil-outline"
           label={t('home.drafts', { count: drafts })}
-          onPress={() => setFilter({ status: 'draft' })}
+          onPress={() => setFilter({ ...filter, status: 'draft' })}
         />
       )}
     </View>

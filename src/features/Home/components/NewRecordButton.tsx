@@ -61,9 +61,11 @@ export function NewRecordButton({
           <View className="absolute left-4 right-4" style={corner} pointerEvents="box-none">
             <Rise style={{ alignItems: 'flex-end', gap: 12 }}>
               {seed.date && (
-                <Txt variant="strong" color="white">
-                  {t('home.newRecordOn', { day: format.day(seed.date, 'weekday') })}
-                </Txt>
+                <View className="max-w-full rounded-full bg-navy px-4 py-2">
+                  <Txt variant="strong" color="white">
+                    {t('home.newRecordOn', { day: format.day(seed.date, 'weekday') })}
+                  </Txt>
+                </View>
               )}
               {RECORD_TYPES.map((type) => (
                 <FAB

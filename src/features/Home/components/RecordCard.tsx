@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
@@ -9,22 +10,36 @@ import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import type { RecordSummary } from '@/domain/listing';
+import { joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { figuresText, StateBadges, TYPE_GLYPHS } from './recordLook';
 
+interface RecordCardProps {
+  record: RecordSummary;
+  /** What the page itself is about, which its rows do not repeat. */
+  within?: 'client' | 'project';
+  timer?: 'running' | 'paused';
+}
+
 export const RecordCard = memo(function RecordCard({
   record,
-}: {
-  record: RecordSummary;
-}): ReactElement {
+  within,
+  timer,
+}: RecordCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
   const links = useRecordLinks();
   const struck = record.isVoided ? 'line-through' : '';
-  const details = [nameOf(record.projectId), record.headline].filter(Boolean).join(' · ');
+  const [title, ...rest] = [
+    !within && (nameOf(record.clientId) ?? t('common.noClient')),
+    within !== 'project' && nameOf(record.projectId),
+    record.headline,
+  ].filter(Boolean);
+  const { start, end } = record;
+  const details = joined(start && end && `${format.time(start)}–${format.time(end)}`, ...rest);
   const figures = figuresText(record, format);
 
   return (
@@ -48,7 +63,7 @@ export const RecordCard = memo(function RecordCard({
                 numberOfLines={1}
                 className={`flex-1 ${struck}`}
               >
-                {nameOf(record.clientId) ?? t('common.noClient')}
+                {title ?? t(`common.type.${record.type}`)}
               </Txt>
             </View>
             {details !== '' && (
@@ -63,6 +78,7 @@ export const RecordCard = memo(function RecordCard({
                 </Txt>
               )}
               <StateBadges {...record} />
+              {timer && <Badge tone="info" label={t(`home.timer.${timer}`)} />}
             </View>
           </View>
         </Tappable>

@@ -11,8 +11,9 @@ import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
 import { shiftDay, type Day } from '@/domain/days';
 import { tally, type RecordSummary, type Tally } from '@/domain/listing';
+import { timedEntry } from '@/domain/record/timer';
 import type { ListQuery } from '@/services/records/lists';
-import { useRecordsInfiniteQuery } from '@/store/api/records';
+import { useRecordsInfiniteQuery, useTimedRecordQuery } from '@/store/api/records';
 import { palette } from '@/theme/tokens';
 
 import { RecordCard } from './RecordCard';
@@ -60,16 +61,25 @@ interface RecordListProps {
   query: ListQuery;
   header: ReactElement;
   empty: ReactElement | null;
+  within?: 'client' | 'project';
   listRef?: Ref<LongListHandle>;
 }
 
 /** Records by day, newest first. It loads a page at a time and draws only what is in view. */
-export function RecordList({ query, header, empty, listRef }: RecordListProps): ReactElement {
+export function RecordList({
+  query,
+  header,
+  empty,
+  within,
+  listRef,
+}: RecordListProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
     useRecordsInfiniteQuery(query);
   const items = groupedByDay(data?.pages.flatMap((page) => page.records) ?? []);
+  const { data: timed } = useTimedRecordQuery();
+  const timer = timed && timedEntry(timed)?.timer.pausedAt ? 'paused' : 'running';
   const isComplete = !!data && !hasNextPage;
 
   return (
@@ -79,7 +89,15 @@ export function RecordList({ query, header, empty, listRef }: RecordListProps): 
       keyExtractor={(item) => ('day' in item ? item.day : item.id)}
       getItemType={(item) => ('day' in item ? 'day' : 'record')}
       renderItem={({ item }) =>
-        'day' in item ? <DayHeading total={item} /> : <RecordCard record={item} />
+        'day' in item ? (
+          <DayHeading total={item} />
+        ) : (
+          <RecordCard
+            record={item}
+            within={within}
+            timer={item.id === timed?.id ? timer : undefined}
+          />
+        )
       }
       onEndReached={() => hasNextPage && void fetchNextPage()}
       ListHeaderComponent={header}

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,23 +7,25 @@ import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
-import type { RecordFilter } from '@/domain/listing';
-import { useTallyQuery } from '@/store/api/records';
+import { joined } from '@/domain/text';
+import { useRecordsInfiniteQuery, useTallyQuery } from '@/store/api/records';
 
+import type { HomeQuery } from '../hooks/useHomeQuery';
 import { useHomeView } from '../hooks/useHomeView';
 import { TallyFigures } from './TallyFigures';
 
 /** With a `scope`, the figures cover that. Otherwise they cover this week or this month. */
-export function SkyBand({
-  scope,
-}: {
-  scope: { label: string; filter: RecordFilter } | null;
-}): ReactElement {
+export function SkyBand({ list, scope }: HomeQuery): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const { figures, setFigures, resolve } = useHomeView();
-  const { data: tally } = useTallyQuery(scope?.filter ?? resolve({ period: figures }));
+  const { search } = list;
+  const filter = scope?.filter ?? resolve({ period: figures });
+  // Adding up a search reads every record, so it waits until the list has its first results.
+  const { currentData: found } = useRecordsInfiniteQuery(search ? list : skipToken);
+  const totals = useTallyQuery(search && !found ? skipToken : { filter, search });
+  const tally = search ? totals.currentData : totals.data;
 
   return (
     <View className="bg-sky px-5 pb-10 pt-1">
@@ -32,7 +35,7 @@ export function SkyBand({
         </Txt>
         {scope ? (
           <Txt variant="control" color="on-sky">
-            {scope.label} · {t('common.records', { count: tally?.count ?? 0 })}
+            {joined(scope.label, tally && t('common.records', { count: tally.count }))}
           </Txt>
         ) : (
           <Pill

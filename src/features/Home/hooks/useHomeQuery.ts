@@ -14,7 +14,7 @@ export interface CalendarState {
   day: Day | null;
 }
 
-interface HomeQuery {
+export interface HomeQuery {
   list: ListQuery;
   /** What the band's figures and the calendar's marks cover, unless it is the usual period. */
   scope: { label: string; filter: RecordFilter } | null;
@@ -39,9 +39,10 @@ export function useHomeQuery(typed: string, calendar: CalendarState | null): Hom
   const filter = view.resolve(view.filter);
 
   if (!calendar) {
+    const label = t(search ? 'home.found' : 'home.filtered');
     return {
       list: { filter, search },
-      scope: isFiltering(filter) ? { label: t('home.filtered'), filter } : null,
+      scope: search || isFiltering(filter) ? { label, filter } : null,
     };
   }
   const month = monthRange(calendar.month);

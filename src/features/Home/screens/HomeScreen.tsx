@@ -15,6 +15,7 @@ import { monthOf, type Day } from '@/domain/days';
 import { isFiltering } from '@/domain/homeView';
 import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
 
+import { CalendarLegend } from '../components/CalendarLegend';
 import { FilterChips } from '../components/FilterChips';
 import { FilterSheet } from '../components/FilterSheet';
 import { HomeEmpty } from '../components/HomeEmpty';
@@ -59,7 +60,7 @@ export function HomeScreen(): ReactElement {
 
   const header = (
     <View>
-      <SkyBand scope={scope} />
+      <SkyBand list={query} scope={scope} />
       <View className="-mt-8 gap-2 rounded-t-sheet bg-page px-4 pt-3">
         <UnsavedWarning />
         {!calendar && <QuickActions />}
@@ -80,7 +81,7 @@ export function HomeScreen(): ReactElement {
                 onPress={() => setCalendar(calendar ? null : { month: monthOf(today), day: null })}
               />
             </View>
-            <FilterChips />
+            <FilterChips listed={query} />
           </View>
         )}
         {calendar && (
@@ -92,6 +93,7 @@ export function HomeScreen(): ReactElement {
               onMonthChange={(month) => setCalendar({ month, day: null })}
               onSelect={selectDay}
             />
+            <CalendarLegend />
           </Card>
         )}
       </View>
