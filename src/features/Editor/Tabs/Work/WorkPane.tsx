@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
+import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { useToday } from '@/context/useToday';
 import { addRow } from '@/domain/record/rows';
@@ -43,13 +44,14 @@ export function WorkPane(): ReactElement {
       )}
       {record.times.map((entry, index) =>
         entry === running ? (
-          <TimerCard
-            key={`timer ${entry.id}`}
-            record={record}
-            entry={running}
-            edit={edit}
-            onFixEnd={() => goTo({ section: 'work', rowId: entry.id, field: 'end' })}
-          />
+          <DoubleTapGuard key={`timer ${entry.id}`}>
+            <TimerCard
+              record={record}
+              entry={running}
+              edit={edit}
+              onFixEnd={() => goTo({ section: 'work', rowId: entry.id, field: 'end' })}
+            />
+          </DoubleTapGuard>
         ) : (
           <TimeEntryCard key={entry.id} entry={entry} number={index + 1} />
         ),
