@@ -102,6 +102,7 @@ test("the last VAT rate is kept, and a client's page adds the expenses up", asyn
 
 test("the calendar shows a day's records, and starts one on a forgotten day", async ({ page }) => {
   await button(page, 'Calendar').tap();
+  await expect(button(page, '1 draft to finish')).toBeHidden();
   await page.getByRole('button', { name: / 9 June, has a draft/ }).tap();
   await expect(rows(page)).toHaveText([/Harbour/]);
   await page.getByRole('button', { name: / 8 June$/ }).tap();

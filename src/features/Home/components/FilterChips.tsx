@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,12 +14,12 @@ import { useDraftCountQuery } from '@/store/api/records';
 import { useHomeView } from '../hooks/useHomeView';
 
 /** The filters in force, each removable, and the way to the drafts among the `listed` records. */
-export function FilterChips({ listed }: { listed: ListQuery }): ReactElement {
+export function FilterChips({ listed }: { listed: ListQuery | null }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
   const { filter, setFilter } = useHomeView();
-  const drafts = useDraftCountQuery(listed).data ?? 0;
+  const drafts = useDraftCountQuery(listed ?? skipToken).data ?? 0;
   const { status, clientId, projectId, type, period, from, to } = filter;
 
   const chips: [keyof ChosenFilter, string | undefined][] = [
@@ -46,7 +47,7 @@ export function FilterChips({ listed }: { listed: ListQuery }): ReactElement {
             />
           ),
       )}
-      {!status && drafts > 0 && (
+      {listed && !status && drafts > 0 && (
         <Pill
           icon="pencil-outline"
           label={t('home.drafts', { count: drafts })}

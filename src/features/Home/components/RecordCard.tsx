@@ -67,7 +67,7 @@ export const RecordCard = memo(function RecordCard({
               </Txt>
             </View>
             {details !== '' && (
-              <Txt variant="detail" numberOfLines={1} className={struck}>
+              <Txt variant="detail" numberOfLines={start ? 2 : 1} className={struck}>
                 {details}
               </Txt>
             )}

@@ -81,7 +81,8 @@ export function HomeScreen(): ReactElement {
                 onPress={() => setCalendar(calendar ? null : { month: monthOf(today), day: null })}
               />
             </View>
-            <FilterChips listed={query} />
+            {/* The calendar marks its drafts itself, and a chip that came and went would shift it. */}
+            <FilterChips listed={calendar ? null : query} />
           </View>
         )}
         {calendar && (
