@@ -67,6 +67,36 @@ test('a vehicle carries its reading on, and a known pair brings its distance', a
   await expect(page.getByRole('alert')).toContainText('km');
 });
 
+test('a suggested start reading follows the leg before it, and the date', async ({ page }) => {
+  await button(page, 'Add segment').tap();
+  await field(page, 'From').fill('Yard');
+  await field(page, 'To').fill('Site');
+  await button(page, 'Vehicle').tap();
+  await button(page, 'Add vehicle').tap();
+  await field(page, 'Vehicle name').fill('Van');
+  await field(page, 'Start odometer').last().fill('1000');
+  await button(page, 'Save').tap();
+  await expect(field(page, 'Start odometer')).toHaveValue('1000');
+  await field(page, 'Distance').fill('20');
+  await button(page, 'Done').tap();
+  await button(page, 'Return trip').tap();
+  const segments = page.getByTestId('segment-row');
+  await segments.first().getByText('Yard → Site').tap();
+  for (const typed of ['4', '', '1020']) await field(page, 'End odometer').fill(typed);
+  await button(page, 'Done').tap();
+  await expect(segments.last()).toContainText('1,020–…');
+  await segments.last().getByText('Site → Yard').tap();
+  await field(page, 'End odometer').fill('1040');
+  await button(page, 'Done').tap();
+  await button(page, 'Back').tap();
+
+  await button(page, 'Repeat').tap();
+  await expect(segments.first()).toContainText('1,040–…');
+  await button(page, 'Today').tap();
+  await page.getByRole('radio', { name: 'Yesterday' }).tap();
+  await expect(segments.first()).toContainText('1,000–…');
+});
+
 test('a trip can be recorded by keyboard alone', async ({ page }) => {
   const activate = async (name: string) => {
     const target = button(page, name);

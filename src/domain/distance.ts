@@ -48,7 +48,10 @@ export function addDistances(sums: readonly DistanceSum[]): DistanceSum {
 
 export function sumSegments(segments: readonly Segment[]): DistanceSum {
   return addDistances(
-    segments.map((segment) => ({ ...NO_DISTANCE, [segment.unit]: segmentDistance(segment) ?? 0 })),
+    // A slipped digit must not swell a total before the user has vouched for it.
+    segments
+      .filter((segment) => !needsLongConfirmation(segment))
+      .map((segment) => ({ ...NO_DISTANCE, [segment.unit]: segmentDistance(segment) ?? 0 })),
   );
 }
 

@@ -1,7 +1,8 @@
 import { byId, type Vehicle } from '../directory';
 import { convertDistance, segmentDistance, type DistanceUnit } from '../distance';
 import { fold, isBlank } from '../text';
-import { addRow, unreadKey } from './rows';
+import { isOpenToSuggestion, startReading, type KnownReadings } from './readings';
+import { addRow } from './rows';
 import type { JobRecord, Segment } from './types';
 
 /** What carries over from one drive to another. Readings never do. */
@@ -10,21 +11,14 @@ export type Route = Pick<
   'from' | 'to' | 'purpose' | 'tripClass' | 'vehicleId' | 'distance' | 'unit'
 >;
 
-export interface LastReading {
-  reading: number;
-  /** False when the vehicle has been driven since, so that its odometer has moved on. */
-  isCurrent: boolean;
-}
-
 /** What is known about the user's driving on the record's date, apart from the record itself. */
-export interface TripContext {
+export interface TripContext extends KnownReadings {
   vehicles: readonly Vehicle[];
   usualVehicleId: string | null;
   /** For segments without a vehicle. */
   unit: DistanceUnit;
   /** Where the day's last drive ended, or else the home base. */
   startPlace: string;
-  lastReadings: Record<string, LastReading>;
 }
 
 export function routeOf(segment: Segment): Route {
@@ -46,32 +40,6 @@ export function samePlace(a: string, b: string): boolean {
 
 export function routeLabel({ from, to }: Pick<Route, 'from' | 'to'>): string {
   return isBlank(from + to) ? '' : `${from.trim() || '…'} → ${to.trim() || '…'}`;
-}
-
-/** The vehicle's last reading before a segment, with the record's own earlier segments counted in. */
-export function readingBefore(
-  earlier: readonly Segment[],
-  vehicleId: string | null,
-  context: TripContext,
-): LastReading | undefined {
-  return earlier
-    .filter((segment) => segment.vehicleId === vehicleId)
-    .reduce<LastReading | undefined>(
-      (last, { odoStart, odoEnd }) => {
-        const reading = odoEnd ?? odoStart ?? last?.reading;
-        return reading === undefined ? undefined : { reading, isCurrent: odoEnd !== null };
-      },
-      context.lastReadings[vehicleId ?? ''],
-    );
-}
-
-function startReading(
-  earlier: readonly Segment[],
-  vehicleId: string | null,
-  context: TripContext,
-): number | null {
-  const last = readingBefore(earlier, vehicleId, context);
-  return last?.isCurrent ? last.reading : null;
 }
 
 /** The values of a route that follow from its vehicle: the unit, and the distance in that unit. */
@@ -173,8 +141,7 @@ export function vehicleChange(
 ): Partial<Segment> {
   const earlier = record.segments.slice(0, record.segments.indexOf(segment));
   const wasSuggested =
-    segment.odoEnd === null &&
-    !(unreadKey(segment.id, 'odoStart') in record.unread) &&
+    isOpenToSuggestion(record, segment) &&
     [null, startReading(earlier, segment.vehicleId, context)].includes(segment.odoStart);
   const { distance, unit } = inVehicle(segment, vehicleId, context);
   return {

@@ -4,7 +4,8 @@ import type { Sql } from '@/db/database';
 import { records, tripSegments, vehicles } from '@/db/schema';
 import { shiftDay, type Day } from '@/domain/days';
 import { byId, isStrictOn, type Vehicle } from '@/domain/directory';
-import { knownWay, type LastReading, type Route, type TripContext } from '@/domain/record/routes';
+import type { LastReading } from '@/domain/record/readings';
+import { knownWay, type Route, type TripContext } from '@/domain/record/routes';
 import { fold } from '@/domain/text';
 
 import { toSegment } from '../records/mapping';

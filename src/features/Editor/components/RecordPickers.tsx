@@ -6,6 +6,7 @@ import { PickerSheet } from '@/components/molecules/PickerSheet';
 import type { Day } from '@/domain/days';
 import { activeClients, byId, PRIVATE_CLIENT_ID, type Project } from '@/domain/directory';
 import { withClient } from '@/domain/record/lifecycle';
+import { withFreshSuggestions } from '@/domain/record/readings';
 import { moveToDate } from '@/domain/record/time';
 import { timedEntry } from '@/domain/record/timer';
 import { Refusal } from '@/domain/refusal';
@@ -15,7 +16,7 @@ import { ProjectForm } from '@/features/Clients/components/ProjectForm';
 import { useDirectory } from '@/store/api/directory';
 
 import { useEditor, useRecord } from '../hooks/editorContext';
-import { useHabits } from '../hooks/useMemory';
+import { useHabits, useTripContextLookUp } from '../hooks/useMemory';
 
 interface PickerProps {
   onClose: () => void;
@@ -94,19 +95,19 @@ function ProjectPicker({ onClose }: PickerProps): ReactElement | null {
 function DatePicker({ onClose }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const { edit } = useEditor();
-  const choose = (day: Day): Promise<boolean> =>
-    edit((record, { zone }) => {
+  const { date, status } = useRecord();
+  const lookUp = useTripContextLookUp();
+  const choose = async (day: Day): Promise<void> => {
+    const [knownBefore, known] = [await lookUp(date), await lookUp(day)];
+    await edit((record, { zone }) => {
       if (timedEntry(record) && day !== record.date) throw new Refusal('timerRunning');
-      return moveToDate(record, day, zone);
+      const moved = moveToDate(record, day, zone);
+      return knownBefore && known && status === 'draft' && moved !== record
+        ? withFreshSuggestions([record, knownBefore], [moved, known])
+        : moved;
     });
-  return (
-    <DateSheet
-      title={t('field.date')}
-      chosen={useRecord().date}
-      onChoose={choose}
-      onClose={onClose}
-    />
-  );
+  };
+  return <DateSheet title={t('field.date')} chosen={date} onChoose={choose} onClose={onClose} />;
 }
 
 const PICKERS = { date: DatePicker, client: ClientPicker, project: ProjectPicker };

@@ -6,6 +6,7 @@ import { Field, type FieldProps } from '@/components/molecules/Field';
 import { ValueField, type Typed, type ValueFieldProps } from '@/components/molecules/ValueField';
 import type { FieldName } from '@/domain/record/problems';
 import { patchRow, unreadKey, withUnread } from '@/domain/record/rows';
+import type { JobRecord } from '@/domain/record/types';
 
 import { useEditor, useProblems, useRecord, useTarget } from '../hooks/editorContext';
 import { listOf, useProblemText, type RowSection } from '../hooks/useProblemText';
@@ -77,6 +78,8 @@ interface RowValueProps
   /** Takes the place of the plain write, for a value that was read. */
   onValue?: (value: number) => unknown;
   onTyped?: () => void;
+  /** Carries the plain write over to other rows. */
+  follow?: (before: JobRecord, after: JobRecord) => JobRecord;
 }
 
 export function RowValue({
@@ -85,6 +88,7 @@ export function RowValue({
   next,
   onValue,
   onTyped,
+  follow = (_before, after) => after,
   ...props
 }: RowValueProps): ReactElement {
   const { edit } = useEditor();
@@ -94,11 +98,14 @@ export function RowValue({
     onTyped?.();
     if (onValue && typed.value !== null) return onValue(typed.value);
     return edit((record) =>
-      withUnread(
-        patchRow(record, listOf(section), rowId, { [field]: typed.value }),
-        rowId,
-        field,
-        typed.unread,
+      follow(
+        record,
+        withUnread(
+          patchRow(record, listOf(section), rowId, { [field]: typed.value }),
+          rowId,
+          field,
+          typed.unread,
+        ),
       ),
     );
   };

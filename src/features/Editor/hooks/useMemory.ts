@@ -1,8 +1,15 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
+import type { Day } from '@/domain/days';
 import type { ClientHabits, Habits } from '@/domain/habits';
 import type { TripContext } from '@/domain/record/routes';
-import { useClientHabitsQuery, useHabitsQuery, useTripContextQuery } from '@/store/api/memory';
+import {
+  memoryApi,
+  useClientHabitsQuery,
+  useHabitsQuery,
+  useTripContextQuery,
+} from '@/store/api/memory';
+import { useAppDispatch } from '@/store/hooks';
 
 import { useEditor, useRecord } from './editorContext';
 
@@ -30,4 +37,15 @@ export function useClientHabits(): ClientHabits | undefined {
 export function useTripContext(): TripContext | undefined {
   const { id: recordId, date } = useRecord();
   return useTripContextQuery({ recordId, date }).currentData;
+}
+
+/** Reads the context for any date afresh, since a vehicle may have been made a moment ago. */
+export function useTripContextLookUp(): (date: Day) => Promise<TripContext | undefined> {
+  const dispatch = useAppDispatch();
+  const { recordId } = useEditor();
+  return async (date) => {
+    const options = { subscribe: false, forceRefetch: true };
+    return (await dispatch(memoryApi.endpoints.tripContext.initiate({ recordId, date }, options)))
+      .data;
+  };
 }

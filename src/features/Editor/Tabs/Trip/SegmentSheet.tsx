@@ -9,9 +9,11 @@ import { useFormat } from '@/context/format';
 import { hasBothReadings, needsLongConfirmation, segmentDistance } from '@/domain/distance';
 import { distanceKind, odometerKind } from '@/domain/input/kinds';
 import { lockedSegments } from '@/domain/record/protection';
-import { readingBefore, type TripContext } from '@/domain/record/routes';
+import { readingBefore, withFreshSuggestions } from '@/domain/record/readings';
+import { type TripContext } from '@/domain/record/routes';
 import { patchRow, unreadFields } from '@/domain/record/rows';
 import { TRIP_CLASSES, type Segment } from '@/domain/record/types';
+import { fold, isBlank } from '@/domain/text';
 import { useDirectory } from '@/store/api/directory';
 
 import { phraseOffers, stockPhrases } from '../../components/phraseOffers';
@@ -51,6 +53,9 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
     segment.vehicleId,
     context,
   )?.reading;
+  const ownPurposes = record.segments
+    .filter((other) => other !== segment && !isBlank(other.purpose))
+    .map(({ purpose }) => ({ text: purpose.trim(), key: fold(purpose) }));
 
   const confirmLength = async (): Promise<boolean> => {
     if (!needsLongConfirmation(segment)) return true;
@@ -139,6 +144,7 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
           next="purpose"
           kind={odometerKind(unit)}
           value={odoEnd}
+          follow={(before, after) => withFreshSuggestions([before, context], [after, context])}
         />
       </FieldPair>
       <RowText
@@ -149,7 +155,7 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
         offers={
           <Offers
             offers={phraseOffers(
-              [...purposes, ...stockPhrases(t('trip.commonPurposes'))],
+              [...ownPurposes, ...purposes, ...stockPhrases(t('trip.commonPurposes'))],
               segment.purpose,
               ({ text }) => patch({ purpose: text }),
             )}

@@ -9,10 +9,9 @@ import { patchRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
 import { useDirectory } from '@/store/api/directory';
-import { memoryApi } from '@/store/api/memory';
-import { useAppDispatch } from '@/store/hooks';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useTripContextLookUp } from '../../hooks/useMemory';
 
 export function VehicleField({
   segment,
@@ -22,20 +21,15 @@ export function VehicleField({
   disabled: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { recordId, edit } = useEditor();
+  const lookUp = useTripContextLookUp();
+  const { edit } = useEditor();
   const { date } = useRecord();
   const { vehicles } = useDirectory();
   const [sheet, setSheet] = useState<'list' | { newName: string } | null>(null);
   const close = (): void => setSheet(null);
 
   const choose = async (vehicleId: string | null): Promise<void> => {
-    // Read afresh, since the vehicle may have been made a moment ago.
-    const lookUp = memoryApi.endpoints.tripContext.initiate(
-      { recordId, date },
-      { subscribe: false, forceRefetch: true },
-    );
-    const { data: context } = await dispatch(lookUp);
+    const context = await lookUp(date);
     await edit((record) => {
       const current = byId(record.segments, segment.id);
       return current && context

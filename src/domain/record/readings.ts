@@ -1,0 +1,62 @@
+import { unreadKey } from './rows';
+import type { JobRecord, Segment } from './types';
+
+export interface LastReading {
+  reading: number;
+  /** False when the vehicle has been driven since, so that its odometer has moved on. */
+  isCurrent: boolean;
+}
+
+/** Each vehicle's last reading on or before a record's date, apart from the record itself. */
+export interface KnownReadings {
+  lastReadings: Record<string, LastReading>;
+}
+
+/** The vehicle's last reading before a segment, with the record's own earlier segments counted in. */
+export function readingBefore(
+  earlier: readonly Segment[],
+  vehicleId: string | null,
+  context: KnownReadings,
+): LastReading | undefined {
+  return earlier
+    .filter((segment) => segment.vehicleId === vehicleId)
+    .reduce<LastReading | undefined>(
+      (last, { odoStart, odoEnd }) => {
+        const reading = odoEnd ?? odoStart ?? last?.reading;
+        return reading === undefined ? undefined : { reading, isCurrent: odoEnd !== null };
+      },
+      context.lastReadings[vehicleId ?? ''],
+    );
+}
+
+export function startReading(
+  earlier: readonly Segment[],
+  vehicleId: string | null,
+  context: KnownReadings,
+): number | null {
+  const last = readingBefore(earlier, vehicleId, context);
+  return last?.isCurrent ? last.reading : null;
+}
+
+/** Once it has an end reading, or half-typed text, a segment's start is the user's own. */
+export function isOpenToSuggestion(record: JobRecord, { id, odoEnd }: Segment): boolean {
+  return odoEnd === null && !(unreadKey(id, 'odoStart') in record.unread);
+}
+
+/** After a change of date or of an earlier reading, start readings that were suggested follow. */
+export function withFreshSuggestions(
+  [before, knownBefore]: [JobRecord, KnownReadings],
+  [after, known]: [JobRecord, KnownReadings],
+): JobRecord {
+  const segments: Segment[] = [];
+  for (const [index, segment] of after.segments.entries()) {
+    const { vehicleId, odoStart } = segment;
+    const wasSuggested =
+      segment === before.segments[index] &&
+      isOpenToSuggestion(after, segment) &&
+      odoStart === startReading(before.segments.slice(0, index), vehicleId, knownBefore);
+    const fresh = wasSuggested ? startReading(segments, vehicleId, known) : odoStart;
+    segments.push(fresh === odoStart ? segment : { ...segment, odoStart: fresh });
+  }
+  return { ...after, segments };
+}
