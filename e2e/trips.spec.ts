@@ -64,6 +64,7 @@ test('a vehicle carries its reading on, and a known pair brings its distance', a
   await expect(field(page, 'Distance')).toHaveValue('18');
   await expect(field(page, 'End odometer')).toHaveValue('');
   await field(page, 'Distance').fill('12 mi');
+  await expect(field(page, 'To')).toHaveValue('Yard');
   await expect(page.getByRole('alert')).toContainText('km');
 });
 

@@ -32,7 +32,7 @@ export interface Question {
 
 export interface Feedback {
   notify(notice: Notice): void;
-  dismissNotice(options?: { unlessFailure: boolean }): void;
+  dismissNotice(options?: { unlessTrouble: boolean }): void;
   /** Resolves to whether the user confirmed. */
   ask(question: Question): Promise<boolean>;
   /** Runs a task and tells the user why, if it fails. Resolves to whether it went through. */
@@ -53,6 +53,9 @@ export function failureText({ code, params }: Failure, t: TFunction): string {
   return t(`refusal.${code}`, { count: 0, limit: 0, ...params });
 }
 
+const isTrouble = (notice: Notice | null): boolean =>
+  notice?.tone === 'danger' || notice?.tone === 'warning';
+
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const [notice, setNotice] = useState<Notice | null>(null);
@@ -61,8 +64,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   const waiting = useRef<(confirmed: boolean) => void>(null);
 
   const dismissNotice = useCallback<Feedback['dismissNotice']>(
-    (options) =>
-      setNotice((shown) => (options?.unlessFailure && shown?.tone === 'danger' ? shown : null)),
+    (options) => setNotice((shown) => (options?.unlessTrouble && isTrouble(shown) ? shown : null)),
     [],
   );
   const feedback = useMemo<Feedback>(

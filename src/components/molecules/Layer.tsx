@@ -56,7 +56,7 @@ export function Layer({ label, onDismiss, children }: LayerProps): ReactElement 
   const { dismissNotice } = useFeedback();
 
   // The last step's notice would lie on top of this one's text.
-  useLayoutEffect(() => dismissNotice({ unlessFailure: true }), [dismissNotice]);
+  useLayoutEffect(() => dismissNotice({ unlessTrouble: true }), [dismissNotice]);
 
   useLayoutEffect(() => {
     setIds((others) => [...others, id]);

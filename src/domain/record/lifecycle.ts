@@ -3,7 +3,7 @@ import { hasBothReadings } from '../distance';
 import { sameData } from '../equality';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { fold, tidyLine } from '../text';
+import { fold, isBlank, tidyLine } from '../text';
 import { photosOf, withoutEmptyRows } from './rows';
 import { REFERENCES, type JobRecord, type RecordType } from './types';
 
@@ -112,7 +112,9 @@ const HEADLINE_LENGTH = 120;
 
 /** One line that tells a record from its neighbours: the work done, or else the places visited. */
 export function headlineOf(record: JobRecord): string {
-  const places = record.segments
+  // A lone place would be joined to the next segment's, as if that way had been driven.
+  const whole = record.segments.filter(({ from, to }) => !isBlank(from) && !isBlank(to));
+  const places = (whole.length > 0 ? whole : record.segments.slice(0, 1))
     .flatMap(({ from, to }) => [tidyLine(from), tidyLine(to)])
     .filter((place, index, all) => place !== '' && place !== all[index - 1]);
   const isRoundTrip = places.length === 3 && places[0] === places[2];

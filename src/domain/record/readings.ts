@@ -60,3 +60,15 @@ export function withFreshSuggestions(
   }
   return { ...after, segments };
 }
+
+/** The vehicle's last reading, if a draft's segment starts below it. That is usually a slip. */
+export function passedReading(
+  { segments, status }: JobRecord,
+  segment: Segment,
+  known: KnownReadings,
+): number | undefined {
+  const { vehicleId, odoStart } = segment;
+  if (status !== 'draft' || !vehicleId || odoStart === null) return undefined;
+  const last = readingBefore(segments.slice(0, segments.indexOf(segment)), vehicleId, known);
+  return last && odoStart < last.reading ? last.reading : undefined;
+}

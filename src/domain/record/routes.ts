@@ -1,8 +1,13 @@
 import { byId, type Vehicle } from '../directory';
-import { convertDistance, segmentDistance, type DistanceUnit } from '../distance';
+import {
+  convertDistance,
+  needsLongConfirmation,
+  segmentDistance,
+  type DistanceUnit,
+} from '../distance';
 import { fold, isBlank } from '../text';
 import { isOpenToSuggestion, startReading, type KnownReadings } from './readings';
-import { addRow } from './rows';
+import { addRow, patchRow } from './rows';
 import type { JobRecord, Segment } from './types';
 
 /** What carries over from one drive to another. Readings never do. */
@@ -15,6 +20,8 @@ export type Route = Pick<
 export interface TripContext extends KnownReadings {
   vehicles: readonly Vehicle[];
   usualVehicleId: string | null;
+  /** The vehicle that the user has made their default, if any. */
+  defaultVehicleId?: string;
   /** For segments without a vehicle. */
   unit: DistanceUnit;
   /** Where the day's last drive ended, or else the home base. */
@@ -30,7 +37,7 @@ export function routeOf(segment: Segment): Route {
     tripClass,
     vehicleId,
     unit,
-    distance: segmentDistance(segment) || null,
+    distance: (!needsLongConfirmation(segment) && segmentDistance(segment)) || null,
   };
 }
 
@@ -76,13 +83,21 @@ export function addRoute(
   });
 }
 
+/** A remembered route that had no vehicle takes the default one, as any new trip does. */
+export function recalled(route: Route, { defaultVehicleId }: TripContext): Route {
+  return { ...route, vehicleId: route.vehicleId ?? defaultVehicleId ?? null };
+}
+
 export function addRoutes(
   record: JobRecord,
   routes: readonly Route[],
   context: TripContext,
   newId: () => string,
 ): JobRecord {
-  return routes.reduce((next, route) => addRoute(next, newId(), route, context), record);
+  return routes.reduce(
+    (next, route) => addRoute(next, newId(), recalled(route, context), context),
+    record,
+  );
 }
 
 /** A new segment starts where the last one ended, in the same vehicle. */
@@ -113,6 +128,18 @@ export function returnRoute({ segments }: JobRecord): Route | null {
     distance: known?.distance ?? null,
     unit: known?.unit ?? last.unit,
   };
+}
+
+/** Sets a segment's purpose, and that of the way back where it had the same one. */
+export function withPurpose(record: JobRecord, id: string, purpose: string): JobRecord {
+  const index = record.segments.findIndex((segment) => segment.id === id);
+  const [there, back] = record.segments.slice(index);
+  const changed = patchRow(record, 'segments', id, { purpose });
+  const isWayBack =
+    there && back && samePlace(back.from, there.to) && samePlace(back.to, there.from);
+  return isWayBack && back.purpose === there.purpose && record.status === 'draft'
+    ? patchRow(changed, 'segments', back.id, { purpose })
+    : changed;
 }
 
 /** The latest of these segments that links two places, in either direction, and has a distance. */

@@ -21,13 +21,14 @@ export const clients = bilingual(
     projectName: 'Project name',
     projectCode: 'Code',
     noProject: 'No project',
-    noRecords: 'Records that you start here are linked already.',
+    noRecords: 'Tap + to start one that is already linked.',
     spent: { materials: 'Materials', expenses: 'Expenses' },
     sameName: 'There is already one with this name.',
     archive: 'Archive',
     unarchive: 'Unarchive',
     archivedNotice: '{{name}} is archived. Its records stay.',
     deleteTitle: 'Delete {{name}}?',
+    deleteClientMessage: 'No record uses it. Any projects go with it, and this cannot be undone.',
     deleteMessage: 'No record uses it. This cannot be undone.',
   },
   {
@@ -57,6 +58,8 @@ export const clients = bilingual(
     unarchive: 'Reaktivieren',
     archivedNotice: '{{name}} ist archiviert. Die Einträge bleiben.',
     deleteTitle: '{{name}} löschen?',
+    deleteClientMessage:
+      'Kein Eintrag nutzt diesen Kunden. Seine Projekte werden endgültig mit gelöscht.',
     deleteMessage: 'Kein Eintrag verwendet das. Das Löschen ist endgültig.',
   },
 );

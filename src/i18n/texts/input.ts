@@ -6,7 +6,7 @@ export const input = bilingual(
     unfinished: 'Digits are missing after the decimal mark.',
     ambiguous:
       'This mark could mean thousands or decimals. Leave it out, or use your usual decimal mark.',
-    wrongUnit: 'This field takes {{unit}}, and that is another unit.',
+    wrongUnit: 'That is another unit. Enter this in {{unit}}.',
     unitMissing: 'Choose the unit under “Unit”.',
     wholeNumbersOnly: 'Whole numbers only.',
     tooManyDecimals: 'At most {{count}} decimals.',

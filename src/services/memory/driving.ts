@@ -4,6 +4,7 @@ import type { Sql } from '@/db/database';
 import { records, tripSegments, vehicles } from '@/db/schema';
 import { shiftDay, type Day } from '@/domain/days';
 import { byId, isStrictOn, type Vehicle } from '@/domain/directory';
+import { needsLongConfirmation } from '@/domain/distance';
 import type { LastReading } from '@/domain/record/readings';
 import { knownWay, type Route, type TripContext } from '@/domain/record/routes';
 import { fold } from '@/domain/text';
@@ -51,10 +52,15 @@ async function lastReading(
 ): Promise<LastReading | null> {
   const soFar = and(eq(tripSegments.vehicleId, vehicle.id), lte(tripSegments.date, date));
   const reading = raw`coalesce(${tripSegments.odoEnd}, ${tripSegments.odoStart})`;
-  const [read] = await readSegments(sql, recordId, and(soFar, raw`${reading} IS NOT NULL`), [
-    desc(tripSegments.date),
-    desc(reading),
-  ]);
+  const latest = await readSegments(
+    sql,
+    recordId,
+    and(soFar, raw`${reading} IS NOT NULL`),
+    [desc(tripSegments.date), desc(reading)],
+    5,
+  );
+  // A slipped digit that waits in a draft is no reading to go on from.
+  const read = latest.find((row) => !needsLongConfirmation(toSegment(row)));
   const value = read ? (read.odoEnd ?? read.odoStart) : vehicle.startOdo;
   if (isStrictOn(vehicle, date)) {
     const strictValue =
@@ -93,6 +99,7 @@ export async function readTripContext(sql: Sql, day: RecordDay): Promise<TripCon
   return {
     vehicles: fleet,
     usualVehicleId: usualVehicle ?? null,
+    defaultVehicleId: byId(active, defaultVehicleId)?.id,
     unit,
     // Without a home base, the place where the last day of driving began stands in for it.
     startPlace: sameDay?.to || homeBase || (firstOfThatDay?.from ?? ''),

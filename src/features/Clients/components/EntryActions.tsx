@@ -40,7 +40,7 @@ export function EntryActions({
     } else if (
       await ask({
         title: t('clients.deleteTitle', { name }),
-        message: t('clients.deleteMessage'),
+        message: t(kind === 'client' ? 'clients.deleteClientMessage' : 'clients.deleteMessage'),
         tone: 'danger',
       })
     ) {

@@ -19,6 +19,8 @@ interface RowSheetProps extends PropsWithChildren {
   /** Whether the row holds only what the app filled in, and so goes when the sheet closes. */
   isUntouched?: boolean;
   isLocked?: boolean;
+  /** Keeps the fields in place while suggestions come and go. */
+  tall?: boolean;
   /** Resolves to false to keep the sheet open. */
   beforeClose?: () => Promise<boolean>;
 }
@@ -29,6 +31,7 @@ export function RowSheet({
   result,
   isUntouched,
   isLocked,
+  tall,
   beforeClose,
   children,
 }: RowSheetProps): ReactElement {
@@ -51,6 +54,7 @@ export function RowSheet({
   return (
     <Sheet
       title={title}
+      tall={tall}
       onClose={close}
       actions={
         <>

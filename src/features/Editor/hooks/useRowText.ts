@@ -47,7 +47,9 @@ export function useRowText(): RowText {
       const milli = segmentDistance(segment);
       return {
         title:
-          routeLabel(segment) || t(tripClass === 'private' ? 'trip.privateTrip' : 'trip.noPlaces'),
+          tripClass === 'private' && isBlank(segment.to)
+            ? t('trip.privateTrip')
+            : routeLabel(segment) || t('trip.noPlaces'),
         detail: joined(
           t(`common.tripClass.${tripClass}`),
           segment.purpose,

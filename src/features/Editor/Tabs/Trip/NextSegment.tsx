@@ -75,7 +75,7 @@ export function NextSegment({
           title={routeLabel(route)}
           detail={joined(
             format.distance({ milli: route.distance ?? 0, unit: route.unit }),
-            !record.clientId && nameOf(actions.clientOf(route)),
+            actions.clientOf(route) !== record.clientId && nameOf(actions.clientOf(route)),
             route.tripClass === 'business'
               ? route.purpose
               : t(`common.tripClass.${route.tripClass}`),

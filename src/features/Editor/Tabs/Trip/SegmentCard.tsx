@@ -7,6 +7,7 @@ import { Glyph } from '@/components/atoms/Glyph';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
+import { useFormat } from '@/context/format';
 import type { Day } from '@/domain/days';
 import { moveRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
@@ -19,6 +20,9 @@ import { useRowText } from '../../hooks/useRowText';
 interface SegmentCardProps {
   segment: Segment;
   date: Day;
+  /** A reading that the vehicle had already passed when this segment claims to begin. */
+  passedReading?: number;
+  isFixed: boolean;
   index: number;
   count: number;
   isDragged: boolean;
@@ -28,22 +32,26 @@ interface SegmentCardProps {
 export function SegmentCard({
   segment,
   date,
+  passedReading,
+  isFixed,
   index,
   count,
   isDragged,
   onDrag,
 }: SegmentCardProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { edit, goTo } = useEditor();
   const { title, detail, amount } = useRowText().segment(segment);
   const lacksEnd = segment.odoStart !== null && segment.odoEnd === null;
+  const isMovable = count > 1 && !isFixed;
   const moveBy = (places: number): Promise<boolean> =>
     edit((record) => moveRow(record, 'segments', index, index + places));
 
   return (
     <View className="px-4 pb-2">
       <Card testID="segment-row" className={`flex-row ${isDragged ? '!border-sky' : ''}`}>
-        {count > 1 && (
+        {isMovable && (
           // Screen readers and keyboards get Move up and Move down instead.
           <Pressable
             testID="drag-handle"
@@ -57,7 +65,7 @@ export function SegmentCard({
           </Pressable>
         )}
         <Tappable
-          className={`flex-1 justify-center py-2.5 ${count > 1 ? '' : 'px-4'}`}
+          className={`flex-1 justify-center py-2.5 ${isMovable ? '' : 'px-4'}`}
           onPress={() =>
             goTo({ section: 'trip', rowId: segment.id, field: lacksEnd ? 'odoEnd' : undefined })
           }
@@ -74,10 +82,15 @@ export function SegmentCard({
               {t('trip.addEndReading')}
             </Txt>
           )}
+          {passedReading !== undefined && (
+            <Txt variant="detail" color="warning">
+              {t('trip.startsBelow', { reading: format.whole(passedReading) })}
+            </Txt>
+          )}
           <LockedBadge date={date} segment={segment} />
           <RowProblem rowId={segment.id} />
         </Tappable>
-        {count > 1 && (
+        {isMovable && (
           <View className="justify-center">
             <GlyphButton
               icon="chevron-up"

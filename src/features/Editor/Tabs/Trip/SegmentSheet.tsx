@@ -10,7 +10,7 @@ import { hasBothReadings, needsLongConfirmation, segmentDistance } from '@/domai
 import { distanceKind, odometerKind } from '@/domain/input/kinds';
 import { lockedSegments } from '@/domain/record/protection';
 import { readingBefore, withFreshSuggestions } from '@/domain/record/readings';
-import { type TripContext } from '@/domain/record/routes';
+import { withPurpose, type TripContext } from '@/domain/record/routes';
 import { patchRow, unreadFields } from '@/domain/record/rows';
 import { TRIP_CLASSES, type Segment } from '@/domain/record/types';
 import { fold, isBlank } from '@/domain/text';
@@ -37,7 +37,7 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
   const { ask } = useFeedback();
   const record = useRecord();
   const { edit, goTo } = useEditor();
-  const { purposes } = useHabits();
+  const { places, purposes } = useHabits();
   const readOnly = lockedSegments(record, useDirectory().locks).includes(segment);
 
   const { id, unit, odoStart, odoEnd } = segment;
@@ -46,6 +46,8 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
   const milli = segmentDistance(segment);
   const patch = (values: Partial<Segment>): Promise<boolean> =>
     edit((draft) => patchRow(draft, 'segments', id, values));
+  const setPurpose = (text: string): Promise<boolean> =>
+    edit((draft) => withPurpose(draft, id, text));
   // A vehicle that is logged by its readings goes from the places straight to the end reading.
   const measure = odoStart === null ? 'distance' : 'odoEnd';
   const lastReading = readingBefore(
@@ -56,6 +58,13 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
   const ownPurposes = record.segments
     .filter((other) => other !== segment && !isBlank(other.purpose))
     .map(({ purpose }) => ({ text: purpose.trim(), key: fold(purpose) }));
+
+  // Typed in a hurry, a known place must not rename its route for good.
+  const respell = (end: 'from' | 'to'): void => {
+    const typed = segment[end];
+    const known = places.find(({ key }) => key === fold(typed))?.text;
+    if (known && known !== typed && typed === typed.toLowerCase()) void patch({ [end]: known });
+  };
 
   const confirmLength = async (): Promise<boolean> => {
     if (!needsLongConfirmation(segment)) return true;
@@ -71,6 +80,7 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
 
   return (
     <RowSheet
+      tall
       place={place}
       isLocked={readOnly}
       isUntouched={actions.isUntouched(segment) && unreadFields(record, id).length === 0}
@@ -91,6 +101,7 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
             next={next}
             value={segment[end]}
             autoCapitalize="words"
+            onFocusChange={(isFocused) => isFocused || respell(end)}
             onChangeText={(text) => void actions.setPlace(segment, end, text)}
             offers={
               <PlaceOffers
@@ -124,6 +135,7 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
           next="odoEnd"
           kind={odometerKind(unit)}
           value={odoStart}
+          showOffers={odoStart === null}
           offers={
             lastReading !== undefined &&
             lastReading !== odoStart && (
@@ -151,13 +163,14 @@ export function SegmentSheet({ segment, context, actions }: SegmentSheetProps): 
         {...shared}
         field="purpose"
         value={segment.purpose}
+        onChangeText={(text) => void setPurpose(text)}
         showOffers={segment.purpose === '' && segment.tripClass === 'business'}
         offers={
           <Offers
             offers={phraseOffers(
               [...ownPurposes, ...purposes, ...stockPhrases(t('trip.commonPurposes'))],
               segment.purpose,
-              ({ text }) => patch({ purpose: text }),
+              ({ text }) => setPurpose(text),
             )}
           />
         }

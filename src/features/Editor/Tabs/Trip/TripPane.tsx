@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { byId } from '@/domain/directory';
+import { lockedSegments } from '@/domain/record/protection';
+import { passedReading } from '@/domain/record/readings';
 import type { TripContext } from '@/domain/record/routes';
 import { moveRow } from '@/domain/record/rows';
+import { useDirectory } from '@/store/api/directory';
 
 import { ClassParts } from '../../components/ClassParts';
 import { useEditor, useRecord, useTarget } from '../../hooks/editorContext';
@@ -15,7 +18,9 @@ import { SegmentSheet } from './SegmentSheet';
 import { useTripActions } from './useTripActions';
 
 function SegmentList({ context }: { context: TripContext }): ReactElement {
-  const { segments, date } = useRecord();
+  const record = useRecord();
+  const { segments, date } = record;
+  const locked = lockedSegments(record, useDirectory().locks);
   const { edit } = useEditor();
   const actions = useTripActions(context);
   const open = byId(segments, useTarget().rowId);
@@ -28,11 +33,13 @@ function SegmentList({ context }: { context: TripContext }): ReactElement {
         containerStyle={{ flex: 1 }}
         // Below this, a move of the finger is a scroll.
         activationDistance={8}
-        onDragEnd={({ from, to }) => void edit((record) => moveRow(record, 'segments', from, to))}
+        onDragEnd={({ from, to }) => void edit((draft) => moveRow(draft, 'segments', from, to))}
         renderItem={({ item, drag, isActive }) => (
           <SegmentCard
             segment={item}
             date={date}
+            passedReading={passedReading(record, item, context)}
+            isFixed={locked.includes(item)}
             index={segments.indexOf(item)}
             count={segments.length}
             isDragged={isActive}

@@ -11,6 +11,7 @@ import {
   addRoute,
   knownWay,
   onwardRoute,
+  recalled,
   type Route,
   type TripContext,
 } from '@/domain/record/routes';
@@ -110,7 +111,7 @@ export function useTripActions(context: TripContext): TripActions {
         addRoute(
           clientId && !record.clientId ? withClient(record, clientId) : record,
           id,
-          route,
+          recalled(route, context),
           context,
         ),
       );
