@@ -29,7 +29,7 @@ it('restores a backup on a new phone, and makes one of its own', async () => {
   await press('Restore backup');
   await find('Records: 0 now, 3 in the backup', 'group');
   await press('Confirm');
-  await see('Measured the roof');
+  await see(/Measured the roof/);
 
   await press('Settings');
   await see(/^Last backup: 03\/10\/2026/);
