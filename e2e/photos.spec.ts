@@ -56,7 +56,9 @@ async function shownImage(page: Page, name: string) {
 
 /** Flat colours encode to runs that any file may hold. The part begins where a base64 digit does. */
 function mostVariedPart(bytes: Buffer) {
-  const parts = Array.from({ length: bytes.length / 48 }, (_, n) => bytes.subarray(n * 48, n * 48 + 48));
+  const parts = Array.from({ length: bytes.length / 48 }, (_, n) =>
+    bytes.subarray(n * 48, n * 48 + 48),
+  );
   return parts.sort((a, b) => new Set(b).size - new Set(a).size)[0];
 }
 
