@@ -68,7 +68,7 @@ test('a trip is stored', async () => {
   await newRecord('Trip');
   await press('Private / no client');
   await addSegment('12,5');
-  expect(await finalRow()).toHaveTextContent(/12\.5 km.*Final/);
+  expect(await finalRow()).toHaveTextContent(/12\.5 mi.*Final/);
 });
 
 test('a combined record is stored', async () => {
@@ -78,7 +78,7 @@ test('a combined record is stored', async () => {
   await addSegment('8');
   await press('Work', 'tab');
   await addTime();
-  expect(await finalRow()).toHaveTextContent(/Müller Bau.*4\.00 h.*8 km.*Final/);
+  expect(await finalRow()).toHaveTextContent(/Müller Bau.*4\.00 h.*8 mi.*Final/);
 });
 
 test('a work report keeps its photo and signature, and no file shows them', async () => {
