@@ -242,6 +242,8 @@ test('slow work shows its progress, and can be cancelled and started again', asy
   await choose(page, 'Billing preparation');
   await expect(page.getByText('No records match')).toBeVisible();
   await choose(page, 'Single report');
+  await expect(page.getByText('1 report', { exact: true })).toBeVisible();
+  await expect(button(page, 'Record')).toContainText('Sealed the joints.');
   await button(page, 'Export').tap();
   expect((await printPreview(page, 'second')).text).toContain('Work done Sealed the joints.');
 });
@@ -259,7 +261,7 @@ test.describe('in Germany', () => {
     await button(page, 'Zeit eintragen').tap();
     await field(page, 'Beginn').fill('8');
     await field(page, 'Ende').fill('1230');
-    await button(page, 'Bericht exportieren').tap();
+    await button(page, 'Exportieren').tap();
     await choose(page, 'CSV');
     await button(page, 'Exportieren').tap();
     const { rows } = await downloadCsv(page, () => button(page, 'Bestätigen').tap(), ';');

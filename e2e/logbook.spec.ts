@@ -125,7 +125,12 @@ test('a month locks once its drafts are final, and stays locked without Pro', as
   await finalizeAndLeave(page);
 
   await button(page, 'Lock period').tap();
-  await expect(shown(page, /cannot be undone[^]*not over yet/)).toBeVisible();
+  await expect(
+    shown(
+      page,
+      /cannot be undone[^]*not over yet.*cannot record any trip with .+ until the month ends/,
+    ),
+  ).toBeVisible();
   await button(page, 'Confirm').tap();
   await expect(shown(page, /^Locked on/)).toBeVisible();
 

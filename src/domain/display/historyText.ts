@@ -66,3 +66,11 @@ export function changeTitle({ kind, entity, subject, field }: Change, t: TFuncti
   if (field === 'name' && entity !== 'material') return `${what} ${t('history.renamed')}`;
   return entity === 'record' ? t(`field.${field}`) : `${row}: ${t(`field.${field}`)}`;
 }
+
+/** The title of a change that stands under its segment's own line, which need not be named again. */
+export function titleUnderSegment(change: Change, t: TFunction): string {
+  const { kind, entity, field } = change;
+  return kind === 'edit' && entity === 'segment' && field !== 'row'
+    ? t(`field.${field}`)
+    : changeTitle(change, t);
+}

@@ -23,7 +23,7 @@ import {
 } from './cells';
 import type { ExportContext } from './context';
 import { customerCopy } from './customerCopy';
-import { recordColumns, shortDescription } from './recordColumns';
+import { recordColumns } from './recordColumns';
 
 export type JobItem =
   'work' | 'time' | 'trip' | 'material' | 'expense' | 'photo' | 'signature' | 'correction';
@@ -120,7 +120,7 @@ export function billingLines(records: readonly JobRecord[], { filter }: ExportCo
   return records.flatMap((whole) => {
     const record = customerCopy(whole, filter.vehicleId);
     const { minutes } = recordTotals(record);
-    const text = shortDescription({ ...record, segments: [] });
+    const text = record.workText;
     const hours: ItemLine[] = minutes > 0 ? [{ item: 'time', text, minutes }] : [];
     return [...hours, ...billableLines(record)].map((line) => ({ record, ...line }));
   });

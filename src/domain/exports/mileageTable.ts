@@ -1,12 +1,21 @@
 /** The table behind the mileage summary: a line for each segment. */
 import { drivenIn } from '../distance';
 import { inChainOrder, type Drive } from '../logbook/chain';
+import type { Logbook } from '../logbook/logbook';
 import type { Correction, HistoryValue } from '../record/history';
 import { tidied } from '../record/lifecycle';
 import type { JobRecord, Segment } from '../record/types';
 import { distanceCell, wholeCell, type Column } from './cells';
 import type { ExportContext } from './context';
 import { recordColumns } from './recordColumns';
+
+export interface MileageSources {
+  records: JobRecord[];
+  /** The history of those records. */
+  history: Correction[];
+  /** Those of the strict vehicles. */
+  logbooks: Logbook[];
+}
 
 export interface MileageLine extends Drive {
   record: JobRecord;

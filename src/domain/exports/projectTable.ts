@@ -1,11 +1,12 @@
 /** The table behind the project summary: a line for each record. */
 import { inUnit, unitFor, type Distance } from '../distance';
+import { headlineOf } from '../record/lifecycle';
 import { recordTotals, type RecordTotals } from '../record/totals';
 import type { JobRecord } from '../record/types';
 import { distanceCell, hoursCell, moneyCell, wholeCell, type Column } from './cells';
 import type { ExportContext } from './context';
 import { customerCopy } from './customerCopy';
-import { recordColumns, shortDescription } from './recordColumns';
+import { recordColumns } from './recordColumns';
 
 export interface ProjectLine extends Omit<RecordTotals, 'distance'> {
   record: JobRecord;
@@ -32,7 +33,7 @@ export function projectColumns({
   return {
     text: {
       title: t('exports.column.description'),
-      cell: ({ record }) => shortDescription(record),
+      cell: ({ record }) => record.workText || headlineOf(record),
     },
     minutes: { title: t('common.minutes'), cell: ({ minutes }) => wholeCell(minutes) },
     hours: { title: t('common.hours'), cell: ({ minutes }) => hoursCell(minutes) },

@@ -7,7 +7,8 @@ import type { JobRecord, Segment } from '../record/types';
 /** In minor units. */
 export interface MoneySum {
   currency: string;
-  materials: number;
+  /** Null where there is no material, which is not the same as material that costs nothing. */
+  materials: number | null;
   expenses: number;
   /** The expenses by VAT rate, lowest first. */
   rates: { rate: number; gross: number; vat: number }[];
@@ -44,7 +45,9 @@ function moneySum([currency, records]: [string, JobRecord[]]): MoneySum {
     .sort((a, b) => a.rate - b.rate);
   return {
     currency,
-    materials: sumOf(records, (record) => recordTotals(record).materials),
+    materials: records.some(({ materials }) => materials.length > 0)
+      ? sumOf(records, (record) => recordTotals(record).materials)
+      : null,
     expenses: sumOf(rates, ({ gross }) => gross),
     rates,
   };

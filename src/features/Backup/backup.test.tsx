@@ -38,7 +38,7 @@ it('restores a backup on a new phone, and makes one of its own', async () => {
   await type('Password', 'another password');
   await type('Repeat password', 'another password');
   await press('Create backup');
-  await find('Step 1 of 2: Making the key', 'progressbar');
+  await find('Step 1 of 2: Processing your password', 'progressbar');
   await screen.findByText('Your backup is ready', {}, { timeout: 240_000, interval: 1_000 });
   await press('Share or save');
   await find('Done');

@@ -21,7 +21,7 @@ export const backup = bilingual(
     noRecovery:
       'Choose {{limit}} characters or more. The password cannot be recovered, and without it nobody can open the backup.',
     stage: {
-      key: 'Step 1 of 2: Making the key',
+      key: 'Step 1 of 2: Processing your password',
       data: 'Step 2 of 2: Records and images',
     },
     keepOpen: 'This can take a minute. Keep the app open.',
@@ -65,7 +65,7 @@ export const backup = bilingual(
     restoreTitle: 'Wiederherstellen',
     restoreHelp:
       'Eine Sicherung ersetzt alles in dieser App. Vor dem Bestätigen sehen Sie, was sie enthält.',
-    restore: 'Sicherung einspielen',
+    restore: 'Sicherung wiederherstellen',
     password: 'Passwort',
     repeatPassword: 'Wiederholung',
     passwordNeeded: 'Bitte das Passwort eingeben.',
@@ -73,7 +73,7 @@ export const backup = bilingual(
     noRecovery:
       'Wählen Sie mindestens {{limit}} Zeichen. Das Passwort lässt sich nicht zurücksetzen, und ohne es kann niemand die Sicherung öffnen.',
     stage: {
-      key: 'Schritt 1 von 2: Schlüssel berechnen',
+      key: 'Schritt 1 von 2: Passwort verarbeiten',
       data: 'Schritt 2 von 2: Einträge und Bilder',
     },
     keepOpen: 'Das kann eine Minute dauern. Bitte die App geöffnet lassen.',

@@ -41,7 +41,8 @@ export const logbook = bilingual(
         'This cannot be undone. No trip of {{vehicle}} in this month can then be added, changed or removed.',
       gaps_one: 'The month has an unexplained gap.',
       gaps_other: 'The month has {{count}} unexplained gaps.',
-      notOver: 'The month is not over yet.',
+      notOver:
+        'The month is not over yet. If you lock it now, you cannot record any trip with {{vehicle}} until the month ends.',
       done: '{{month}} is locked.',
       draftsTitle: 'Open drafts',
       withoutVehicle: 'Period locked. Choose another vehicle or date.',
@@ -88,7 +89,8 @@ export const logbook = bilingual(
         'Das lässt sich nicht rückgängig machen. Fahrten mit {{vehicle}} in diesem Monat lassen sich dann weder ergänzen noch ändern oder entfernen.',
       gaps_one: 'Der Monat hat eine ungeklärte Lücke.',
       gaps_other: 'Der Monat hat {{count}} ungeklärte Lücken.',
-      notOver: 'Der Monat ist noch nicht vorbei.',
+      notOver:
+        'Der Monat ist noch nicht vorbei. Wenn Sie ihn jetzt sperren, können Sie bis zum Monatsende keine Fahrt mit {{vehicle}} mehr erfassen.',
       done: '{{month}} ist gesperrt.',
       draftsTitle: 'Offene Entwürfe',
       withoutVehicle: 'Zeitraum gesperrt. Bitte ein anderes Fahrzeug oder Datum wählen.',

@@ -4,13 +4,14 @@ import { records, tripSegments } from '@/db/schema';
 import type { Column } from '@/domain/exports/cells';
 import { csvWriter } from '@/domain/exports/csv';
 import { billingLines, inPartyOrder, jobCsvColumns, reportLines } from '@/domain/exports/jobTable';
-import { mileageCsvColumns, mileageLines } from '@/domain/exports/mileageTable';
+import { notedColumns, notedLines } from '@/domain/exports/mileageNotes';
 import { projectCsvColumns, projectLines } from '@/domain/exports/projectTable';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import type { Append } from '@/platform/outboxContract';
 
 import type { Workspace } from '../workspace';
+import { readMileage } from './mileage';
 import type { ExportPlan } from './plan';
 import { readReport } from './report';
 import { forEachPage, hasRow, inScope } from './selection';
@@ -21,7 +22,7 @@ export type Step = (done: number, total: number) => Promise<void>;
 /** A stretch of the file: some of the records, oldest first, and the lines that they make. */
 interface Part<Line> {
   where?: SQL;
-  lines(page: JobRecord[]): Line[];
+  lines(page: JobRecord[]): Line[] | Promise<Line[]>;
 }
 
 export async function writeCsv(
@@ -39,7 +40,7 @@ export async function writeCsv(
     await append(writer.head);
     for (const { where, lines } of parts) {
       await forEachPage(workspace, request, where, async (page) => {
-        const own = lines(page);
+        const own = page.length > 0 ? await lines(page) : [];
         await append(writer.rows(own));
         written += own.length;
         // A record that was driven in two vehicles comes twice.
@@ -77,10 +78,14 @@ export async function writeCsv(
     }
     case 'mileage':
       return write(
-        mileageCsvColumns(context),
+        notedColumns(context),
         plan.vehicleIds.map((id) => ({
           where: hasRow(tripSegments, raw`+${tripSegments.vehicleId} IS ${id}`),
-          lines: (page) => mileageLines(page, id),
+          lines: async (page) => {
+            const days = { from: page[0]?.date, to: page.at(-1)?.date };
+            const sources = await db.read((sql) => readMileage(sql, page, [id], days, context));
+            return notedLines(sources, id, context);
+          },
         })),
       );
   }

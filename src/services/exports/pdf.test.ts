@@ -120,16 +120,37 @@ it('adds minutes before rounding, converts once, and keeps currencies apart', as
   await addDraft(workspace, { ...job, expenses: [...expenses, anExpense({ vatRate: null })] });
 
   const project = await exportPdf(workspace, { kind: 'project' });
-  expect(project.text).toContain('Total 2.50 h 26.09 km £3.00 £0.00 €0.00 €19.97');
+  expect(project.text).toContain(
+    'Total 2.50 h 26.09 km Total in GBP £3.00 £0.00 Total in EUR €0.00 €19.97',
+  );
   const { text } = await exportPdf(workspace, { kind: 'billing' });
   for (const part of [
     'This is not an invoice.',
     'Müller · Roof',
     'Order no. PO-7',
     'Hours 2.50 h Distance 26.09 km',
-    'Expenses €19.97 at 0%: €5.00 net + €0.00 VAT €5.00 at 19%: €12.57 net + €2.40 VAT €14.97',
+    'Materials in GBP £3.00 Expenses in EUR €19.97',
+    'at 0%: €5.00 net and €0.00 VAT €5.00 at 19%: €12.57 net and €2.40 VAT €14.97',
   ])
     expect(text).toContain(part);
+});
+
+it('totals a lone refund without lines of zero', async () => {
+  const workspace = await freshWorkspace();
+  await addDraft(workspace, { expenses: [anExpense({ amount: -11_900 })] });
+  const { text } = await exportPdf(workspace, { kind: 'billing' });
+  expect(text).toContain('Expenses -€119.00 at 19%: -€100.00 net and -€19.00 VAT');
+  expect(text).not.toMatch(/Hours|Distance|Materials/);
+});
+
+it('shortens a work text in a PDF, and never in a CSV', async () => {
+  const workspace = await freshWorkspace();
+  const workText = 'New boiler\nOld one taken away';
+  await addDraft(workspace, { workText, times: [aTimeEntry('08:00', '12:00')] });
+  for (const kind of ['project', 'billing'] as const) {
+    expect((await exportPdf(workspace, { kind })).text).toContain('New boiler …');
+    expect((await exportCsv(workspace, { kind })).rows).toMatchObject([{ Description: workText }]);
+  }
 });
 
 it('shows the gaps, reasons, locks and struck-out values of the logbook', async () => {
@@ -161,11 +182,21 @@ it('shows the gaps, reasons, locks and struck-out values of the logbook', async 
     '03/02/2026 45,300 45,306 6 km Private',
     'Record voided Reason: Entered twice',
     'Gap of 4 km between 45,306 and 45,310. No reason is recorded.',
-    'Business 18 km Private 6 km Total 24 km Business share 75%',
+    'Business 18 km Private 6 km Total 24 km Business share 75% Not recorded 76 km',
+    'Covers 2 records and 1 voided',
+    'Business End odometer: ~45,230~ → 45,228',
     'Locked months: February 2026',
   ])
     expect(text).toContain(part);
-  expect(text).not.toMatch(/Clinic|Dentist|45,320/);
+  expect(text).not.toMatch(/Clinic|Dentist|45,320|Segment:/);
+
+  const { rows } = await exportCsv(workspace, { kind: 'mileage' });
+  expect(rows.map(({ Note }) => Note)).toEqual([
+    'Corrected: Misread',
+    'Gap of 72 km between 45,228 and 45,300. Reason: Garage · Corrected: Own errand',
+    'Voided: Entered twice',
+    'Gap of 4 km between 45,306 and 45,310. No reason is recorded.',
+  ]);
 });
 
 it('shows the corrections of a trip without a vehicle too', async () => {

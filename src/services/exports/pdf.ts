@@ -1,24 +1,19 @@
-import { inArray, sql as raw } from 'drizzle-orm';
-
 import type { Sql } from '@/db/database';
-import { corrections } from '@/db/schema';
 import { billingBody } from '@/domain/exports/pdf/billing';
 import type { Content } from '@/domain/exports/pdf/markup';
-import { mileageBody, type MileageSources } from '@/domain/exports/pdf/mileage';
+import { mileageBody } from '@/domain/exports/pdf/mileage';
 import { printedPage, type Sheet } from '@/domain/exports/pdf/page';
 import type { Paper } from '@/domain/exports/pdf/paper';
 import { projectBody } from '@/domain/exports/pdf/project';
 import { reportSheet, type Images } from '@/domain/exports/pdf/report';
 import { summaryFacts } from '@/domain/exports/pdf/summaryFacts';
-import type { Logbook } from '@/domain/logbook/logbook';
 import type { Attachment, JobRecord } from '@/domain/record/types';
 
 import { loadImage } from '../attachments';
 import { loadLogo } from '../logo';
-import { readLogbook } from '../logbook/read';
-import { toCorrection } from '../records/history';
 import type { Workspace } from '../workspace';
 import type { Step } from './csv';
+import { readMileage } from './mileage';
 import type { ExportPlan } from './plan';
 import { readReport } from './report';
 import { inScope, readMatches } from './selection';
@@ -48,39 +43,20 @@ async function loadImages(
   return images;
 }
 
-async function readMileage(
-  sql: Sql,
-  { context, span, vehicleIds }: ExportPlan,
-  records: JobRecord[],
-): Promise<MileageSources> {
-  const { filter } = context;
-  const ids = records.map(({ id }) => id);
-  const history = await sql
-    .select()
-    .from(corrections)
-    .where(inArray(corrections.recordId, ids))
-    .orderBy(raw`rowid`);
-  // One client's records may be few among years of driving.
-  const { from, to } = filter.clientId ? span : filter;
-  const logbooks: Logbook[] = [];
-  for (const vehicleId of vehicleIds) {
-    if (vehicleId && context.vehicle(vehicleId)?.mode === 'strict')
-      logbooks.push(await readLogbook(sql, { vehicleId, from, to }));
-  }
-  return { records, history: history.map(toCorrection), logbooks };
-}
-
 async function readSummary(sql: Sql, plan: ExportPlan): Promise<Sheet> {
-  const { request, context, span, count, vehicleIds } = plan;
+  const { request, context, span, vehicleIds } = plan;
   const records = await readMatches(sql, inScope(request));
   const sheet = (body: Content): Sheet => ({
     title: context.t(`exports.kind.${request.kind}`),
-    facts: summaryFacts(span, count, context),
+    facts: summaryFacts(span, records, context),
     body,
   });
   if (request.kind === 'project') return sheet(projectBody(records, context));
   if (request.kind === 'billing') return sheet(billingBody(records, context));
-  return sheet(mileageBody(await readMileage(sql, plan, records), vehicleIds, context));
+  // One client's records may be few among years of driving.
+  const range = context.filter.clientId ? span : context.filter;
+  const sources = await readMileage(sql, records, vehicleIds, range, context);
+  return sheet(mileageBody(sources, vehicleIds, context));
 }
 
 /** The whole document as one page of HTML, with its images inside it. */

@@ -38,14 +38,17 @@ export function countMatches({ db }: Workspace, scope: ExportScope): Promise<num
   return db.read(async (sql) => sql.$count(records, inScope(scope)));
 }
 
-export type ReportChoice = Pick<RecordSummary, 'id' | 'date' | 'clientId' | 'headline' | 'status'>;
+export type ReportChoice = Pick<
+  RecordSummary,
+  'id' | 'type' | 'date' | 'clientId' | 'headline' | 'status'
+>;
 
 /** Newest first. */
 export function listReportChoices({ db }: Workspace, scope: ExportScope): Promise<ReportChoice[]> {
-  const { id, date, clientId, headline, status } = records;
+  const { id, type, date, clientId, headline, status } = records;
   return db.read((sql) =>
     sql
-      .select({ id, date, clientId, headline, status })
+      .select({ id, type, date, clientId, headline, status })
       .from(records)
       .where(inScope(scope))
       .orderBy(...NEWEST_FIRST)

@@ -2,8 +2,8 @@ import type { JobRecord } from '../../record/types';
 import { Refusal } from '../../refusal';
 import { joined } from '../../text';
 import type { ExportContext } from '../context';
-import { billingLines, inPartyOrder, jobColumns, type JobLine } from '../jobTable';
-import { recordColumns, referencesText } from '../recordColumns';
+import { billingLines, inPartyOrder, jobColumns, type JobItem, type JobLine } from '../jobTable';
+import { recordColumns, referencesText, shortDescription } from '../recordColumns';
 import { groupBy, sumRecords } from '../sums';
 import type { Content, Markup } from './markup';
 import {
@@ -23,14 +23,19 @@ import { quantityColumn } from './quantityColumn';
 
 function totals(lines: readonly JobLine[], { t, format }: ExportContext): Markup {
   const { minutes, distance, money } = sumRecords([...new Set(lines.map(({ record }) => record))]);
+  const has = (kind: JobItem): boolean => lines.some(({ item }) => item === kind);
   return sums([
-    { label: t('common.hours'), value: format.hours(minutes) },
-    { label: t('field.distance'), value: format.distanceSum(distance) },
-    ...money.flatMap(({ currency, materials, expenses, rates }): SumLine[] => {
+    has('time') && { label: t('common.hours'), value: format.hours(minutes) },
+    has('trip') && { label: t('field.distance'), value: format.distanceSum(distance) },
+    ...money.flatMap(({ currency, materials, expenses, rates }): (SumLine | false)[] => {
       const shown = (minor: number): string => format.money(minor, currency);
+      const sum = (label: string, minor: number): SumLine => ({
+        label: money.length > 1 ? t('exports.inCurrency', { label, currency }) : label,
+        value: shown(minor),
+      });
       return [
-        { label: t('editor.section.materials'), value: shown(materials) },
-        { label: t('editor.section.expenses'), value: shown(expenses) },
+        materials !== null && sum(t('editor.section.materials'), materials),
+        rates.length > 0 && sum(t('editor.section.expenses'), expenses),
         ...rates.map(({ rate, gross, vat }) => ({
           label: t('exports.atRate', {
             rate: format.rate(rate),
@@ -69,7 +74,12 @@ function lineRows(lines: readonly JobLine[], context: ExportContext): Markup {
         mark(firsts.has(line) && line.record.status === 'draft' && t('common.badge.draft')),
     },
     tight(item),
-    { ...text, below: (line) => note(details(line)) },
+    {
+      ...text,
+      cell: (line) =>
+        line.item === 'time' ? shortDescription({ ...line.record, segments: [] }) : line.text,
+      below: (line) => note(details(line)),
+    },
     quantityColumn(context),
     figure(unitPrice),
     figure(amount),

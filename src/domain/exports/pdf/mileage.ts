@@ -1,17 +1,24 @@
+import { MILLI } from '../../arithmetic';
 import { isStrictOn } from '../../directory';
 import { gapText } from '../../display/gapText';
-import { valueText } from '../../display/historyText';
-import { sumSegments } from '../../distance';
+import { titleUnderSegment, valueText } from '../../display/historyText';
+import { addDistances, NO_DISTANCE, sumSegments } from '../../distance';
+import { gapSize, isOverlap } from '../../logbook/chain';
 import { concerns, type Logbook, type LoggedGap } from '../../logbook/logbook';
 import type { Correction } from '../../record/history';
 import { routeLabel } from '../../record/routes';
 import { distanceByClass } from '../../record/totals';
-import type { JobRecord } from '../../record/types';
 import { Refusal } from '../../refusal';
 import { joined } from '../../text';
 import { shownText } from '../cells';
 import type { ExportContext } from '../context';
-import { discreetHistory, mileageColumns, mileageLines, type MileageLine } from '../mileageTable';
+import {
+  discreetHistory,
+  mileageColumns,
+  mileageLines,
+  type MileageLine,
+  type MileageSources,
+} from '../mileageTable';
 import { recordColumns } from '../recordColumns';
 import { businessShare, groupBy } from '../sums';
 import { markup, type Content, type Markup } from './markup';
@@ -27,14 +34,6 @@ import {
   tight,
   type PrintedColumn,
 } from './parts';
-
-export interface MileageSources {
-  records: JobRecord[];
-  /** The history of those records. */
-  history: Correction[];
-  /** Those of the strict vehicles. */
-  logbooks: Logbook[];
-}
 
 function printedColumns(context: ExportContext): PrintedColumn<MileageLine>[] {
   const { t, format } = context;
@@ -63,7 +62,26 @@ function gapNotice(gap: LoggedGap, { t, format }: ExportContext): Markup {
   return markup`<b>${text}</b> ${joined(`${t('editor.reason')}: ${reason}`, format.moment(at))}`;
 }
 
-function totals(lines: readonly MileageLine[], { t, format }: ExportContext): Markup {
+/** Leaving drafts out must not hide a gap. One client's extract shows only its own. */
+function shownGaps(
+  lines: readonly MileageLine[],
+  logbook: Logbook | undefined,
+  { filter }: ExportContext,
+): LoggedGap[] {
+  const listed = new Set(lines.map(({ segment }) => segment.id));
+  return (logbook?.lines ?? []).flatMap(({ segment, gap }) =>
+    gap && (!filter.clientId || listed.has(segment.id)) ? gap : [],
+  );
+}
+
+function totals(
+  lines: readonly MileageLine[],
+  gaps: readonly LoggedGap[],
+  { t, format }: ExportContext,
+): Markup {
+  const missing = gaps
+    .filter((gap) => !isOverlap(gap))
+    .map((gap) => ({ ...NO_DISTANCE, [gap.after.segment.unit]: gapSize(gap) * MILLI }));
   const segments = lines.flatMap(({ record, segment }) =>
     record.voidedAt === null ? segment : [],
   );
@@ -74,7 +92,11 @@ function totals(lines: readonly MileageLine[], { t, format }: ExportContext): Ma
       value: format.distanceSum(sum),
     })),
     { label: t('common.total'), value: format.distanceSum(sumSegments(segments)) },
-    ...(share === null ? [] : [{ label: t('exports.businessShare'), value: format.rate(share) }]),
+    share !== null && { label: t('exports.businessShare'), value: format.rate(share) },
+    missing.length > 0 && {
+      label: t('exports.notRecorded'),
+      value: format.distanceSum(addDistances(missing)),
+    },
   ]);
 }
 
@@ -113,17 +135,16 @@ function lineRows(
     const shown = [...discreetHistory(own, line.segment), ...discreetHistory(removed)];
     return [
       row(columns, line, context, line.record.voidedAt === null ? '' : 'voided'),
-      shown.length > 0 && wide('aside attached', changes(shown, context)),
+      shown.length > 0 && wide('aside attached', changes(shown, context, titleUnderSegment)),
     ];
   };
   if (!logbook) return table(columns, lines.map(lineRow));
 
   const bySegment = new Map(lines.map((line) => [line.segment.id, line]));
+  const gaps = new Set(shownGaps(lines, logbook, context));
   const rows = logbook.lines.map(({ segment, gap }) => {
     const line = bySegment.get(segment.id);
-    // Leaving drafts out must not hide a gap. One client's extract shows only its own.
-    const isGapShown = gap && (line || !context.filter.clientId);
-    return [isGapShown && wide('gap', gapNotice(gap, context)), line && lineRow(line)];
+    return [gap && gaps.has(gap) && wide('gap', gapNotice(gap, context)), line && lineRow(line)];
   });
   return table(columns, rows);
 }
@@ -140,12 +161,14 @@ export function mileageBody(
     const lines = mileageLines(records, id);
     const book = logbooks.find(({ vehicle }) => vehicle.id === id);
     const logbook = book && filter.clientId ? { ...book, withdrawals: [] } : book;
-    return lines.length > 0 || logbook?.withdrawals.length ? { id, lines, logbook } : [];
+    const gaps = shownGaps(lines, logbook, context);
+    return lines.length > 0 || logbook?.withdrawals.length ? { id, lines, logbook, gaps } : [];
   });
   if (parts.length === 0) throw new Refusal('nothingToExport');
   const everyLine = parts.flatMap(({ lines }) => lines);
+  const everyGap = parts.flatMap(({ gaps }) => gaps);
   return [
-    parts.map(({ id, lines, logbook }) => {
+    parts.map(({ id, lines, logbook, gaps }) => {
       const vehicle = context.vehicle(id);
       return [
         heading(
@@ -153,10 +176,10 @@ export function mileageBody(
           joined(vehicle?.plate, logbook && t('exports.strict')),
         ),
         lineRows(lines, histories, logbook, context),
-        totals(lines, context),
+        totals(lines, gaps, context),
         logbook && logbookNotes(logbook, context),
       ];
     }),
-    parts.length > 1 && [heading(t('exports.allTogether')), totals(everyLine, context)],
+    parts.length > 1 && [heading(t('exports.allTogether')), totals(everyLine, everyGap, context)],
   ];
 }

@@ -65,21 +65,27 @@ export interface SumLine {
   isPart?: boolean;
 }
 
-export function sums(lines: SumLine[]): Markup {
-  const rows = lines.map(
-    ({ label, value, isPart }) =>
-      markup`<tr class="${isPart ? 'part' : 'main'}"><td>${label}</td><td class="figure">${value}</td></tr>`,
-  );
+export function sums(lines: (SumLine | false)[]): Markup {
+  const rows = lines
+    .filter((line) => line !== false)
+    .map(
+      ({ label, value, isPart }) =>
+        markup`<tr class="${isPart ? 'part' : 'main'}"><td>${label}</td><td class="figure">${value}</td></tr>`,
+    );
   return markup`<table class="sums">${rows}</table>`;
 }
 
 /** Corrections by the reason that covers them, with each old value struck out. */
-export function changes(history: readonly Correction[], { t, format }: Wording): Markup[] {
+export function changes(
+  history: readonly Correction[],
+  { t, format }: Wording,
+  titleOf = changeTitle,
+): Markup[] {
   const line = (change: Correction): Markup => {
     const [before, after] = [change.oldValue, change.newValue].map(
       (value) => valueText(value, format, t) || (change.kind === 'edit' ? t('history.empty') : ''),
     );
-    return markup`<p class="prose">${changeTitle(change, t)}${(before || after) && ': '}<s>${before}</s>${before && after && ' → '}${after}</p>`;
+    return markup`<p class="prose">${titleOf(change, t)}${(before || after) && ': '}<s>${before}</s>${before && after && ' → '}${after}</p>`;
   };
   return groupBy(history, ({ groupId }) => groupId).map(([, group]) => {
     const [{ reason, at }] = group;

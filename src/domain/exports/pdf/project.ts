@@ -3,8 +3,8 @@ import { joined } from '../../text';
 import { shownText } from '../cells';
 import type { ExportContext } from '../context';
 import { projectColumns, projectLines, type ProjectLine } from '../projectTable';
-import { recordColumns } from '../recordColumns';
-import { sumRecords } from '../sums';
+import { recordColumns, shortDescription } from '../recordColumns';
+import { sumRecords, type MoneySum } from '../sums';
 import type { Content } from './markup';
 import { figure, mark, note, row, table, tight, totalRow, type PrintedColumn } from './parts';
 
@@ -25,19 +25,27 @@ export function projectBody(records: readonly JobRecord[], context: ExportContex
   };
   const columns: PrintedColumn<ProjectLine>[] = [
     tight(date),
-    { ...text, below: (line) => note(party(line)) },
+    { ...text, cell: ({ record }) => shortDescription(record), below: (line) => note(party(line)) },
     { title: status.title, look: 'status', cell: () => '', below: state },
     ...[hours, distance, materials, expenses].map(figure),
   ];
 
   const sum = sumRecords(lines.map(({ record }) => record));
-  const [first = ['', ''], ...others] = sum.money.map((money) =>
-    [money.materials, money.expenses].map((minor) => format.money(minor, money.currency)),
-  );
+  const amounts = ({ materials, expenses, currency }: MoneySum): string[] =>
+    [materials ?? 0, expenses].map((minor) => format.money(minor, currency));
   const quantities = [format.hours(sum.minutes), format.distanceSum(sum.distance)];
+  const label = t('common.total');
+  const only = sum.money.length === 1 && sum.money[0];
   return table(columns, [
     lines.map((line) => row(columns, line, context)),
-    totalRow(columns.length, t('common.total'), [...quantities, ...first]),
-    others.map((amounts) => totalRow(columns.length, '', amounts)),
+    totalRow(columns.length, label, [...quantities, ...(only ? amounts(only) : ['', ''])]),
+    !only &&
+      sum.money.map((money) =>
+        totalRow(
+          columns.length,
+          t('exports.inCurrency', { label, currency: money.currency }),
+          amounts(money),
+        ),
+      ),
   ]);
 }

@@ -71,7 +71,7 @@ export function ExportBar({ request, matches }: ExportBarProps): ReactElement {
       )}
       {!!matches && (
         <Txt role="status" variant="control">
-          {t('exports.matches', { count: matches })}
+          {isSingle ? t('exports.oneReport') : t('exports.matches', { count: matches })}
         </Txt>
       )}
       <PillButton

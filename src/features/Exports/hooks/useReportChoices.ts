@@ -14,9 +14,9 @@ export function useReportChoices(scope: ExportScope): Choice<string>[] {
   const format = useFormat();
   const nameOf = useNames();
   const { currentData = [] } = useReportChoicesQuery(scope.kind === 'report' ? scope : skipToken);
-  return currentData.map(({ id, date, clientId, headline, status }) => ({
+  return currentData.map(({ id, type, date, clientId, headline, status }) => ({
     value: id,
-    label: joined(format.day(date, 'numeric'), nameOf(clientId) ?? t('common.noClient')),
-    hint: joined(status === 'draft' && t('common.badge.draft'), headline),
+    label: joined(format.day(date, 'numeric'), nameOf(clientId) ?? t('common.noClient'), headline),
+    hint: joined(t(`common.type.${type}`), status === 'draft' && t('common.badge.draft')),
   }));
 }

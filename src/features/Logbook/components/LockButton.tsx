@@ -89,7 +89,7 @@ export function LockButton({ logbook, month }: LockButtonProps): ReactElement {
     const message = [
       t('logbook.lock.message', names),
       count > 0 && t('logbook.lock.gaps', { count }),
-      today <= to && t('logbook.lock.notOver'),
+      today <= to && t('logbook.lock.notOver', names),
     ];
     const question = {
       title: t('logbook.lock.title', names),
