@@ -155,6 +155,24 @@ test('a double tap acts once, though another control appears under the finger', 
   await expect(button(page, '3 drafts to finish')).toBeVisible();
 });
 
+test('the drafts filter ends with the last draft', async ({ page }) => {
+  await button(page, '1 draft to finish').tap();
+  await expect(rows(page)).toHaveCount(1);
+  await rows(page).tap();
+  await finalize(page);
+  await button(page, 'Back').tap();
+  await expect(rows(page)).toHaveCount(2);
+});
+
+test('Repeat says when its client has been archived', async ({ page }) => {
+  await button(page, 'Clients').tap();
+  await page.getByRole('button', { name: /^Müller/ }).tap();
+  await button(page, 'Archive').tap();
+  await button(page, 'Unarchive').waitFor();
+  await button(page, 'Repeat').tap();
+  await expect(button(page, 'Archived · Müller')).toBeVisible();
+});
+
 test('Home keeps its place while a record is open', async ({ page }) => {
   for (let repeats = 0; repeats < 6; repeats += 1) {
     await button(page, 'Repeat').first().tap();

@@ -9,10 +9,12 @@ import { Txt } from '@/components/atoms/Txt';
 import { PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
-import { PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { withClient } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
+import { joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
+import { useDirectory } from '@/store/api/directory';
 
 import { useEditor } from '../hooks/editorContext';
 import {
@@ -33,14 +35,23 @@ export function ContextBar({ type, date, clientId, projectId }: ContextBarProps)
   const today = useToday();
   const nameOf = useNames();
   const { edit } = useEditor();
+  const directory = useDirectory();
   const clients = useClientChoices();
   const projects = useActiveProjects(clientId);
   const [picker, setPicker] = useState<PickerName | null>(null);
   const chips = clients.filter(({ value }, index) =>
     value === PRIVATE_CLIENT_ID ? type === 'trip' : index < CLIENT_CHIPS,
   );
+  // Repeat may bring back a client or project that has been archived since.
+  const isArchived = (id: string): boolean =>
+    !!(byId(directory.clients, id) ?? byId(directory.projects, id))?.archived;
   const chosen = (name: 'client' | 'project', id: string, width = 'shrink'): ReactElement => (
-    <Pill selected className={width} label={nameOf(id) ?? ''} onPress={() => setPicker(name)} />
+    <Pill
+      selected
+      className={width}
+      label={joined(isArchived(id) && t('common.badge.archived'), nameOf(id))}
+      onPress={() => setPicker(name)}
+    />
   );
 
   return (

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,6 +21,13 @@ export function FilterChips({ listed }: { listed: ListQuery | null }): ReactElem
   const { filter, setFilter } = useHomeView();
   const drafts = useDraftCountQuery(listed ?? skipToken).data ?? 0;
   const { status, clientId, projectId, type, period, from, to } = filter;
+  const allDrafts = useDraftCountQuery(status ? { filter: {}, search: '' } : skipToken).currentData;
+
+  // With the last draft finished, the filter would leave a Home that looks like lost data.
+  const showFinalToo = useEffectEvent(() => setFilter({ ...filter, status: undefined }));
+  useEffect(() => {
+    if (allDrafts === 0) showFinalToo();
+  }, [allDrafts]);
 
   const chips: [keyof ChosenFilter, string | undefined][] = [
     ['status', status && t('home.draftsOnly')],
