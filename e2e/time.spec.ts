@@ -68,6 +68,17 @@ test('a timer left paused overnight says since when, and ends at the pause', asy
   await expect(page.getByText('6.00 h saved as a draft')).toBeVisible();
 });
 
+test('a timer that was started late takes the real start, and runs on', async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-10T09:00:00+02:00') });
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await button(page, 'Start timer').tap();
+  await button(page, 'Change start').tap();
+  await page.getByText('08', { exact: true }).tap();
+  await page.getByText('08:15', { exact: true }).tap();
+  await expect(page.getByRole('timer')).toHaveText(/^0:4[5-7]:/);
+});
+
 test.describe('on a 12-hour phone', () => {
   test.use({ locale: 'en-US' });
 

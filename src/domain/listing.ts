@@ -3,7 +3,7 @@ import type { Day, DayRange } from './days';
 import { addDistances, type DistanceSum } from './distance';
 import type { Moment } from './moments';
 import type { SignState } from './record/signing';
-import type { RecordType } from './record/types';
+import type { RecordType, TripClass } from './record/types';
 
 export interface RecordFilter extends Partial<DayRange> {
   clientId?: string;
@@ -40,6 +40,8 @@ export interface RecordSummary {
   start: Moment | null;
   end: Moment | null;
   distance: DistanceSum;
+  /** The class that all of its segments share, if they do. */
+  soleClass: TripClass | null;
   status: 'draft' | 'final';
   signState: SignState;
   isCorrected: boolean;

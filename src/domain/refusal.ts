@@ -18,6 +18,7 @@ const REFUSAL_CODES = [
   'tooManyRows',
   'tooManyPhotos',
   'timerRunning',
+  'startNotPast',
   'inUse',
   'builtInClient',
   'unitFixed',

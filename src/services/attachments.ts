@@ -64,12 +64,20 @@ export async function loadImage(
   return sealed && unsealToDataUri(key, file.id, sealed, image.mime);
 }
 
-/** Deletes the files that no row points to. Call it only at launch, before any image is added. */
-export async function sweepOrphans({ db }: Workspace): Promise<void> {
+/**
+ * Deletes the files that neither a row nor `unsaved` points to. Call it only at launch, before any
+ * image is added.
+ */
+export async function sweepOrphans(
+  { db }: Workspace,
+  unsaved: readonly StoredImage[] = [],
+): Promise<void> {
   const present = await files.list(ATTACHMENT_FOLDER);
   if (present.length === 0) return;
   const rows = await db.read((sql) => sql.select({ path: attachments.path }).from(attachments));
-  const wanted = new Set(rows.flatMap(({ path }) => [path, path + THUMBNAIL_SUFFIX]));
+  const wanted = new Set(
+    [...rows, ...unsaved].flatMap(({ path }) => [path, path + THUMBNAIL_SUFFIX]),
+  );
   for (const path of present) {
     if (!wanted.has(path)) await files.remove(path);
   }

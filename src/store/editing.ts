@@ -18,7 +18,7 @@ import { serviceApi } from './api/base';
 import { directoryApi } from './api/directory';
 import { settingsApi } from './api/settings';
 import type { AppThunk } from './createStore';
-import { changed, closed, held, opened } from './openRecords';
+import { changed, closed, held, isBeingCorrected, opened } from './openRecords';
 
 export type RecordEdit = (record: JobRecord, clock: Clock) => JobRecord;
 export type NewRecord = Pick<RecordSeed, 'type' | 'clientId' | 'projectId'> &
@@ -79,13 +79,13 @@ export const releaseRecord =
     return dispatch(closeUnlessHeld(id));
   };
 
-/** A record whose changes could not be saved stays open, and the queue keeps trying. */
+/** A record with unsaved changes stays open: a correction, or a draft that the queue retries. */
 export const closeUnlessHeld =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { workspace, drafts }) => {
     const failure = await drafts.flush(id);
     const open = getState().openRecords[id];
-    if (!open || open.holders > 0) return;
+    if (!open || open.holders > 0 || isBeingCorrected(open)) return;
     const isUntouched = open.blank !== null && sameContent(open.record, open.blank);
     if (failure && !isUntouched) return;
 

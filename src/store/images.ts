@@ -26,7 +26,7 @@ const recoverPick = (): AppThunk<Promise<void>> => async (dispatch) => {
     if (!image || !recordId || !type) return;
     const attachment = await dispatch(sealImage('photo', image));
     const add: RecordEdit = (record) => withImage(record, attachment, expenseId);
-    // A record that was never stored, or is final, cannot take it, so a new draft does.
+    // A record that was never stored, or is final and not being corrected, leaves it to a new draft.
     await dispatch(editInBackground(recordId, add)).catch(() => {
       spareId ??= dispatch(beginRecord({ type }));
       return dispatch(editInBackground(spareId, add));
@@ -37,9 +37,12 @@ const recoverPick = (): AppThunk<Promise<void>> => async (dispatch) => {
 /** Runs behind the first screen. What fails here is tried again at the next launch. */
 export const tidyImages =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { workspace }) => {
+  async (dispatch, getState, { workspace }) => {
+    const unsaved = Object.values(getState().openRecords).flatMap(
+      ({ record }) => record.attachments,
+    );
     for (const step of [
-      () => sweepOrphans(workspace),
+      () => sweepOrphans(workspace, unsaved),
       () => dispatch(recoverPick()),
       imageSource.sweepPlaintext,
     ]) {

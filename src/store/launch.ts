@@ -9,6 +9,7 @@ import { createAppStore, type AppStore } from './createStore';
 import { recallHomeView } from './homeView';
 import { tidyImages } from './images';
 import { refreshPro } from './pro';
+import { resumeCorrections } from './unfinishedCorrections';
 
 export type { Obstacle };
 
@@ -24,6 +25,7 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
     store.dispatch(recordsApi.endpoints.draftCount.initiate({ filter: {}, search: '' })),
     store.dispatch(recordsApi.endpoints.timedRecord.initiate()),
     store.dispatch(recallHomeView()),
+    resumeCorrections(store, workspace),
   ]);
   if (settings.isSuccess && directory.isSuccess) {
     void store.dispatch(tidyImages());

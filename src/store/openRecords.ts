@@ -15,6 +15,13 @@ export interface OpenRecord {
   holders: number;
 }
 
+export type OpenCorrection = OpenRecord & { uncorrected: JobRecord };
+
+/** Whether it holds changes to a final record that still wait for their reason. */
+export function isBeingCorrected(open: OpenRecord): open is OpenCorrection {
+  return open.uncorrected !== null && open.uncorrected !== open.record;
+}
+
 type OpenRecords = Record<string, OpenRecord>;
 
 const slice = createSlice({

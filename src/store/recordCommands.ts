@@ -2,6 +2,7 @@ import type { ChainBreak } from '@/domain/logbook/chain';
 import { addMissingSegment } from '@/domain/logbook/finalizing';
 import { findProblems, type Problem } from '@/domain/record/problems';
 import type { Removal } from '@/domain/record/protection';
+import { sign, type Signing } from '@/domain/record/signing';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal, toFailure } from '@/domain/refusal';
 import { newId } from '@/platform/ids';
@@ -84,6 +85,25 @@ export const saveCorrection =
     const { record, problems } = await correctRecord(workspace, corrected, reason);
     if (problems.length === 0) dispatch(showStored(record));
     return problems;
+  };
+
+/** A final record takes a signature as a correction of its own, unless one is under way. */
+export const addSignature =
+  (
+    id: string,
+    signing: Omit<Signing, 'id' | 'signedAt'>,
+    reasonIfFinal: string,
+  ): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { workspace }) => {
+    const withInk: RecordEdit = (record, clock) =>
+      sign(record, { ...signing, id: newId(), signedAt: clock.now() });
+    const open = getState().openRecords[id];
+    if (open?.record.status !== 'final' || open.uncorrected)
+      return dispatch(editInBackground(id, withInk));
+    const problems = await dispatch(
+      saveCorrection(withInk(open.record, workspace.clock), reasonIfFinal),
+    );
+    if (problems.length > 0) throw new Refusal('recordFinal');
   };
 
 export const markVoid =

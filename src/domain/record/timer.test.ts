@@ -5,6 +5,7 @@ import { findProblems } from './problems';
 import { patchRow } from './rows';
 import { endsLater, setClock, shiftsOf } from './time';
 import {
+  moveTimerStart,
   pauseTimer,
   resumeTimer,
   startTimer,
@@ -25,6 +26,14 @@ it('adds resumed pauses to the break, and ends at one that was never resumed', (
   expect(shiftsOf(stopTimer(paused, at('12:30'), BERLIN))).toEqual([
     { start: 480, end: 720, breakMin: 15 },
   ]);
+});
+
+it('takes another start while it runs, but none that is yet to come', () => {
+  const moved = moveTimerStart(running, 7 * 60 + 30, at('09:00'), BERLIN);
+  expect(workedMs(timedEntry(moved)!, at('09:00').at)).toBe(90 * 60_000);
+  expect(() => moveTimerStart(running, 9 * 60 + 1, at('09:00'), BERLIN)).toThrow('startNotPast');
+  const paused = pauseTimer(running, at('08:30'));
+  expect(() => moveTimerStart(paused, 8 * 60 + 45, at('09:00'), BERLIN)).toThrow('startNotPast');
 });
 
 it('keeps a break that was typed while it ran', () => {

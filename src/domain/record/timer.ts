@@ -1,6 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { momentAt, wholeMinute, type Moment, type Zone } from '../moments';
+import { momentAt, momentOn, wholeMinute, type Moment, type Zone } from '../moments';
+import { Refusal } from '../refusal';
 import { addRow, patchRow } from './rows';
 import { blankTimeEntry, entryZone, spanMinutes } from './time';
 import type { JobRecord, TimeEntry, Timer } from './types';
@@ -29,6 +30,20 @@ export function startTimer(record: JobRecord, id: string, now: Moment): JobRecor
   if (timedEntry(record)) return record;
   const timer = { pausedAt: null, pausedMs: 0 };
   return addRow(record, 'times', { ...blankTimeEntry(id), start: now, timer });
+}
+
+/** Sets a running timer's start to `minutes` into the record's day. */
+export function moveTimerStart(
+  record: JobRecord,
+  minutes: number,
+  now: Moment,
+  zone: Zone,
+): JobRecord {
+  const entry = timedEntry(record);
+  if (!entry) return record;
+  const start = momentOn(record.date, minutes, entryZone(entry, zone));
+  if (!start || start.at > (entry.timer.pausedAt ?? now.at)) throw new Refusal('startNotPast');
+  return patchRow(record, 'times', entry.id, { start });
 }
 
 export function pauseTimer(record: JobRecord, now: Moment): JobRecord {

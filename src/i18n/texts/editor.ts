@@ -19,6 +19,7 @@ export const editor = bilingual(
     },
     unsaved:
       'Not saved yet. Your storage may be full. What you typed is kept, and the app keeps trying.',
+    futureDate: 'This date is in the future.',
     chooseClient: 'Choose client',
     noClients: 'You have no clients yet.',
     references: 'References',
@@ -68,6 +69,7 @@ export const editor = bilingual(
     },
     unsaved:
       'Noch nicht gespeichert. Vielleicht ist der Speicher voll. Ihre Eingaben bleiben erhalten, die App versucht es weiter.',
+    futureDate: 'Das Datum liegt in der Zukunft.',
     chooseClient: 'Kunde wählen',
     noClients: 'Sie haben noch keine Kunden.',
     references: 'Referenzen',

@@ -34,6 +34,7 @@ export const home = bilingual(
     list: 'List',
     timer: { running: 'Timer running', paused: 'Timer paused' },
     unsaved: 'A record is not saved yet. Free some storage and keep the app open.',
+    unfinishedCorrection: 'A correction is not saved yet.',
   },
   {
     newRecord: 'Neuer Eintrag',
@@ -69,5 +70,6 @@ export const home = bilingual(
     timer: { running: 'Timer läuft', paused: 'Timer pausiert' },
     unsaved:
       'Ein Eintrag ist noch nicht gespeichert. Speicher freigeben und die App geöffnet lassen.',
+    unfinishedCorrection: 'Eine Korrektur ist noch nicht gespeichert.',
   },
 );

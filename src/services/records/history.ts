@@ -1,7 +1,7 @@
 import { and, asc, eq, gte, inArray, isNull, ne, or, sql as raw } from 'drizzle-orm';
 
 import type { Sql } from '@/db/database';
-import { corrections } from '@/db/schema';
+import { corrections, records } from '@/db/schema';
 import type { Moment } from '@/domain/moments';
 import type { Change, Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';
@@ -15,6 +15,17 @@ export interface ChangeSet {
   changes: Change[];
   reason: string;
   at: Moment;
+}
+
+/** For a query on `records`. A first signature corrects nothing. */
+export const IS_CORRECTED = raw`EXISTS (SELECT 1 FROM corrections
+  WHERE corrections.record_id = records.id AND (corrections.kind IN ('edit', 'remove')
+    OR (corrections.kind = 'add' AND corrections.entity <> 'signature')))`;
+
+export async function isCorrected({ db }: Workspace, recordId: string): Promise<boolean> {
+  return (
+    (await db.read((sql) => sql.$count(records, and(eq(records.id, recordId), IS_CORRECTED)))) > 0
+  );
 }
 
 export async function appendHistory(

@@ -1,5 +1,6 @@
 import { shiftDay } from '@/domain/days';
 import type { RecordFilter, RecordSummary } from '@/domain/listing';
+import type { TripClass } from '@/domain/record/types';
 
 import {
   addClient,
@@ -28,6 +29,7 @@ import {
   tallyRecords,
   type ListQuery,
 } from './lists';
+import { sumOtherDriving } from './otherDriving';
 import { sumSpending } from './spending';
 
 let workspace: TestWorkspace;
@@ -213,4 +215,25 @@ describe('a long history', () => {
     expect(await listRecords(workspace, absent)).toEqual({ records: [], before: null });
     expect((await listRecords(workspace, absent, null, () => true)).before).not.toBeNull();
   });
+});
+
+it('tells commute and private driving from business', async () => {
+  workspace = await freshWorkspace();
+  const clientId = await addClient(workspace);
+  const drive = (tripClass: TripClass, distance: number) => aSegment({ tripClass, distance });
+  await addFinal(workspace, {
+    clientId,
+    segments: [drive('business', 8_000), drive('commute', 4_000)],
+  });
+  await addDraft(workspace, {
+    clientId,
+    segments: [drive('private', 1_500), drive('private', 500)],
+  });
+  const voided = await addFinal(workspace, { clientId, segments: [drive('commute', 9_000)] });
+  await voidRecord(workspace, voided.id, 'Entered twice');
+  await addDraft(workspace, { segments: [drive('business', 7_000)] });
+
+  expect(await sumOtherDriving(workspace, { clientId })).toEqual({ km: 6_000, mi: 0 });
+  const [rows] = await pagesOf({ filter: {} });
+  expect(rows!.map(({ soleClass }) => soleClass)).toEqual(['business', 'commute', 'private', null]);
 });

@@ -11,9 +11,11 @@ import {
   type Tally,
 } from '@/domain/listing';
 import type { Moment } from '@/domain/moments';
+import type { TripClass } from '@/domain/record/types';
 
 import type { Workspace } from '../workspace';
 import { dateOfNth, matchesFilter, matchesSearch, NEWEST_FIRST } from './filters';
+import { IS_CORRECTED } from './history';
 import { earlierThan, inStrides } from './strides';
 
 export interface ListQuery {
@@ -55,10 +57,10 @@ async function readSummaries(
       status: records.status,
       signState: records.signState,
       isVoided: raw`${records.voidedAt} IS NOT NULL`.mapWith(Boolean),
-      isCorrected: raw`EXISTS (SELECT 1 FROM corrections
-        WHERE corrections.record_id = records.id AND corrections.kind IN ('edit', 'add', 'remove'))`.mapWith(
-        Boolean,
-      ),
+      isCorrected: raw`${IS_CORRECTED}`.mapWith(Boolean),
+      soleClass: raw<TripClass | null>`(
+        SELECT CASE WHEN min(trip_class) = max(trip_class) THEN min(trip_class) END
+        FROM trip_segments WHERE trip_segments.record_id = records.id)`,
     })
     .from(records)
     .where(where)

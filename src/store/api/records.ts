@@ -1,8 +1,9 @@
 import type { Day } from '@/domain/days';
+import type { DistanceSum } from '@/domain/distance';
 import type { RecordFilter, RecordPage, Spending, Tally } from '@/domain/listing';
 import type { Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';
-import { loadHistory } from '@/services/records/history';
+import { isCorrected, loadHistory } from '@/services/records/history';
 import {
   countDrafts,
   hasRecords,
@@ -12,6 +13,7 @@ import {
   type DayMarks,
   type ListQuery,
 } from '@/services/records/lists';
+import { sumOtherDriving } from '@/services/records/otherDriving';
 import { loadTimedRecord } from '@/services/records/read';
 import { sumSpending } from '@/services/records/spending';
 
@@ -36,6 +38,11 @@ export const recordsApi = serviceApi.injectEndpoints({
         sumSpending(workspace, filter, () => signal.aborted),
       providesTags: ['Records'],
     }),
+    otherDriving: build.query<DistanceSum, RecordFilter>({
+      query: (filter) => (workspace, signal) =>
+        sumOtherDriving(workspace, filter, () => signal.aborted),
+      providesTags: ['Records'],
+    }),
     hasRecords: build.query<boolean, void>({ query: () => hasRecords, providesTags: ['Records'] }),
     draftCount: build.query<number, ListQuery>({
       query: (query) => (workspace) => countDrafts(workspace, query),
@@ -49,6 +56,10 @@ export const recordsApi = serviceApi.injectEndpoints({
       query: () => loadTimedRecord,
       providesTags: ['Records'],
     }),
+    isCorrected: build.query<boolean, string>({
+      query: (recordId) => (workspace) => isCorrected(workspace, recordId),
+      providesTags: ['Records'],
+    }),
     history: build.query<Correction[], string>({
       query: (recordId) => (workspace) => loadHistory(workspace, recordId),
       providesTags: ['Records', 'Directory'],
@@ -60,9 +71,11 @@ export const {
   useRecordsInfiniteQuery,
   useTallyQuery,
   useSpendingQuery,
+  useOtherDrivingQuery,
   useHasRecordsQuery,
   useDraftCountQuery,
   useDayMarksQuery,
   useTimedRecordQuery,
+  useIsCorrectedQuery,
   useHistoryQuery,
 } = recordsApi;

@@ -18,6 +18,7 @@ import { useTallyQuery } from '@/store/api/records';
 
 import { ClientForm } from '../components/ClientForm';
 import { EntryActions } from '../components/EntryActions';
+import { OtherDrivingLine } from '../components/OtherDrivingLine';
 import { ProjectForm } from '../components/ProjectForm';
 import { ProjectList } from '../components/ProjectList';
 import { SpendingLines } from '../components/SpendingLines';
@@ -71,6 +72,7 @@ export function ClientScreen({
               {entry.archived && <Badge label={t('common.badge.archived')} />}
               <View className="mt-2 gap-1 self-stretch">
                 <TallyFigures tally={tally} />
+                <OtherDrivingLine filter={params} />
                 <SpendingLines filter={params} />
                 {!!tally?.count && (
                   <Txt variant="detail">{t('common.records', { count: tally.count })}</Txt>

@@ -14,7 +14,7 @@ import type { Attachment } from '@/domain/record/types';
 import { StateBadges } from '@/features/Home/components/recordLook';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { ImageTile, TileGrid } from '@/features/Images/components/Tiles';
-import { useHistoryQuery } from '@/store/api/records';
+import { useHistoryQuery, useIsCorrectedQuery } from '@/store/api/records';
 
 import { AmountRow } from '../components/AmountRow';
 import { ClassParts } from '../components/ClassParts';
@@ -29,6 +29,7 @@ import {
   type SectionProps,
 } from './ReportSections';
 import { SignatureBlock } from './SignatureBlock';
+import { SignOffer } from './SignOffer';
 
 function Gallery({ images }: { images: { image: Attachment; label: string }[] }): ReactElement {
   const [index, setIndex] = useState(-1);
@@ -109,7 +110,7 @@ export function RecordReport({ record }: SectionProps): ReactElement {
     image,
     label: t('media.photo', { number: index + 1 }),
   }));
-  const isCorrected = history.some(({ recordId, kind }) => recordId && kind !== 'gap');
+  const { data: isCorrected = false } = useIsCorrectedQuery(record.id);
 
   return (
     <FormScroll forReading>
@@ -137,6 +138,7 @@ export function RecordReport({ record }: SectionProps): ReactElement {
           <SignatureBlock record={record} />
         </ReportCard>
       )}
+      <SignOffer record={record} />
       {history.length > 0 && (
         <ReportCard title={t('history.title')}>
           <HistoryList corrections={history} />

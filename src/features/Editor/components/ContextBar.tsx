@@ -6,6 +6,7 @@ import { Glyph } from '@/components/atoms/Glyph';
 import { Pill } from '@/components/atoms/Pill';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
+import { Callout } from '@/components/molecules/Callout';
 import { PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
@@ -55,57 +56,62 @@ export function ContextBar({ type, date, clientId, projectId }: ContextBarProps)
   );
 
   return (
-    <View className="flex-row items-center border-b border-hairline bg-white">
-      <Tappable
-        className="min-h-target flex-row items-center gap-1.5 pl-4 pr-2"
-        onPress={() => setPicker('date')}
-      >
-        <Glyph name="calendar-month-outline" size={18} color="action" />
-        <Txt variant="control" color="action">
-          {date === today
-            ? t('common.today')
-            : format.day(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'numeric')}
-        </Txt>
-      </Tappable>
-      {clientId && (projectId || projects.length === 0) ? (
-        <View className="flex-1 flex-row gap-2 pr-4">
-          {chosen('client', clientId)}
-          {projectId && chosen('project', projectId)}
-        </View>
-      ) : (
-        <View className="flex-1">
-          <PillRow key={clientId} endGap>
-            {clientId ? (
-              chosen('client', clientId, '!max-w-36')
-            ) : (
-              <>
-                <Pill
-                  icon="account-search-outline"
-                  label={clients.length > 1 ? '' : t('editor.chooseClient')}
-                  aria-label={t('editor.chooseClient')}
-                  onPress={() => setPicker('client')}
-                />
-                {chips.map(({ value, label }) => (
+    <>
+      <View className="flex-row items-center border-b border-hairline bg-white">
+        <Tappable
+          className="min-h-target flex-row items-center gap-1.5 pl-4 pr-2"
+          onPress={() => setPicker('date')}
+        >
+          <Glyph name="calendar-month-outline" size={18} color="action" />
+          <Txt variant="control" color="action">
+            {date === today
+              ? t('common.today')
+              : format.day(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'numeric')}
+          </Txt>
+        </Tappable>
+        {clientId && (projectId || projects.length === 0) ? (
+          <View className="flex-1 flex-row gap-2 pr-4">
+            {chosen('client', clientId)}
+            {projectId && chosen('project', projectId)}
+          </View>
+        ) : (
+          <View className="flex-1">
+            <PillRow key={clientId} endGap>
+              {clientId ? (
+                chosen('client', clientId, '!max-w-36')
+              ) : (
+                <>
                   <Pill
-                    key={value}
-                    label={label}
-                    onPress={() => edit((record) => withClient(record, value))}
+                    icon="account-search-outline"
+                    label={clients.length > 1 ? '' : t('editor.chooseClient')}
+                    aria-label={t('editor.chooseClient')}
+                    onPress={() => setPicker('client')}
                   />
-                ))}
-              </>
-            )}
-            {projects.slice(0, CLIENT_CHIPS).map(({ id, name }) => (
-              <Pill
-                key={id}
-                icon="plus"
-                label={name}
-                onPress={() => edit((record) => ({ ...record, projectId: id }))}
-              />
-            ))}
-          </PillRow>
-        </View>
+                  {chips.map(({ value, label }) => (
+                    <Pill
+                      key={value}
+                      label={label}
+                      onPress={() => edit((record) => withClient(record, value))}
+                    />
+                  ))}
+                </>
+              )}
+              {projects.slice(0, CLIENT_CHIPS).map(({ id, name }) => (
+                <Pill
+                  key={id}
+                  icon="plus"
+                  label={name}
+                  onPress={() => edit((record) => ({ ...record, projectId: id }))}
+                />
+              ))}
+            </PillRow>
+          </View>
+        )}
+        <RecordPicker name={picker} onClose={() => setPicker(null)} />
+      </View>
+      {date > today && (
+        <Callout tone="warning" className="mx-4 mt-2" text={t('editor.futureDate')} />
       )}
-      <RecordPicker name={picker} onClose={() => setPicker(null)} />
-    </View>
+    </>
   );
 }

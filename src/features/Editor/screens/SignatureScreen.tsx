@@ -11,16 +11,14 @@ import { Field, FieldError } from '@/components/molecules/Field';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
 import { withoutEmptyRows } from '@/domain/record/rows';
-import { sign } from '@/domain/record/signing';
 import type { JobRecord } from '@/domain/record/types';
 import { isBlank } from '@/domain/text';
 import type { SignaturePadHandle } from '@/platform/contracts';
-import { newId } from '@/platform/ids';
 import { SignaturePad } from '@/platform/SignaturePad';
 import { useClientHabitsQuery } from '@/store/api/memory';
-import { editInBackground } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { sealImage } from '@/store/images';
+import { addSignature } from '@/store/recordCommands';
 
 import { SigningSummary } from '../components/SigningSummary';
 import { useHeldRecord } from '../hooks/useHeldRecord';
@@ -47,11 +45,7 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
     setLacks({ name: isBlank(signerName), ink: !bytes });
     if (!bytes || isBlank(signerName) || !navigation.isFocused()) return;
     const drawing = await dispatch(sealImage('signature', { mime: 'image/png', bytes }));
-    await dispatch(
-      editInBackground(recordId, (draft, clock) =>
-        sign(draft, { id: newId(), signerName, drawing, signedAt: clock.now() }),
-      ),
-    );
+    await dispatch(addSignature(recordId, { signerName, drawing }, t('media.signedLater')));
     navigation.goBack();
   };
   const clear = (): void => {

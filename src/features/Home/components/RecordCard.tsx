@@ -38,7 +38,7 @@ export const RecordCard = memo(function RecordCard({
     within !== 'project' && nameOf(record.projectId),
     record.headline,
   ].filter(Boolean);
-  const { start, end } = record;
+  const { start, end, soleClass } = record;
   const details = joined(start && end && `${format.time(start)}–${format.time(end)}`, ...rest);
   const figures = figuresText(record, format);
 
@@ -76,6 +76,9 @@ export const RecordCard = memo(function RecordCard({
                 <Txt variant="smallFigure" className={`mr-1 ${struck}`}>
                   {figures}
                 </Txt>
+              )}
+              {soleClass && soleClass !== 'business' && (
+                <Badge tone="info" label={t(`common.tripClass.${soleClass}`)} />
               )}
               <StateBadges {...record} />
               {timer && <Badge tone="info" label={t(`home.timer.${timer}`)} />}

@@ -3,20 +3,27 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useAppSelector } from '@/store/hooks';
+import { isBeingCorrected } from '@/store/openRecords';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 
-/** Leads back to a record that was left while its changes could not be stored. */
+/** Leads back to a draft that could not be stored, or a correction that the app's end cut short. */
 export function UnsavedWarning(): ReactElement | null {
   const { t } = useTranslation();
   const links = useRecordLinks();
-  const id = useAppSelector(
+  const failedId = useAppSelector(
     ({ openRecords }) => Object.values(openRecords).find(({ failure }) => failure)?.record.id,
   );
+  const correctedId = useAppSelector(
+    ({ openRecords }) =>
+      Object.values(openRecords).find((open) => open.holders === 0 && isBeingCorrected(open))
+        ?.record.id,
+  );
+  const id = failedId ?? correctedId;
   return id ? (
     <Callout
-      tone="danger"
-      text={t('home.unsaved')}
+      tone={failedId ? 'danger' : 'warning'}
+      text={t(failedId ? 'home.unsaved' : 'home.unfinishedCorrection')}
       action={{ label: t('common.open'), run: () => links.open({ id }) }}
     />
   ) : null;

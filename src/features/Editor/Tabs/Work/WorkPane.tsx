@@ -19,6 +19,7 @@ import { useClientHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
 import { useRowText } from '../../hooks/useRowText';
 import { TimeEntryCard } from './TimeEntryCard';
+import { TimerStartButton } from './TimerStartButton';
 import { WorkTextField } from './WorkTextField';
 
 export function WorkPane(): ReactElement {
@@ -64,6 +65,7 @@ export function WorkPane(): ReactElement {
           label={t('work.add')}
           onPress={() => add((draft, id) => addRow(draft, 'times', blankTimeEntry(id)), 'start')}
         />
+        {running && <TimerStartButton entry={running} />}
         {isTimerFree && record.status === 'draft' && record.date === today && (
           <PillButton
             kind="soft"

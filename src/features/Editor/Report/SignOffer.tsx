@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { hasSection } from '@/domain/record/sections';
+import { signState } from '@/domain/record/signing';
+
+import type { SectionProps } from './ReportSections';
+
+/** The customer often turns up only after the record is final. */
+export function SignOffer({ record }: SectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const state = signState(record);
+  if (state === 'signed' || record.voidedAt !== null || !hasSection(record.type, 'signature'))
+    return null;
+  return (
+    <PillButton
+      kind="soft"
+      icon="draw"
+      label={t(state === 'changed' ? 'media.signAgain' : 'media.getSignature')}
+      onPress={() => navigation.navigate('Signature', { id: record.id })}
+    />
+  );
+}

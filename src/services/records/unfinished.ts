@@ -1,0 +1,47 @@
+/**
+ * A correction reaches the database only with its reason. Until then it waits in a sealed file, so
+ * that it outlives the app: Android may end that whenever the camera is open.
+ */
+import { sameContent } from '@/domain/record/lifecycle';
+import type { JobRecord } from '@/domain/record/types';
+import { seal, unseal } from '@/platform/cipher';
+import { files } from '@/platform/files';
+
+import type { Workspace } from '../workspace';
+import { loadRecord } from './read';
+
+const FOLDER = 'corrections';
+const PATH = `${FOLDER}/unfinished`;
+
+export interface UnfinishedCorrection {
+  uncorrected: JobRecord;
+  record: JobRecord;
+}
+
+/** Replaces all that were kept before. */
+export async function keepUnfinished(
+  { key }: Workspace,
+  corrections: readonly UnfinishedCorrection[],
+): Promise<void> {
+  if (corrections.length > 0) {
+    const plain = new TextEncoder().encode(JSON.stringify(corrections));
+    return files.write(PATH, await seal(key, PATH, plain));
+  }
+  // An interrupted write leaves a file of another name.
+  for (const path of await files.list(FOLDER)) await files.remove(path);
+}
+
+/** Leaves out those whose record has changed since, by a saved correction or a restore. */
+export async function loadUnfinished(workspace: Workspace): Promise<UnfinishedCorrection[]> {
+  const sealed = await files.read(PATH);
+  if (!sealed) return [];
+  const plain = await unseal(workspace.key, PATH, sealed);
+  const kept = plain ? (JSON.parse(new TextDecoder().decode(plain)) as UnfinishedCorrection[]) : [];
+  const current: UnfinishedCorrection[] = [];
+  for (const correction of kept) {
+    const stored = await loadRecord(workspace, correction.record.id).catch(() => null);
+    if (stored && sameContent(stored, correction.uncorrected)) current.push(correction);
+  }
+  if (current.length === 0) await keepUnfinished(workspace, []);
+  return current;
+}

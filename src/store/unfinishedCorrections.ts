@@ -1,0 +1,32 @@
+import { shallowEqual } from 'react-redux';
+
+import { keepUnfinished, loadUnfinished } from '@/services/records/unfinished';
+import type { Workspace } from '@/services/workspace';
+
+import type { AppStore } from './createStore';
+import { changed, isBeingCorrected, opened, type OpenCorrection } from './openRecords';
+
+/** Reopens the corrections that were under way when the app ended, and keeps those to come. */
+export async function resumeCorrections(store: AppStore, workspace: Workspace): Promise<void> {
+  // The records themselves are whole without them, so a failure must not stop the launch.
+  for (const { record, uncorrected } of await loadUnfinished(workspace).catch(() => [])) {
+    store.dispatch(opened({ record, blank: null }));
+    store.dispatch(changed({ id: record.id, uncorrected }));
+  }
+
+  const underWay = (): OpenCorrection[] =>
+    Object.values(store.getState().openRecords).filter(isBeingCorrected);
+  let wanted = underWay();
+  let writing = Promise.resolve();
+  store.subscribe(() => {
+    const latest = underWay();
+    if (shallowEqual(latest, wanted)) return;
+    wanted = latest;
+    writing = writing.then(async () => {
+      if (latest !== wanted) return;
+      const corrections = latest.map(({ record, uncorrected }) => ({ record, uncorrected }));
+      // The form says "not saved yet" throughout, and saving it reports a full disk.
+      await keepUnfinished(workspace, corrections).catch(() => undefined);
+    });
+  });
+}
