@@ -1,15 +1,13 @@
 import { useId, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
-import { TextInput } from 'react-native-paper';
 
 import { useFormat } from '@/context/format';
 import { LIMITS } from '@/domain/limits';
-import { textSize, useTextScale } from '@/platform/textScale';
-import { palette, radii, sizes } from '@/theme/tokens';
 
 import { Txt } from '../atoms/Txt';
 import { useFormFocus } from './FormScroll';
+import { OutlinedInput } from './OutlinedInput';
 
 type InputProps = Pick<
   TextInputProps,
@@ -71,8 +69,6 @@ export function Field(props: FieldProps): ReactElement {
   const frame = useRef<View>(null);
   const form = useFormFocus();
   const [wasTooLong, setWasTooLong] = useState(false);
-  // Paper draws its outline 2 points higher than the input.
-  const height = Math.max(sizes.field - 2, 36 * useTextScale());
   const isActive = form?.activeId === id;
   const message = wasTooLong ? t('refusal.tooLong', { limit: format.whole(limit) }) : error;
 
@@ -84,23 +80,16 @@ export function Field(props: FieldProps): ReactElement {
       onLayout={() => isActive && form.reveal()}
     >
       <View>
-        <TextInput
-          mode="outlined"
-          activeOutlineColor={palette.navy}
-          outlineColor={input.readOnly ? palette.hairline : undefined}
-          textColor={input.readOnly ? palette.muted : undefined}
-          outlineStyle={{ borderRadius: radii.field }}
-          style={{ fontSize: textSize(16), height: input.multiline ? undefined : height }}
-          ref={inputRef as Ref<never>}
+        <OutlinedInput
+          inputRef={inputRef}
           label={label}
-          accessibilityLabel={label}
-          error={!!message}
+          hasError={!!message}
+          hasTrailing={!!trailing}
           // Nothing typed here belongs in the system's autofill store.
           autoComplete="off"
           enterKeyHint={input.multiline ? undefined : onNext ? 'next' : 'done'}
           submitBehavior={onNext ? 'submit' : undefined}
           onSubmitEditing={onNext}
-          contentStyle={[!!trailing && { paddingRight: 48 }, input.multiline && { minHeight: 132 }]}
           onChangeText={(text) => {
             setWasTooLong(text.length > limit);
             if (text.length <= limit) onChangeText(text);
