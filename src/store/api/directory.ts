@@ -13,6 +13,7 @@ import {
   type VehicleInput,
 } from '@/services/directory';
 
+import { useAppSelector } from '../hooks';
 import { serviceApi } from './base';
 
 export const directoryApi = serviceApi.injectEndpoints({
@@ -49,7 +50,6 @@ export const directoryApi = serviceApi.injectEndpoints({
 });
 
 export const {
-  useDirectoryQuery,
   useUsageQuery,
   useLazyUsageQuery,
   useSaveClientMutation,
@@ -59,11 +59,14 @@ export const {
   useDeleteEntryMutation,
 } = directoryApi;
 
-/** For screens behind the first launch, where the directory is always loaded. */
+const selectDirectory = directoryApi.endpoints.directory.select();
+
+/**
+ * For screens behind the first launch, where the directory is always loaded. Every row of a list
+ * reads it, so they share one selector: a query hook each would run on every change to the store.
+ */
 export function useDirectory(): Directory {
-  const { data } = useDirectoryQuery(undefined, {
-    selectFromResult: (result) => ({ data: result.data }),
-  });
+  const data = useAppSelector((state) => selectDirectory(state).data);
   if (!data) throw new Error('The directory was read before it was loaded.');
   return data;
 }

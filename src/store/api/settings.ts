@@ -6,6 +6,7 @@ import {
   type FirstSettings,
 } from '@/services/settings';
 
+import { useAppSelector } from '../hooks';
 import { serviceApi } from './base';
 
 export const settingsApi = serviceApi.injectEndpoints({
@@ -28,11 +29,11 @@ export const settingsApi = serviceApi.injectEndpoints({
 export const { useSettingsQuery, useCreateSettingsMutation, useChangeSettingsMutation } =
   settingsApi;
 
+const selectSettings = settingsApi.endpoints.settings.select();
+
 /** For screens behind the first launch, where the settings are always loaded. */
 export function useSettings(): Settings {
-  const { data } = useSettingsQuery(undefined, {
-    selectFromResult: (result) => ({ data: result.data }),
-  });
+  const data = useAppSelector((state) => selectSettings(state).data);
   if (!data) throw new Error('The settings were read before the first launch was completed.');
   return data;
 }
