@@ -82,13 +82,15 @@ interface RowValueProps
   follow?: (before: JobRecord, after: JobRecord) => JobRecord;
 }
 
+const leaveOthers = (_before: JobRecord, after: JobRecord): JobRecord => after;
+
 export function RowValue({
   place,
   field,
   next,
   onValue,
   onTyped,
-  follow = (_before, after) => after,
+  follow = leaveOthers,
   ...props
 }: RowValueProps): ReactElement {
   const { edit } = useEditor();

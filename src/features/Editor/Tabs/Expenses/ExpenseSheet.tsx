@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
+import { byId } from '@/domain/directory';
 import type { Phrase } from '@/domain/habits';
 import { moneyKind, rateKind } from '@/domain/input/kinds';
 import { containedVat } from '@/domain/money';
 import { patchRow } from '@/domain/record/rows';
-import type { Expense } from '@/domain/record/types';
 
 import { LabelledFigure } from '../../components/LabelledFigure';
 import { phraseOffers, stockPhrases } from '../../components/phraseOffers';
@@ -18,33 +18,28 @@ import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 import { ReceiptField } from './ReceiptField';
 
-export function ExpenseSheet({ expense }: { expense: Expense }): ReactElement {
+function ExpenseFields({ place }: { place: RowPlace }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { currency } = useRecord();
+  const { expenses, currency } = useRecord();
   const { edit, goTo } = useEditor();
   const { categories } = useHabits();
-  const place: RowPlace = { section: 'expenses', rowId: expense.id };
+  const expense = byId(expenses, place.rowId);
+  // A removed row is gone a moment before its sheet.
+  if (!expense) return null;
+
   const take = async ({ text }: Phrase): Promise<void> => {
-    if (await edit((record) => patchRow(record, 'expenses', expense.id, { category: text })))
+    if (await edit((record) => patchRow(record, 'expenses', place.rowId, { category: text })))
       goTo({ ...place, field: 'amount' });
   };
   const setRate = (vatRate: number): Promise<boolean> =>
-    edit((record) => patchRow(record, 'expenses', expense.id, { vatRate }));
+    edit((record) => patchRow(record, 'expenses', place.rowId, { vatRate }));
   const otherRates = [...new Set(categories.flatMap(({ vatRate }) => vatRate ?? []))].filter(
     (rate) => rate !== expense.vatRate,
   );
 
   return (
-    <RowSheet
-      place={place}
-      result={
-        <LabelledFigure
-          label={t('money.vatContained')}
-          text={format.money(containedVat(expense) ?? 0, currency)}
-        />
-      }
-    >
+    <>
       <RowText
         place={place}
         field="category"
@@ -88,6 +83,25 @@ export function ExpenseSheet({ expense }: { expense: Expense }): ReactElement {
         />
       </FieldPair>
       <ReceiptField expense={expense} />
+    </>
+  );
+}
+
+function ContainedVat({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { expenses, currency } = useRecord();
+  const expense = byId(expenses, id);
+  const minor = (expense && containedVat(expense)) ?? 0;
+  return <LabelledFigure label={t('money.vatContained')} text={format.money(minor, currency)} />;
+}
+
+/** Its parts read the row for themselves, so a keystroke does not redraw the sheet around them. */
+export function ExpenseSheet({ id }: { id: string }): ReactElement {
+  const place: RowPlace = { section: 'expenses', rowId: id };
+  return (
+    <RowSheet place={place} result={<ContainedVat id={id} />}>
+      <ExpenseFields place={place} />
     </RowSheet>
   );
 }

@@ -10,6 +10,7 @@ import { addRow } from '@/domain/record/rows';
 import type { Expense } from '@/domain/record/types';
 import { useSettings } from '@/store/api/settings';
 
+import { AfterPaint } from '../../components/AfterPaint';
 import { RowCard } from '../../components/RowCard';
 import { useRecord, useTarget } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
@@ -35,18 +36,17 @@ const ExpenseCard = memo(function ExpenseCard({
   return <RowCard section="expenses" rowId={expense.id} leading={disc} {...line} />;
 });
 
-export function ExpensesPane(): ReactElement {
+function ExpenseRows(): ReactElement {
   const { t } = useTranslation();
   const { expenses, currency } = useRecord();
   const { defaultVat } = useSettings();
   const add = useAddRow('expenses');
-  const open = byId(expenses, useTarget().rowId);
   const { lastVatRate } = useHabits();
   const vatRate = defaultVat || (expenses.at(-1)?.vatRate ?? lastVatRate ?? 0);
   const blank = { category: '', amount: null, vatRate, receiptId: null };
 
   return (
-    <FormScroll>
+    <>
       {expenses.length === 0 && (
         <EmptyState
           icon="receipt-text-outline"
@@ -65,7 +65,22 @@ export function ExpensesPane(): ReactElement {
           add((record, id) => addRow(record, 'expenses', { id, ...blank }), 'category')
         }
       />
-      {open && <ExpenseSheet key={open.id} expense={open} />}
+    </>
+  );
+}
+
+function OpenExpense(): ReactElement | null {
+  const open = byId(useRecord().expenses, useTarget().rowId);
+  return open ? <ExpenseSheet key={open.id} id={open.id} /> : null;
+}
+
+export function ExpensesPane(): ReactElement {
+  return (
+    <FormScroll>
+      <AfterPaint>
+        <ExpenseRows />
+      </AfterPaint>
+      <OpenExpense />
     </FormScroll>
   );
 }

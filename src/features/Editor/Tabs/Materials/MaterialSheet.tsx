@@ -7,6 +7,7 @@ import { Pill } from '@/components/atoms/Pill';
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers, PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
+import { byId } from '@/domain/directory';
 import type { KnownMaterial } from '@/domain/habits';
 import { moneyKind } from '@/domain/input/kinds';
 import { quantityKindIn, withUnit } from '@/domain/input/quantity';
@@ -16,6 +17,7 @@ import { uniqueBy } from '@/domain/text';
 import { useOlderMaterialsQuery } from '@/store/api/memory';
 import { useSettings } from '@/store/api/settings';
 
+import { AfterPaint } from '../../components/AfterPaint';
 import { LabelledFigure } from '../../components/LabelledFigure';
 import { phraseOffers } from '../../components/phraseOffers';
 import { RowText, RowValue, type RowPlace } from '../../components/RowFields';
@@ -26,17 +28,18 @@ import { materialFrom, materialLabel } from './knownMaterial';
 
 const MOST_UNITS = 12;
 
-function NameOffers({ material, place }: { material: Material; place: RowPlace }): ReactElement {
+function NameOffers({ place }: { place: RowPlace }): ReactElement {
   const format = useFormat();
-  const { id: recordId, currency } = useRecord();
-  const { edit, goTo } = useEditor();
-  const typed = material.name;
+  const { recordId, edit, goTo } = useEditor();
+  const { materials, currency } = useRecord();
+  const material = byId(materials, place.rowId);
+  const typed = material?.name ?? '';
   const older =
     useOlderMaterialsQuery(typed.trim().length > 1 ? { recordId, typed } : skipToken).data ?? [];
   const take = async (known: KnownMaterial): Promise<void> => {
     if (
       await edit((record) =>
-        withUnit(record, material.id, materialFrom(known, currency), format.region),
+        withUnit(record, place.rowId, materialFrom(known, currency), format.region),
       )
     )
       goTo({ ...place, field: 'quantity' });
@@ -47,7 +50,7 @@ function NameOffers({ material, place }: { material: Material; place: RowPlace }
     typed,
     take,
     (known) => materialLabel(known, currency, format),
-    material.unitPrice === null,
+    material?.unitPrice === null,
   );
   return <Offers offers={offers} />;
 }
@@ -74,58 +77,86 @@ function UnitChips({
   );
 }
 
-export function MaterialSheet({ material }: { material: Material }): ReactElement {
+function LineTotal({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { currency } = useRecord();
-  const place: RowPlace = { section: 'materials', rowId: material.id };
+  const { materials, currency } = useRecord();
+  const material = byId(materials, id);
+  const minor = (material && lineTotal(material, currency)) ?? 0;
+  return <LabelledFigure label={t('money.lineTotal')} text={format.money(minor, currency)} />;
+}
+
+function MeasureFields({
+  place,
+  quantity,
+  unit,
+}: { place: RowPlace } & Pick<Material, 'quantity' | 'unit'>): ReactElement {
+  const { region } = useFormat();
   const { edit } = useEditor();
-  const setUnit = (unit: string): Promise<boolean> =>
-    edit((record) => withUnit(record, material.id, { unit }, format.region));
+  const setUnit = (text: string): Promise<boolean> =>
+    edit((record) => withUnit(record, place.rowId, { unit: text }, region));
   return (
-    <RowSheet
-      place={place}
-      result={
-        <LabelledFigure
-          label={t('money.lineTotal')}
-          text={format.money(lineTotal(material, currency) ?? 0, currency)}
+    <View>
+      <FieldPair>
+        <RowValue
+          place={place}
+          field="quantity"
+          next="unitPrice"
+          kind={quantityKindIn(unit)}
+          value={quantity}
         />
-      }
-    >
+        <RowText
+          place={place}
+          field="unit"
+          next="unitPrice"
+          autoCapitalize="none"
+          value={unit}
+          onChangeText={setUnit}
+        />
+      </FieldPair>
+      <UnitChips chosen={unit} onChoose={setUnit} />
+    </View>
+  );
+}
+
+function MaterialFields({ place }: { place: RowPlace }): ReactElement | null {
+  const { materials, currency } = useRecord();
+  const material = byId(materials, place.rowId);
+  // A removed row is gone a moment before its sheet.
+  if (!material) return null;
+  const { name, quantity, unit, unitPrice } = material;
+
+  return (
+    <>
       <RowText
         place={place}
         field="name"
         next="quantity"
-        value={material.name}
-        offers={<NameOffers material={material} place={place} />}
+        value={name}
+        offers={
+          <AfterPaint>
+            <NameOffers place={place} />
+          </AfterPaint>
+        }
       />
-      <View>
-        <FieldPair>
-          <RowValue
-            place={place}
-            field="quantity"
-            next="unitPrice"
-            kind={quantityKindIn(material.unit)}
-            value={material.quantity}
-          />
-          <RowText
-            place={place}
-            field="unit"
-            next="unitPrice"
-            autoCapitalize="none"
-            value={material.unit}
-            onChangeText={setUnit}
-          />
-        </FieldPair>
-        <UnitChips chosen={material.unit} onChoose={setUnit} />
-      </View>
+      <MeasureFields place={place} quantity={quantity} unit={unit} />
       <RowValue
         place={place}
         field="unitPrice"
         kind={moneyKind(currency)}
         unit={currency}
-        value={material.unitPrice}
+        value={unitPrice}
       />
+    </>
+  );
+}
+
+/** Its parts read the row for themselves, so a keystroke does not redraw the sheet around them. */
+export function MaterialSheet({ id }: { id: string }): ReactElement {
+  const place: RowPlace = { section: 'materials', rowId: id };
+  return (
+    <RowSheet place={place} result={<LineTotal id={id} />}>
+      <MaterialFields place={place} />
     </RowSheet>
   );
 }

@@ -13,6 +13,7 @@ import { byId } from '@/domain/directory';
 import { addRow, unreadKey } from '@/domain/record/rows';
 import type { Material } from '@/domain/record/types';
 
+import { AfterPaint } from '../../components/AfterPaint';
 import { RowCard } from '../../components/RowCard';
 import { useRecord, useTarget } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
@@ -88,11 +89,10 @@ function AddMaterial({ currency, isEmpty }: { currency: string; isEmpty: boolean
   );
 }
 
-export function MaterialsPane(): ReactElement {
+function MaterialRows(): ReactElement {
   const { materials, currency, unread } = useRecord();
-  const open = byId(materials, useTarget().rowId);
   return (
-    <FormScroll>
+    <>
       {materials.map((material) => (
         <MaterialCard
           key={material.id}
@@ -102,7 +102,22 @@ export function MaterialsPane(): ReactElement {
         />
       ))}
       <AddMaterial currency={currency} isEmpty={materials.length === 0} />
-      {open && <MaterialSheet key={open.id} material={open} />}
+    </>
+  );
+}
+
+function OpenMaterial(): ReactElement | null {
+  const open = byId(useRecord().materials, useTarget().rowId);
+  return open ? <MaterialSheet key={open.id} id={open.id} /> : null;
+}
+
+export function MaterialsPane(): ReactElement {
+  return (
+    <FormScroll>
+      <AfterPaint>
+        <MaterialRows />
+      </AfterPaint>
+      <OpenMaterial />
     </FormScroll>
   );
 }

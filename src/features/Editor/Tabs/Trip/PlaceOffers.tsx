@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 
 import { Offers } from '@/components/molecules/PillRow';
-import { activeClients } from '@/domain/directory';
+import { activeClients, byId } from '@/domain/directory';
 import type { Phrase } from '@/domain/habits';
 import { samePlace } from '@/domain/record/routes';
 import { fold, isBlank } from '@/domain/text';
@@ -15,33 +15,39 @@ import { useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 
 interface PlaceOffersProps {
-  typed: string;
-  /** The segment's other end, which is no sensible offer. */
-  otherEnd: string;
+  rowId: string;
+  end: 'from' | 'to';
   onTake: (place: string) => unknown;
 }
 
 type Place = Phrase & { clientId?: string; label?: string };
 
-export function PlaceOffers({ typed, otherEnd, onTake }: PlaceOffersProps): ReactElement {
-  const { id: recordId, clientId, segments } = useRecord();
-  const { homeBase } = useSettings();
-  const { places } = useHabits();
+/** An address is also found by its client's name, and a client without one is a place by name. */
+function useAddresses(): Place[] {
   const { clients } = useDirectory();
-  const older =
-    useOlderPlacesQuery(typed.trim().length > 1 ? { recordId, typed } : skipToken).data ?? [];
-
-  // An address is also found by its client's name, and a client without one is a place by name.
-  const addresses = activeClients(clients).map(({ id, name, address }): Place => ({
+  return activeClients(clients).map(({ id, name, address }): Place => ({
     clientId: id,
     text: address || name,
     key: fold(`${address} ${name}`),
     label: address ? `${name} · ${address}` : name,
   }));
+}
+
+export function PlaceOffers({ rowId, end, onTake }: PlaceOffersProps): ReactElement {
+  const { id: recordId, clientId, segments } = useRecord();
+  const { homeBase } = useSettings();
+  const { places } = useHabits();
+  const addresses = useAddresses();
+  const segment = byId(segments, rowId);
+  const typed = segment?.[end] ?? '';
+  const older =
+    useOlderPlacesQuery(typed.trim().length > 1 ? { recordId, typed } : skipToken).data ?? [];
+
   const nearby = [homeBase, ...segments.flatMap(({ from, to }) => [from, to])]
     .filter((text) => !isBlank(text) && !samePlace(text, typed))
     .map((text): Place => ({ text: text.trim(), key: fold(text) }));
-  const other = otherEnd.trim().toLowerCase();
+  // The segment's other end is no sensible offer.
+  const other = segment?.[end === 'from' ? 'to' : 'from'].trim().toLowerCase();
   const known: Place[] = [
     ...addresses.filter((place) => place.clientId === clientId),
     ...places,

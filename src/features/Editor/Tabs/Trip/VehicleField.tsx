@@ -6,7 +6,6 @@ import { PickerSheet } from '@/components/molecules/PickerSheet';
 import { byId } from '@/domain/directory';
 import { vehicleChange } from '@/domain/record/routes';
 import { patchRow } from '@/domain/record/rows';
-import type { Segment } from '@/domain/record/types';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
 import { useDirectory } from '@/store/api/directory';
 
@@ -14,10 +13,12 @@ import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useTripContextLookUp } from '../../hooks/useMemory';
 
 export function VehicleField({
-  segment,
+  rowId,
+  chosen,
   disabled,
 }: {
-  segment: Segment;
+  rowId: string;
+  chosen: string | null;
   disabled: boolean;
 }): ReactElement {
   const { t } = useTranslation();
@@ -31,14 +32,9 @@ export function VehicleField({
   const choose = async (vehicleId: string | null): Promise<void> => {
     const context = await lookUp(date);
     await edit((record) => {
-      const current = byId(record.segments, segment.id);
+      const current = byId(record.segments, rowId);
       return current && context
-        ? patchRow(
-            record,
-            'segments',
-            segment.id,
-            vehicleChange(record, current, vehicleId, context),
-          )
+        ? patchRow(record, 'segments', rowId, vehicleChange(record, current, vehicleId, context))
         : record;
     });
   };
@@ -53,7 +49,7 @@ export function VehicleField({
     <>
       <PickerField
         label={t('field.vehicleId')}
-        value={byId(vehicles, segment.vehicleId)?.name}
+        value={byId(vehicles, chosen)?.name}
         disabled={disabled}
         onPress={() => setSheet('list')}
       />
@@ -61,7 +57,7 @@ export function VehicleField({
         <PickerSheet
           title={t('field.vehicleId')}
           choices={choices}
-          chosen={segment.vehicleId}
+          chosen={chosen}
           onChoose={choose}
           onClose={close}
           create={{ label: t('vehicles.add'), run: (newName) => setSheet({ newName }) }}

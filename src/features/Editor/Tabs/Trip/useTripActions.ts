@@ -21,6 +21,7 @@ import { isBlank } from '@/domain/text';
 import { newId } from '@/platform/ids';
 import { useDirectory } from '@/store/api/directory';
 import { memoryApi } from '@/store/api/memory';
+import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useEditor } from '../../hooks/editorContext';
@@ -29,7 +30,7 @@ export interface TripActions {
   addOnward(): Promise<void>;
   addUsual(route: UsualRoute): Promise<unknown>;
   addReturn(route: Route): Promise<void>;
-  setPlace(segment: Segment, end: 'from' | 'to', place: string): Promise<void>;
+  setPlace(segmentId: string, end: 'from' | 'to', place: string): Promise<void>;
   /** From now on the segment's distance is the user's own, and is never replaced. */
   ownDistance(segmentId: string): void;
   /** Whether the segment still is what "Add segment" made. */
@@ -125,10 +126,10 @@ export function useTripActions(context: TripContext): TripActions {
       );
       if (isAdded && distance === null) goTo({ section: 'trip', rowId, field: 'distance' });
     },
-    setPlace: async (segment, end, place) => {
-      const asked = { ...segment, [end]: place };
-      if (!(await edit((record) => patchRow(record, 'segments', segment.id, { [end]: place }))))
-        return;
+    setPlace: async (id, end, place) => {
+      if (!(await edit((record) => patchRow(record, 'segments', id, { [end]: place })))) return;
+      const asked = byId(dispatch(currentRecord(recordId)).segments, id);
+      if (!asked) return;
       const driven = await lookUpWay(asked);
       await edit((record) => fillDistance(record, asked, driven));
     },

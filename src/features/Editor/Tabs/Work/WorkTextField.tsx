@@ -1,29 +1,46 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
 import { Offers } from '@/components/molecules/PillRow';
+import type { Phrase } from '@/domain/habits';
 import { LIMITS } from '@/domain/limits';
 
 import { phraseOffers } from '../../components/phraseOffers';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 
+const lastLineStart = (text: string): number => text.lastIndexOf('\n') + 1;
+
+interface LineOffersProps {
+  line: string;
+  phrases: readonly Phrase[];
+}
+
+/** An offer completes the line that is being typed, so several can be put together. */
+function LineOffers({ line, phrases }: LineOffersProps): ReactElement {
+  const { edit } = useEditor();
+  // The key is painted first, and the offers follow.
+  const typed = useDeferredValue(line);
+  const offers = phraseOffers(
+    phrases,
+    typed,
+    ({ text }) =>
+      edit(({ workText, ...record }) => ({
+        ...record,
+        workText: workText.slice(0, lastLineStart(workText)) + text,
+      })),
+    ({ text }) => text.slice(0, LIMITS.nameLength).replace(/\s*\n\s*/g, ' · '),
+  );
+  return <Offers offers={offers} />;
+}
+
 export function WorkTextField(): ReactElement {
   const { t } = useTranslation();
   const { workText } = useRecord();
   const { edit } = useEditor();
   const { descriptions } = useHabits();
-  const set = (text: string): Promise<boolean> => edit((record) => ({ ...record, workText: text }));
-
-  // An offer completes the line that is being typed, so several can be put together.
-  const lineStart = workText.lastIndexOf('\n') + 1;
-  const offers = phraseOffers(
-    descriptions,
-    workText.slice(lineStart, lineStart + LIMITS.nameLength),
-    ({ text }) => set(workText.slice(0, lineStart) + text),
-    ({ text }) => text.slice(0, LIMITS.nameLength).replace(/\s*\n\s*/g, ' · '),
-  );
+  const line = workText.slice(lastLineStart(workText)).slice(0, LIMITS.nameLength);
 
   return (
     <Field
@@ -31,9 +48,9 @@ export function WorkTextField(): ReactElement {
       label={t('field.workText')}
       limit={LIMITS.workTextLength}
       value={workText}
-      onChangeText={(text) => void set(text)}
+      onChangeText={(text) => void edit((record) => ({ ...record, workText: text }))}
       showOffers={workText === ''}
-      offers={<Offers offers={offers} />}
+      offers={<LineOffers line={line} phrases={descriptions} />}
     />
   );
 }

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Offers } from '@/components/molecules/PillRow';
+import { byId } from '@/domain/directory';
+import { withPurpose } from '@/domain/record/routes';
+import { fold, isBlank } from '@/domain/text';
+
+import { AfterPaint } from '../../components/AfterPaint';
+import { phraseOffers, stockPhrases } from '../../components/phraseOffers';
+import { RowText, type RowPlace } from '../../components/RowFields';
+import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useHabits } from '../../hooks/useMemory';
+
+function PurposeOffers({
+  rowId,
+  onTake,
+}: {
+  rowId: string;
+  onTake: (purpose: string) => unknown;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { segments } = useRecord();
+  const { purposes } = useHabits();
+  const own = segments
+    .filter(({ id, purpose }) => id !== rowId && !isBlank(purpose))
+    .map(({ purpose }) => ({ text: purpose.trim(), key: fold(purpose) }));
+  const offers = phraseOffers(
+    [...own, ...purposes, ...stockPhrases(t('trip.commonPurposes'))],
+    byId(segments, rowId)?.purpose ?? '',
+    ({ text }) => onTake(text),
+  );
+  return <Offers offers={offers} />;
+}
+
+interface PurposeFieldProps {
+  place: RowPlace;
+  purpose: string;
+  isBusiness: boolean;
+  readOnly: boolean;
+}
+
+export function PurposeField({
+  place,
+  purpose,
+  isBusiness,
+  readOnly,
+}: PurposeFieldProps): ReactElement {
+  const { edit } = useEditor();
+  const { rowId } = place;
+  const set = (text: string): Promise<boolean> => edit((draft) => withPurpose(draft, rowId, text));
+  return (
+    <RowText
+      place={place}
+      field="purpose"
+      value={purpose}
+      readOnly={readOnly}
+      onChangeText={(text) => void set(text)}
+      showOffers={purpose === '' && isBusiness}
+      offers={
+        <AfterPaint>
+          <PurposeOffers rowId={rowId} onTake={set} />
+        </AfterPaint>
+      }
+    />
+  );
+}
