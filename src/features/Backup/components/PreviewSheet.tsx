@@ -43,9 +43,9 @@ function CountTable({ counts, currentCounts }: StagedRestore): ReactElement {
                 ? t('backup.compared', { name, now, backup })
                 : t('backup.counted', { name, backup })
             }
-            className="flex-row items-center border-t border-hairline py-2"
+            className="flex-row flex-wrap items-center justify-end border-t border-hairline py-2"
           >
-            <Txt className="flex-1">{name}</Txt>
+            <Txt className="grow">{name}</Txt>
             {!!now && (
               <Txt variant="figure" color="muted" className={COLUMN}>
                 {now}

@@ -7,10 +7,16 @@ import { GlyphDisc, type GlyphName } from '@/components/atoms/Glyph';
 import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
+import { useTextScale } from '@/platform/textScale';
 
 import { CreateButton } from '../components/CreateButton';
 import { RestoreButton } from '../components/RestoreButton';
 import { useLastBackupText } from '../hooks/useLastBackupText';
+
+/** What a title's longest word needs at the usual text size. */
+const TITLE_WIDTH = 140;
+/** Beyond this, a button's longest word needs some of the card's padding. */
+const LARGEST_SCALE_FOR_PADDING = 1.5;
 
 interface TaskCardProps extends PropsWithChildren {
   icon: GlyphName;
@@ -20,11 +26,13 @@ interface TaskCardProps extends PropsWithChildren {
 }
 
 function TaskCard({ icon, title, status, help, children }: TaskCardProps): ReactElement {
+  const scale = useTextScale();
   return (
     <Card className="mt-1 gap-3 p-4">
-      <View className="flex-row items-center gap-3">
+      {/* At a large text size, the title moves beneath the icon. */}
+      <View className="flex-row flex-wrap items-center gap-3">
         <GlyphDisc name={icon} />
-        <View className="flex-1">
+        <View className="max-w-full grow" style={{ flexBasis: TITLE_WIDTH * scale }}>
           <Txt role="heading" variant="strong">
             {title}
           </Txt>
@@ -32,7 +40,7 @@ function TaskCard({ icon, title, status, help, children }: TaskCardProps): React
         </View>
       </View>
       <Txt variant="detail">{help}</Txt>
-      {children}
+      <View className={scale > LARGEST_SCALE_FOR_PADDING ? '-mx-2' : ''}>{children}</View>
     </Card>
   );
 }

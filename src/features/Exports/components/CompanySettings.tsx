@@ -60,7 +60,7 @@ export function CompanySettings(): ReactElement {
           hint={t(logo ? 'exports.company.logoChange' : 'exports.company.logoHint')}
           trailing={
             logo && (
-              <View className="h-10 w-20">
+              <View className="h-10 w-16">
                 <SealedImage image={logo} size="full" label={t('exports.company.logo')} />
               </View>
             )

@@ -64,12 +64,13 @@ export function Paywall({ onUnlocked, onClose }: PaywallProps): ReactElement {
           )}
           <PillButton
             kind="plain"
+            className="grow"
             label={t('pro.restore')}
             disabled={isWaiting}
             onPress={() => ask(restorePro)}
           />
           <PillButton
-            className="grow"
+            className="grow-[3]"
             label={t('pro.buy')}
             disabled={isWaiting}
             onPress={() => ask(buyPro)}

@@ -19,6 +19,8 @@ export function LockScreen({ onUnlock }: { onUnlock?: () => Promise<void> }): Re
   return (
     <View
       testID="lock-screen"
+      role="dialog"
+      aria-label={t('lock.title')}
       aria-modal
       className="absolute inset-0 items-center justify-center gap-2 bg-night p-8"
     >

@@ -40,7 +40,7 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactEleme
             title={t(`launch.${obstacle}.title`)}
             help={t(`launch.${obstacle}.help`)}
           />
-          <View className="gap-2 px-4">
+          <View className="gap-2">
             {isKeyMissing && <RestoreButton />}
             <PillButton
               kind={isKeyMissing ? 'outline' : 'main'}

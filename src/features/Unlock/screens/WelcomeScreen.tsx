@@ -34,10 +34,15 @@ export function WelcomeScreen(): ReactElement {
     <Page>
       <ScrollView contentContainerClassName="grow">
         <View
-          className="grow items-center justify-center bg-sky px-6 pb-14"
+          className="grow items-center justify-center bg-sky px-6 pb-12"
           style={{ paddingTop: top }}
         >
-          <Image aria-hidden source={mark} style={{ width: 168, height: 168 }} />
+          {/* Less its empty rim, so that Restore shows on a small phone beneath the app lock. */}
+          <Image
+            aria-hidden
+            source={mark}
+            style={{ width: 168, height: 168, marginVertical: -28 }}
+          />
           <Txt role="heading" variant="title" color="on-sky" className="text-center">
             {t('launch.appName')}
           </Txt>

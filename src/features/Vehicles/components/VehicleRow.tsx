@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { ListRow } from '@/components/molecules/ListRow';
+import type { Vehicle } from '@/domain/directory';
+import { joined } from '@/domain/text';
+import { useTextScale } from '@/platform/textScale';
+
+/** Beyond this, a badge leaves no room for whole words, so its text joins the hint. */
+const LARGEST_SCALE_FOR_BADGE = 1.3;
+
+interface VehicleRowProps {
+  vehicle: Vehicle;
+  isDefault: boolean;
+  onPress: () => void;
+}
+
+export function VehicleRow({ vehicle, isDefault, onPress }: VehicleRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, plate, unit, mode, archived } = vehicle;
+  const status = archived ? t('common.badge.archived') : isDefault && t('vehicles.defaultBadge');
+  const badgeFits = useTextScale() <= LARGEST_SCALE_FOR_BADGE;
+  return (
+    <ListRow
+      icon="van-utility"
+      title={name}
+      hint={joined(
+        !badgeFits && status,
+        plate,
+        t(`common.unit.${unit}`),
+        mode === 'strict' && t('vehicles.strict'),
+      )}
+      trailing={
+        status && badgeFits ? (
+          <Badge tone={archived ? 'neutral' : 'info'} label={status} />
+        ) : undefined
+      }
+      onPress={onPress}
+    />
+  );
+}
