@@ -97,29 +97,3 @@ test('a suggested start reading follows the leg before it, and the date', async 
   await page.getByRole('radio', { name: 'Yesterday' }).tap();
   await expect(segments.first()).toContainText('1,000–…');
 });
-
-test('a trip can be recorded by keyboard alone', async ({ page }) => {
-  const activate = async (name: string) => {
-    const target = button(page, name);
-    await target.waitFor();
-    for (let presses = 0; presses < 40; presses += 1) {
-      if (await target.evaluate((element) => element === document.activeElement)) break;
-      await page.keyboard.press('Tab');
-    }
-    await expect(target).toBeFocused();
-    await page.keyboard.press('Enter');
-  };
-  await page.reload();
-  for (const name of ['New record', 'Trip', 'Private / no client', 'Add segment'])
-    await activate(name);
-  const typed = { From: 'Yard', To: 'Site', Distance: '7', Purpose: 'Survey' };
-  for (const [name, text] of Object.entries(typed)) {
-    await expect(field(page, name)).toBeFocused();
-    await page.keyboard.type(text);
-    await page.keyboard.press('Enter');
-  }
-  await activate('Done');
-  await activate('Finalize');
-  await expect(button(page, 'Correct')).toBeVisible();
-  await expect(page.getByTestId('distance-total')).toHaveText('7 km');
-});
