@@ -1,6 +1,14 @@
 import { expect, test } from './support/fixtures';
-import { accessFaults, clippedTexts, setTextScale } from './support/inspection';
-import { startTour, tourEditor, tourFirstSteps, tourHome, TYPED } from './support/tour';
+import { accessFaults, clippedTexts, setTextScale, standStill } from './support/inspection';
+import { startTour, TYPED } from './support/tour';
+import {
+  tourDraft,
+  tourFinalRecord,
+  tourFirstSteps,
+  tourHome,
+  tourProof,
+} from './support/tourRecords';
+import { tourBackup, tourObstacles, tourRestore } from './support/tourRecovery';
 import { tourExports, tourLogbook, tourSettings } from './support/tourTools';
 
 const PHONE = { width: 360, height: 640 };
@@ -19,13 +27,12 @@ for (const view of VIEWS) {
     test.use({ viewport: view.viewport, locale: view.language === 'de' ? 'de-DE' : 'en-IE' });
 
     test('every screen is whole and accessible', async ({ page }) => {
-      test.slow();
+      test.setTimeout(600_000);
       const faults: string[] = [];
       let count = 0;
       await setTextScale(page, view.textScale);
       const tour = startTour(page, view.language, async (screen) => {
-        // Labels rise and lists measure themselves within a few frames.
-        await page.waitForTimeout(250);
+        await standStill(page);
         const found = [
           ...(await clippedTexts(page)).filter(isOurWording).map((text) => `clipped: ${text}`),
           ...('axe' in view ? await accessFaults(page) : []),
@@ -36,11 +43,16 @@ for (const view of VIEWS) {
       });
 
       await tourFirstSteps(tour);
-      await tourEditor(tour);
+      await tourDraft(tour);
+      await tourProof(tour);
+      await tourFinalRecord(tour);
       await tourLogbook(tour);
       await tourExports(tour);
       await tourHome(tour);
       await tourSettings(tour);
+      await tourBackup(tour);
+      await tourRestore(tour);
+      await tourObstacles(tour);
       expect(faults).toEqual([]);
     });
   });

@@ -48,3 +48,18 @@ export async function setTextScale(page: Page, scale: number) {
   await devTools.send('Page.enable');
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
 }
+
+/** Waits until labels have risen, lists have measured themselves and no control looks pressed. */
+export function standStill(page: Page) {
+  return page.evaluate(async () => {
+    const [calmFrames, mostFrames] = [6, 120];
+    let calm = 0;
+    const watcher = new MutationObserver(() => (calm = 0));
+    watcher.observe(document.body, { subtree: true, childList: true, attributes: true });
+    for (let frame = 0; frame < mostFrames; frame += 1, calm += 1) {
+      if (calm >= calmFrames && !document.querySelector(':active')) break;
+      await new Promise(requestAnimationFrame);
+    }
+    watcher.disconnect();
+  });
+}

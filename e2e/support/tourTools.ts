@@ -1,17 +1,16 @@
-import { secret, submit } from './backupSteps';
+/** The tour's way through the logbook, the exports and the settings. */
+import { chooseFile, submit } from './backupSteps';
+import { sampleImage } from './sampleImages';
 import { button } from './steps';
 import { TYPED, type Tour } from './tour';
 
-/** A row's name goes on with its hint. */
-const tapRow = ({ page }: Tour, title: string) =>
-  page.getByRole('button', { name: title }).first().tap();
-
-export async function tourLogbook(tour: Tour) {
-  const { page, words, tap, fill, look } = tour;
+export async function tourLogbook({ page, words, tap, tapRow, fill, look }: Tour) {
   const { logbook, vehicles, pro, common, home, trip, editor, field: label } = words;
   await tap(logbook.title);
   await look('logbook-empty');
-  await tap(vehicles.add);
+  await tap(vehicles.title);
+  await look('vehicles-empty');
+  await tap(common.back, vehicles.add);
   await fill({ [vehicles.name]: 'Van', [label.plate]: 'B-AB 123', [label.odoStart]: '45210' });
   const strict = page.getByRole('switch', { name: vehicles.strict });
   await strict.tap();
@@ -19,7 +18,9 @@ export async function tourLogbook(tour: Tour) {
   await tap(pro.buy);
   await strict.and(page.locator('[aria-checked=true]')).waitFor();
   await look('vehicle-form');
-  await tap(common.save, common.back, home.newRecord, common.type.trip, trip.add);
+  await tap(common.save);
+  await look('month-empty');
+  await tap(common.back, home.newRecord, common.type.trip, trip.add);
   await fill({
     [label.from]: TYPED.place,
     [label.to]: TYPED.address,
@@ -27,20 +28,35 @@ export async function tourLogbook(tour: Tour) {
     [label.odoEnd]: '45323',
     [label.purpose]: TYPED.project,
   });
-  await tap(common.done, editor.finalize);
+  await tap(common.done, common.back, logbook.title);
+  await look('logbook-gap');
+  await tap(logbook.lock.action);
+  await look('open-drafts');
+  await tapRow(TYPED.place);
+  await tap(editor.finalize);
   await button(page, logbook.gap.explain).or(page.getByText(logbook.gap.explain)).first().waitFor();
   await look('gap');
-  await tapRow(tour, logbook.gap.explain);
+  await tapRow(logbook.gap.explain);
   await fill({ [editor.reason]: 'Garage' });
+  await look('gap-reason');
   await submit(page, common.save);
   await button(page, editor.correct).waitFor();
-  await tap(common.back, logbook.title);
+  await tap(common.delete);
+  await look('void');
+  await tap(common.cancel, common.back);
   await look('logbook');
   await tap(logbook.lock.action);
   await look('lock-question');
-  await tap(common.cancel, vehicles.title);
+  await tap(common.confirm);
+  await look('logbook-locked');
+  // The month's name is the only button that ends in a year.
+  await page.getByRole('button', { name: /^\S+ \d{4}$/ }).tap();
+  await look('months');
+  await tap(common.done, vehicles.title);
   await look('vehicles');
-  await tap(common.back, common.back);
+  await tapRow('B-AB 123');
+  await look('vehicle-in-use');
+  await tap(common.cancel, common.back, common.back);
 }
 
 export async function tourExports({ page, words, tap, look }: Tour) {
@@ -52,21 +68,31 @@ export async function tourExports({ page, words, tap, look }: Tour) {
   await tap(common.confirm);
   await button(page, exports.print).waitFor();
   await look('export-preview');
+  await tap(common.done, exports.title, exports.kind.report, 'CSV');
+  await look('exports-single');
+  await tap(exports.run);
+  await button(page, exports.download).waitFor();
+  await look('export-file');
   await tap(common.done);
 }
 
-export async function tourSettings(tour: Tour) {
-  const { page, words, tap, look } = tour;
-  const { settings, backup, common } = words;
+export async function tourSettings({ page, words, tap, fill, look }: Tour) {
+  const { settings, exports, common } = words;
   await tap(settings.title);
   await look('settings');
-  await tapRow(tour, settings.currency);
+  await tap(settings.currency);
   await look('currency');
-  await tap(common.done);
-  await tapRow(tour, backup.title);
-  await look('backup');
-  await tap(backup.create);
-  await secret(page, backup.password).fill('short');
-  await submit(page, backup.create);
-  await look('backup-password');
+  await tap(common.done, settings.defaultVat);
+  await look('default-vat');
+  await tap(common.cancel, settings.homeBase);
+  await look('home-base');
+  await tap(common.cancel, exports.company.name);
+  await fill({ [exports.company.name]: 'Sample Electrics' });
+  await look('company');
+  await tap(common.save);
+  await chooseFile(page, exports.company.logo, await sampleImage(page, 'logo.png', 200, 80));
+  await button(page, exports.company.removeLogo).scrollIntoViewIfNeeded();
+  await look('settings-logo');
+  await page.getByText(settings.disclaimer).scrollIntoViewIfNeeded();
+  await look('settings-end');
 }
