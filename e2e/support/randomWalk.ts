@@ -1,37 +1,14 @@
 /** A user who taps and types at random, and now and then must find the way back to Home. */
 import { expect, type Page } from '@playwright/test';
 
-import * as texts from '../../src/i18n/texts';
 import { randomFor, type Random } from '../../test/random';
 import { sampleImage } from './sampleImages';
 import { drawSignature } from './steps';
-
-type Language = 'en' | 'de';
-/** The walk may change the language. */
-const inBoth = (text: (language: Language) => string) => [text('en'), text('de')];
-
-const HOME = inBoth((language) => texts.home[language].newRecord);
-const FINAL = inBoth((language) => texts.common[language].badge.final);
-const CORRECT = inBoth((language) => texts.editor[language].correct);
-const WAYS_OUT = (['confirm', 'back'] as const).map((key) =>
-  inBoth((language) => texts.common[language][key]),
-);
-/** The disk has room, so any of these stands for a fault in the app. */
-const BAD_SIGNS = [
-  ...inBoth((language) => texts.launch[language].crashTitle),
-  ...inBoth((language) => texts.refusal[language].storage),
-  ...inBoth((language) => texts.refusal[language].notFound),
-  ...inBoth((language) => texts.common[language].loadFailed),
-  ...inBoth((language) => texts.editor[language].unsaved),
-  ...['NaN', 'undefined', '[object', 'Invalid Date', 'Infinity', '{{'],
-];
-const MISSING_TEXT = new RegExp(`\\b(${Object.keys(texts).join('|')})\\.[a-z]\\w+`);
+import { BAD_SIGNS, FORM_EXITS, HEADER_TAB, HOME, MISSING_TEXT, WAYS_OUT } from './walkWords';
 
 const NUMBERS = ['8', '12', '1230', '17:00', '12,5', '45210', '0', '-3', '7:', '1.234,56', '24:00'];
 const WORDS = ['Yard', 'Müller', 'Łódź 🚐', '=1+1', `<b>&"'%_\\`, '  ', 'Long name '.repeat(20)];
 const ODDITIES = ['', '9'.repeat(30), '1e3', 'x'.repeat(201), '\u202Eabc', '__proto__'];
-
-const STEPS_BETWEEN_RETURNS = 30;
 
 /** The controls that are not covered or disabled. It leaves them in `window.controls`. */
 function findControls() {
@@ -72,33 +49,41 @@ export class RandomWalk {
     this.random = randomFor(seed);
   }
 
-  async walk(steps: number) {
+  /** Opens the app. Most files that the walk is asked for will be photos. */
+  async begin() {
+    await this.page.goto('/');
     const photo = await sampleImage(this.page, 'photo.jpg', 80, 60);
     const noPhoto = { ...photo, buffer: Buffer.from('no image') };
     this.page.on('filechooser', (chooser) =>
       chooser.setFiles(this.trail.length % 4 ? photo : noPhoto).catch(() => undefined),
     );
-    for (let step = 1; step <= steps; step += 1) {
-      if (step % (2 * STEPS_BETWEEN_RETURNS) === 1) await this.beginCorrection();
-      await this.step();
-      await this.settle();
-      if (step % STEPS_BETWEEN_RETURNS === 0 || step === steps) await this.returnHome();
-    }
+    await this.returnHome();
   }
 
-  /** Chance alone seldom leads into a correction, so every second outing starts in one. */
-  private async beginCorrection() {
-    for (const names of [FINAL, CORRECT]) {
+  /** Goes anywhere, and then back to Home. */
+  async roam(steps: number) {
+    for (let step = 0; step < steps; step += 1) {
+      if (this.random.chance(0.01)) {
+        this.trail.push('restart');
+        await this.page.reload();
+      } else await this.step([]);
       await this.settle();
-      const controls = await this.controls();
-      const index = controls.findIndex(({ name }) => names.some((end) => name.endsWith(end)));
-      if (index < 0) return;
-      this.trail.push(`tap 1 × ${controls[index].name}`);
-      // A new action bar takes no taps at first.
-      await this.page.waitForTimeout(400);
-      await this.tap(index);
     }
+    await this.returnHome();
+  }
+
+  /** Stays in the open record's form, and ends with its sheets closed. */
+  async wanderInForm(steps: number) {
+    for (let step = 0; step < steps; step += 1) {
+      await this.step(FORM_EXITS);
+      await this.settle();
+    }
+    await this.leaveFor([...HEADER_TAB, ...HOME]);
+  }
+
+  async returnHome() {
     await this.settle();
+    await this.leaveFor(HOME);
   }
 
   private async controls() {
@@ -113,12 +98,8 @@ export class RandomWalk {
     for (let tap = 0; tap < times; tap += 1) await this.page.touchscreen.tap(x, y);
   }
 
-  private async step() {
+  private async step(avoided: string[]) {
     const { page, random, trail, visits } = this;
-    if (random.chance(0.01)) {
-      trail.push('restart');
-      return void (await page.reload());
-    }
     if (random.chance(0.02)) {
       trail.push('Escape');
       return page.keyboard.press('Escape');
@@ -130,8 +111,12 @@ export class RandomWalk {
 
     // Of a few controls the least used, which leads the walk into the corners.
     const controls = await this.controls();
+    const open = controls.flatMap(({ name, isInDialog }, index) =>
+      isInDialog || !avoided.includes(name) ? index : [],
+    );
+    if (open.length === 0) return;
     const kind = (index: number) => controls[index].name.replace(/\d+/g, '').slice(0, 24);
-    const [index] = Array.from({ length: 3 }, () => random.between(0, controls.length - 1)).sort(
+    const [index] = Array.from({ length: 3 }, () => open[random.between(0, open.length - 1)]).sort(
       (a, b) => (visits.get(kind(a)) ?? 0) - (visits.get(kind(b)) ?? 0),
     );
     visits.set(kind(index), (visits.get(kind(index)) ?? 0) + 1);
@@ -160,11 +145,12 @@ export class RandomWalk {
     expect(text).not.toMatch(MISSING_TEXT);
   }
 
-  private async returnHome() {
+  /** Closes sheets and goes back until one of these controls shows. */
+  private async leaveFor(landmarks: string[]) {
     await expect(async () => {
       const controls = await this.controls();
       const isInDialog = controls.some((control) => control.isInDialog);
-      if (!isInDialog && controls.some(({ name }) => HOME.includes(name))) return;
+      if (!isInDialog && controls.some(({ name }) => landmarks.includes(name))) return;
       const wayOut = WAYS_OUT.map((names) =>
         controls.findIndex(({ name }) => names.includes(name)),
       ).find((index) => index >= 0);
