@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { accessFaults, clippedTexts, setTextScale, standStill } from './support/inspection';
+import {
+  accessFaults,
+  clippedTexts,
+  hidePressedLook,
+  setTextScale,
+  standStill,
+} from './support/inspection';
 import { startTour, TYPED } from './support/tour';
 import {
   tourDraft,
@@ -31,6 +37,7 @@ for (const view of VIEWS) {
       const faults: string[] = [];
       let count = 0;
       await setTextScale(page, view.textScale);
+      await hidePressedLook(page);
       const tour = startTour(page, view.language, async (screen) => {
         await standStill(page);
         const found = [

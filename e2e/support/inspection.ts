@@ -49,17 +49,24 @@ export async function setTextScale(page: Page, scale: number) {
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
 }
 
-/** Waits until labels have risen, lists have measured themselves and no control looks pressed. */
+/** A control stays dimmed for a moment after a tap, which axe would take for weak contrast. */
+export async function hidePressedLook(page: Page) {
+  await page.addInitScript(() => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync('[class*="active:opacity"]:active { opacity: 1 !important }');
+    document.adoptedStyleSheets = [sheet];
+  });
+}
+
+/** Waits until labels have risen and lists have measured themselves, which takes a few frames. */
 export function standStill(page: Page) {
   return page.evaluate(async () => {
     const [calmFrames, mostFrames] = [6, 120];
     let calm = 0;
     const watcher = new MutationObserver(() => (calm = 0));
     watcher.observe(document.body, { subtree: true, childList: true, attributes: true });
-    for (let frame = 0; frame < mostFrames; frame += 1, calm += 1) {
-      if (calm >= calmFrames && !document.querySelector(':active')) break;
+    for (let frame = 0; calm < calmFrames && frame < mostFrames; frame += 1, calm += 1)
       await new Promise(requestAnimationFrame);
-    }
     watcher.disconnect();
   });
 }
