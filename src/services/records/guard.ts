@@ -12,6 +12,7 @@ import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 
 import type { Workspace } from '../workspace';
+import { noteChange } from './changedDays';
 import { writeDifference } from './write';
 
 /** A change to one record. `before` is null for a new record, and `after` for a deleted one. */
@@ -101,6 +102,7 @@ export async function commitRecord(sql: Sql, write: RecordWrite, now: number): P
   const { id } = write.intent === 'delete' ? write.before : write.after;
   await assertStatusAllows(sql, id, write);
   await assertLocksAllow(sql, write.before, write.after);
+  noteChange(sql, [write.before, write.after]);
   if (write.intent === 'delete') {
     if ((await readRemoval(sql, write.before)) === 'void') throw new Refusal('mustVoid');
     await sql.delete(records).where(eq(records.id, id));

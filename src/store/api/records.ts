@@ -1,32 +1,52 @@
 import type { Day } from '@/domain/days';
 import type { DistanceSum } from '@/domain/distance';
-import type { RecordFilter, RecordPage, Spending, Tally } from '@/domain/listing';
+import type { RecordFilter, Spending, Tally } from '@/domain/listing';
 import type { Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';
 import { isCorrected, loadHistory } from '@/services/records/history';
 import {
   countDrafts,
   hasRecords,
-  listRecords,
   markDays,
   tallyMatches,
   type DayMarks,
   type ListQuery,
 } from '@/services/records/lists';
 import { sumOtherDriving } from '@/services/records/otherDriving';
+import { loadPage, refreshPage, type LoadedPage } from '@/services/records/pages';
 import { loadTimedRecord } from '@/services/records/read';
 import { sumSpending } from '@/services/records/spending';
 
+import type { AppState } from '../createStore';
 import { serviceApi } from './base';
+
+/**
+ * RTK Query asks for every loaded page again after any change. The last one is read anew, so that it
+ * stays full, and so is a search, which also depends on the clients' and projects' names.
+ */
+function reusablePage(
+  state: AppState,
+  query: ListQuery,
+  before: Day | null,
+): LoadedPage | undefined {
+  const { data } = recordsApi.endpoints.records.select(query)(state);
+  if (!data || query.search) return undefined;
+  return data.pages.slice(0, -1)[data.pageParams.indexOf(before)];
+}
 
 export const recordsApi = serviceApi.injectEndpoints({
   endpoints: (build) => ({
-    records: build.infiniteQuery<RecordPage, ListQuery, Day | null>({
+    records: build.infiniteQuery<LoadedPage, ListQuery, Day | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.before },
-      query:
-        ({ queryArg, pageParam }) =>
-        (workspace, signal) =>
-          listRecords(workspace, queryArg, pageParam, () => signal.aborted),
+      async queryFn({ queryArg, pageParam }, { getState }, _options, callService) {
+        const page = reusablePage(getState() as AppState, queryArg, pageParam);
+        const result = await callService((workspace, signal) =>
+          page
+            ? refreshPage(workspace, queryArg.filter, pageParam, page)
+            : loadPage(workspace, queryArg, pageParam, () => signal.aborted),
+        );
+        return result.error ? { error: result.error } : { data: result.data as LoadedPage };
+      },
       providesTags: ['Records', 'Directory'],
     }),
     tally: build.query<Tally, ListQuery>({
