@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/atoms/TapShield';
 import { CrashGuard } from '@/components/molecules/CrashGuard';
 import { LayerHost } from '@/components/molecules/Layer';
 import { NoticeOutlet } from '@/components/molecules/NoticeOutlet';
@@ -28,26 +29,28 @@ export default function App(): ReactElement {
       <SafeAreaProvider>
         <PaperLook reduceMotion={reduceMotion}>
           <StatusBar style="dark" />
-          <View className="flex-1 items-center bg-neutral-soft">
-            <View className="w-full max-w-column flex-1 overflow-hidden bg-page">
-              <FeedbackProvider>
-                <AppLock>
-                  <LayerHost>
-                    <CrashGuard>
-                      <UnlockGate>
-                        {/* This one keeps the store, and with it any changes that are not yet saved. */}
-                        <CrashGuard>
-                          <ScreenStack />
-                        </CrashGuard>
-                      </UnlockGate>
-                    </CrashGuard>
-                    <QuestionOutlet />
-                  </LayerHost>
-                  <NoticeOutlet />
-                </AppLock>
-              </FeedbackProvider>
+          <TapShield>
+            <View className="flex-1 items-center bg-neutral-soft">
+              <View className="w-full max-w-column flex-1 overflow-hidden bg-page">
+                <FeedbackProvider>
+                  <AppLock>
+                    <LayerHost>
+                      <CrashGuard>
+                        <UnlockGate>
+                          {/* This one keeps the store, and with it any changes that are not yet saved. */}
+                          <CrashGuard>
+                            <ScreenStack />
+                          </CrashGuard>
+                        </UnlockGate>
+                      </CrashGuard>
+                      <QuestionOutlet />
+                    </LayerHost>
+                    <NoticeOutlet />
+                  </AppLock>
+                </FeedbackProvider>
+              </View>
             </View>
-          </View>
+          </TapShield>
         </PaperLook>
       </SafeAreaProvider>
     </GestureHandlerRootView>

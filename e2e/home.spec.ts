@@ -95,6 +95,11 @@ test("the last VAT rate is kept, and a client's page adds the expenses up", asyn
   await page.getByRole('button', { name: /Müller/ }).tap();
   await expect(page.getByTestId('tally-expenses')).toContainText('€30.00');
   await expect(page.getByText('3 records')).toBeVisible();
+  await page.getByRole('radio', { name: 'Last month' }).tap();
+  await expect(page.getByText('No records in that month')).toBeVisible();
+  await expect(page.getByTestId('tally-expenses')).toBeHidden();
+  await page.getByRole('radio', { name: 'This month' }).tap();
+  await expect(page.getByTestId('tally-expenses')).toContainText('€30.00');
   await expect(rows(page).filter({ visible: true }).first()).toHaveText(
     /^10Jun\W*Work report08:00/,
   );
@@ -153,6 +158,29 @@ test('a double tap acts once, though another control appears under the finger', 
   await expect(page.getByText(/Overlaps Müller/)).toBeVisible();
   await button(page, 'Back').tap();
   await expect(button(page, '3 drafts to finish')).toBeVisible();
+});
+
+test('a double tap on Done or a bin reaches nothing beneath it', async ({ page }) => {
+  await button(page, 'Repeat').first().tap();
+  await addTimeEntry(page, '13', '14');
+  await button(page, 'Remove').first().scrollIntoViewIfNeeded();
+  await tapTwice(page, 'Remove');
+  await expect(page.getByTestId('net-hours')).toHaveText('1.00 h');
+
+  await tab(page, 'Expenses').tap();
+  await button(page, 'Add expense').tap();
+  await button(page, 'Parking').tap();
+  await field(page, 'Amount').fill('3');
+  await tapTwice(page, 'Done');
+  await expect(page.getByText('Draft · saved')).toBeVisible();
+});
+
+test('the calendar opens on the filtered month', async ({ page }) => {
+  await button(page, 'Filter').tap();
+  await page.getByText('Last month', { exact: true }).tap();
+  await button(page, 'Done').tap();
+  await button(page, 'Calendar').tap();
+  await expect(page.getByRole('button', { name: / 8 May$/ })).toBeVisible();
 });
 
 test('the drafts filter ends with the last draft', async ({ page }) => {

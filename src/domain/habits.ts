@@ -1,8 +1,10 @@
-import { returnRoute, routeOf, samePlace, type Route } from './record/routes';
-import { withoutEmptyRows } from './record/rows';
+import { byId } from './directory';
+import { returnRoute, samePlace, type Route } from './record/routes';
+import { patchRow } from './record/rows';
 import { shiftsOf, type Shift } from './record/time';
 import type { JobRecord, Reference, TimeEntry } from './record/types';
-import { fold, tidyLine, uniqueBy } from './text';
+import { fold, isBlank, tidyLine, uniqueBy } from './text';
+import { standingIn, usualHours, usualVisits, type Standing, type UsualDay } from './usualDay';
 
 /** Something the user typed before, with its folded form for matching. */
 export interface Phrase {
@@ -39,8 +41,11 @@ export interface Habits {
 
 /** What a job for one client usually looks like. */
 export interface ClientHabits {
-  routes: Route[];
-  shifts: Shift[];
+  visits: UsualDay[];
+  hours: Shift[];
+  lastShifts: Shift[];
+  standing: Standing;
+  descriptions: Phrase[];
   signerName: string;
   references: Record<Reference, string[]>;
 }
@@ -50,36 +55,50 @@ export interface NearbyEntry extends Pick<TimeEntry, 'start' | 'end'> {
   clientId: string | null;
 }
 
-/** From a client's recent records, newest first: the commonest way there and the last hours. */
+/** From a client's recent records, newest first. */
 export function clientHabitsFrom(
   recent: readonly JobRecord[],
   projectId: string | null,
 ): Omit<ClientHabits, 'signerName'> {
   const onProject = recent.filter((record) => record.projectId === projectId);
-  // Another project may be another site, so this project's own drives come first.
-  const driven =
-    [onProject, recent]
-      .map((records) => records.map((record) => withoutEmptyRows(record).segments.map(routeOf)))
-      .map((days) =>
-        days.filter((routes) => routes.length > 0 && routes.every(({ distance }) => distance)),
-      )
-      .find((days) => days.length > 0) ?? [];
-  const ways = driven.map((routes) =>
-    fold(routes.map(({ from, to }) => `${from}>${to}`).join('|')),
-  );
-  const uses = ways.map((way) => ways.filter((other) => other === way).length);
+  // Another project may be another site with other hours, so this project's own days come first.
+  const [ownVisits, ownHours] = [usualVisits(onProject), usualHours(onProject)];
+  const isChosen = projectId !== null;
   const references = (name: Reference): string[] =>
     uniqueBy(onProject.map((record) => tidyLine(record[name])).filter(Boolean), fold);
 
   return {
-    routes: driven[uses.indexOf(Math.max(...uses))] ?? [],
-    shifts: recent.map(shiftsOf).find((shifts) => shifts.length > 0) ?? [],
+    visits: isChosen && ownVisits.length > 0 ? ownVisits : usualVisits(recent),
+    hours: isChosen && ownHours.length > 0 ? ownHours : usualHours(recent),
+    standing: standingIn(isChosen ? onProject : recent),
+    descriptions: [...onProject, ...recent]
+      .map(({ workText }) => ({ text: workText.trim(), key: fold(workText) }))
+      .filter(({ key }) => key !== ''),
+    lastShifts: recent.map(shiftsOf).find((shifts) => shifts.length > 0) ?? [],
     references: {
       quoteRef: references('quoteRef'),
       orderRef: references('orderRef'),
       claimRef: references('claimRef'),
     },
   };
+}
+
+/** Gives a new expense the rate that its category last had. One with an amount keeps its own. */
+export function withUsualRate(
+  record: JobRecord,
+  id: string,
+  known: readonly KnownCategory[],
+): JobRecord {
+  const expense = byId(record.expenses, id);
+  if (!expense || expense.amount !== null || isBlank(expense.category)) return record;
+  const key = fold(expense.category);
+  const sibling = [...record.expenses]
+    .reverse()
+    .find((row) => row.id !== id && fold(row.category) === key);
+  const { vatRate } = sibling ?? known.find((category) => category.key === key) ?? expense;
+  return vatRate === null || vatRate === expense.vatRate
+    ? record
+    : patchRow(record, 'expenses', id, { vatRate });
 }
 
 /**

@@ -20,7 +20,8 @@ it.each([
   ['mueller', ['Müller', 'Mueller']],
   ['1.5', ['NYM 3x1,5']],
   ['joe', ['Joe']],
+  ['omalley', ['O’Malley']],
 ])('finds for %j the spellings %j', (typed, found) => {
-  const names = ['Müller', 'Mueller', 'NYM 3x1,5', 'Joe', 'John'];
+  const names = ['Müller', 'Mueller', 'NYM 3x1,5', 'Joe', 'John', 'O’Malley'];
   expect(matching(names, typed, fold).sort()).toEqual(found.sort());
 });

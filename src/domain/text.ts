@@ -10,6 +10,8 @@ const WITHOUT_DECOMPOSITION: Record<string, string> = {
   '’': "'",
 };
 
+const MARKS = /['/-]/g;
+
 /** Text as search and suggestions compare it: without case, accents or stray spaces. */
 export function fold(text: string): string {
   return text
@@ -19,6 +21,12 @@ export function fold(text: string): string {
     .replace(/[ßłøđıæœς’]/g, (letter) => WITHOUT_DECOMPOSITION[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Folded text, and then its words once more without their marks: "r410a" is to find R-410A. */
+export function withUnmarkedWords(folded: string): string {
+  const marked = folded.split(' ').filter((word) => /.['/-]./.test(word));
+  return [folded, ...new Set(marked.map((word) => word.replace(MARKS, '')))].join(' ');
 }
 
 export function foldedWords(text: string): string[] {
@@ -58,9 +66,13 @@ export function matching<Item>(
   const words = foldedWords(typed);
   const start = words.join(' ');
   const spelled = words.map(spellingsOf);
-  const found = items.filter((item) =>
-    spelled.every((spellings) => spellings.some((word) => keyOf(item).includes(word))),
-  );
+  const found = items.filter((item) => {
+    const key = keyOf(item);
+    const keys = [key, key.replace(MARKS, '')];
+    return spelled.every((spellings) =>
+      spellings.some((word) => keys.some((text) => text.includes(word))),
+    );
+  });
   return [
     ...found.filter((item) => keyOf(item).startsWith(start)),
     ...found.filter((item) => !keyOf(item).startsWith(start)),

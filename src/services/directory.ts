@@ -24,7 +24,7 @@ import { textValue, type Change } from '@/domain/record/history';
 import { assertShortEnough } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import { fold, isBlank, tidyLine } from '@/domain/text';
+import { fold, isBlank, tidyLine, withUnmarkedWords } from '@/domain/text';
 
 import { assertModeAllows, hasLocks, SIMPLE_MODE, type StrictMode } from './logbook/strictMode';
 import { matchesFilter } from './records/filters';
@@ -143,7 +143,7 @@ export async function saveClient(
     name,
     address: tidyLine(input.address),
     contactNote: input.contactNote.trim(),
-    searchText: fold(name),
+    searchText: withUnmarkedWords(fold(name)),
   };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(clients).where(eq(clients.id, id));
@@ -161,7 +161,11 @@ export async function saveProject(
 ): Promise<void> {
   assertEditable(clientId);
   const name = checkedName(input.name, input.code);
-  const values = { name, code: tidyLine(input.code), searchText: fold(`${name} ${input.code}`) };
+  const values = {
+    name,
+    code: tidyLine(input.code),
+    searchText: withUnmarkedWords(fold(`${name} ${input.code}`)),
+  };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(projects).where(eq(projects.id, id));
     await noteRename(workspace, sql, { kind: 'project', id }, 'name', [old?.name, name]);

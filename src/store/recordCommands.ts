@@ -15,6 +15,7 @@ import {
   voidRecord,
 } from '@/services/records/commands';
 import { loadRemoval } from '@/services/records/guard';
+import { findNeighbours, type Neighbour } from '@/services/records/neighbours';
 import { repeatRecord } from '@/services/records/repeat';
 
 import { directoryApi } from './api/directory';
@@ -78,6 +79,11 @@ export const checkCorrection =
   (corrected: JobRecord): AppThunk<Promise<Problem[]>> =>
   (_dispatch, _getState, { workspace }) =>
     loadCorrectionProblems(workspace, corrected);
+
+export const checkNeighbours =
+  (uncorrected: JobRecord, corrected: JobRecord): AppThunk<Promise<Neighbour[]>> =>
+  (_dispatch, _getState, { workspace }) =>
+    findNeighbours(workspace, uncorrected, corrected);
 
 export const saveCorrection =
   (corrected: JobRecord, reason: string): AppThunk<Promise<Problem[]>> =>

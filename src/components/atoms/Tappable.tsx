@@ -5,11 +5,14 @@ import { useSinglePress } from './useSinglePress';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => unknown;
+  /** Whether quick taps in a row each count. */
+  repeats?: boolean;
 }
 
 /** The touchable behind every custom control: a button that dims while it is pressed. */
 export function Tappable({
   onPress,
+  repeats,
   className = '',
   disabled,
   ...props
@@ -19,7 +22,7 @@ export function Tappable({
       role="button"
       className={`active:opacity-60 ${disabled ? 'opacity-40' : ''} ${className}`}
       disabled={disabled}
-      onPress={useSinglePress(onPress)}
+      onPress={useSinglePress(onPress, repeats)}
       {...props}
     />
   );

@@ -42,6 +42,7 @@ function MonthHeader(): ReactElement {
     <View>
       <View className="flex-row items-center">
         <GlyphButton
+          repeats
           icon="chevron-left"
           label={t('common.previousMonth')}
           onPress={() => onMonthChange(monthOf(shiftDay(from, -1)))}
@@ -50,6 +51,7 @@ function MonthHeader(): ReactElement {
           {format.day(from, 'month')}
         </Txt>
         <GlyphButton
+          repeats
           icon="chevron-right"
           label={t('common.nextMonth')}
           onPress={() => onMonthChange(monthOf(shiftDay(to, 1)))}

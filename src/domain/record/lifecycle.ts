@@ -3,7 +3,7 @@ import { hasBothReadings } from '../distance';
 import { sameData } from '../equality';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { fold, isBlank, tidyLine } from '../text';
+import { fold, isBlank, tidyLine, withUnmarkedWords } from '../text';
 import { photosOf, withoutEmptyRows } from './rows';
 import { REFERENCES, type JobRecord, type RecordType } from './types';
 
@@ -42,6 +42,17 @@ export function blankRecord({ clientId = null, projectId = null, ...seed }: Reco
 /** A project belongs to one client, so changing the client clears it. */
 export function withClient(record: JobRecord, clientId: string): JobRecord {
   return clientId === record.clientId ? record : { ...record, clientId, projectId: null };
+}
+
+/** Whether a client or project that the record had was taken away. */
+export function leavesJob(before: JobRecord, after: JobRecord): boolean {
+  return (['clientId', 'projectId'] as const).some(
+    (link) => before[link] !== null && before[link] !== after[link],
+  );
+}
+
+export function withoutReferences(record: JobRecord): JobRecord {
+  return { ...record, quoteRef: '', orderRef: '', claimRef: '' };
 }
 
 /** The record as it is stored when final: without empty rows, stray spaces or overruled distances. */
@@ -86,7 +97,7 @@ function typedLines(record: JobRecord): string[] {
 }
 
 export function searchTextOf(record: JobRecord): string {
-  return fold([...typedLines(record), record.workText].join(' '));
+  return withUnmarkedWords(fold([...typedLines(record), record.workText].join(' ')));
 }
 
 export function assertShortEnough(

@@ -1,7 +1,8 @@
 import { aRecord, aSegment } from '../../../test/builders';
 import { headlineOf } from './lifecycle';
-import { passedReading } from './readings';
-import { recalled, routeOf, withPurpose } from './routes';
+import { continuation, passedReading, withContinuation } from './readings';
+import { recalled, routeOf, unevenWayThere, withMirroredDistances, withPurpose } from './routes';
+import { patchRow } from './rows';
 import { recordTotals } from './totals';
 
 const known = { lastReadings: { van: { reading: 1_000, isCurrent: true } } };
@@ -11,6 +12,45 @@ it('points out a start below the last reading, or below the leg before', () => {
   const record = aRecord({ segments: [leg(100, 1_030), leg(1_020, 1_040), leg(1_040, 1_050)] });
   const passed = record.segments.map((segment) => passedReading(record, segment, known));
   expect(passed).toEqual([1_000, 1_030, undefined]);
+});
+
+it('compares a final record only with its own legs', () => {
+  const record = aRecord({ status: 'final', segments: [leg(100, 130), leg(120, 140)] });
+  expect(record.segments.map((segment) => passedReading(record, segment, known))).toEqual([
+    undefined,
+    130,
+  ]);
+});
+
+it("moves the next leg's start with an end that it shared, and no other", () => {
+  const [first, car, second, apart] = [
+    leg(100, 114),
+    { ...leg(114, 120), vehicleId: 'car' },
+    leg(114, 128),
+    leg(130, 140),
+  ];
+  const record = aRecord({ segments: [first, car, second, apart] });
+  expect(continuation(record, first.id)).toBe(second);
+  expect(continuation(record, second.id)).toBeUndefined();
+  const startsWith = (odoEnd: number | null) =>
+    withContinuation(
+      patchRow(record, 'segments', first.id, { odoEnd }),
+      first.id,
+      second,
+    ).segments.map((row) => row.odoStart);
+  expect(startsWith(116)).toEqual([100, 114, 116, 130]);
+  expect(startsWith(null)).toEqual([100, 114, 114, 130]);
+});
+
+it('mends a slip on the way back that copied it, and points out any other', () => {
+  const there = aSegment({ from: 'Shop', to: 'Site', distance: 7_000 });
+  const back = aSegment({ from: 'Site', to: 'Shop', distance: 367_000 });
+  const record = aRecord({ segments: [there, back] });
+  expect(withMirroredDistances(record, new Set()).segments).toEqual([there, back]);
+  expect(unevenWayThere(record, back)).toEqual({ milli: 7_000, unit: 'km' });
+  const mended = withMirroredDistances(record, new Set([back.id]));
+  expect(recordTotals(mended).distance.km).toBe(14_000);
+  expect(unevenWayThere(mended, mended.segments[1]!)).toBeNull();
 });
 
 it('neither counts nor remembers a slipped digit until it is confirmed', () => {
@@ -28,6 +68,7 @@ it('gives a remembered route the default vehicle only when it had none', () => {
     defaultVehicleId: 'van',
     unit: 'km' as const,
     startPlace: '',
+    homePlace: '',
   };
   const vehicles = [null, 'car'].map(
     (vehicleId) => recalled(routeOf(aSegment({ vehicleId })), context).vehicleId,

@@ -1,4 +1,6 @@
-import { unreadKey } from './rows';
+import { byId } from '../directory';
+import { hasBothReadings } from '../distance';
+import { patchRow, unreadKey } from './rows';
 import type { JobRecord, Segment } from './types';
 
 export interface LastReading {
@@ -61,14 +63,29 @@ export function withFreshSuggestions(
   return { ...after, segments };
 }
 
-/** The vehicle's last reading, if a draft's segment starts below it. That is usually a slip. */
+/** The vehicle's next segment, if it has both readings and starts at this one's end. */
+export function continuation({ segments }: JobRecord, id: string): Segment | undefined {
+  const [own, ...later] = segments.slice(segments.findIndex((segment) => segment.id === id));
+  const next = later.find(({ vehicleId }) => vehicleId === own?.vehicleId);
+  return next && hasBothReadings(next) && next.odoStart === own?.odoEnd ? next : undefined;
+}
+
+/** The two are one reading, so they change together. While the end is empty, `next` is as it was. */
+export function withContinuation(record: JobRecord, id: string, next: Segment): JobRecord {
+  const odoStart = byId(record.segments, id)?.odoEnd ?? next.odoStart;
+  return patchRow(record, 'segments', next.id, { odoStart });
+}
+
+/** The vehicle's last reading, if a segment starts below it. That is usually a slip. */
 export function passedReading(
   { segments, status }: JobRecord,
   segment: Segment,
   known: KnownReadings,
 ): number | undefined {
   const { vehicleId, odoStart } = segment;
-  if (status !== 'draft' || !vehicleId || odoStart === null) return undefined;
-  const last = readingBefore(segments.slice(0, segments.indexOf(segment)), vehicleId, known);
+  if (!vehicleId || odoStart === null) return undefined;
+  // For a final record, the known readings may come from later that day.
+  const outside = status === 'draft' ? known : { lastReadings: {} };
+  const last = readingBefore(segments.slice(0, segments.indexOf(segment)), vehicleId, outside);
   return last && odoStart < last.reading ? last.reading : undefined;
 }

@@ -1,8 +1,10 @@
 import { byId, type Vehicle } from '../directory';
 import {
   convertDistance,
+  drivenIn,
   needsLongConfirmation,
   segmentDistance,
+  type Distance,
   type DistanceUnit,
 } from '../distance';
 import { fold, isBlank } from '../text';
@@ -26,6 +28,8 @@ export interface TripContext extends KnownReadings {
   unit: DistanceUnit;
   /** Where the day's last drive ended, or else the home base. */
   startPlace: string;
+  /** The home base, or else where the last day of driving began. */
+  homePlace: string;
 }
 
 export function routeOf(segment: Segment): Route {
@@ -114,13 +118,11 @@ export function onwardRoute(record: JobRecord, context: TripContext): Route {
   };
 }
 
-/** The way back to where the record began. Its distance is known only if that way was driven. */
-export function returnRoute({ segments }: JobRecord): Route | null {
-  const [first] = segments;
+/** The way from the last segment's end to a place. Its distance is known only if it was driven. */
+function routeTo({ segments }: JobRecord, place: string): Route | null {
   const last = segments.at(-1);
-  if (!first || !last || isBlank(first.from) || isBlank(last.to)) return null;
-  if (samePlace(first.from, last.to)) return null;
-  const way = { from: last.to, to: first.from };
+  if (!last || isBlank(place) || isBlank(last.to) || samePlace(place, last.to)) return null;
+  const way = { from: last.to, to: place };
   const known = knownWay(segments, way);
   return {
     ...routeOf(last),
@@ -130,14 +132,54 @@ export function returnRoute({ segments }: JobRecord): Route | null {
   };
 }
 
+/** The way back to where the record began. */
+export function returnRoute(record: JobRecord): Route | null {
+  return routeTo(record, record.segments[0]?.from ?? '');
+}
+
+/** The way home, for a record that began somewhere else, such as at the last client. */
+export function homewardRoute(record: JobRecord, { homePlace }: TripContext): Route | null {
+  return samePlace(record.segments[0]?.from ?? '', homePlace) ? null : routeTo(record, homePlace);
+}
+
+function isWayBack(there: Route | undefined, back: Route | undefined): boolean {
+  return !!there && !!back && samePlace(back.from, there.to) && samePlace(back.to, there.from);
+}
+
+/** Gives the ways back among `ids` the distance of the way there. */
+export function withMirroredDistances(record: JobRecord, ids: ReadonlySet<string>): JobRecord {
+  const segments = record.segments.map((back, index) => {
+    const there = record.segments[index - 1];
+    if (!there || !ids.has(back.id) || back.odoEnd !== null || !isWayBack(there, back)) return back;
+    const milli = routeOf(there).distance;
+    const distance = milli && convertDistance({ milli, unit: there.unit }, back.unit);
+    return distance === back.distance ? back : { ...back, distance };
+  });
+  return { ...record, segments };
+}
+
+const UNEVEN_FACTOR = 3;
+
+/** The way there, if it is so much shorter or longer than this way back that one may be a slip. */
+export function unevenWayThere({ segments }: JobRecord, back: Segment): Distance | null {
+  const there = segments[segments.indexOf(back) - 1];
+  const driven = there && isWayBack(there, back) ? drivenIn(there) : null;
+  const own = segmentDistance(back);
+  if (!driven || !own) return null;
+  const other = convertDistance(driven, back.unit);
+  return Math.max(own, other) > UNEVEN_FACTOR * Math.min(own, other) ? driven : null;
+}
+
 /** Sets a segment's purpose, and that of the way back where it had the same one. */
 export function withPurpose(record: JobRecord, id: string, purpose: string): JobRecord {
   const index = record.segments.findIndex((segment) => segment.id === id);
   const [there, back] = record.segments.slice(index);
   const changed = patchRow(record, 'segments', id, { purpose });
-  const isWayBack =
-    there && back && samePlace(back.from, there.to) && samePlace(back.to, there.from);
-  return isWayBack && back.purpose === there.purpose && record.status === 'draft'
+  return there &&
+    back &&
+    isWayBack(there, back) &&
+    back.purpose === there.purpose &&
+    record.status === 'draft'
     ? patchRow(changed, 'segments', back.id, { purpose })
     : changed;
 }

@@ -1,6 +1,6 @@
 import { aRecord, aTimeEntry, TODAY } from '../../../test/builders';
 import { fc } from '../../../test/properties';
-import { AUCKLAND, BERLIN, LOS_ANGELES, minutesOf, US } from '../../../test/zones';
+import { AUCKLAND, BERLIN, localMoment, LOS_ANGELES, minutesOf, US } from '../../../test/zones';
 import { createFormatter } from '../display/formatter';
 import { hundredthsOfHours } from '../display/numbers';
 import { clockOf, dayOf } from '../moments';
@@ -13,6 +13,7 @@ import {
   entryZone,
   likelyAfternoon,
   likelyAfternoonShift,
+  likelyLastNight,
   moveToDate,
   overlaps,
   setClock,
@@ -166,4 +167,15 @@ it('notices overlapping entries, which do not block, and not those that only tou
   expect(overlaps(morning, late)).toBe(true);
   expect(overlaps(morning, aTimeEntry('12:00', '13:00'))).toBe(false);
   expect(problems(aRecord({ clientId: 'client', times: [morning, late] }))).toEqual([]);
+});
+
+it.each([
+  ['01:40', '22:30', '25:15', true],
+  ['11:00', '22:30', '25:15', true],
+  ['00:30', '21:00', '23:30', true],
+  ['06:30', '08:00', '16:00', false],
+  ['21:00', '22:30', '25:15', false],
+])('at %s, takes %s to %s for last night: %s', (now, start, end, isLikely) => {
+  const record = aRecord({ times: [aTimeEntry(start, end)] });
+  expect(likelyLastNight(record, localMoment(`${TODAY} ${now}`))).toBe(isLikely);
 });

@@ -75,6 +75,16 @@ export function likelyAfternoonShift(
     : null;
 }
 
+/** Whether a record of today holds only hours that fit the night before far better. */
+export function likelyLastNight(record: JobRecord, now: Moment): boolean {
+  const isTonight = (entry: TimeEntry): boolean => {
+    const ahead = spanMinutes({ start: now, end: entry.start }) ?? 0;
+    return ahead > HALF_DAY || (ahead > 0 && clockOf(now) < HALF_DAY && endsLater(record, entry));
+  };
+  const complete = record.times.filter(({ start, end }) => start && end);
+  return record.date === dayOf(now) && complete.length > 0 && complete.every(isTonight);
+}
+
 export function entryZone(entry: TimeEntry, zone: Zone): Zone {
   return zoneOf(entry.start ?? entry.end, zone);
 }

@@ -133,3 +133,16 @@ describe('a known way', () => {
     ]);
   });
 });
+
+it("keeps the day's other vehicle only until it is back where it began", async () => {
+  await changeSettings(workspace, { defaultVehicleId: vehicleId, homeBase: 'Shop' });
+  const car = await addVehicle(workspace, { name: 'Car' });
+  await drive(TODAY, { vehicleId: car, from: 'Home', to: 'Site' });
+  expect(await context()).toMatchObject({
+    usualVehicleId: car,
+    startPlace: 'Site',
+    homePlace: 'Shop',
+  });
+  await drive(TODAY, { vehicleId: car, from: 'Site', to: 'Home' });
+  expect((await context()).usualVehicleId).toBe(vehicleId);
+});

@@ -6,7 +6,7 @@ import { shiftDay, type Day } from '@/domain/days';
 import { byId, isStrictOn, type Vehicle } from '@/domain/directory';
 import { needsLongConfirmation } from '@/domain/distance';
 import type { LastReading } from '@/domain/record/readings';
-import { knownWay, type Route, type TripContext } from '@/domain/record/routes';
+import { knownWay, samePlace, type Route, type TripContext } from '@/domain/record/routes';
 import { fold } from '@/domain/text';
 
 import { toSegment } from '../records/mapping';
@@ -87,8 +87,14 @@ export async function readTripContext(sql: Sql, day: RecordDay): Promise<TripCon
       ])
     : [];
   const sameDay = last?.date === day.date ? last : undefined;
-  const usualVehicle = [sameDay?.vehicleId, defaultVehicleId, last?.vehicleId].find((id) =>
-    byId(active, id),
+  // Without a home base, the place where the last day of driving began stands in for it.
+  const homePlace = homeBase || (firstOfThatDay?.from ?? '');
+  // Back where the day began, the user is free to take the default vehicle again.
+  const isBack = [homePlace, firstOfThatDay?.from ?? ''].some(
+    (place) => place && samePlace(place, sameDay?.to ?? ''),
+  );
+  const usualVehicle = [isBack ? null : sameDay?.vehicleId, defaultVehicleId, last?.vehicleId].find(
+    (id) => byId(active, id),
   );
 
   const lastReadings: TripContext['lastReadings'] = {};
@@ -101,8 +107,8 @@ export async function readTripContext(sql: Sql, day: RecordDay): Promise<TripCon
     usualVehicleId: usualVehicle ?? null,
     defaultVehicleId: byId(active, defaultVehicleId)?.id,
     unit,
-    // Without a home base, the place where the last day of driving began stands in for it.
-    startPlace: sameDay?.to || homeBase || (firstOfThatDay?.from ?? ''),
+    startPlace: sameDay?.to || homePlace,
+    homePlace,
     lastReadings,
   };
 }

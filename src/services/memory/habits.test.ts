@@ -112,13 +112,13 @@ describe("a client's habits", () => {
     });
     await addDraft(workspace, signedBy('Stranger', other));
     expect(await habits()).toMatchObject({
-      routes: [{ to: 'Site' }],
-      shifts: [{ start: 480, end: 960, breakMin: 30 }],
+      visits: [{ routes: [{ to: 'Site' }] }, { routes: [{ to: 'Detour' }] }],
+      lastShifts: [{ start: 480, end: 960, breakMin: 30 }],
       signerName: 'Caretaker',
     });
   });
 
-  it("take the way and the references from the project, and the hours from the client's last day", async () => {
+  it('take the usual day and the references from the project, and the last hours from the client', async () => {
     const projectId = await addProject(workspace, clientId);
     const date = '2026-01-05';
     await driveTo('Roof', date, {
@@ -128,9 +128,9 @@ describe("a client's habits", () => {
     });
     await driveTo('Office', TODAY, { orderRef: 'O-2', times: [aTimeEntry('08:00', '16:00')] });
     expect(await habits(projectId)).toMatchObject({
-      routes: [{ to: 'Roof' }],
+      visits: [{ routes: [{ to: 'Roof' }], shifts: [{ start: 420, end: 540 }] }],
       references: { orderRef: ['O-1'], quoteRef: [] },
-      shifts: [{ start: 480, end: 960 }],
+      lastShifts: [{ start: 480, end: 960 }],
     });
   });
 });

@@ -84,10 +84,11 @@ export function correctRecord(
     const before = await readRecord(sql, corrected.id);
     if (before.status !== 'final') throw new Refusal('recordNotFinal');
     // The history has no words for these, so a correction cannot reach them.
-    const { type, currency, status, createdAt, finalizedAt, voidedAt } = before;
+    const { currency, status, createdAt, finalizedAt, voidedAt } = before;
     const after = {
       ...tidied(corrected),
-      type,
+      // The rows that make it combined stand in the history.
+      type: corrected.type === 'combined' ? corrected.type : before.type,
       currency,
       status,
       createdAt,

@@ -104,6 +104,8 @@ describe('a few records', () => {
     ['muller', ['work', 'trip']],
     ['Mueller', ['work', 'trip']],
     ['steuerbuero', ['draft']],
+    ['oring', ['draft']],
+    ['p77', ['work']],
     ['3x1.5', ['draft']],
     ['3x1,5', ['draft']],
     ['LODZ müller', ['trip']],

@@ -9,10 +9,13 @@ import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Txt } from '@/components/atoms/Txt';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Page, TopBar } from '@/components/molecules/Page';
+import { PillChoice } from '@/components/molecules/PillRow';
+import type { Period } from '@/domain/days';
 import { byId } from '@/domain/directory';
 import { NewRecordButton } from '@/features/Home/components/NewRecordButton';
 import { RecordList } from '@/features/Home/components/RecordList';
 import { TallyFigures } from '@/features/Home/components/TallyFigures';
+import { useHomeView } from '@/features/Home/hooks/useHomeView';
 import { useDirectory } from '@/store/api/directory';
 import { useTallyQuery } from '@/store/api/records';
 
@@ -23,6 +26,8 @@ import { ProjectForm } from '../components/ProjectForm';
 import { ProjectList } from '../components/ProjectList';
 import { SpendingLines } from '../components/SpendingLines';
 
+const MONTHS = ['thisMonth', 'lastMonth'] as const;
+
 /** A client, or one of its projects, with its totals and records. */
 export function ClientScreen({
   route: { params },
@@ -30,7 +35,10 @@ export function ClientScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clients, projects } = useDirectory();
-  const { data: tally } = useTallyQuery({ filter: params });
+  const { resolve } = useHomeView();
+  const [period, setPeriod] = useState<Period | undefined>();
+  const filter = resolve({ ...params, period });
+  const { data: tally } = useTallyQuery({ filter });
   const [isEditing, setIsEditing] = useState(false);
   const [isChoosing, setIsChoosing] = useState(false);
 
@@ -56,7 +64,7 @@ export function ClientScreen({
         />
       </TopBar>
       <RecordList
-        query={{ filter: params }}
+        query={{ filter }}
         within={project ? 'project' : 'client'}
         header={
           <View className="gap-2 px-4 pt-3">
@@ -72,20 +80,31 @@ export function ClientScreen({
               {entry.archived && <Badge label={t('common.badge.archived')} />}
               <View className="mt-2 gap-1 self-stretch">
                 <TallyFigures tally={tally} />
-                <OtherDrivingLine filter={params} />
-                <SpendingLines filter={params} />
+                <OtherDrivingLine filter={filter} />
+                <SpendingLines filter={filter} />
                 {!!tally?.count && (
                   <Txt variant="detail">{t('common.records', { count: tally.count })}</Txt>
                 )}
               </View>
             </Card>
+            {(!!tally?.count || period) && (
+              <PillChoice
+                label={t('home.dates')}
+                choices={[
+                  { value: undefined, label: t('clients.allTime') },
+                  ...MONTHS.map((value) => ({ value, label: t(`common.period.${value}`) })),
+                ]}
+                chosen={period}
+                onChoose={setPeriod}
+              />
+            )}
             {!project && <ProjectList clientId={client.id} />}
           </View>
         }
         empty={
           <EmptyState
             icon="clipboard-text-outline"
-            title={t('home.emptyTitle')}
+            title={t(period ? 'clients.emptyPeriod' : 'home.emptyTitle')}
             help={t('clients.noRecords')}
           />
         }

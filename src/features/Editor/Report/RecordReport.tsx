@@ -20,6 +20,7 @@ import { AmountRow } from '../components/AmountRow';
 import { ClassParts } from '../components/ClassParts';
 import { LockedBadge } from '../components/LockedBadge';
 import { useRowText } from '../hooks/useRowText';
+import { EntryWarnings } from '../Tabs/Work/EntryNotes';
 import { HistoryList } from './HistoryList';
 import {
   JobHeading,
@@ -115,17 +116,20 @@ export function RecordReport({ record }: SectionProps): ReactElement {
   return (
     <FormScroll forReading>
       <JobHeading record={record}>
-        <View className="mt-1.5 flex-row flex-wrap gap-1">
+        <View className="mt-1.5 flex-row flex-wrap items-center gap-1">
           <StateBadges
             status={record.status}
             signState={signState(record)}
             isCorrected={isCorrected}
             isVoided={record.voidedAt !== null}
           />
+          <SignOffer record={record} />
         </View>
       </JobHeading>
       <TripSection record={record} />
       <WorkSection record={record} />
+      {record.voidedAt === null &&
+        record.times.map((entry) => <EntryWarnings key={entry.id} record={record} entry={entry} />)}
       <MaterialsSection record={record} />
       <ExpensesSection record={record} />
       {photos.length > 0 && (
@@ -138,7 +142,6 @@ export function RecordReport({ record }: SectionProps): ReactElement {
           <SignatureBlock record={record} />
         </ReportCard>
       )}
-      <SignOffer record={record} />
       {history.length > 0 && (
         <ReportCard title={t('history.title')}>
           <HistoryList corrections={history} />

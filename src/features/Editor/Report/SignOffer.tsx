@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@/components/atoms/PillButton';
+import { Pill } from '@/components/atoms/Pill';
 import { hasSection } from '@/domain/record/sections';
 import { signState } from '@/domain/record/signing';
 
@@ -16,8 +16,9 @@ export function SignOffer({ record }: SectionProps): ReactElement | null {
   if (state === 'signed' || record.voidedAt !== null || !hasSection(record.type, 'signature'))
     return null;
   return (
-    <PillButton
-      kind="soft"
+    <Pill
+      selected
+      className="ml-auto"
       icon="draw"
       label={t(state === 'changed' ? 'media.signAgain' : 'media.getSignature')}
       onPress={() => navigation.navigate('Signature', { id: record.id })}

@@ -72,7 +72,7 @@ export function ContextBar({ type, date, clientId, projectId }: ContextBarProps)
         {clientId && (projectId || projects.length === 0) ? (
           <View className="flex-1 flex-row gap-2 pr-4">
             {chosen('client', clientId)}
-            {projectId && chosen('project', projectId)}
+            {projectId && chosen('project', projectId, '!max-w-[55%] shrink-0')}
           </View>
         ) : (
           <View className="flex-1">

@@ -1,24 +1,38 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { PillButton } from '@/components/atoms/PillButton';
+import { Callout } from '@/components/molecules/Callout';
 import { useFeedback } from '@/context/feedback';
+import { useFormat } from '@/context/format';
 import { changesBetween } from '@/domain/record/changes';
 import type { Change } from '@/domain/record/history';
 import { sameContent, tidied } from '@/domain/record/lifecycle';
 import type { Problem } from '@/domain/record/problems';
 import type { JobRecord } from '@/domain/record/types';
+import type { Neighbour } from '@/services/records/neighbours';
 import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
-import { cancelCorrection, checkCorrection, saveCorrection } from '@/store/recordCommands';
+import {
+  cancelCorrection,
+  checkCorrection,
+  checkNeighbours,
+  saveCorrection,
+} from '@/store/recordCommands';
 
 import { useGapGate } from '../hooks/useGapGate';
 import { ChangeLine } from '../Report/ChangeLine';
 import { ChangedTotals } from './ChangedTotals';
 import { ReasonSheet } from './ReasonSheet';
+
+interface Review {
+  record: JobRecord;
+  changes: Change[];
+  neighbours: Neighbour[];
+}
 
 interface CorrectionButtonsProps {
   uncorrected: JobRecord;
@@ -30,11 +44,13 @@ export function CorrectionButtons({
   onProblems,
 }: CorrectionButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const directory = useDirectory();
   const { ask, attempt, notify } = useFeedback();
   const gate = useGapGate(onProblems);
-  const [review, setReview] = useState<{ record: JobRecord; changes: Change[] } | null>(null);
+  const [review, setReview] = useState<Review | null>(null);
   const { id } = uncorrected;
 
   const cancel = async (): Promise<void> => {
@@ -42,7 +58,8 @@ export function CorrectionButtons({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
       cancelLabel: t('common.keepEditing'),
-    };
+      tone: 'danger',
+    } as const;
     if (sameContent(uncorrected, dispatch(currentRecord(id))) || (await ask(question)))
       dispatch(cancelCorrection(id));
   };
@@ -55,11 +72,29 @@ export function CorrectionButtons({
     const found = changesBetween(uncorrected, tidied(record), directory);
     if (problems.length > 0) gate.block(problems, () => attempt(check));
     else if (found.length === 0) notify({ text: t('editor.nothingChanged') });
-    else setReview({ record, changes: found });
+    else
+      setReview({
+        record,
+        changes: found,
+        neighbours: await dispatch(checkNeighbours(uncorrected, record)),
+      });
+  };
+  const neighbourText = ({ field, date, reading }: Neighbour): string =>
+    t(`trip.stillHas.${field}`, { day: format.day(date, 'short'), reading: format.whole(reading) });
+  const leadTo = (neighbour: Neighbour): void => {
+    const { recordId, rowId, field } = neighbour;
+    const params = { id: recordId, correct: true, target: { section: 'trip', rowId, field } };
+    const run = (): void => navigation.dispatch(StackActions.push('Editor', params));
+    notify({
+      text: `${t('editor.corrected')}. ${neighbourText(neighbour)}`,
+      tone: 'warning',
+      action: { label: t('common.open'), run },
+    });
   };
   const save = async (reason: string): Promise<void> => {
     const problems = await dispatch(saveCorrection(dispatch(currentRecord(id)), reason));
     if (problems.length > 0) gate.block(problems, () => attempt(check));
+    else if (review?.neighbours[0]) leadTo(review.neighbours[0]);
     else notify({ text: t('editor.corrected'), tone: 'success' });
   };
 
@@ -85,6 +120,13 @@ export function CorrectionButtons({
             <ChangeLine key={index} change={change} />
           ))}
           <ChangedTotals before={uncorrected} after={review.record} />
+          {review.neighbours.map((neighbour) => (
+            <Callout
+              key={neighbour.rowId + neighbour.field}
+              tone="warning"
+              text={neighbourText(neighbour)}
+            />
+          ))}
         </ReasonSheet>
       )}
     </>

@@ -4,9 +4,11 @@ import { ScrollView } from 'react-native';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Sheet } from '@/components/molecules/Sheet';
 import type { Problem } from '@/domain/record/problems';
+import { otherTypeFor } from '@/domain/record/retyping';
 
 import { useEditor, useRecord } from '../hooks/editorContext';
 import { useProblemText } from '../hooks/useProblemText';
+import { TypeChangeRow } from './TypeChangeRow';
 
 interface ProblemsSheetProps {
   title: string;
@@ -17,7 +19,9 @@ interface ProblemsSheetProps {
 /** What is missing or wrong. Each line leads to its field. */
 export function ProblemsSheet({ title, problems, onClose }: ProblemsSheetProps): ReactElement {
   const { goTo } = useEditor();
-  const text = useProblemText(useRecord());
+  const record = useRecord();
+  const text = useProblemText(record);
+  const otherType = otherTypeFor(record);
   return (
     <Sheet title={title} onClose={onClose}>
       <ScrollView contentContainerClassName="pb-3">
@@ -35,6 +39,9 @@ export function ProblemsSheet({ title, problems, onClose }: ProblemsSheetProps):
             }}
           />
         ))}
+        {otherType && otherType !== 'combined' && (
+          <TypeChangeRow to={otherType} onChanged={onClose} />
+        )}
       </ScrollView>
     </Sheet>
   );

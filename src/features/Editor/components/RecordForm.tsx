@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActionBar } from '@/components/molecules/ActionBar';
 import { Callout } from '@/components/molecules/Callout';
-import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
 import { Page } from '@/components/molecules/Page';
 import { failureText } from '@/context/feedback';
 import type { Problem } from '@/domain/record/problems';
@@ -31,7 +31,6 @@ import { ContextBar } from './ContextBar';
 import { CorrectionButtons } from './CorrectionButtons';
 import { FinalizeButton } from './FinalizeButton';
 import { ProblemsSheet } from './ProblemsSheet';
-import { RecordActionBar } from './RecordActionBar';
 import { RecordTopBar } from './RecordTopBar';
 import { SectionTabs } from './SectionTabs';
 import { SectionTotal } from './SectionTotal';
@@ -70,6 +69,7 @@ export function RecordForm({
   const [target, goTo] = useState(firstTarget ?? { section: FIRST_SECTION[type] });
   const [wasChecked, setWasChecked] = useState(false);
   const [blockers, setBlockers] = useState<Problem[] | null>(null);
+  const [copiedTimes] = useState(() => new WeakSet(isRepeat ? record.times : []));
   const problems = useShownProblems(record, wasChecked);
   const edit = useRecordEdit(id);
   const Pane = PANES[target.section];
@@ -86,36 +86,32 @@ export function RecordForm({
   };
 
   return (
-    <ActionsContext value={{ recordId: id, edit, goTo }}>
+    <ActionsContext value={{ recordId: id, edit, goTo, copiedTimes }}>
       <RecordContext value={record}>
         <TargetContext value={target}>
           <ProblemsContext value={problems}>
             <Page>
-              <DoubleTapGuard className="flex-1" isNeeded={isRepeat}>
-                <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
-                <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
-                {failure && (
-                  <Callout
-                    tone="danger"
-                    className="mx-4 mt-2"
-                    text={
-                      failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)
-                    }
-                  />
-                )}
-                <SectionTabs />
-                <View className="flex-1">
-                  <Pane />
-                </View>
-              </DoubleTapGuard>
-              <RecordActionBar>
+              <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
+              <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
+              {failure && (
+                <Callout
+                  tone="danger"
+                  className="mx-4 mt-2"
+                  text={failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)}
+                />
+              )}
+              <SectionTabs />
+              <View className="flex-1">
+                <Pane />
+              </View>
+              <ActionBar>
                 <SectionTotal />
                 {uncorrected ? (
                   <CorrectionButtons uncorrected={uncorrected} onProblems={showBlockers} />
                 ) : (
                   <FinalizeButton onProblems={showBlockers} />
                 )}
-              </RecordActionBar>
+              </ActionBar>
               {blockers && (
                 <ProblemsSheet
                   title={t(uncorrected ? 'editor.notReadyToCorrect' : 'editor.notReady')}

@@ -3,20 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { DateSheet } from '@/components/molecules/DateSheet';
 import { PickerSheet } from '@/components/molecules/PickerSheet';
-import type { Day } from '@/domain/days';
 import { activeClients, byId, PRIVATE_CLIENT_ID, type Project } from '@/domain/directory';
-import { withClient } from '@/domain/record/lifecycle';
-import { withFreshSuggestions } from '@/domain/record/readings';
-import { moveToDate } from '@/domain/record/time';
-import { timedEntry } from '@/domain/record/timer';
-import { Refusal } from '@/domain/refusal';
 import { uniqueBy } from '@/domain/text';
 import { ClientForm } from '@/features/Clients/components/ClientForm';
 import { ProjectForm } from '@/features/Clients/components/ProjectForm';
 import { useDirectory } from '@/store/api/directory';
 
-import { useEditor, useRecord } from '../hooks/editorContext';
-import { useHabits, useTripContextLookUp } from '../hooks/useMemory';
+import { useRecord } from '../hooks/editorContext';
+import { useHeaderChanges } from '../hooks/useHeaderChanges';
+import { useHabits } from '../hooks/useMemory';
 
 interface PickerProps {
   onClose: () => void;
@@ -45,11 +40,10 @@ export function useActiveProjects(clientId: string | null): Project[] {
 
 function ClientPicker({ onClose }: PickerProps): ReactElement {
   const { t } = useTranslation();
-  const { edit } = useEditor();
+  const { setClient: choose } = useHeaderChanges();
   const { clientId } = useRecord();
   const choices = useClientChoices();
   const [newName, setNewName] = useState<string | null>(null);
-  const choose = (id: string): Promise<boolean> => edit((record) => withClient(record, id));
 
   if (newName !== null)
     return <ClientForm client={{ name: newName }} onSaved={choose} onClose={onClose} />;
@@ -67,12 +61,10 @@ function ClientPicker({ onClose }: PickerProps): ReactElement {
 
 function ProjectPicker({ onClose }: PickerProps): ReactElement | null {
   const { t } = useTranslation();
-  const { edit } = useEditor();
+  const { setProject: choose } = useHeaderChanges();
   const { clientId, projectId: chosen } = useRecord();
   const projects = useActiveProjects(clientId);
   const [newName, setNewName] = useState<string | null>(null);
-  const choose = (projectId: string | null): Promise<boolean> =>
-    edit((record) => ({ ...record, projectId }));
 
   if (!clientId) return null;
   if (newName !== null)
@@ -94,19 +86,8 @@ function ProjectPicker({ onClose }: PickerProps): ReactElement | null {
 
 function DatePicker({ onClose }: PickerProps): ReactElement {
   const { t } = useTranslation();
-  const { edit } = useEditor();
-  const { date, status } = useRecord();
-  const lookUp = useTripContextLookUp();
-  const choose = async (day: Day): Promise<void> => {
-    const [knownBefore, known] = [await lookUp(date), await lookUp(day)];
-    await edit((record, { zone }) => {
-      if (timedEntry(record) && day !== record.date) throw new Refusal('timerRunning');
-      const moved = moveToDate(record, day, zone);
-      return knownBefore && known && status === 'draft' && moved !== record
-        ? withFreshSuggestions([record, knownBefore], [moved, known])
-        : moved;
-    });
-  };
+  const { setDate: choose } = useHeaderChanges();
+  const { date } = useRecord();
   return <DateSheet title={t('field.date')} chosen={date} onChoose={choose} onClose={onClose} />;
 }
 

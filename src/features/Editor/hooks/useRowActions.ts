@@ -27,13 +27,17 @@ export function useAddRow(section: RowSection): (add: AddRow, field?: FieldName)
 type Restore = (record: JobRecord, earlier: JobRecord) => JobRecord;
 
 /** Removes something and offers Undo, which also works after the editor was left. */
-export function useRemoval(): (remove: RecordEdit, restore: Restore) => Promise<boolean> {
+export function useRemoval(): (
+  remove: RecordEdit,
+  restore: Restore,
+  text?: string,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const { attempt, notify } = useFeedback();
   const dispatch = useAppDispatch();
 
-  return async (remove, restore) => {
+  return async (remove, restore, text = t('editor.removed')) => {
     const states: JobRecord[] = [];
     const isRemoved = await edit((record, clock) => {
       states.push(record);
@@ -44,7 +48,7 @@ export function useRemoval(): (remove: RecordEdit, restore: Restore) => Promise<
     const undo = (): unknown =>
       dispatch(undoRemoval(earlier, (record) => restore(record, earlier)));
     notify({
-      text: t('editor.removed'),
+      text,
       action: { label: t('common.undo'), run: () => attempt(undo) },
     });
     return true;

@@ -3,13 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
+import { ActionBar } from '@/components/molecules/ActionBar';
 import { Page } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
 import { ExportReportButton } from '@/features/Exports/components/ExportReportButton';
 import { useAppDispatch } from '@/store/hooks';
 import { beginCorrection } from '@/store/recordCommands';
 
-import { RecordActionBar } from '../components/RecordActionBar';
 import { RecordForm } from '../components/RecordForm';
 import { RecordTopBar } from '../components/RecordTopBar';
 import { useHeldRecord } from '../hooks/useHeldRecord';
@@ -49,7 +49,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
       />
       <RecordReport record={record} />
       {isCorrectable && (
-        <RecordActionBar>
+        <ActionBar>
           <PillButton
             kind="outline"
             className="grow"
@@ -58,7 +58,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
             onPress={startCorrecting}
           />
           <ExportReportButton id={id} />
-        </RecordActionBar>
+        </ActionBar>
       )}
     </Page>
   );

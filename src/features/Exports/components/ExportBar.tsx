@@ -12,7 +12,6 @@ import {
   MOST_RECORDS_IN_A_PDF,
   type ExportRequest,
 } from '@/domain/exports/request';
-import { RecordActionBar } from '@/features/Editor/components/RecordActionBar';
 
 import { useExportRun } from '../hooks/useExportRun';
 
@@ -47,12 +46,11 @@ export function ExportBar({ request, matches }: ExportBarProps): ReactElement {
   const { t } = useTranslation();
   const run = useExportRun();
   if (run.progress !== null) {
-    // This bar ignores the second half of a double tap on Export, which would land on Cancel.
     return (
-      <RecordActionBar>
+      <ActionBar>
         <Progress share={run.progress} />
         <PillButton kind="outline" label={t('common.cancel')} onPress={run.cancel} />
-      </RecordActionBar>
+      </ActionBar>
     );
   }
   const isSingle = request.kind === 'report';

@@ -1,16 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Rise } from '@/components/animations/Rise';
+import { FloatingButton } from '@/components/atoms/FloatingButton';
 import { Txt } from '@/components/atoms/Txt';
 import { Layer } from '@/components/molecules/Layer';
 import { useFormat } from '@/context/format';
 import { RECORD_TYPES } from '@/domain/record/types';
 import type { NewRecord } from '@/store/editing';
-import { largeTextGrowth, palette, radii } from '@/theme/tokens';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { TYPE_GLYPHS } from './recordLook';
@@ -20,8 +19,6 @@ interface NewRecordButtonProps extends PropsWithChildren {
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
 }
-
-const ROUND = { borderRadius: radii.pill };
 
 /**
  * The "+" and its three choices, with its children docked beside it. It is built from single FABs:
@@ -49,10 +46,10 @@ export function NewRecordButton({
         <View className="flex-1" pointerEvents="box-none">
           {children}
         </View>
-        <FAB
+        <FloatingButton
           icon="plus"
-          style={ROUND}
-          accessibilityLabel={t('home.newRecord')}
+
+          label={t('home.newRecord')}
           onPress={() => onOpenChange(true)}
         />
       </View>
@@ -68,23 +65,21 @@ export function NewRecordButton({
                 </View>
               )}
               {RECORD_TYPES.map((type) => (
-                <FAB
+                <FloatingButton
                   key={type}
                   icon={TYPE_GLYPHS[type]}
                   label={t(`common.type.${type}`)}
-                  labelMaxFontSizeMultiplier={largeTextGrowth}
-                  color={palette.navy}
-                  style={[ROUND, { backgroundColor: palette.white }]}
+                  ground="white"
                   onPress={() => {
                     close();
                     links.start({ ...seed, type });
                   }}
                 />
               ))}
-              <FAB
+              <FloatingButton
                 icon="close"
-                style={ROUND}
-                accessibilityLabel={t('common.cancel')}
+
+                label={t('common.cancel')}
                 onPress={close}
               />
             </Rise>

@@ -37,10 +37,12 @@ function DayHeading({ total }: { total: DayTotal }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const names: Record<Day, string> = {
-    [today]: t('common.today'),
-    [shiftDay(today, -1)]: t('common.yesterday'),
-  };
+  const name =
+    total.day === today
+      ? t('common.today')
+      : total.day === shiftDay(today, -1)
+        ? t('common.yesterday')
+        : null;
   const isThisYear = total.day.slice(0, 4) === today.slice(0, 4);
   return (
     <View
@@ -48,7 +50,7 @@ function DayHeading({ total }: { total: DayTotal }): ReactElement {
       className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-5 pb-1.5 pt-2"
     >
       <Txt role="heading" variant="section">
-        {names[total.day] ?? format.day(total.day, isThisYear ? 'weekday' : 'medium')}
+        {name ?? format.day(total.day, isThisYear ? 'weekday' : 'medium')}
       </Txt>
       <Txt variant="smallFigure" color="muted">
         {figuresText(total, format)}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FAB } from 'react-native-paper';
+import { View } from 'react-native';
 
-import { useSinglePress } from '@/components/atoms/useSinglePress';
-import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
+import { FloatingButton } from '@/components/atoms/FloatingButton';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { startTimer, timedEntry } from '@/domain/record/timer';
@@ -13,7 +12,6 @@ import { newId } from '@/platform/ids';
 import { useTimedRecordQuery } from '@/store/api/records';
 import { beginRecord, editInBackground, type NewRecord, type RecordEdit } from '@/store/editing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { largeTextGrowth, palette, radii } from '@/theme/tokens';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 
@@ -44,49 +42,45 @@ export function TimerDock({
       await dispatch(editInBackground(id, change));
       await refetch();
     });
-  const start = useSinglePress(async () => {
+  const start = async (): Promise<void> => {
     // The button may outlive the first tap's timer by a frame.
     if ((await refetch()).data) return;
     await edit(dispatch(beginRecord({ ...seed, type: 'work' })), (draft, clock) =>
       startTimer(draft, newId(), clock.now()),
     );
-  });
+  };
 
   if (record === undefined) return null;
   if (!entry) {
     return (
-      <DoubleTapGuard key="idle" className="self-end">
-        <FAB
+      <View className="self-end">
+        <FloatingButton
           icon="timer-outline"
+          ground="pill"
           label={t('work.startTimer')}
-          labelMaxFontSizeMultiplier={largeTextGrowth}
-          color={palette.navy}
-          style={{ borderRadius: radii.pill, backgroundColor: palette.pill }}
           onPress={start}
         />
-      </DoubleTapGuard>
+      </View>
     );
   }
   const { id } = record;
   return (
-    <DoubleTapGuard key="running">
-      <TimerCard
-        record={record}
-        entry={entry}
-        caption={nameOf(record.clientId)}
-        edit={(change) => edit(id, change)}
-        onOpen={() => links.open({ id, target: { section: 'work' } })}
-        onFixEnd={() =>
-          links.open({ id, target: { section: 'work', rowId: entry.id, field: 'end' } })
-        }
-        onStopped={(minutes) =>
-          notify({
-            text: t('work.stopped', { hours: format.hours(minutes) }),
-            tone: 'success',
-            action: { label: t('common.open'), run: () => links.open({ id }) },
-          })
-        }
-      />
-    </DoubleTapGuard>
+    <TimerCard
+      record={record}
+      entry={entry}
+      caption={nameOf(record.clientId)}
+      edit={(change) => edit(id, change)}
+      onOpen={() => links.open({ id, target: { section: 'work' } })}
+      onFixEnd={() =>
+        links.open({ id, target: { section: 'work', rowId: entry.id, field: 'end' } })
+      }
+      onStopped={(minutes) =>
+        notify({
+          text: t('work.stopped', { hours: format.hours(minutes) }),
+          tone: 'success',
+          action: { label: t('common.open'), run: () => links.open({ id }) },
+        })
+      }
+    />
   );
 }

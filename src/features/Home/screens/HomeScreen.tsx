@@ -45,6 +45,7 @@ export function HomeScreen(): ReactElement {
   const { data: hasRecords } = useHasRecordsQuery();
   const { currentData: marks } = useDayMarksQuery(calendar && scope ? scope.filter : skipToken);
   const linkedTo = { clientId: filter.clientId, projectId: filter.projectId };
+  const latestDay = query.filter.to && query.filter.to < today ? query.filter.to : today;
 
   const selectDay = (day: Day): void => {
     const isAgain = day === calendar?.day;
@@ -78,7 +79,9 @@ export function HomeScreen(): ReactElement {
                 className={TOOL_BUTTON}
                 icon={calendar ? 'format-list-bulleted' : 'calendar-month-outline'}
                 label={t(calendar ? 'home.list' : 'home.calendar')}
-                onPress={() => setCalendar(calendar ? null : { month: monthOf(today), day: null })}
+                onPress={() =>
+                  setCalendar(calendar ? null : { month: monthOf(latestDay), day: null })
+                }
               />
             </View>
             {/* The calendar marks its drafts itself, and a chip that came and went would shift it. */}

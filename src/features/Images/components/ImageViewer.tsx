@@ -25,12 +25,14 @@ function SeriesButtons({ index, count, show }: Series): ReactElement {
   return (
     <>
       <GlyphButton
+        repeats
         icon="chevron-left"
         label={t('media.previous')}
         disabled={index === 0}
         onPress={() => show(index - 1)}
       />
       <GlyphButton
+        repeats
         icon="chevron-right"
         label={t('media.next')}
         disabled={index === count - 1}

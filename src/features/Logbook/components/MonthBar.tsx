@@ -30,6 +30,7 @@ export function MonthBar({ months, lockedMonths, chosen, onChoose }: MonthBarPro
   return (
     <View className="flex-row items-center border-b border-hairline bg-white px-1">
       <GlyphButton
+        repeats
         icon="chevron-left"
         label={t('logbook.previousMonth')}
         disabled={!older}
@@ -46,6 +47,7 @@ export function MonthBar({ months, lockedMonths, chosen, onChoose }: MonthBarPro
         <Glyph name="menu-down" />
       </Tappable>
       <GlyphButton
+        repeats
         icon="chevron-right"
         label={t('logbook.nextMonth')}
         disabled={!newer}

@@ -5,10 +5,11 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
-import type { Phrase } from '@/domain/habits';
+import { withUsualRate, type Phrase } from '@/domain/habits';
 import { moneyKind, rateKind } from '@/domain/input/kinds';
 import { containedVat } from '@/domain/money';
 import { patchRow } from '@/domain/record/rows';
+import { useSettings } from '@/store/api/settings';
 
 import { LabelledFigure } from '../../components/LabelledFigure';
 import { phraseOffers, stockPhrases } from '../../components/phraseOffers';
@@ -24,13 +25,19 @@ function ExpenseFields({ place }: { place: RowPlace }): ReactElement | null {
   const { expenses, currency } = useRecord();
   const { edit, goTo } = useEditor();
   const { categories } = useHabits();
+  // A default that the user has set outranks what earlier expenses had.
+  const hasDefault = useSettings().defaultVat > 0;
   const expense = byId(expenses, place.rowId);
   // A removed row is gone a moment before its sheet.
   if (!expense) return null;
 
+  const setCategory = (category: string): Promise<boolean> =>
+    edit((record) => {
+      const named = patchRow(record, 'expenses', place.rowId, { category });
+      return hasDefault ? named : withUsualRate(named, place.rowId, categories);
+    });
   const take = async ({ text }: Phrase): Promise<void> => {
-    if (await edit((record) => patchRow(record, 'expenses', place.rowId, { category: text })))
-      goTo({ ...place, field: 'amount' });
+    if (await setCategory(text)) goTo({ ...place, field: 'amount' });
   };
   const setRate = (vatRate: number): Promise<boolean> =>
     edit((record) => patchRow(record, 'expenses', place.rowId, { vatRate }));
@@ -45,6 +52,7 @@ function ExpenseFields({ place }: { place: RowPlace }): ReactElement | null {
         field="category"
         next="amount"
         value={expense.category}
+        onChangeText={(text) => void setCategory(text)}
         showOffers={expense.category === ''}
         offers={
           <Offers

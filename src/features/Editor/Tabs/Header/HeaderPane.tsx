@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/atoms/Card';
 import { Callout } from '@/components/molecules/Callout';
 import { FormScroll } from '@/components/molecules/FormScroll';
-import { ListRow } from '@/components/molecules/ListRow';
 import { PickerField } from '@/components/molecules/PickerField';
 import { useFormat } from '@/context/format';
 import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { otherTypeFor } from '@/domain/record/retyping';
 import { useNames } from '@/features/Clients/hooks/useNames';
 import { useDirectory } from '@/store/api/directory';
 
 import { RecordPicker, type PickerName } from '../../components/RecordPickers';
+import { TypeChangeRow } from '../../components/TypeChangeRow';
 import { useEditor, useProblems, useRecord, useTarget } from '../../hooks/editorContext';
 import { EntryWarnings } from '../Work/EntryNotes';
+import { LastNightOffer } from '../Work/LastNightOffer';
 import { DaySummary } from './DaySummary';
 import { ReferenceFields } from './ReferenceFields';
 import { UsualDay } from './UsualDay';
@@ -25,11 +27,12 @@ export function HeaderPane(): ReactElement {
   const navigation = useNavigation();
   const nameOf = useNames();
   const record = useRecord();
-  const { edit, goTo } = useEditor();
+  const { goTo } = useEditor();
   const hasClients = activeClients(useDirectory().clients).length > 0;
   const lacksClient = useProblems().some(({ code }) => code === 'clientMissing');
   const isSentToClient = useTarget().field === 'clientId';
   const [picker, setPicker] = useState<PickerName | null>(null);
+  const otherType = otherTypeFor(record);
   const closePicker = (): void => {
     setPicker(null);
     goTo({ section: 'header' });
@@ -49,8 +52,9 @@ export function HeaderPane(): ReactElement {
       <UsualDay />
       {/* A repeated or usual day is finalized from here, without a look at its Work tab. */}
       {record.times.map((entry) => (
-        <EntryWarnings key={entry.id} entry={entry} />
+        <EntryWarnings key={entry.id} record={record} entry={entry} />
       ))}
+      <LastNightOffer />
       <Card>
         <DaySummary record={record} onSelect={(section) => goTo({ section })} />
       </Card>
@@ -75,17 +79,9 @@ export function HeaderPane(): ReactElement {
         />
       )}
       <ReferenceFields />
-      {record.status === 'draft' && record.type !== 'combined' && (
+      {otherType && (
         <Card className="mt-1">
-          <ListRow
-            icon="briefcase-outline"
-            title={t('editor.makeCombined')}
-            hint={t('editor.makeCombinedHint')}
-            onPress={async () => {
-              if (await edit((draft) => ({ ...draft, type: 'combined' })))
-                goTo({ section: record.type === 'trip' ? 'work' : 'trip' });
-            }}
-          />
+          <TypeChangeRow to={otherType} />
         </Card>
       )}
       <RecordPicker name={isSentToClient ? 'client' : picker} onClose={closePicker} />

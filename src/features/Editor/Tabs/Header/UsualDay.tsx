@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/context/format';
+import { byId } from '@/domain/directory';
 import { sumSegments } from '@/domain/distance';
 import { headlineOf } from '@/domain/record/lifecycle';
-import { addRoutes } from '@/domain/record/routes';
+import { addRoutes, samePlace } from '@/domain/record/routes';
 import { hasSection } from '@/domain/record/sections';
 import { addShifts } from '@/domain/record/time';
 import { joined } from '@/domain/text';
+import { withStanding } from '@/domain/usualDay';
 import { newId } from '@/platform/ids';
+import { useDirectory } from '@/store/api/directory';
 
 import { OfferCard } from '../../components/OfferCard';
 import { useEditor, useRecord } from '../../hooks/editorContext';
@@ -21,28 +24,51 @@ export function UsualDay(): ReactElement | null {
   const format = useFormat();
   const text = useRowText();
   const record = useRecord();
-  const { edit } = useEditor();
+  const { edit, copiedTimes } = useEditor();
+  const { projects } = useDirectory();
   const usual = useClientHabits();
   const context = useTripContext();
   if (!usual || !context) return null;
 
-  const routes =
-    hasSection(record.type, 'trip') && record.segments.length === 0 ? usual.routes : [];
-  const shifts = hasSection(record.type, 'work') && record.times.length === 0 ? usual.shifts : [];
+  const fromHere = usual.visits.find(({ routes }) =>
+    samePlace(routes[0]?.from ?? '', context.startPlace),
+  );
+  const visit = hasSection(record.type, 'trip') ? (fromHere ?? usual.visits[0]) : undefined;
+  const routes = visit && record.segments.length === 0 ? visit.routes : [];
+  const hours = visit?.shifts.length ? visit.shifts : usual.hours;
+  const shifts = hasSection(record.type, 'work') && record.times.length === 0 ? hours : [];
   if (routes.length + shifts.length === 0) return null;
-  const preview = addRoutes({ ...record, workText: '' }, routes, context, () => '');
-  const drive =
+
+  const project = byId(projects, usual.standing.projectId);
+  const standing = project?.archived ? {} : usual.standing;
+  const preview = addRoutes(
+    withStanding({ ...record, workText: '' }, standing),
+    routes,
+    context,
+    () => '',
+  );
+  const lines = [
     routes.length > 0 &&
-    joined(headlineOf(preview), format.distanceSum(sumSegments(preview.segments)));
+      joined(
+        headlineOf(preview),
+        format.distanceSum(sumSegments(preview.segments)),
+        routes[0]?.purpose,
+      ),
+    text.shifts(shifts),
+    joined(preview.projectId !== record.projectId && project?.name, text.references(preview)),
+  ];
 
   return (
     <OfferCard
       title={t('editor.usualDay')}
-      detail={[drive, text.shifts(shifts)].filter(Boolean).join('\n')}
+      detail={lines.filter(Boolean).join('\n')}
       onPress={() =>
-        edit((draft, { zone }) =>
-          addShifts(addRoutes(draft, routes, context, newId), shifts, zone, newId),
-        )
+        edit((draft, { zone }) => {
+          const driven = addRoutes(withStanding(draft, standing), routes, context, newId);
+          const day = addShifts(driven, shifts, zone, newId);
+          for (const entry of day.times.slice(draft.times.length)) copiedTimes.add(entry);
+          return day;
+        })
       }
     />
   );

@@ -7,7 +7,13 @@ import { Txt } from '@/components/atoms/Txt';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { useFormat } from '@/context/format';
 import { routesToOffer } from '@/domain/habits';
-import { onwardRoute, returnRoute, routeLabel, type TripContext } from '@/domain/record/routes';
+import {
+  homewardRoute,
+  onwardRoute,
+  returnRoute,
+  routeLabel,
+  type TripContext,
+} from '@/domain/record/routes';
 import { joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
@@ -31,6 +37,7 @@ export function NextSegment({
   const nameOf = useNames();
   const record = useRecord();
   const back = returnRoute(record);
+  const homeward = homewardRoute(record, context);
   const routes = routesToOffer(useHabits().routes, record, onwardRoute(record, context).from).slice(
     0,
     MOST_ROUTES,
@@ -61,6 +68,15 @@ export function NextSegment({
             icon="arrow-u-left-top"
             label={t('trip.returnTrip')}
             onPress={() => actions.addReturn(back)}
+          />
+        )}
+        {homeward && (
+          <PillButton
+            kind="soft"
+            className="grow"
+            icon="home-outline"
+            label={t('trip.driveTo', { place: homeward.to })}
+            onPress={() => actions.addReturn(homeward)}
           />
         )}
       </View>

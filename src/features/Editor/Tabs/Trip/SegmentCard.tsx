@@ -9,6 +9,7 @@ import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import type { Day } from '@/domain/days';
+import type { Distance } from '@/domain/distance';
 import { moveRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 
@@ -22,6 +23,8 @@ interface SegmentCardProps {
   date: Day;
   /** A reading that the vehicle had already passed when this segment claims to begin. */
   passedReading?: number;
+  /** The way there, where this way back is far from it in length. */
+  wayThere: Distance | null;
   isFixed: boolean;
   index: number;
   count: number;
@@ -33,6 +36,7 @@ export function SegmentCard({
   segment,
   date,
   passedReading,
+  wayThere,
   isFixed,
   index,
   count,
@@ -85,6 +89,11 @@ export function SegmentCard({
           {passedReading !== undefined && (
             <Txt variant="detail" color="warning">
               {t('trip.startsBelow', { reading: format.whole(passedReading) })}
+            </Txt>
+          )}
+          {wayThere && (
+            <Txt variant="detail" color="warning">
+              {t('trip.unevenWay', { distance: format.distance(wayThere) })}
             </Txt>
           )}
           <LockedBadge date={date} segment={segment} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/molecules/Callout';
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { PillChoice } from '@/components/molecules/PillRow';
-import { byId } from '@/domain/directory';
+import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { hasBothReadings, segmentDistance } from '@/domain/distance';
 import { distanceKind } from '@/domain/input/kinds';
 import { readingBefore } from '@/domain/record/readings';
@@ -51,6 +51,7 @@ function DistanceAndVehicle({
         value={milli}
         readOnly={readOnly || isFromReadings}
         onTyped={() => actions.ownDistance(place.rowId)}
+        follow={(_before, after) => actions.mirror(after)}
       />
       <VehicleField rowId={place.rowId} chosen={vehicleId} disabled={readOnly} />
     </FieldPair>
@@ -95,10 +96,15 @@ export function SegmentFields({
   // A vehicle that is logged by its readings goes from the places straight to the end reading.
   const measure = odoStart === null ? 'distance' : 'odoEnd';
   const earlier = record.segments.slice(0, record.segments.indexOf(segment));
+  const last = readingBefore(earlier, vehicleId, context);
+  const classChoice = <ClassChoice {...shared} chosen={tripClass} />;
+  // Without a customer, the class is the first thing to settle.
+  const isClassFirst = record.clientId === PRIVATE_CLIENT_ID;
 
   return (
     <>
       {readOnly && <Callout tone="warning" text={t('refusal.periodLocked')} />}
+      {isClassFirst && classChoice}
       <PlaceField {...shared} end="from" next="to" typed={from} actions={actions} />
       <PlaceField {...shared} end="to" next={measure} typed={to} actions={actions} />
       <DistanceAndVehicle
@@ -115,10 +121,12 @@ export function SegmentFields({
         unit={unit}
         odoStart={odoStart}
         odoEnd={odoEnd}
-        lastReading={readingBefore(earlier, vehicleId, context)?.reading}
+        lastReading={last?.reading}
+        isLastCurrent={!!last?.isCurrent}
+        actions={actions}
       />
       <PurposeField {...shared} purpose={purpose} isBusiness={tripClass === 'business'} />
-      <ClassChoice {...shared} chosen={tripClass} />
+      {!isClassFirst && classChoice}
     </>
   );
 }

@@ -5,7 +5,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { byId } from '@/domain/directory';
 import { lockedSegments } from '@/domain/record/protection';
 import { passedReading } from '@/domain/record/readings';
-import type { TripContext } from '@/domain/record/routes';
+import { unevenWayThere, type TripContext } from '@/domain/record/routes';
 import { moveRow, unreadFields } from '@/domain/record/rows';
 import { useDirectory } from '@/store/api/directory';
 
@@ -42,6 +42,7 @@ function SegmentList({ context, actions }: TripProps): ReactElement {
           segment={item}
           date={date}
           passedReading={passedReading(record, item, context)}
+          wayThere={unevenWayThere(record, item)}
           isFixed={locked.includes(item)}
           index={segments.indexOf(item)}
           count={segments.length}

@@ -20,7 +20,7 @@ import {
   setEndsNextDay,
   spanMinutes,
 } from '@/domain/record/time';
-import type { TimeEntry } from '@/domain/record/types';
+import type { JobRecord, TimeEntry } from '@/domain/record/types';
 import { useNames } from '@/features/Clients/hooks/useNames';
 import { useNearbyEntriesQuery } from '@/store/api/memory';
 
@@ -70,11 +70,17 @@ export function NextDayQuestion({ entry }: { entry: TimeEntry }): ReactElement |
 }
 
 /** What is unusual about an entry but blocks nothing. */
-export function EntryWarnings({ entry: live }: { entry: TimeEntry }): ReactElement {
+export function EntryWarnings({
+  record,
+  entry: live,
+}: {
+  record: JobRecord;
+  entry: TimeEntry;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
-  const { id: recordId, date, times } = useRecord();
+  const { id: recordId, date, times } = record;
   const nearby = useNearbyEntriesQuery({ recordId, date }).data ?? [];
   const entry = useSettled(live);
   const shift = clockChange(entry);

@@ -35,7 +35,8 @@ export function TimeEntryCard({
   const format = useFormat();
   const { edit } = useEditor();
   const remove = useRemoveRow();
-  const minutes = netMinutes(useRecord(), entry);
+  const record = useRecord();
+  const minutes = netMinutes(record, entry);
   const flexBasis = NARROWEST_BREAK_FIELD * useTextScale();
 
   return (
@@ -75,8 +76,8 @@ export function TimeEntryCard({
               aria-label={t('work.minutes', { minutes: length })}
               selected={entry.breakMin === length}
               onPress={() =>
-                edit((record) =>
-                  patchRow(record, 'times', entry.id, {
+                edit((draft) =>
+                  patchRow(draft, 'times', entry.id, {
                     breakMin: entry.breakMin === length ? null : length,
                   }),
                 )
@@ -85,7 +86,7 @@ export function TimeEntryCard({
           ))}
         </View>
       </View>
-      <EntryWarnings entry={entry} />
+      <EntryWarnings record={record} entry={entry} />
     </Card>
   );
 }

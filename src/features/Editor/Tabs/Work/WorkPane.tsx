@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
-import { DoubleTapGuard } from '@/components/molecules/DoubleTapGuard';
 import { FormScroll } from '@/components/molecules/FormScroll';
-import { useToday } from '@/context/useToday';
 import { addRow } from '@/domain/record/rows';
 import { addShifts, blankTimeEntry } from '@/domain/record/time';
-import { startTimer, timedEntry } from '@/domain/record/timer';
+import { timedEntry } from '@/domain/record/timer';
 import { newId } from '@/platform/ids';
-import { useTimedRecordQuery } from '@/store/api/records';
 
 import { OfferCard } from '../../components/OfferCard';
 import { TimerCard } from '../../components/TimerCard';
@@ -18,24 +15,24 @@ import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useClientHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
 import { useRowText } from '../../hooks/useRowText';
+import { LastNightOffer } from './LastNightOffer';
+import { StartTimerButton } from './StartTimerButton';
 import { TimeEntryCard } from './TimeEntryCard';
-import { TimerStartButton } from './TimerStartButton';
+import { ChangeStartButton } from './ChangeStartButton';
 import { WorkTextField } from './WorkTextField';
 
-export function WorkPane(): ReactElement {
+function TimeEntries(): ReactElement {
   const { t } = useTranslation();
   const text = useRowText();
-  const today = useToday();
   const record = useRecord();
   const { edit, goTo } = useEditor();
   const add = useAddRow('work');
-  const shifts = useClientHabits()?.shifts ?? [];
-  const { data: timed } = useTimedRecordQuery();
+  const shifts = useClientHabits()?.lastShifts ?? [];
   const running = timedEntry(record);
-  const isTimerFree = !running && (timed === null || timed?.id === record.id);
 
   return (
-    <FormScroll>
+    <>
+      <LastNightOffer />
       {record.times.length === 0 && shifts.length > 0 && (
         <OfferCard
           title={t('work.sameAsLast')}
@@ -45,14 +42,13 @@ export function WorkPane(): ReactElement {
       )}
       {record.times.map((entry, index) =>
         entry === running ? (
-          <DoubleTapGuard key={`timer ${entry.id}`}>
-            <TimerCard
-              record={record}
-              entry={running}
-              edit={edit}
-              onFixEnd={() => goTo({ section: 'work', rowId: entry.id, field: 'end' })}
-            />
-          </DoubleTapGuard>
+          <TimerCard
+            key={entry.id}
+            record={record}
+            entry={running}
+            edit={edit}
+            onFixEnd={() => goTo({ section: 'work', rowId: entry.id, field: 'end' })}
+          />
         ) : (
           <TimeEntryCard key={entry.id} entry={entry} number={index + 1} />
         ),
@@ -65,17 +61,16 @@ export function WorkPane(): ReactElement {
           label={t('work.add')}
           onPress={() => add((draft, id) => addRow(draft, 'times', blankTimeEntry(id)), 'start')}
         />
-        {running && <TimerStartButton entry={running} />}
-        {isTimerFree && record.status === 'draft' && record.date === today && (
-          <PillButton
-            kind="soft"
-            className="grow"
-            icon="timer-outline"
-            label={t('work.startTimer')}
-            onPress={() => edit((draft, clock) => startTimer(draft, newId(), clock.now()))}
-          />
-        )}
+        {running ? <ChangeStartButton entry={running} /> : <StartTimerButton />}
       </View>
+    </>
+  );
+}
+
+export function WorkPane(): ReactElement {
+  return (
+    <FormScroll>
+      <TimeEntries />
       <WorkTextField />
     </FormScroll>
   );

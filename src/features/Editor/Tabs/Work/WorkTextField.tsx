@@ -8,7 +8,7 @@ import { LIMITS } from '@/domain/limits';
 
 import { phraseOffers } from '../../components/phraseOffers';
 import { useEditor, useRecord } from '../../hooks/editorContext';
-import { useHabits } from '../../hooks/useMemory';
+import { useClientHabits, useHabits } from '../../hooks/useMemory';
 
 const lastLineStart = (text: string): number => text.lastIndexOf('\n') + 1;
 
@@ -40,6 +40,7 @@ export function WorkTextField(): ReactElement {
   const { workText } = useRecord();
   const { edit } = useEditor();
   const { descriptions } = useHabits();
+  const own = useClientHabits()?.descriptions;
   const line = workText.slice(lastLineStart(workText)).slice(0, LIMITS.nameLength);
 
   return (
@@ -50,7 +51,7 @@ export function WorkTextField(): ReactElement {
       value={workText}
       onChangeText={(text) => void edit((record) => ({ ...record, workText: text }))}
       showOffers={workText === ''}
-      offers={<LineOffers line={line} phrases={descriptions} />}
+      offers={<LineOffers line={line} phrases={own ? [...own, ...descriptions] : descriptions} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { moveTimerStart, type TimedEntry } from '@/domain/record/timer';
 import { useEditor } from '../../hooks/editorContext';
 
 /** For a timer that was started some time into the work. */
-export function TimerStartButton({ entry }: { entry: TimedEntry }): ReactElement {
+export function ChangeStartButton({ entry }: { entry: TimedEntry }): ReactElement {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const [isPicking, setIsPicking] = useState(false);

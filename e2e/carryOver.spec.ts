@@ -1,0 +1,123 @@
+/** What the app copies from one record or row to the next must never outlive its truth. */
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import {
+  addClientInRecord,
+  addSegment,
+  addTimeEntry,
+  button,
+  field,
+  finalize,
+  getStarted,
+  newRecord,
+  tab,
+} from './support/steps';
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-10T01:40:00+02:00') });
+  await getStarted(page);
+});
+
+async function repeatedReport(page: Page) {
+  await newRecord(page, 'Work report');
+  await addClientInRecord(page, 'Müller');
+  await addTimeEntry(page, '8', '12');
+  await tab(page, 'Header').tap();
+  await field(page, 'Order no.').fill('PO-4400');
+  await finalize(page);
+  await button(page, 'Repeat').tap();
+  await button(page, 'Finalize').waitFor();
+}
+
+test("one client's references do not reach another unasked", async ({ page }) => {
+  await repeatedReport(page);
+  await button(page, 'Müller').tap();
+  await page.getByRole('dialog').getByText('Private / no client').tap();
+  await expect(page.getByText(/Order no\. PO-4400/)).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).tap();
+  await tab(page, 'Header').tap();
+  await expect(field(page, 'Order no.')).toHaveValue('');
+  await expect(button(page, 'Private / no client')).toBeVisible();
+});
+
+test('the timer replaces repeated times, and moves on to the next job', async ({ page }) => {
+  await repeatedReport(page);
+  await button(page, 'Start timer').tap();
+  await expect(page.getByText('The timer replaces the copied times.')).toBeVisible();
+  await expect(page.getByTestId('time-entry')).toHaveCount(0);
+  await button(page, 'Back').tap();
+  await button(page, 'Pause').waitFor();
+  await page.clock.fastForward('01:00:00');
+
+  await newRecord(page, 'Work report');
+  await button(page, 'Switch timer here').tap();
+  await button(page, 'Change start').waitFor();
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('record-row')).toHaveText([/Timer running/, /1\.0\d h/, /4\.00 h/]);
+});
+
+test('a night call that is written up after midnight moves to its own day', async ({ page }) => {
+  await newRecord(page, 'Combined');
+  await addClientInRecord(page, 'Müller');
+  await tab(page, 'Work').tap();
+  await addTimeEntry(page, '2230', '115');
+  await page.getByRole('switch', { name: 'Ends next day' }).tap();
+  await button(page, 'Move to yesterday').tap();
+  await button(page, '9 Jun').waitFor();
+  await button(page, 'Finalize').tap();
+  await page.getByRole('button', { name: /^Make it a work report/ }).tap();
+  await finalize(page);
+  await expect(page.getByText('Tue 9 Jun 2026')).toBeVisible();
+  await expect(page.getByTestId('net-hours')).toHaveText('2.75 h');
+
+  await button(page, 'Correct').tap();
+  await tab(page, 'Header').tap();
+  await page.getByRole('button', { name: /^Make it combined/ }).tap();
+  await addSegment(page, 'Home', 'Site', '12');
+  await button(page, 'Save').tap();
+  await field(page, 'Reason').fill('Forgot the drive');
+  await button(page, 'Save correction').tap();
+  await button(page, 'Correct').waitFor();
+  await expect(page.getByRole('heading', { name: 'Combined' })).toBeVisible();
+  await expect(page.getByTestId('distance-total')).toHaveText('12 km');
+});
+
+test('the way back follows a mended slip, and the last client leads home', async ({ page }) => {
+  await newRecord(page, 'Trip');
+  await addClientInRecord(page, 'Müller');
+  await addSegment(page, 'Home', 'Site', '70');
+  await button(page, 'Return trip').tap();
+  await page.getByRole('button', { name: /^Home → Site/ }).tap();
+  await field(page, 'Distance').fill('7');
+  await button(page, 'Done').tap();
+  await expect(page.getByTestId('distance-total')).toHaveText('14 km');
+  await button(page, 'Back').tap();
+
+  await newRecord(page, 'Trip');
+  await addSegment(page, 'Harbour', 'Site', '4');
+  await button(page, 'Back to Home').tap();
+  await expect(page.getByTestId('distance-total')).toHaveText('11 km');
+});
+
+test('a category brings the rate that it last had', async ({ page }) => {
+  await newRecord(page, 'Trip');
+  await tab(page, 'Expenses').tap();
+  for (const [category, rate] of [
+    ['Parking', '19'],
+    ['Lunch', '7'],
+  ] as const) {
+    await button(page, 'Add expense').tap();
+    await field(page, 'Category').fill(category);
+    await field(page, 'Amount').fill('10');
+    await field(page, 'VAT rate').fill(rate);
+    await button(page, 'Done').tap();
+  }
+  await button(page, 'Back').tap();
+  await newRecord(page, 'Trip');
+  await tab(page, 'Expenses').tap();
+  await button(page, 'Add expense').tap();
+  await button(page, 'Lunch').waitFor();
+  await button(page, 'Parking').tap();
+  await expect(field(page, 'VAT rate')).toHaveValue('19');
+});
