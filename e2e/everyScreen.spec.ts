@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import {
   accessFaults,
+  brokenWords,
   clippedTexts,
   hidePressedLook,
   setTextScale,
@@ -42,6 +43,7 @@ for (const view of VIEWS) {
         await standStill(page);
         const found = [
           ...(await clippedTexts(page)).filter(isOurWording).map((text) => `clipped: ${text}`),
+          ...(await brokenWords(page)).map((word) => `broken: ${word}`),
           ...('axe' in view ? await accessFaults(page) : []),
         ];
         faults.push(...found.map((fault) => `${screen}: ${fault}`));

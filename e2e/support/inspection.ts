@@ -42,6 +42,24 @@ export function clippedTexts(page: Page) {
   });
 }
 
+/** The words that a line break cuts in two, as large text does to a long word in a narrow column. */
+export function brokenWords(page: Page) {
+  return page.evaluate(() => {
+    const broken: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const ink = document.createRange();
+    for (let text; (text = texts.nextNode());) {
+      if (text.parentElement?.closest('[aria-hidden="true"]')) continue;
+      for (const { 0: word, index } of text.textContent?.matchAll(/\p{L}{4,}/gu) ?? []) {
+        ink.setStart(text, index);
+        ink.setEnd(text, index + word.length);
+        if (new Set([...ink.getClientRects()].map(({ top }) => top)).size > 1) broken.push(word);
+      }
+    }
+    return broken;
+  });
+}
+
 /** As the browser's own setting does: text grows, and the window stays as it is. */
 export async function setTextScale(page: Page, scale: number) {
   const devTools = await page.context().newCDPSession(page);

@@ -118,10 +118,11 @@ export async function tourFinalRecord({ page, words, tap, fill, look }: Tour) {
   await button(page, editor.correct).waitFor();
   await look('report');
   await tap(editor.correct, editor.section.header);
-  await look('correcting');
   await fill({ [label.orderRef]: 'PO-1042' });
   await look('question');
-  await tap(common.confirm, common.save);
+  await tap(common.confirm);
+  await look('correcting');
+  await tap(common.save);
   await fill({ [editor.reason]: 'Added later' });
   await look('correction');
   await tap(editor.saveCorrection);

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTextScale } from '@/platform/textScale';
 import { palette, tones, type Tone } from '@/theme/tokens';
 
 import { Glyph, TONE_GLYPHS } from '../atoms/Glyph';
 import { Tappable } from '../atoms/Tappable';
 import { Txt } from '../atoms/Txt';
+import { useIsLargeText } from '../atoms/useIsLargeText';
 
 interface CalloutProps extends PropsWithChildren {
   text: string;
@@ -14,9 +14,6 @@ interface CalloutProps extends PropsWithChildren {
   action?: { label: string; run: () => unknown };
   className?: string;
 }
-
-/** Beyond this, the action leaves the message too little room beside it. */
-const LARGE_TEXT = 1.3;
 
 /** A pastel message. Only its action and children take touches. */
 export function Callout({
@@ -27,7 +24,7 @@ export function Callout({
   children,
 }: CalloutProps): ReactElement {
   const { text: color, ground } = tones[tone];
-  const isStacked = useTextScale() > LARGE_TEXT;
+  const isStacked = useIsLargeText();
   return (
     <View
       className={`rounded-field px-3 ${className}`}

@@ -27,6 +27,7 @@ export function ClockPicker({ title, initial, onChoose, onClose }: ClockPickerPr
             value,
             label: format.clock(value).replace(':00', ''),
           }))}
+          pillClassName={format.region.hour12 ? '!min-w-[4.625rem]' : '!min-w-14'}
           chosen={hour}
           onChoose={setHour}
         />
@@ -37,6 +38,7 @@ export function ClockPicker({ title, initial, onChoose, onClose }: ClockPickerPr
             value: hour + minutes,
             label: format.clock(hour + minutes),
           }))}
+          pillClassName={format.region.hour12 ? '!min-w-[6.25rem]' : '!min-w-[4.625rem]'}
           chosen={initial}
           onChoose={(minutes) => {
             onClose();

@@ -95,7 +95,7 @@ export function Field(props: FieldProps): ReactElement {
             if (text.length <= limit) onChangeText(text);
           }}
           onFocus={() => {
-            form?.activate(id, frame.current);
+            form?.activate(id, frame);
             onFocusChange?.(true);
           }}
           onBlur={() => onFocusChange?.(false)}

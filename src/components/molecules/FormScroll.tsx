@@ -5,13 +5,15 @@ import {
   useState,
   type PropsWithChildren,
   type ReactElement,
+  type RefObject,
 } from 'react';
 import { ScrollView, View } from 'react-native';
 
 interface FormFocus {
   /** The field that was focused last. It stays so while its offers are being tapped. */
   activeId: string | null;
-  activate(id: string, field: View | null): void;
+  /** Takes a ref, since a field that focuses itself does so before its frame is attached. */
+  activate(id: string, field: RefObject<View | null>): void;
   /** Scrolls the active field back into view after it has grown. */
   reveal(): void;
 }
@@ -32,13 +34,13 @@ interface FormScrollProps extends PropsWithChildren {
 export function FormScroll({ forReading, children }: FormScrollProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const activeField = useRef<View>(null);
+  const activeField = useRef<RefObject<View | null>>(null);
   const viewport = useRef({ top: 0, height: 0 });
   const [activeId, setActiveId] = useState<string | null>(null);
 
   const reveal = (): void => {
     if (!content.current) return;
-    activeField.current?.measureLayout(content.current, (_left, top, _width, height) => {
+    activeField.current?.current?.measureLayout(content.current, (_left, top, _width, height) => {
       const shown = viewport.current;
       // A field taller than the viewport shows its end, where the typing goes on.
       const y = Math.max(
@@ -49,7 +51,7 @@ export function FormScroll({ forReading, children }: FormScrollProps): ReactElem
       if (shown.height > 0 && y !== shown.top) scroller.current?.scrollTo({ y, animated: false });
     });
   };
-  const activate = (id: string, field: View | null): void => {
+  const activate = (id: string, field: RefObject<View | null>): void => {
     activeField.current = field;
     setActiveId(id);
     reveal();

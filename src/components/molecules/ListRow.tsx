@@ -6,6 +6,7 @@ import type { Tone } from '@/theme/tokens';
 import { Glyph, GlyphDisc, type GlyphName } from '../atoms/Glyph';
 import { Tappable, type TappableProps } from '../atoms/Tappable';
 import { Txt } from '../atoms/Txt';
+import { useIsLargeText } from '../atoms/useIsLargeText';
 
 interface ListRowProps extends TappableProps {
   title: string;
@@ -25,12 +26,13 @@ export function ListRow({
   className = '',
   ...press
 }: ListRowProps): ReactElement {
+  const iconFits = !useIsLargeText();
   return (
     <Tappable
       className={`min-h-field flex-row items-center gap-3 px-4 py-2 ${className}`}
       {...press}
     >
-      {icon && <GlyphDisc name={icon} size={36} tone={tone} />}
+      {icon && iconFits && <GlyphDisc name={icon} size={36} tone={tone} />}
       <View className="flex-1">
         <Txt>{title}</Txt>
         {!!hint && <Txt variant="detail">{hint}</Txt>}

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeedback, useShownFeedback } from '@/context/feedback';
+import { useTextScale } from '@/platform/textScale';
 import { radii, shadows } from '@/theme/tokens';
 
 import { Rise } from '../animations/Rise';
@@ -17,6 +18,7 @@ export function NoticeOutlet(): ReactElement {
   const { notice } = useShownFeedback();
   const { dismissNotice } = useFeedback();
   const { bottom } = useSafeAreaInsets();
+  const barGrowth = Math.max(1, useTextScale());
   const expire = useEffectEvent(dismissNotice);
 
   useEffect(() => {
@@ -42,7 +44,7 @@ export function NoticeOutlet(): ReactElement {
       <AboveKeyboard>
         <View
           className="flex-1 justify-end px-4"
-          style={{ paddingBottom: bottom + ABOVE_ACTION_BAR }}
+          style={{ paddingBottom: bottom + ABOVE_ACTION_BAR * barGrowth }}
           pointerEvents="box-none"
         >
           {notice && (

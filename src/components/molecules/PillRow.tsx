@@ -67,6 +67,7 @@ interface PillChoiceProps<Value> {
   chosen: Value | undefined;
   onChoose: (value: Value) => unknown;
   disabled?: boolean;
+  pillClassName?: string;
 }
 
 /** So few fit one line, which they then fill. */
@@ -79,6 +80,7 @@ export function PillChoice<Value>({
   chosen,
   onChoose,
   disabled,
+  pillClassName = '',
 }: PillChoiceProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
@@ -87,7 +89,7 @@ export function PillChoice<Value>({
           key={String(value)}
           role="radio"
           aria-checked={value === chosen}
-          className={choices.length <= FEW_PILLS ? 'grow' : ''}
+          className={choices.length <= FEW_PILLS ? 'grow' : pillClassName}
           label={name}
           selected={value === chosen}
           disabled={disabled}

@@ -2,6 +2,8 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useTextScale } from '@/platform/textScale';
+
 import { Glyph } from '../atoms/Glyph';
 import { Pill } from '../atoms/Pill';
 import { Txt } from '../atoms/Txt';
@@ -32,13 +34,15 @@ export function PillTabs<Key extends string>({
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const lefts = useRef(new Map<Key, number>());
+  // Large text needs that room for the pill itself.
+  const lead = LEAD / useTextScale() ** 2;
 
   useEffect(() => {
     scroller.current?.scrollTo({
-      x: Math.max(0, (lefts.current.get(active) ?? 0) - LEAD),
+      x: Math.max(0, (lefts.current.get(active) ?? 0) - lead),
       animated: false,
     });
-  }, [active]);
+  }, [active, lead]);
 
   return (
     <ScrollView

@@ -28,18 +28,18 @@ export function QuestionOutlet(): ReactElement | null {
     <Layer label={title} onDismiss={() => answer(false)}>
       <View className="flex-1 justify-center p-6" pointerEvents="box-none">
         <Rise style={{ flexShrink: 1 }}>
-          <ScrollView
-            className="rounded-pill bg-white"
-            contentContainerClassName="items-center gap-2 p-5"
-          >
-            <GlyphDisc name={TONE_GLYPHS[tone]} tone={tone} size={60} />
-            <Txt role="heading" variant="title" className="text-center">
-              {title}
-            </Txt>
-            <Txt color="heading" className="text-center">
-              {message}
-            </Txt>
-            <View className="mt-3 flex-row flex-wrap gap-2 self-stretch">
+          <View className="shrink overflow-hidden rounded-pill bg-white">
+            {/* The answers stay in view, and a long message scrolls, by keyboard too. */}
+            <ScrollView tabIndex={0} contentContainerClassName="items-center gap-2 px-5 pb-2 pt-5">
+              <GlyphDisc name={TONE_GLYPHS[tone]} tone={tone} size={60} />
+              <Txt role="heading" variant="title" className="text-center">
+                {title}
+              </Txt>
+              <Txt color="heading" className="text-center">
+                {message}
+              </Txt>
+            </ScrollView>
+            <View className="flex-row flex-wrap gap-2 px-5 pb-5 pt-3">
               {alternative && (
                 <PillButton
                   kind="soft"
@@ -64,7 +64,7 @@ export function QuestionOutlet(): ReactElement | null {
                 onPress={() => answer(true)}
               />
             </View>
-          </ScrollView>
+          </View>
         </Rise>
       </View>
     </Layer>

@@ -112,7 +112,7 @@ export const exportTexts = bilingual(
     format: 'Format',
     record: 'Eintrag',
     allVehicles: 'Alle Fahrzeuge',
-    finalOnly: 'Nur abgeschlossene',
+    finalOnly: 'Ohne Entwürfe',
     finalOnlyHint: 'Sonst sind Entwürfe enthalten und markiert',
     matches_one: '{{count}} passender Eintrag',
     matches_other: '{{count}} passende Einträge',

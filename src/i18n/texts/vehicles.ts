@@ -27,7 +27,7 @@ export const vehicles = bilingual(
     editVehicle: 'Fahrzeug bearbeiten',
     name: 'Fahrzeugname',
     none: 'Kein Fahrzeug',
-    isDefault: 'Standardfahrzeug',
+    isDefault: 'Als Standard',
     isDefaultHint: 'Neue Fahrten beginnen damit',
     defaultBadge: 'Standard',
     strict: 'Strenges Fahrtenbuch',

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/atoms/Card';
 import { GlyphDisc, type GlyphName } from '@/components/atoms/Glyph';
 import { Txt } from '@/components/atoms/Txt';
+import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
-import { useTextScale } from '@/platform/textScale';
 
 import { CreateButton } from '../components/CreateButton';
 import { RestoreButton } from '../components/RestoreButton';
@@ -15,8 +15,6 @@ import { useLastBackupText } from '../hooks/useLastBackupText';
 
 /** What a title's longest word needs at the usual text size. */
 const TITLE_WIDTH = 140;
-/** Beyond this, a button's longest word needs some of the card's padding. */
-const LARGEST_SCALE_FOR_PADDING = 1.5;
 
 interface TaskCardProps extends PropsWithChildren {
   icon: GlyphName;

@@ -123,8 +123,8 @@ export function RecordReport({ record }: SectionProps): ReactElement {
             isCorrected={isCorrected}
             isVoided={record.voidedAt !== null}
           />
-          <SignOffer record={record} />
         </View>
+        <SignOffer record={record} />
       </JobHeading>
       <TripSection record={record} />
       <WorkSection record={record} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill } from '@/components/atoms/Pill';
+import { PillButton } from '@/components/atoms/PillButton';
 import { hasSection } from '@/domain/record/sections';
 import { signState } from '@/domain/record/signing';
 
@@ -16,9 +16,9 @@ export function SignOffer({ record }: SectionProps): ReactElement | null {
   if (state === 'signed' || record.voidedAt !== null || !hasSection(record.type, 'signature'))
     return null;
   return (
-    <Pill
-      selected
-      className="ml-auto"
+    <PillButton
+      kind="soft"
+      className="mt-2"
       icon="draw"
       label={t(state === 'changed' ? 'media.signAgain' : 'media.getSignature')}
       onPress={() => navigation.navigate('Signature', { id: record.id })}

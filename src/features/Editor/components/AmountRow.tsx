@@ -2,6 +2,10 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
+import { useTextScale } from '@/platform/textScale';
+
+/** At the usual text size. With less room, the figure moves to a line of its own. */
+const NARROWEST_TEXT = 100;
 
 interface AmountRowProps extends PropsWithChildren {
   title: string;
@@ -19,9 +23,9 @@ export function AmountRow({
   children,
 }: AmountRowProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3">
       {leading}
-      <View className="flex-1">
+      <View className="shrink grow" style={{ flexBasis: NARROWEST_TEXT * useTextScale() }}>
         <Txt>{title}</Txt>
         {!!detail && <Txt variant="detail">{detail}</Txt>}
         {children}

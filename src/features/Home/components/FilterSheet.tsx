@@ -22,7 +22,12 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
       actions={
         <>
           {isFiltering(filter) && (
-            <PillButton kind="plain" label={t('home.resetFilters')} onPress={() => setFilter({})} />
+            <PillButton
+              kind="plain"
+              className="grow"
+              label={t('home.resetFilters')}
+              onPress={() => setFilter({})}
+            />
           )}
           <PillButton className="grow" label={t('common.done')} onPress={onClose} />
         </>

@@ -8,6 +8,7 @@ import { GlyphDisc } from '@/components/atoms/Glyph';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
+import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { useFormat } from '@/context/format';
 import type { RecordSummary } from '@/domain/listing';
 import { joined } from '@/domain/text';
@@ -32,6 +33,8 @@ export const RecordCard = memo(function RecordCard({
   const format = useFormat();
   const nameOf = useNames();
   const links = useRecordLinks();
+  // Large text needs the width, and the day's heading has the date.
+  const hasDateBlock = !useIsLargeText();
   const struck = record.isVoided ? 'line-through' : '';
   const [title, ...rest] = [
     !within && (nameOf(record.clientId) ?? t('common.noClient')),
@@ -46,12 +49,14 @@ export const RecordCard = memo(function RecordCard({
     <View className="px-4 pb-2">
       <Card testID="record-row" className="flex-row items-center">
         <Tappable className="flex-1 flex-row py-2.5" onPress={() => links.open({ id: record.id })}>
-          <View className="min-w-14 items-center justify-center border-r border-hairline px-2">
-            <Txt variant="total">{Number(record.date.slice(8))}</Txt>
-            <Txt variant="caption" className="uppercase">
-              {format.day(record.date, 'monthShort')}
-            </Txt>
-          </View>
+          {hasDateBlock && (
+            <View className="min-w-14 items-center justify-center border-r border-hairline px-2">
+              <Txt variant="total">{Number(record.date.slice(8))}</Txt>
+              <Txt variant="caption" className="uppercase">
+                {format.day(record.date, 'monthShort')}
+              </Txt>
+            </View>
+          )}
           <View className="flex-1 gap-0.5 pl-3">
             <View className="flex-row items-center gap-2">
               <View role="img" aria-label={t(`common.type.${record.type}`)}>
@@ -60,7 +65,7 @@ export const RecordCard = memo(function RecordCard({
               <Txt
                 variant="strong"
                 color={record.clientId ? 'ink' : 'muted'}
-                numberOfLines={1}
+                numberOfLines={2}
                 className={`flex-1 ${struck}`}
               >
                 {title ?? t(`common.type.${record.type}`)}

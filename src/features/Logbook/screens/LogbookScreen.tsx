@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
+import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { ChoiceField } from '@/components/molecules/ChoiceField';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
@@ -16,21 +17,17 @@ import { byId } from '@/domain/directory';
 import { joined } from '@/domain/text';
 import { archivedLast } from '@/features/Clients/components/archivedLast';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
-import { useTextScale } from '@/platform/textScale';
 import { useDirectory } from '@/store/api/directory';
 import { useSettings } from '@/store/api/settings';
 
 import { LockButton } from '../components/LockButton';
 import { VehicleLogbook } from '../components/VehicleLogbook';
 
-/** Above this, the word would leave the title no room. */
-const LARGEST_SCALE_FOR_WORDS = 1.3;
-
 function VehiclesButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const button = { label: t('vehicles.title'), onPress: () => navigation.navigate('Vehicles') };
-  return useTextScale() > LARGEST_SCALE_FOR_WORDS ? (
+  return useIsLargeText() ? (
     <GlyphButton icon="van-utility" {...button} />
   ) : (
     <PillButton kind="plain" {...button} />

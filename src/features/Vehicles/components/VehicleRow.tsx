@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
+import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { ListRow } from '@/components/molecules/ListRow';
 import type { Vehicle } from '@/domain/directory';
 import { joined } from '@/domain/text';
-import { useTextScale } from '@/platform/textScale';
-
-/** Beyond this, a badge leaves no room for whole words, so its text joins the hint. */
-const LARGEST_SCALE_FOR_BADGE = 1.3;
 
 interface VehicleRowProps {
   vehicle: Vehicle;
@@ -20,7 +17,7 @@ export function VehicleRow({ vehicle, isDefault, onPress }: VehicleRowProps): Re
   const { t } = useTranslation();
   const { name, plate, unit, mode, archived } = vehicle;
   const status = archived ? t('common.badge.archived') : isDefault && t('vehicles.defaultBadge');
-  const badgeFits = useTextScale() <= LARGEST_SCALE_FOR_BADGE;
+  const badgeFits = !useIsLargeText();
   return (
     <ListRow
       icon="van-utility"

@@ -41,7 +41,7 @@ export function DaySummary({ record, onSelect }: DaySummaryProps): ReactElement 
           section !== 'header' && (
             <Tappable
               key={section}
-              className="min-h-field min-w-[33%] grow justify-center px-3 py-1"
+              className="min-h-field min-w-[33%] max-w-full grow justify-center px-3 py-1"
               onPress={() => onSelect(section)}
             >
               <Txt variant="caption">{tiles[section][0]}</Txt>
