@@ -8,6 +8,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
+import { useTextScale } from '@/platform/textScale';
 
 import { CreateButton } from '../components/CreateButton';
 import { RestoreButton } from '../components/RestoreButton';
@@ -25,6 +26,7 @@ interface TaskCardProps extends PropsWithChildren {
 
 function TaskCard({ icon, title, status, help, children }: TaskCardProps): ReactElement {
   const scale = useTextScale();
+  const isLargeText = useIsLargeText();
   return (
     <Card className="mt-1 gap-3 p-4">
       {/* At a large text size, the title moves beneath the icon. */}
@@ -38,7 +40,7 @@ function TaskCard({ icon, title, status, help, children }: TaskCardProps): React
         </View>
       </View>
       <Txt variant="detail">{help}</Txt>
-      <View className={scale > LARGEST_SCALE_FOR_PADDING ? '-mx-2' : ''}>{children}</View>
+      <View className={isLargeText ? '-mx-2' : ''}>{children}</View>
     </Card>
   );
 }
