@@ -11,6 +11,7 @@ import {
   finalize,
   getStarted,
   newRecord,
+  sign,
   tab,
 } from './support/steps';
 
@@ -44,7 +45,9 @@ test("one client's references do not reach another unasked", async ({ page }) =>
 test('the timer replaces repeated times, and moves on to the next job', async ({ page }) => {
   await repeatedReport(page);
   await button(page, 'Start timer').tap();
-  await expect(page.getByText('The timer replaces the copied times.')).toBeVisible();
+  await expect(page.getByText('This record already has 08:00–12:00.')).toBeVisible();
+  await button(page, 'Replace them').tap();
+  await button(page, 'Change start').waitFor();
   await expect(page.getByTestId('time-entry')).toHaveCount(0);
   await button(page, 'Back').tap();
   await button(page, 'Pause').waitFor();
@@ -55,6 +58,23 @@ test('the timer replaces repeated times, and moves on to the next job', async ({
   await button(page, 'Change start').waitFor();
   await button(page, 'Back').tap();
   await expect(page.getByTestId('record-row')).toHaveText([/Timer running/, /1\.0\d h/, /4\.00 h/]);
+});
+
+test('a switch that is called off leaves the other timer running', async ({ page }) => {
+  await repeatedReport(page);
+  await tab(page, 'Signature').tap();
+  await sign(page, 'Site manager');
+  await button(page, 'Sign again').waitFor();
+  await button(page, 'Back').tap();
+  await button(page, 'Start timer').tap();
+  await button(page, 'Pause').waitFor();
+  await page.getByTestId('record-row').filter({ hasText: 'Signed' }).tap();
+  await button(page, 'Switch timer here').tap();
+  await button(page, 'Confirm').tap();
+  await page.getByText('Change what was signed?').waitFor();
+  await button(page, 'Cancel').tap();
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('record-row')).toHaveText([/Timer running/, /Signed/, /Final/]);
 });
 
 test('a night call that is written up after midnight moves to its own day', async ({ page }) => {

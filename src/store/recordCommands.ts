@@ -3,6 +3,7 @@ import { addMissingSegment } from '@/domain/logbook/finalizing';
 import { findProblems, type Problem } from '@/domain/record/problems';
 import type { Removal } from '@/domain/record/protection';
 import { sign, type Signing } from '@/domain/record/signing';
+import { stopTimer, timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal, toFailure } from '@/domain/refusal';
 import { newId } from '@/platform/ids';
@@ -139,7 +140,13 @@ export const restoreDraft =
     try {
       await saveDraft(workspace, null, record);
     } catch (error) {
-      if (toFailure(error).code !== 'storage') throw error;
+      const { code } = toFailure(error);
+      // Another timer has been started since, so this draft comes back with its own stopped.
+      if (code === 'timerRunning' && timedEntry(record))
+        return dispatch(
+          restoreDraft(stopTimer(record, workspace.clock.now(), workspace.clock.zone)),
+        );
+      if (code !== 'storage') throw error;
       // Undo is offered only once, so the queue takes over and keeps trying.
       if (!getState().openRecords[record.id]) dispatch(opened({ record, blank: null }));
       drafts.track(record.id, null);

@@ -33,6 +33,7 @@ export function TopBar({ title, subtitle, children }: TopBarProps): ReactElement
   return (
     <View className="flex-row items-center bg-white px-1 pb-1" style={{ paddingTop: top + 4 }}>
       <GlyphButton
+        repeats
         icon="arrow-left"
         label={t('common.back')}
         onPress={() => navigation.isFocused() && navigation.goBack()}

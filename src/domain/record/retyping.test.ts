@@ -11,7 +11,7 @@ it.each([
   [{ type: 'combined', segments }, 'trip'],
   [{ type: 'combined', segments, materials: [aMaterial()] }, null],
   [{ type: 'combined', segments, workText: 'Fuse' }, null],
-  [{ type: 'combined', times, status: 'final' }, null],
+  [{ type: 'combined', times, status: 'final' }, 'work'],
   [{ type: 'combined' }, null],
 ] as const)('offers a type only where nothing is lost (%#)', (values, type) => {
   expect(otherTypeFor(aRecord({ workText: '', ...values }))).toBe(type);

@@ -2,16 +2,22 @@ import { isBlank } from '../text';
 import { withoutEmptyRows } from './rows';
 import type { JobRecord, RecordType } from './types';
 
-/** The other type that a record can become without losing anything. A final one only grows. */
+/** Whether the type's tabs show all that the record holds. */
+export function fitsType(record: JobRecord, type: RecordType): boolean {
+  const { segments, times, materials, workText, signature } = withoutEmptyRows(record);
+  if (type === 'work') return segments.length === 0;
+  if (type === 'trip')
+    return times.length + materials.length === 0 && isBlank(workText) && !signature;
+  return true;
+}
+
+/** The other type that a record can become without losing anything. */
 export function otherTypeFor(record: JobRecord): RecordType | null {
   if (record.type !== 'combined') return 'combined';
-  if (record.status !== 'draft') return null;
-  const { segments, times, materials, workText, signature } = withoutEmptyRows(record);
-  const hasWork = times.length + materials.length > 0 || !isBlank(workText) || signature !== null;
-  const hasDrive = segments.length > 0;
-  return hasWork === hasDrive ? null : hasWork ? 'work' : 'trip';
+  const [only, both] = (['work', 'trip'] as const).filter((type) => fitsType(record, type));
+  return only && !both ? only : null;
 }
 
 export function withType(record: JobRecord, type: RecordType): JobRecord {
-  return type === otherTypeFor(record) ? { ...withoutEmptyRows(record), type } : record;
+  return fitsType(record, type) ? { ...withoutEmptyRows(record), type } : record;
 }

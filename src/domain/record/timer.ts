@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { momentAt, momentOn, wholeMinute, type Moment, type Zone } from '../moments';
+import { dayOf, momentAt, momentOn, wholeMinute, type Moment, type Zone } from '../moments';
 import { Refusal } from '../refusal';
 import { addRow, patchRow } from './rows';
 import { blankTimeEntry, entryZone, spanMinutes } from './time';
@@ -62,6 +62,12 @@ export function resumeTimer(record: JobRecord, now: Moment): JobRecord {
 export function pausedSince(entry: TimedEntry, zone: Zone): Moment | null {
   const { pausedAt } = entry.timer;
   return pausedAt === null ? null : momentAt(pausedAt, entryZone(entry, zone));
+}
+
+/** Such a timer may have been forgotten, so it is not stopped without a question. */
+export function ranPastMidnight(record: JobRecord, now: Moment, zone: Zone): boolean {
+  const entry = timedEntry(record);
+  return !!entry && dayOf(pausedSince(entry, zone) ?? now) > record.date;
 }
 
 /** Leaves an ordinary entry in whole minutes, with its resumed pauses added to its break. */

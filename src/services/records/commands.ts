@@ -6,6 +6,7 @@ import { changesBetween } from '@/domain/record/changes';
 import type { Change } from '@/domain/record/history';
 import { assertShortEnough, tidied } from '@/domain/record/lifecycle';
 import { findProblems, type Problem } from '@/domain/record/problems';
+import { fitsType } from '@/domain/record/retyping';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { isBlank, tidyLine } from '@/domain/text';
@@ -87,8 +88,8 @@ export function correctRecord(
     const { currency, status, createdAt, finalizedAt, voidedAt } = before;
     const after = {
       ...tidied(corrected),
-      // The rows that make it combined stand in the history.
-      type: corrected.type === 'combined' ? corrected.type : before.type,
+      // Another type needs other rows, and those stand in the history.
+      type: fitsType(corrected, corrected.type) ? corrected.type : before.type,
       currency,
       status,
       createdAt,

@@ -23,7 +23,7 @@ export function OfferCard({ title, detail, onPress }: OfferCardProps): ReactElem
         <Txt variant="strong" color="navy" numberOfLines={2}>
           {title}
         </Txt>
-        <Txt variant="detail" color="heading" numberOfLines={3}>
+        <Txt variant="detail" color="heading" numberOfLines={6}>
           {detail}
         </Txt>
       </View>

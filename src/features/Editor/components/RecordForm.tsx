@@ -69,7 +69,6 @@ export function RecordForm({
   const [target, goTo] = useState(firstTarget ?? { section: FIRST_SECTION[type] });
   const [wasChecked, setWasChecked] = useState(false);
   const [blockers, setBlockers] = useState<Problem[] | null>(null);
-  const [copiedTimes] = useState(() => new WeakSet(isRepeat ? record.times : []));
   const problems = useShownProblems(record, wasChecked);
   const edit = useRecordEdit(id);
   const Pane = PANES[target.section];
@@ -86,7 +85,7 @@ export function RecordForm({
   };
 
   return (
-    <ActionsContext value={{ recordId: id, edit, goTo, copiedTimes }}>
+    <ActionsContext value={{ recordId: id, edit, goTo }}>
       <RecordContext value={record}>
         <TargetContext value={target}>
           <ProblemsContext value={problems}>

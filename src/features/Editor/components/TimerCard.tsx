@@ -13,6 +13,7 @@ import { dayOf, deviceZone, momentAt } from '@/domain/moments';
 import {
   pausedSince,
   pauseTimer,
+  ranPastMidnight,
   resumeTimer,
   stopTimer,
   stopTimerWithoutEnd,
@@ -75,7 +76,7 @@ export function TimerCard({
     const { minutes } = recordTotals(stopTimer({ ...record, times: [entry] }, now, deviceZone));
     const stopWithoutEnd: RecordEdit = (running) => stopTimerWithoutEnd(running, now, deviceZone);
     const isConfirmed =
-      dayOf(end) <= record.date ||
+      !ranPastMidnight(record, now, deviceZone) ||
       (await ask({
         title: t('work.midnightTitle'),
         message: t('work.midnightMessage', {

@@ -1,7 +1,7 @@
 import { requiredContext } from '@/context/requiredContext';
 import type { FieldName, Problem } from '@/domain/record/problems';
 import type { Section } from '@/domain/record/sections';
-import type { JobRecord, TimeEntry } from '@/domain/record/types';
+import type { JobRecord } from '@/domain/record/types';
 import type { RecordEdit } from '@/store/editing';
 
 /** Where the user is: a tab, a row that is open on it, and the field to focus. */
@@ -13,11 +13,12 @@ export interface EditorTarget {
 
 export interface EditorActions {
   recordId: string;
-  /** Applies a change unless a rule or the user stops it. Resolves to whether it was applied. */
-  edit(change: RecordEdit): Promise<boolean>;
+  /**
+   * Applies a change unless a rule or the user stops it, and resolves to whether it did.
+   * `prepare` runs just before, once nothing more will be asked.
+   */
+  edit(change: RecordEdit, prepare?: () => Promise<void>): Promise<boolean>;
   goTo(target: EditorTarget): void;
-  /** The entries that Repeat or the usual day has just filled in. A changed one is no longer here. */
-  copiedTimes: WeakSet<TimeEntry>;
 }
 
 // Separate contexts, so that a keystroke redraws only what reads the record.

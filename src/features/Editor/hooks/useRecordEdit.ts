@@ -13,19 +13,20 @@ export function useRecordEdit(id: string): EditorActions['edit'] {
   const dispatch = useAppDispatch();
   const { ask, attempt } = useFeedback();
 
-  return async (change) => {
+  return async (change, prepare) => {
     let isApplied = false;
     await attempt(async () => {
       const { before, after } = dispatch(tryEdit(id, change));
       if (after === before) return;
-      if (signState(before) === 'signed' && signState(after) === 'changed') {
+      const spoilsSignature = signState(before) === 'signed' && signState(after) === 'changed';
+      if (spoilsSignature) {
         const message = t('editor.signedMessage', { name: before.signature?.signerName ?? '' });
         if (!(await ask({ title: t('editor.signedTitle'), message }))) return;
-        // A photo may have arrived while the question was open.
-        dispatch(applyEdit(dispatch(tryEdit(id, change)).after));
-      } else {
-        dispatch(applyEdit(after));
       }
+      if (prepare) await prepare();
+      // A photo may have arrived during a wait.
+      const hasWaited = spoilsSignature || prepare;
+      dispatch(applyEdit(hasWaited ? dispatch(tryEdit(id, change)).after : after));
       isApplied = true;
     });
     return isApplied;

@@ -30,25 +30,25 @@ type Restore = (record: JobRecord, earlier: JobRecord) => JobRecord;
 export function useRemoval(): (
   remove: RecordEdit,
   restore: Restore,
-  text?: string,
+  prepare?: () => Promise<void>,
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const { attempt, notify } = useFeedback();
   const dispatch = useAppDispatch();
 
-  return async (remove, restore, text = t('editor.removed')) => {
+  return async (remove, restore, prepare) => {
     const states: JobRecord[] = [];
     const isRemoved = await edit((record, clock) => {
       states.push(record);
       return remove(record, clock);
-    });
+    }, prepare);
     const earlier = states.at(-1);
     if (!isRemoved || !earlier) return false;
     const undo = (): unknown =>
       dispatch(undoRemoval(earlier, (record) => restore(record, earlier)));
     notify({
-      text,
+      text: t('editor.removed'),
       action: { label: t('common.undo'), run: () => attempt(undo) },
     });
     return true;

@@ -24,7 +24,7 @@ export function UsualDay(): ReactElement | null {
   const format = useFormat();
   const text = useRowText();
   const record = useRecord();
-  const { edit, copiedTimes } = useEditor();
+  const { edit } = useEditor();
   const { projects } = useDirectory();
   const usual = useClientHabits();
   const context = useTripContext();
@@ -65,9 +65,7 @@ export function UsualDay(): ReactElement | null {
       onPress={() =>
         edit((draft, { zone }) => {
           const driven = addRoutes(withStanding(draft, standing), routes, context, newId);
-          const day = addShifts(driven, shifts, zone, newId);
-          for (const entry of day.times.slice(draft.times.length)) copiedTimes.add(entry);
-          return day;
+          return addShifts(driven, shifts, zone, newId);
         })
       }
     />

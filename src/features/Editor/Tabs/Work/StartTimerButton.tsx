@@ -1,12 +1,15 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
 import { useToday } from '@/context/useToday';
+import { deviceZone, momentAt } from '@/domain/moments';
 import { restoreRow } from '@/domain/record/rows';
-import { startTimer, stopTimer } from '@/domain/record/timer';
-import { Refusal } from '@/domain/refusal';
+import { shiftsOf } from '@/domain/record/time';
+import { ranPastMidnight, startTimer, stopTimer } from '@/domain/record/timer';
+import type { JobRecord } from '@/domain/record/types';
 import { useNames } from '@/features/Clients/hooks/useNames';
 import { newId } from '@/platform/ids';
 import { useTimedRecordQuery } from '@/store/api/records';
@@ -15,46 +18,56 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useRemoval } from '../../hooks/useRowActions';
+import { useRowText } from '../../hooks/useRowText';
 
-/** Starts the timer here, in place of one that runs elsewhere and of times that were only copied. */
+const begin: RecordEdit = (draft, clock) => startTimer(draft, newId(), clock.now());
+const beginAfresh: RecordEdit = (draft, clock) => begin({ ...draft, times: [] }, clock);
+const restoreTimes = (draft: JobRecord, earlier: JobRecord): JobRecord =>
+  earlier.times.reduce((next, { id }) => restoreRow(next, earlier, 'times', id), draft);
+
+/** Starts the timer here, in place of one that runs elsewhere. */
 export function StartTimerButton(): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const today = useToday();
   const nameOf = useNames();
-  const { attempt, notify } = useFeedback();
-  const { id, date, status, times } = useRecord();
-  const { edit, copiedTimes } = useEditor();
+  const text = useRowText();
+  const { ask, notify } = useFeedback();
+  const record = useRecord();
+  const { edit } = useEditor();
   const removeWithUndo = useRemoval();
   const { data: timed } = useTimedRecordQuery();
-  if (timed === undefined || status !== 'draft' || date !== today) return null;
-  const other = timed?.id === id ? null : timed;
+  if (timed === undefined || record.status !== 'draft' || record.date !== today) return null;
+  const other = timed?.id === record.id ? null : timed;
+  const name = nameOf(other?.clientId ?? null) ?? t('work.otherDraft');
 
-  const start = async (): Promise<void> => {
-    if (other) {
-      // One that ran past midnight has a question to answer first.
-      if (other.date !== today) throw new Refusal('timerRunning');
-      await dispatch(
-        editInBackground(other.id, (draft, clock) => stopTimer(draft, clock.now(), clock.zone)),
-      );
-      notify({
-        text: t('work.stoppedOther', { name: nameOf(other.clientId) ?? t('work.otherDraft') }),
-      });
-    }
-    const copied = times.filter((entry) => copiedTimes.has(entry));
-    const begin: RecordEdit = (draft, clock) =>
-      startTimer(
-        { ...draft, times: draft.times.filter((entry) => !copied.includes(entry)) },
-        newId(),
-        clock.now(),
-      );
-    if (copied.length === 0) return void (await edit(begin));
-    await removeWithUndo(
-      begin,
-      (draft, earlier) =>
-        copied.reduce((next, entry) => restoreRow(next, earlier, 'times', entry.id), draft),
-      t('work.replacedCopied'),
+  const stopOther = async (): Promise<void> => {
+    if (!other) return;
+    await dispatch(
+      editInBackground(other.id, (draft, clock) => stopTimer(draft, clock.now(), clock.zone)),
     );
+    notify({ text: t('work.stoppedOther', { name }) });
+  };
+  const start = async (): Promise<void> => {
+    if (other && ranPastMidnight(other, momentAt(Date.now(), deviceZone), deviceZone)) {
+      const open = StackActions.push('Editor', { id: other.id, target: { section: 'work' } });
+      const action = { label: t('common.open'), run: () => navigation.dispatch(open) };
+      return notify({ text: t('work.otherOvernight', { name }), tone: 'warning', action });
+    }
+    // They may only have been copied from an earlier day, and would then count twice.
+    const shifts = shiftsOf(record);
+    const isToAdd =
+      shifts.length === 0 ||
+      (await ask({
+        title: t('work.addTimerTitle'),
+        message: t('work.addTimerMessage', { times: text.shifts(shifts) }),
+        alternative: {
+          label: t('work.replaceTimes'),
+          run: () => removeWithUndo(beginAfresh, restoreTimes, stopOther),
+        },
+      }));
+    if (isToAdd) await edit(begin, stopOther);
   };
 
   return (
@@ -63,7 +76,7 @@ export function StartTimerButton(): ReactElement | null {
       className="grow"
       icon="timer-outline"
       label={t(other ? 'work.switchTimer' : 'work.startTimer')}
-      onPress={() => attempt(start)}
+      onPress={start}
     />
   );
 }

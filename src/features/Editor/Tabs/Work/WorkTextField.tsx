@@ -40,8 +40,10 @@ export function WorkTextField(): ReactElement {
   const { workText } = useRecord();
   const { edit } = useEditor();
   const { descriptions } = useHabits();
-  const own = useClientHabits()?.descriptions;
+  const own = useClientHabits()?.descriptions ?? [];
   const line = workText.slice(lastLineStart(workText)).slice(0, LIMITS.nameLength);
+  // The customer may be looking, so other clients' texts wait until something is typed.
+  const isOwnEnough = line === '' && own.length > 0;
 
   return (
     <Field
@@ -51,7 +53,7 @@ export function WorkTextField(): ReactElement {
       value={workText}
       onChangeText={(text) => void edit((record) => ({ ...record, workText: text }))}
       showOffers={workText === ''}
-      offers={<LineOffers line={line} phrases={own ? [...own, ...descriptions] : descriptions} />}
+      offers={<LineOffers line={line} phrases={isOwnEnough ? own : [...own, ...descriptions]} />}
     />
   );
 }
