@@ -108,9 +108,13 @@ test('the way back follows a mended slip, and the last client leads home', async
   await addClientInRecord(page, 'Müller');
   await addSegment(page, 'Home', 'Site', '70');
   await button(page, 'Return trip').tap();
+  await button(page, 'Back').tap();
+  await page.getByTestId('record-row').tap();
   await page.getByRole('button', { name: /^Home → Site/ }).tap();
   await field(page, 'Distance').fill('7');
   await button(page, 'Done').tap();
+  await expect(page.getByRole('dialog').getByText(/Site → Home · 7 km/)).toBeVisible();
+  await button(page, 'Confirm').tap();
   await expect(page.getByTestId('distance-total')).toHaveText('14 km');
   await button(page, 'Back').tap();
 

@@ -142,20 +142,8 @@ export function homewardRoute(record: JobRecord, { homePlace }: TripContext): Ro
   return samePlace(record.segments[0]?.from ?? '', homePlace) ? null : routeTo(record, homePlace);
 }
 
-function isWayBack(there: Route | undefined, back: Route | undefined): boolean {
+export function isWayBack(there: Route | undefined, back: Route | undefined): boolean {
   return !!there && !!back && samePlace(back.from, there.to) && samePlace(back.to, there.from);
-}
-
-/** Gives the ways back among `ids` the distance of the way there. */
-export function withMirroredDistances(record: JobRecord, ids: ReadonlySet<string>): JobRecord {
-  const segments = record.segments.map((back, index) => {
-    const there = record.segments[index - 1];
-    if (!there || !ids.has(back.id) || back.odoEnd !== null || !isWayBack(there, back)) return back;
-    const milli = routeOf(there).distance;
-    const distance = milli && convertDistance({ milli, unit: there.unit }, back.unit);
-    return distance === back.distance ? back : { ...back, distance };
-  });
-  return { ...record, segments };
 }
 
 const UNEVEN_FACTOR = 3;

@@ -15,7 +15,6 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { RowValue, type RowPlace } from '../../components/RowFields';
 import { useEditor } from '../../hooks/editorContext';
-import type { TripActions } from './useTripActions';
 
 interface OdometerFieldsProps extends Pick<Segment, 'unit' | 'odoStart' | 'odoEnd'> {
   place: RowPlace;
@@ -25,7 +24,6 @@ interface OdometerFieldsProps extends Pick<Segment, 'unit' | 'odoStart' | 'odoEn
   /** False once the vehicle has been driven since that reading. */
   isLastCurrent: boolean;
   readOnly: boolean;
-  actions: TripActions;
 }
 
 export function OdometerFields({
@@ -37,7 +35,6 @@ export function OdometerFields({
   lastReading,
   isLastCurrent,
   readOnly,
-  actions,
 }: OdometerFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -53,7 +50,6 @@ export function OdometerFields({
         field="odoStart"
         next="odoEnd"
         value={odoStart}
-        follow={(_before, after) => actions.mirror(after)}
         showOffers={odoStart === null && isLastCurrent}
         offers={
           lastReading !== undefined &&
@@ -89,7 +85,7 @@ export function OdometerFields({
         }
         follow={(before, after) => {
           const suggested = withFreshSuggestions([before, context], [after, context]);
-          return actions.mirror(next ? withContinuation(suggested, place.rowId, next) : suggested);
+          return next ? withContinuation(suggested, place.rowId, next) : suggested;
         }}
       />
     </FieldPair>

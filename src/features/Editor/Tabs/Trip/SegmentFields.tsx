@@ -51,7 +51,6 @@ function DistanceAndVehicle({
         value={milli}
         readOnly={readOnly || isFromReadings}
         onTyped={() => actions.ownDistance(place.rowId)}
-        follow={(_before, after) => actions.mirror(after)}
       />
       <VehicleField rowId={place.rowId} chosen={vehicleId} disabled={readOnly} />
     </FieldPair>
@@ -123,7 +122,6 @@ export function SegmentFields({
         odoEnd={odoEnd}
         lastReading={last?.reading}
         isLastCurrent={!!last?.isCurrent}
-        actions={actions}
       />
       <PurposeField {...shared} purpose={purpose} isBusiness={tripClass === 'business'} />
       {!isClassFirst && classChoice}

@@ -12,7 +12,6 @@ import {
   knownWay,
   onwardRoute,
   recalled,
-  withMirroredDistances,
   type Route,
   type TripContext,
 } from '@/domain/record/routes';
@@ -34,8 +33,6 @@ export interface TripActions {
   setPlace(segmentId: string, end: 'from' | 'to', place: string): Promise<void>;
   /** From now on the segment's distance is the user's own, and is never replaced. */
   ownDistance(segmentId: string): void;
-  /** Carries a changed distance over to the way back that "Return trip" has just made from it. */
-  mirror(record: JobRecord): JobRecord;
   /** Whether the segment still is what "Add segment" made. */
   isUntouched(segment: Segment): boolean;
   /** The client that a usual route brings with it, when that is beyond doubt. */
@@ -50,7 +47,6 @@ export function useTripActions(context: TripContext): TripActions {
   const { recordId, edit, goTo } = useEditor();
   // The segments whose distance came from memory, and so may follow their places.
   const [remembered] = useState(() => new Set<string>());
-  const [mirrored] = useState(() => new Set<string>());
   const [blanks] = useState(() => new WeakSet<Segment>());
 
   const lookUpWay = async ({ from, to }: Pick<Route, 'from' | 'to'>): Promise<Route | null> => {
@@ -84,11 +80,7 @@ export function useTripActions(context: TripContext): TripActions {
 
   return {
     clientOf,
-    ownDistance: (id) => {
-      remembered.delete(id);
-      mirrored.delete(id);
-    },
-    mirror: (record) => withMirroredDistances(record, mirrored),
+    ownDistance: (id) => void remembered.delete(id),
     isUntouched: (segment) => blanks.has(segment),
     addOnward: async () => {
       const rowId = newId();
@@ -129,7 +121,6 @@ export function useTripActions(context: TripContext): TripActions {
       const rowId = newId();
       const { distance, unit } = (route.distance === null && (await lookUpWay(route))) || route;
       remembered.add(rowId);
-      if (route.distance !== null) mirrored.add(rowId);
       const isAdded = await edit((record) =>
         addRoute(record, rowId, { ...route, distance, unit }, context),
       );

@@ -16,8 +16,9 @@ export function LastNightOffer(): ReactElement | null {
   const record = useRecord();
   const { setDate } = useHeaderChanges();
   const [now] = useState(() => momentAt(Date.now(), deviceZone));
-  const isLikely = useSettled(likelyLastNight(record, now));
-  if (!isLikely) return null;
+  const isLikely = likelyLastNight(record, now);
+  // It waits for a pause in the typing to come, and goes at once.
+  if (!useSettled(isLikely) || !isLikely) return null;
   return (
     <Callout
       tone="warning"

@@ -1,0 +1,53 @@
+import { aRecord, aSegment, aVehicle } from '../../../test/builders';
+import { withLinkedLegs } from './linkedLegs';
+import { patchRow } from './rows';
+import type { Segment } from './types';
+
+const context = {
+  vehicles: [aVehicle({ id: 'van' }), aVehicle({ id: 'car' })],
+  lastReadings: {},
+  usualVehicleId: null,
+  unit: 'km' as const,
+  startPlace: '',
+  homePlace: '',
+};
+const there = aSegment({ from: 'Shop', to: 'Gym', distance: 70_000, vehicleId: 'van' });
+const back = aSegment({ from: 'Gym', to: 'Shop', distance: 70_000, vehicleId: 'van' });
+
+/** The segments after one was changed, or null when no other follows. */
+function linked(segments: Segment[], index: number, patch: Partial<Segment>) {
+  const opened = aRecord({ segments });
+  const { id } = segments[index]!;
+  const record = patchRow(opened, 'segments', id, patch);
+  const result = withLinkedLegs(opened, record, id, context);
+  return result === record ? null : result.segments;
+}
+
+it('carries places, distance, class and vehicle over to the way back', () => {
+  const patch = { to: 'Pool', distance: 7_000, tripClass: 'private', vehicleId: 'car' } as const;
+  expect(linked([there, back], 0, patch)?.[1]).toMatchObject({
+    ...patch,
+    from: 'Pool',
+    to: 'Shop',
+  });
+});
+
+it('leaves alone what the way back has of its own, and a leg that goes elsewhere', () => {
+  const own = { ...back, distance: 60_000, tripClass: 'commute' } as const;
+  expect(linked([there, own], 0, { distance: 7_000, tripClass: 'private' })).toBeNull();
+  expect(linked([there, { ...back, to: 'Home' }], 0, { distance: 7_000 })).toBeNull();
+  expect(linked([there, back], 1, { distance: 7_000 })).toBeNull();
+});
+
+it('takes a distance from readings only when it is far from the old one', () => {
+  expect(linked([there, back], 0, { odoStart: 100, odoEnd: 172 })).toBeNull();
+  expect(linked([there, back], 0, { odoStart: 100, odoEnd: 107 })?.[1]?.distance).toBe(7_000);
+});
+
+it('moves the end of the leg before with a start that it shared', () => {
+  const first = { ...there, odoStart: 100, odoEnd: 114 };
+  const second = { ...back, odoStart: 114, odoEnd: 128 };
+  expect(linked([first, second], 1, { odoStart: 116 })?.[0]?.odoEnd).toBe(116);
+  expect(linked([first, { ...second, odoStart: 115 }], 1, { odoStart: 116 })).toBeNull();
+  expect(linked([first, { ...second, odoEnd: null }], 1, { odoStart: 116 })).toBeNull();
+});
