@@ -1,12 +1,13 @@
-import { and, desc, eq, gte, lte, or, sql as raw, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lte, or, sql as raw, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Sql } from '@/db/database';
-import { clients, projects, records, tripSegments } from '@/db/schema';
+import { clients, projects, records, tripSegments, vehicles } from '@/db/schema';
 import type { Day } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
 import type { RecordFilter } from '@/domain/listing';
-import { foldedWords, spellingsOf } from '@/domain/text';
+import { fold, foldedWords, matching, spellingsOf } from '@/domain/text';
+import { common } from '@/i18n/texts/common';
 
 export const NEWEST_FIRST = [desc(records.date), desc(records.createdAt)];
 
@@ -57,9 +58,26 @@ async function namedWith(
   return raw`+${column} IN (SELECT value FROM json_each(${ids}))`;
 }
 
+/** Whether a segment's vehicle has the word in its name, or its class is the word in any language. */
+async function drivenAs(sql: Sql, word: string): Promise<SQL | undefined> {
+  const fleet = matching(await sql.select().from(vehicles), word, ({ name }) => fold(name));
+  const classes = (['commute', 'private'] as const).filter((name) =>
+    [common.en, common.de].some(({ tripClass }) => fold(tripClass[name]) === word),
+  );
+  if (fleet.length + classes.length === 0) return undefined;
+  const isNamed = or(
+    inArray(
+      raw`+${tripSegments.vehicleId}`,
+      fleet.map(({ id }) => id),
+    ),
+    inArray(tripSegments.tripClass, classes),
+  );
+  return raw`EXISTS (SELECT 1 FROM ${tripSegments} WHERE ${tripSegments.recordId} = ${records.id} AND ${isNamed})`;
+}
+
 /**
- * Every word must stand in the record, its client's name or its project's name. The names are
- * searched here, once, and not again for each record.
+ * Every word must stand in the record, or name its client, its project or how it was driven. The
+ * names are searched here, once, and not again for each record.
  */
 export async function matchesSearch(sql: Sql, search: string): Promise<SQL | undefined> {
   const conditions = [];
@@ -70,6 +88,7 @@ export async function matchesSearch(sql: Sql, search: string): Promise<SQL | und
         holds(records.searchText, word),
         await namedWith(sql, word, clients, records.clientId),
         await namedWith(sql, word, projects, records.projectId),
+        await drivenAs(sql, word),
       ),
     );
   }

@@ -106,6 +106,7 @@ describe('a few records', () => {
     ['steuerbuero', ['draft']],
     ['oring', ['draft']],
     ['p77', ['work']],
+    ['van', ['trip']],
     ['3x1.5', ['draft']],
     ['3x1,5', ['draft']],
     ['LODZ müller', ['trip']],
@@ -236,6 +237,13 @@ it('tells commute and private driving from business', async () => {
   await addDraft(workspace, { segments: [drive('business', 7_000)] });
 
   expect(await sumOtherDriving(workspace, { clientId })).toEqual({ km: 6_000, mi: 0 });
+  for (const [search, count] of [
+    ['Commute', 2],
+    ['arbeitsweg', 2],
+    ['private', 1],
+    ['arbeit', 0],
+  ] as const)
+    expect(await idsOf({ filter: {}, search })).toHaveLength(count);
   const [rows] = await pagesOf({ filter: {} });
   expect(rows!.map(({ soleClass }) => soleClass)).toEqual(['business', 'commute', 'private', null]);
 });
