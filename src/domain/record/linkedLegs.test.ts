@@ -51,3 +51,28 @@ it('moves the end of the leg before with a start that it shared', () => {
   expect(linked([first, { ...second, odoStart: 115 }], 1, { odoStart: 116 })).toBeNull();
   expect(linked([first, { ...second, odoEnd: null }], 1, { odoStart: 116 })).toBeNull();
 });
+
+it("moves the vehicle's next start with an end that it shared, and no other", () => {
+  const leg = (odoStart: number, odoEnd: number, vehicleId = 'van') =>
+    aSegment({ vehicleId, odoStart, odoEnd });
+  const legs = [leg(100, 114), leg(114, 120, 'car'), leg(114, 128), leg(130, 140)];
+  expect(linked(legs, 0, { odoEnd: 116 })?.map(({ odoStart }) => odoStart)).toEqual([
+    100, 114, 116, 130,
+  ]);
+  expect(linked(legs, 0, { odoEnd: null })).toBeNull();
+  expect(linked(legs, 2, { odoEnd: 129 })).toBeNull();
+});
+
+it('carries a purpose over to the way back, unless that has its own', () => {
+  const purposeAfter = (purpose: string) =>
+    linked(
+      [
+        { ...there, purpose: '' },
+        { ...back, purpose },
+      ],
+      0,
+      { purpose: 'Repair' },
+    )?.[1]?.purpose;
+  expect(purposeAfter('')).toBe('Repair');
+  expect(purposeAfter('Delivery')).toBeUndefined();
+});

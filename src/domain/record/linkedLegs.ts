@@ -42,22 +42,27 @@ function withWayBack(
   return Object.keys(patch).length > 0 ? patchRow(record, 'segments', back.id, patch) : record;
 }
 
-function withEarlierEnd(
+const OTHER_END = { odoStart: 'odoEnd', odoEnd: 'odoStart' } as const;
+
+/** Moves the reading that the vehicle's nearest leg among `others` shared with this one's `end`. */
+function withSharedReading(
   record: JobRecord,
   [was, now]: Visit,
-  earlier: readonly Segment[],
+  end: keyof typeof OTHER_END,
+  others: readonly Segment[],
 ): JobRecord {
-  const previous = earlier.filter(({ vehicleId }) => vehicleId === was.vehicleId).at(-1);
-  const wasShared = hasBothReadings(was) && previous?.odoEnd === was.odoStart;
-  const hasMoved = now.vehicleId === was.vehicleId && ![null, was.odoStart].includes(now.odoStart);
-  return previous && wasShared && hasMoved
-    ? patchRow(record, 'segments', previous.id, { odoEnd: now.odoStart })
+  const other = others.find(({ vehicleId }) => vehicleId === was.vehicleId);
+  const wasShared =
+    !!other && hasBothReadings(was) && hasBothReadings(other) && other[OTHER_END[end]] === was[end];
+  const hasMoved = now.vehicleId === was.vehicleId && ![null, was[end]].includes(now[end]);
+  return wasShared && hasMoved
+    ? patchRow(record, 'segments', other.id, { [OTHER_END[end]]: now[end] })
     : record;
 }
 
 /**
- * Carries what changed in one segment since `opened` over to its way back, and to the end of the leg
- * before. Gives the same record when nothing is linked.
+ * Carries what changed in one segment since `opened` over to its way back, and to the readings that it
+ * shares with the legs before and after. Gives the same record when nothing is linked.
  */
 export function withLinkedLegs(
   opened: JobRecord,
@@ -69,6 +74,13 @@ export function withLinkedLegs(
   const [was, backWas] = [opened.segments[index], opened.segments[index + 1]];
   const now = byId(record.segments, id);
   if (!was || !now) return record;
-  const joinedUp = withEarlierEnd(record, [was, now], opened.segments.slice(0, index));
+  const earlier = opened.segments.slice(0, index).reverse();
+  const started = withSharedReading(record, [was, now], 'odoStart', earlier);
+  const joinedUp = withSharedReading(
+    started,
+    [was, now],
+    'odoEnd',
+    opened.segments.slice(index + 1),
+  );
   return backWas ? withWayBack(joinedUp, [was, now], backWas, context) : joinedUp;
 }

@@ -1,6 +1,4 @@
-import { byId } from '../directory';
-import { hasBothReadings } from '../distance';
-import { patchRow, unreadKey } from './rows';
+import { unreadKey } from './rows';
 import type { JobRecord, Segment } from './types';
 
 export interface LastReading {
@@ -61,19 +59,6 @@ export function withFreshSuggestions(
     segments.push(fresh === odoStart ? segment : { ...segment, odoStart: fresh });
   }
   return { ...after, segments };
-}
-
-/** The vehicle's next segment, if it has both readings and starts at this one's end. */
-export function continuation({ segments }: JobRecord, id: string): Segment | undefined {
-  const [own, ...later] = segments.slice(segments.findIndex((segment) => segment.id === id));
-  const next = later.find(({ vehicleId }) => vehicleId === own?.vehicleId);
-  return next && hasBothReadings(next) && next.odoStart === own?.odoEnd ? next : undefined;
-}
-
-/** The two are one reading, so they change together. While the end is empty, `next` is as it was. */
-export function withContinuation(record: JobRecord, id: string, next: Segment): JobRecord {
-  const odoStart = byId(record.segments, id)?.odoEnd ?? next.odoStart;
-  return patchRow(record, 'segments', next.id, { odoStart });
 }
 
 /** The vehicle's last reading, if a segment starts below it. That is usually a slip. */

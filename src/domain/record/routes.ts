@@ -9,7 +9,7 @@ import {
 } from '../distance';
 import { fold, isBlank } from '../text';
 import { isOpenToSuggestion, startReading, type KnownReadings } from './readings';
-import { addRow, patchRow } from './rows';
+import { addRow } from './rows';
 import type { JobRecord, Segment } from './types';
 
 /** What carries over from one drive to another. Readings never do. */
@@ -87,7 +87,7 @@ export function addRoute(
   });
 }
 
-/** A remembered route that had no vehicle takes the default one, as any new trip does. */
+/** A remembered route that had no vehicle takes the default one, like a new trip. */
 export function recalled(route: Route, { defaultVehicleId }: TripContext): Route {
   return { ...route, vehicleId: route.vehicleId ?? defaultVehicleId ?? null };
 }
@@ -142,8 +142,8 @@ export function homewardRoute(record: JobRecord, { homePlace }: TripContext): Ro
   return samePlace(record.segments[0]?.from ?? '', homePlace) ? null : routeTo(record, homePlace);
 }
 
-export function isWayBack(there: Route | undefined, back: Route | undefined): boolean {
-  return !!there && !!back && samePlace(back.from, there.to) && samePlace(back.to, there.from);
+export function isWayBack(there: Route, back: Route): boolean {
+  return samePlace(back.from, there.to) && samePlace(back.to, there.from);
 }
 
 const UNEVEN_FACTOR = 3;
@@ -156,20 +156,6 @@ export function unevenWayThere({ segments }: JobRecord, back: Segment): Distance
   if (!driven || !own) return null;
   const other = convertDistance(driven, back.unit);
   return Math.max(own, other) > UNEVEN_FACTOR * Math.min(own, other) ? driven : null;
-}
-
-/** Sets a segment's purpose, and that of the way back where it had the same one. */
-export function withPurpose(record: JobRecord, id: string, purpose: string): JobRecord {
-  const index = record.segments.findIndex((segment) => segment.id === id);
-  const [there, back] = record.segments.slice(index);
-  const changed = patchRow(record, 'segments', id, { purpose });
-  return there &&
-    back &&
-    isWayBack(there, back) &&
-    back.purpose === there.purpose &&
-    record.status === 'draft'
-    ? patchRow(changed, 'segments', back.id, { purpose })
-    : changed;
 }
 
 /** The latest of these segments that links two places, in either direction, and has a distance. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -6,12 +6,10 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { odometerKind } from '@/domain/input/kinds';
-import { continuation, withContinuation, withFreshSuggestions } from '@/domain/record/readings';
+import { withFreshSuggestions } from '@/domain/record/readings';
 import type { TripContext } from '@/domain/record/routes';
 import { patchRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
-import { currentRecord } from '@/store/editing';
-import { useAppDispatch } from '@/store/hooks';
 
 import { RowValue, type RowPlace } from '../../components/RowFields';
 import { useEditor } from '../../hooks/editorContext';
@@ -38,10 +36,7 @@ export function OdometerFields({
 }: OdometerFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
-  const { recordId, edit } = useEditor();
-  // Found when the typing begins, since the half-typed readings match nothing.
-  const [next, setNext] = useState<Segment | undefined>();
+  const { edit } = useEditor();
   const shared = { place, readOnly, kind: odometerKind(unit) };
   return (
     <FieldPair>
@@ -80,13 +75,7 @@ export function OdometerFields({
         field="odoEnd"
         next="purpose"
         value={odoEnd}
-        onFocusChange={(isFocused) =>
-          isFocused && setNext(continuation(dispatch(currentRecord(recordId)), place.rowId))
-        }
-        follow={(before, after) => {
-          const suggested = withFreshSuggestions([before, context], [after, context]);
-          return next ? withContinuation(suggested, place.rowId, next) : suggested;
-        }}
+        follow={(before, after) => withFreshSuggestions([before, context], [after, context])}
       />
     </FieldPair>
   );

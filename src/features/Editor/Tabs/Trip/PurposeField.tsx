@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Offers } from '@/components/molecules/PillRow';
 import { byId } from '@/domain/directory';
-import { withPurpose } from '@/domain/record/routes';
+import { patchRow } from '@/domain/record/rows';
 import { fold, isBlank } from '@/domain/text';
 
 import { AfterPaint } from '../../components/AfterPaint';
@@ -48,14 +48,14 @@ export function PurposeField({
 }: PurposeFieldProps): ReactElement {
   const { edit } = useEditor();
   const { rowId } = place;
-  const set = (text: string): Promise<boolean> => edit((draft) => withPurpose(draft, rowId, text));
+  const set = (text: string): Promise<boolean> =>
+    edit((draft) => patchRow(draft, 'segments', rowId, { purpose: text }));
   return (
     <RowText
       place={place}
       field="purpose"
       value={purpose}
       readOnly={readOnly}
-      onChangeText={(text) => void set(text)}
       showOffers={purpose === '' && isBusiness}
       offers={
         <AfterPaint>
