@@ -25,7 +25,7 @@ export function fold(text: string): string {
 
 /** Folded text, and then its words once more without their marks: "r410a" is to find R-410A. */
 export function withUnmarkedWords(folded: string): string {
-  const marked = folded.split(' ').filter((word) => /.['/-]./.test(word));
+  const marked = folded.split(' ').filter((word) => word.search(MARKS) >= 0);
   return [folded, ...new Set(marked.map((word) => word.replace(MARKS, '')))].join(' ');
 }
 
@@ -67,11 +67,8 @@ export function matching<Item>(
   const start = words.join(' ');
   const spelled = words.map(spellingsOf);
   const found = items.filter((item) => {
-    const key = keyOf(item);
-    const keys = [key, key.replace(MARKS, '')];
-    return spelled.every((spellings) =>
-      spellings.some((word) => keys.some((text) => text.includes(word))),
-    );
+    const key = withUnmarkedWords(keyOf(item));
+    return spelled.every((spellings) => spellings.some((word) => key.includes(word)));
   });
   return [
     ...found.filter((item) => keyOf(item).startsWith(start)),

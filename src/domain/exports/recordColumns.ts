@@ -41,12 +41,6 @@ export function recordColumns({ t, client, project }: ExportContext): RecordColu
   };
 }
 
-export function referencesText(record: JobRecord, { t }: ExportContext): string {
-  return joined(
-    ...REFERENCES.map((name) => record[name] && `${t(`field.${name}`)} ${record[name]}`),
-  );
-}
-
 /** The start of the work text, marked where more follows. Without one, the route. */
 export function shortDescription(record: JobRecord): string {
   const headline = headlineOf(record);

@@ -1,9 +1,10 @@
+import { referencesText } from '../../display/referencesText';
 import type { JobRecord } from '../../record/types';
 import { Refusal } from '../../refusal';
 import { joined } from '../../text';
 import type { ExportContext } from '../context';
 import { billingLines, inPartyOrder, jobColumns, type JobItem, type JobLine } from '../jobTable';
-import { recordColumns, referencesText, shortDescription } from '../recordColumns';
+import { recordColumns, shortDescription } from '../recordColumns';
 import { groupBy, sumRecords } from '../sums';
 import type { Content, Markup } from './markup';
 import {
@@ -58,7 +59,7 @@ function lineRows(lines: readonly JobLine[], context: ExportContext): Markup {
   const firsts = new Set(lines.filter(({ record }, index) => record !== lines[index - 1]?.record));
   const details = (line: JobLine): string =>
     joined(
-      firsts.has(line) && referencesText(line.record, context),
+      firsts.has(line) && referencesText(line.record, context.t),
       !!line.vatRate &&
         typeof line.vat === 'number' &&
         t('money.vatLine', {

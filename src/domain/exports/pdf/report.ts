@@ -1,4 +1,4 @@
-import { dayOf } from '../../moments';
+import { endText } from '../../display/endText';
 import type { Correction } from '../../record/history';
 import { signState } from '../../record/signing';
 import { recordTotals } from '../../record/totals';
@@ -40,13 +40,7 @@ function itemTables(record: JobRecord, lines: JobLine[], context: ExportContext)
     return rows.length > 0 && [heading(title), table(columns, [rows, sum])];
   };
   const endNote = ({ start, end }: JobLine): Content =>
-    end &&
-    note(
-      joined(
-        dayOf(end) !== record.date && t('work.endsOn', { day: format.day(dayOf(end), 'weekday') }),
-        start && start.offset !== end.offset && t('work.clocksChanged'),
-      ),
-    );
+    end && note(endText(record.date, { start, end }, format, t));
   const clock = [column.start, { ...column.end, below: endNote }];
 
   return [

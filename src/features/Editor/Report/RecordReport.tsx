@@ -116,7 +116,7 @@ export function RecordReport({ record }: SectionProps): ReactElement {
   return (
     <FormScroll forReading>
       <JobHeading record={record}>
-        <View className="mt-1.5 flex-row flex-wrap items-center gap-1">
+        <View className="mt-1.5 flex-row flex-wrap gap-1">
           <StateBadges
             status={record.status}
             signState={signState(record)}

@@ -1,18 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/context/format';
+import { endText } from '@/domain/display/endText';
+import { referencesText } from '@/domain/display/referencesText';
 import { segmentDistance } from '@/domain/distance';
 import { containedVat, lineTotal } from '@/domain/money';
-import { dayOf } from '@/domain/moments';
 import { routeLabel } from '@/domain/record/routes';
 import { netMinutes, type Shift } from '@/domain/record/time';
-import {
-  REFERENCES,
-  type Expense,
-  type JobRecord,
-  type Material,
-  type Segment,
-} from '@/domain/record/types';
+import { type Expense, type JobRecord, type Material, type Segment } from '@/domain/record/types';
 import { isBlank, joined } from '@/domain/text';
 import { useNames } from '@/features/Clients/hooks/useNames';
 
@@ -92,19 +87,12 @@ export function useRowText(): RowText {
           title: `${format.time(start)}–${format.time(end)}`,
           detail: joined(
             !!breakMin && t('work.breakOf', { minutes: breakMin }),
-            dayOf(end) !== record.date &&
-              t('work.endsOn', { day: format.day(dayOf(end), 'weekday') }),
-            start.offset !== end.offset && t('work.clocksChanged'),
+            endText(record.date, { start, end }, format, t),
           ),
           amount: record.times.length > 1 ? format.hours(netMinutes(record, entry) ?? 0) : '',
         };
       }),
-    references: (record) =>
-      joined(
-        ...REFERENCES.map(
-          (name) => !isBlank(record[name]) && `${t(`field.${name}`)} ${record[name]}`,
-        ),
-      ),
+    references: (record) => referencesText(record, t),
     shifts: (shifts) =>
       joined(
         ...shifts.flatMap(({ start, end, breakMin }) => [

@@ -48,7 +48,6 @@ export function NewRecordButton({
         </View>
         <FloatingButton
           icon="plus"
-
           label={t('home.newRecord')}
           onPress={() => onOpenChange(true)}
         />
@@ -76,12 +75,7 @@ export function NewRecordButton({
                   }}
                 />
               ))}
-              <FloatingButton
-                icon="close"
-
-                label={t('common.cancel')}
-                onPress={close}
-              />
+              <FloatingButton icon="close" label={t('common.cancel')} onPress={close} />
             </Rise>
           </View>
         </Layer>
