@@ -6,7 +6,7 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
 import { useToday } from '@/context/useToday';
 import { deviceZone, momentAt } from '@/domain/moments';
-import { restoreRow } from '@/domain/record/rows';
+import { removeRow, restoreRow } from '@/domain/record/rows';
 import { shiftsOf } from '@/domain/record/time';
 import { ranPastMidnight, startTimer, stopTimer } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
@@ -21,7 +21,11 @@ import { useRemoval } from '../../hooks/useRowActions';
 import { useRowText } from '../../hooks/useRowText';
 
 const begin: RecordEdit = (draft, clock) => startTimer(draft, newId(), clock.now());
-const beginAfresh: RecordEdit = (draft, clock) => begin({ ...draft, times: [] }, clock);
+const beginAfresh: RecordEdit = (draft, clock) =>
+  begin(
+    draft.times.reduce((next, { id }) => removeRow(next, 'times', id), draft),
+    clock,
+  );
 const restoreTimes = (draft: JobRecord, earlier: JobRecord): JobRecord =>
   earlier.times.reduce((next, { id }) => restoreRow(next, earlier, 'times', id), draft);
 
