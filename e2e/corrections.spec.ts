@@ -69,7 +69,7 @@ test('a correction that the app’s end cut short is offered again', async ({ pa
   await finalReport(page);
   await button(page, 'Correct').tap();
   await field(page, 'End').fill('14');
-  await expect.poll(() => storedFiles(page)).toEqual(['corrections/unfinished']);
+  await expect.poll(() => storedFiles(page)).toEqual(['corrections/1']);
   await page.reload();
 
   await expect(page.getByTestId('record-row')).toContainText('4.00 h');

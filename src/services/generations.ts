@@ -6,14 +6,14 @@
 import { databases } from '@/platform/databases';
 import { files } from '@/platform/files';
 
+import { fileNumbers } from './numberedFiles';
+
 const FOLDER = 'generations';
 
 const markerOf = (generation: number): string => `${FOLDER}/${generation}`;
 
 async function generations(): Promise<number[]> {
-  const marked = (await files.list(FOLDER)).map((path) => Number(path.slice(FOLDER.length + 1)));
-  // An interrupted write leaves a file whose name is no number.
-  return [0, ...marked.filter(Number.isInteger)];
+  return [0, ...(await fileNumbers(FOLDER))];
 }
 
 export function databaseOf(generation: number): string {

@@ -5,7 +5,7 @@ import { files } from '@/platform/files';
 import { loadImage } from '@/services/attachments';
 import { correctRecord } from '@/services/records/commands';
 import { loadRecord } from '@/services/records/read';
-import { loadUnfinished } from '@/services/records/unfinished';
+import { keepUnfinished, loadUnfinished } from '@/services/records/unfinished';
 
 import { deviceFolder } from '../../test/device';
 import { scanForBytes } from '../../test/scanForBytes';
@@ -44,6 +44,7 @@ async function correctionUnderWay() {
   edit((record) => withImage(record, photo));
   for (const workText of ['Z', 'Zq', SECRET]) edit((record) => ({ ...record, workText }));
   await waitFor(async () => expect(await keptTexts()).toEqual([SECRET]), PATIENCE);
+  await waitFor(async () => expect(await files.list('corrections')).toHaveLength(1), PATIENCE);
   return { workspace, store, final, id, photo, launch };
 }
 
@@ -80,8 +81,19 @@ it('never lays one over a record that has changed since', async () => {
   expect(await files.list('corrections')).toEqual([]);
 });
 
+it('takes the newest whole file when a write was cut short', async () => {
+  const { workspace, final, id, launch } = await correctionUnderWay();
+  const remove = jest.spyOn(files, 'remove').mockResolvedValue();
+  await keepUnfinished(workspace, [
+    { uncorrected: final, record: { ...final, workText: 'Later' } },
+  ]);
+  remove.mockRestore();
+  await files.write('corrections/99.half.part', new Uint8Array(8));
+  expect((await launch()).getState().openRecords[id]?.record.workText).toBe('Later');
+});
+
 it('launches past a damaged file', async () => {
   const { launch } = await correctionUnderWay();
-  await files.write('corrections/unfinished', new Uint8Array(64));
+  for (const path of await files.list('corrections')) await files.write(path, new Uint8Array(64));
   expect((await launch()).getState().openRecords).toEqual({});
 });
