@@ -3,7 +3,7 @@ import { Buffer } from 'node:buffer';
 
 import TimeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 
 import { chooseNext, denyCamera, deviceFolder, drawOnPad, leavePendingPick } from './test/device';
 import {
@@ -69,6 +69,41 @@ test('a trip is stored', async () => {
   await press('Private / no client');
   await addSegment('12,5');
   expect(await finalRow()).toHaveTextContent(/12\.5 mi.*Final/);
+});
+
+test('the back button closes a sheet, then a correction, then the record', async () => {
+  const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  const listening = jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_name, handler) => {
+      handlers.add(handler);
+      return { remove: () => void handlers.delete(handler) };
+    });
+  // As on Android, the newest listener is asked first, until one takes the press.
+  const back = async () => {
+    await settle();
+    await act(async () => void [...handlers].reverse().some((handler) => handler({} as never)));
+    await settle();
+  };
+  await restartApp();
+  await newRecord('Trip');
+  await press('Private / no client');
+  await addSegment('12');
+  await press('Add segment');
+  await find('Done');
+  await back();
+  await press('Finalize');
+  await press('Correct');
+  await find('Save');
+  await back();
+  await find('Correct');
+  await back();
+  await waitFor(
+    () => expect(screen.queryByRole('button', { name: 'Correct' })).toBeNull(),
+    PATIENT,
+  );
+  expect(await screen.findByTestId('record-row', {}, PATIENT)).toHaveTextContent(/12 mi.*Final/);
+  listening.mockRestore();
 });
 
 test('a combined record is stored', async () => {

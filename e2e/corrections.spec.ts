@@ -1,23 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import {
-  addClientInRecord,
-  addTimeEntry,
-  button,
-  drawSignature,
-  field,
-  finalize,
-  getStarted,
-  newRecord,
-  sign,
-} from './support/steps';
+import { button, drawSignature, field, finalize, sign, startReport } from './support/steps';
 
 async function finalReport(page: Page) {
-  await getStarted(page);
-  await newRecord(page, 'Work report');
-  await addClientInRecord(page, 'Müller Bau');
-  await addTimeEntry(page, '8', '1230', '30');
+  await startReport(page);
   await finalize(page);
 }
 

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
 import {
   addClientInRecord,
@@ -10,15 +8,9 @@ import {
   getStarted,
   newRecord,
   sign,
+  startReport,
   tab,
 } from './support/steps';
-
-async function startReport(page: Page) {
-  await getStarted(page);
-  await newRecord(page, 'Work report');
-  await addClientInRecord(page, 'Müller Bau');
-  await addTimeEntry(page, '8', '1230', '30');
-}
 
 test('the customer sees the job, and an empty name or pad is refused', async ({ page }) => {
   await startReport(page);

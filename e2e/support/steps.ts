@@ -38,6 +38,14 @@ export async function addTimeEntry(page: Page, start: string, end: string, break
   await field(page, 'Break (min)').last().fill(breakMinutes);
 }
 
+/** From first launch to a draft of 4.00 h for a new client. */
+export async function startReport(page: Page) {
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await addClientInRecord(page, 'Müller Bau');
+  await addTimeEntry(page, '8', '1230', '30');
+}
+
 export async function finalize(page: Page) {
   await button(page, 'Finalize').tap();
   await button(page, 'Correct').waitFor();
