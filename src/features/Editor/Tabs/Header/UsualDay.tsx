@@ -48,12 +48,9 @@ export function UsualDay(): ReactElement | null {
     () => '',
   );
   const lines = [
+    routes.length > 0 && headlineOf(preview),
     routes.length > 0 &&
-      joined(
-        headlineOf(preview),
-        format.distanceSum(sumSegments(preview.segments)),
-        routes[0]?.purpose,
-      ),
+      joined(format.distanceSum(sumSegments(preview.segments)), routes[0]?.purpose),
     text.shifts(shifts),
     joined(preview.projectId !== record.projectId && project?.name, text.references(preview)),
   ];
