@@ -124,6 +124,27 @@ test('the way back follows a mended slip, and the last client leads home', async
   await expect(page.getByTestId('distance-total')).toHaveText('11 km');
 });
 
+test('Finalize and a correction point out legs that disagree', async ({ page }) => {
+  await newRecord(page, 'Trip');
+  await addClientInRecord(page, 'Müller');
+  await addSegment(page, 'Home', 'Site', '7');
+  await addSegment(page, 'Site', 'Home', '70');
+  const doubt = page.getByRole('dialog').getByText('Site → Home: The way there was 7 km.');
+  await button(page, 'Finalize').tap();
+  await expect(doubt).toBeVisible();
+  await button(page, 'Keep editing').tap();
+  await expect(page.getByText('Draft · saved')).toBeVisible();
+  await button(page, 'Finalize').tap();
+  await button(page, 'Confirm').tap();
+
+  await button(page, 'Correct').tap();
+  await page.getByRole('button', { name: /^Site → Home/ }).tap();
+  await field(page, 'Distance').fill('60');
+  await button(page, 'Done').tap();
+  await button(page, 'Save').tap();
+  await expect(doubt).toBeVisible();
+});
+
 test('a category brings the rate that it last had', async ({ page }) => {
   await newRecord(page, 'Trip');
   await tab(page, 'Expenses').tap();

@@ -44,6 +44,11 @@ it('takes a distance from readings only when it is far from the old one', () => 
   expect(linked([there, back], 0, { odoStart: 100, odoEnd: 107 })?.[1]?.distance).toBe(7_000);
 });
 
+it('takes even a small change to a reading that the way back was made from', () => {
+  const read = { ...there, odoStart: 100, odoEnd: 170 };
+  expect(linked([read, back], 0, { odoEnd: 172 })?.[1]?.distance).toBe(72_000);
+});
+
 it('moves the end of the leg before with a start that it shared', () => {
   const first = { ...there, odoStart: 100, odoEnd: 114 };
   const second = { ...back, odoStart: 114, odoEnd: 128 };

@@ -6,7 +6,7 @@ import { patchRow } from './rows';
 import { isWayBack, routeOf, samePlace, vehicleChange, type TripContext } from './routes';
 import type { JobRecord, Segment } from './types';
 
-/** Readings differ a little from day to day, which says nothing about the way back. */
+/** A day's readings differ a little from a copied distance, which says nothing about the way back. */
 const USUAL_SPREAD = 1.25;
 
 /** One segment before and after a visit to its sheet. */
@@ -15,8 +15,8 @@ type Visit = [was: Segment, now: Segment];
 function newDistance([was, now]: Visit, back: Segment): number | null {
   const [old, milli] = [routeOf(was).distance, routeOf(now).distance];
   if (!old || !milli || milli === old || back.odoEnd !== null) return null;
-  const isSlight =
-    hasBothReadings(now) && Math.max(old, milli) <= USUAL_SPREAD * Math.min(old, milli);
+  const isFirstReading = hasBothReadings(now) && !hasBothReadings(was);
+  const isSlight = isFirstReading && Math.max(old, milli) <= USUAL_SPREAD * Math.min(old, milli);
   return isSlight ? null : milli;
 }
 

@@ -1,6 +1,6 @@
 import { aRecord, aSegment } from '../../../test/builders';
 import { headlineOf } from './lifecycle';
-import { passedReading } from './readings';
+import { passedReading, skippedReading } from './readings';
 import { recalled, routeOf, unevenWayThere } from './routes';
 import { recordTotals } from './totals';
 
@@ -11,6 +11,15 @@ it('points out a start below the last reading, or below the leg before', () => {
   const record = aRecord({ segments: [leg(100, 1_030), leg(1_020, 1_040), leg(1_040, 1_050)] });
   const passed = record.segments.map((segment) => passedReading(record, segment, known));
   expect(passed).toEqual([1_000, 1_030, undefined]);
+});
+
+it('points out a gap between two legs, and none before the first', () => {
+  const record = aRecord({ segments: [leg(1_050, 1_057), leg(1_060, 1_070), leg(1_070, 1_080)] });
+  expect(record.segments.map((segment) => skippedReading(record, segment))).toEqual([
+    undefined,
+    1_057,
+    undefined,
+  ]);
 });
 
 it('compares a final record only with its own legs', () => {

@@ -12,6 +12,8 @@ export interface KnownReadings {
   lastReadings: Record<string, LastReading>;
 }
 
+export const NO_READINGS: KnownReadings = { lastReadings: {} };
+
 /** The vehicle's last reading before a segment, with the record's own earlier segments counted in. */
 export function readingBefore(
   earlier: readonly Segment[],
@@ -70,7 +72,14 @@ export function passedReading(
   const { vehicleId, odoStart } = segment;
   if (!vehicleId || odoStart === null) return undefined;
   // For a final record, the known readings may come from later that day.
-  const outside = status === 'draft' ? known : { lastReadings: {} };
+  const outside = status === 'draft' ? known : NO_READINGS;
   const last = readingBefore(segments.slice(0, segments.indexOf(segment)), vehicleId, outside);
   return last && odoStart < last.reading ? last.reading : undefined;
+}
+
+/** The end of the vehicle's leg before, if a segment starts above it and so leaves a gap. */
+export function skippedReading({ segments }: JobRecord, segment: Segment): number | undefined {
+  const { vehicleId, odoStart } = segment;
+  const end = startReading(segments.slice(0, segments.indexOf(segment)), vehicleId, NO_READINGS);
+  return vehicleId && end !== null && odoStart !== null && odoStart > end ? end : undefined;
 }

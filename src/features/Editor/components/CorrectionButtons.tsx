@@ -24,6 +24,7 @@ import {
 } from '@/store/recordCommands';
 
 import { useGapGate } from '../hooks/useGapGate';
+import { useLegWarnings } from '../hooks/useLegWarnings';
 import { ChangeLine } from '../Report/ChangeLine';
 import { ChangedTotals } from './ChangedTotals';
 import { ReasonSheet } from './ReasonSheet';
@@ -49,6 +50,7 @@ export function CorrectionButtons({
   const dispatch = useAppDispatch();
   const directory = useDirectory();
   const { ask, attempt, notify } = useFeedback();
+  const warnings = useLegWarnings();
   const gate = useGapGate(onProblems);
   const [review, setReview] = useState<Review | null>(null);
   const { id } = uncorrected;
@@ -120,13 +122,11 @@ export function CorrectionButtons({
             <ChangeLine key={index} change={change} />
           ))}
           <ChangedTotals before={uncorrected} after={review.record} />
-          {review.neighbours.map((neighbour) => (
-            <Callout
-              key={neighbour.rowId + neighbour.field}
-              tone="warning"
-              text={neighbourText(neighbour)}
-            />
-          ))}
+          {[...warnings.ofRecord(review.record), ...review.neighbours.map(neighbourText)].map(
+            (text, index) => (
+              <Callout key={index} tone="warning" text={text} />
+            ),
+          )}
         </ReasonSheet>
       )}
     </>

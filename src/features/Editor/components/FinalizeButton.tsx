@@ -5,11 +5,13 @@ import { Keyboard } from 'react-native';
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
 import type { Problem } from '@/domain/record/problems';
+import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { finalize } from '@/store/recordCommands';
 
 import { useEditor } from '../hooks/editorContext';
 import { useGapGate } from '../hooks/useGapGate';
+import { useLegWarnings } from '../hooks/useLegWarnings';
 
 export function FinalizeButton({
   onProblems,
@@ -19,13 +21,23 @@ export function FinalizeButton({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { recordId } = useEditor();
-  const { attempt, notify } = useFeedback();
+  const { ask, attempt, notify } = useFeedback();
+  const warnings = useLegWarnings();
   const gate = useGapGate(onProblems);
   const finish = async (): Promise<void> => {
-    Keyboard.dismiss();
     const problems = await dispatch(finalize(recordId));
     if (problems.length > 0) gate.block(problems, () => attempt(finish));
     else notify({ text: t('editor.finalized'), tone: 'success' });
+  };
+  const check = async (): Promise<void> => {
+    Keyboard.dismiss();
+    const doubts = warnings.ofRecord(dispatch(currentRecord(recordId)));
+    const question = {
+      title: t('editor.doubtsTitle'),
+      message: doubts.join('\n\n'),
+      cancelLabel: t('common.keepEditing'),
+    };
+    if (doubts.length === 0 || (await ask(question))) await finish();
   };
   return (
     <>
@@ -33,7 +45,7 @@ export function FinalizeButton({
         className="grow"
         icon="check"
         label={t('editor.finalize')}
-        onPress={() => attempt(finish)}
+        onPress={() => attempt(check)}
       />
       {gate.sheet}
     </>

@@ -7,9 +7,7 @@ import { Glyph } from '@/components/atoms/Glyph';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
-import { useFormat } from '@/context/format';
 import type { Day } from '@/domain/days';
-import type { Distance } from '@/domain/distance';
 import { moveRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 
@@ -21,10 +19,7 @@ import { useRowText } from '../../hooks/useRowText';
 interface SegmentCardProps {
   segment: Segment;
   date: Day;
-  /** A reading that the vehicle had already passed when this segment claims to begin. */
-  passedReading?: number;
-  /** The way there, where this way back is far from it in length. */
-  wayThere: Distance | null;
+  warnings: readonly string[];
   isFixed: boolean;
   index: number;
   count: number;
@@ -35,8 +30,7 @@ interface SegmentCardProps {
 export function SegmentCard({
   segment,
   date,
-  passedReading,
-  wayThere,
+  warnings,
   isFixed,
   index,
   count,
@@ -44,7 +38,6 @@ export function SegmentCard({
   onDrag,
 }: SegmentCardProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { edit, goTo } = useEditor();
   const { title, detail, amount } = useRowText().segment(segment);
   const lacksEnd = segment.odoStart !== null && segment.odoEnd === null;
@@ -86,16 +79,11 @@ export function SegmentCard({
               {t('trip.addEndReading')}
             </Txt>
           )}
-          {passedReading !== undefined && (
-            <Txt variant="detail" color="warning">
-              {t('trip.startsBelow', { reading: format.whole(passedReading) })}
+          {warnings.map((text) => (
+            <Txt key={text} variant="detail" color="warning">
+              {text}
             </Txt>
-          )}
-          {wayThere && (
-            <Txt variant="detail" color="warning">
-              {t('trip.unevenWay', { distance: format.distance(wayThere) })}
-            </Txt>
-          )}
+          ))}
           <LockedBadge date={date} segment={segment} />
           <RowProblem rowId={segment.id} />
         </Tappable>

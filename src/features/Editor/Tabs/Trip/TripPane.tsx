@@ -4,14 +4,14 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { byId } from '@/domain/directory';
 import { lockedSegments } from '@/domain/record/protection';
-import { passedReading } from '@/domain/record/readings';
-import { unevenWayThere, type TripContext } from '@/domain/record/routes';
+import type { TripContext } from '@/domain/record/routes';
 import { moveRow, unreadFields } from '@/domain/record/rows';
 import { useDirectory } from '@/store/api/directory';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { ClassParts } from '../../components/ClassParts';
 import { useEditor, useRecord, useTarget } from '../../hooks/editorContext';
+import { useLegWarnings } from '../../hooks/useLegWarnings';
 import { useTripContext } from '../../hooks/useMemory';
 import { NextSegment } from './NextSegment';
 import { SegmentCard } from './SegmentCard';
@@ -28,6 +28,7 @@ function SegmentList({ context, actions }: TripProps): ReactElement {
   const { segments, date } = record;
   const locked = lockedSegments(record, useDirectory().locks);
   const { edit } = useEditor();
+  const warnings = useLegWarnings();
 
   return (
     <DraggableFlatList
@@ -41,8 +42,7 @@ function SegmentList({ context, actions }: TripProps): ReactElement {
         <SegmentCard
           segment={item}
           date={date}
-          passedReading={passedReading(record, item, context)}
-          wayThere={unevenWayThere(record, item)}
+          warnings={warnings.ofSegment(record, item, context)}
           isFixed={locked.includes(item)}
           index={segments.indexOf(item)}
           count={segments.length}
