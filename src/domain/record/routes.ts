@@ -158,6 +158,19 @@ export function unevenWayThere({ segments }: JobRecord, back: Segment): Distance
   return Math.max(own, other) > UNEVEN_FACTOR * Math.min(own, other) ? driven : null;
 }
 
+/** The last of these drives with a distance, unless the two before it agree: then it was a detour. */
+export function usualDrive(newestFirst: readonly Segment[]): Route | undefined {
+  const [last, second, third] = newestFirst.map(routeOf).filter(({ distance }) => distance);
+  const isDetour =
+    last &&
+    second &&
+    third &&
+    second.distance === third.distance &&
+    second.unit === third.unit &&
+    second.unit === last.unit;
+  return isDetour ? { ...last, distance: second.distance } : last;
+}
+
 /** The latest of these segments that links two places, in either direction, and has a distance. */
 export function knownWay(
   segments: readonly Segment[],

@@ -15,6 +15,7 @@ import { setArchived } from '../directory';
 import { correctRecord, voidRecord } from '../records/commands';
 import { changeSettings } from '../settings';
 import { findWay, loadTripContext } from './driving';
+import { loadHabits } from './habits';
 
 let workspace: TestWorkspace;
 let clientId: string;
@@ -145,4 +146,18 @@ it("keeps the day's other vehicle only until it is back where it began", async (
   });
   await drive(TODAY, { vehicleId: car, from: 'Site', to: 'Home' });
   expect((await context()).usualVehicleId).toBe(vehicleId);
+});
+
+it('takes one longer drive for a detour, and a second for the new way', async () => {
+  const offered = async () => [
+    (await findWay(workspace, { recordId: 'new', from: 'Shop', to: 'Site' }))?.distance,
+    (await loadHabits(workspace, 'new')).routes[0]?.distance,
+  ];
+  const way = (distance: number) => ({ from: 'Shop', to: 'Site', distance });
+  await drive('2026-03-03', way(30_000));
+  await drive('2026-03-01', way(23_000));
+  await drive('2026-03-02', { ...way(1), odoStart: 1_000, odoEnd: 1_023 });
+  expect(await offered()).toEqual([23_000, 23_000]);
+  await drive('2026-03-04', way(30_000));
+  expect(await offered()).toEqual([30_000, 30_000]);
 });

@@ -6,8 +6,8 @@ import { shiftDay, type Day } from '@/domain/days';
 import { byId, isStrictOn, type Vehicle } from '@/domain/directory';
 import { needsLongConfirmation } from '@/domain/distance';
 import type { LastReading } from '@/domain/record/readings';
-import { knownWay, samePlace, type Route, type TripContext } from '@/domain/record/routes';
-import { fold } from '@/domain/text';
+import { samePlace, usualDrive, type Route, type TripContext } from '@/domain/record/routes';
+import { fold, isBlank } from '@/domain/text';
 
 import { toSegment } from '../records/mapping';
 import { readSettings } from '../settings';
@@ -121,12 +121,13 @@ export interface WayQuery extends Pick<Route, 'from' | 'to'> {
   recordId: string;
 }
 
-/** The last drive between two places, in either direction, from the whole history. */
+/** The usual drive between two places, in either direction, from the whole history. */
 export function findWay(
   { db }: Workspace,
   { recordId, from, to }: WayQuery,
 ): Promise<Route | null> {
   return db.read(async (sql) => {
+    if (isBlank(from) || isBlank(to)) return null;
     const driven = (start: string, end: string): Promise<StoredSegment[]> =>
       readSegments(
         sql,
@@ -136,7 +137,7 @@ export function findWay(
         5,
       );
     // One-way streets make the two directions differ, so the one asked for wins.
-    const oldestFirst = [...(await driven(from, to)), ...(await driven(to, from))].reverse();
-    return knownWay(oldestFirst.map(toSegment), { from, to }) ?? null;
+    const [there, back] = [await driven(from, to), await driven(to, from)];
+    return usualDrive(there.map(toSegment)) ?? usualDrive(back.map(toSegment)) ?? null;
   });
 }

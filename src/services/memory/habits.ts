@@ -4,7 +4,8 @@ import type { Sql } from '@/db/database';
 import { expenses, materials, records, tripSegments } from '@/db/schema';
 import type { Habits, Phrase, UsualRoute } from '@/domain/habits';
 import { dayOf } from '@/domain/moments';
-import { routeOf } from '@/domain/record/routes';
+import { usualDrive } from '@/domain/record/routes';
+import type { Segment } from '@/domain/record/types';
 import { fold, tidyLine, uniqueBy } from '@/domain/text';
 
 import { dateOfNth, NEWEST_FIRST } from '../records/filters';
@@ -33,6 +34,16 @@ const latestMeasured = max(
   raw`(${tripSegments.distanceMilli} IS NOT NULL OR (${tripSegments.odoEnd} > ${tripSegments.odoStart}) IS TRUE) || ${records.date} || ${records.createdAt}`,
 );
 
+type Measure = Pick<Segment, 'odoStart' | 'odoEnd' | 'distance' | 'confirmedDistance' | 'unit'>;
+
+/** How far each of a group's segments went, and when. */
+const drives = raw`json_group_array(json_object(
+  'at', ${records.date} || ${records.createdAt}, 'unit', ${tripSegments.unit},
+  'odoStart', ${tripSegments.odoStart}, 'odoEnd', ${tripSegments.odoEnd},
+  'distance', ${tripSegments.distanceMilli}, 'confirmedDistance', ${tripSegments.confirmedMilli}))`.mapWith(
+  (json: string) => JSON.parse(json) as (Measure & { at: string })[],
+);
+
 function toPhrases<Row extends { text: string }>(rows: Row[]): (Row & Phrase)[] {
   const phrases = rows.map((row) => ({ ...row, text: row.text.trim(), key: fold(row.text) }));
   return uniqueBy(phrases, ({ key }) => key).filter(({ key }) => key !== '');
@@ -46,6 +57,7 @@ async function readDriving(
     .select({
       segment: tripSegments,
       latestMeasured,
+      drives,
       score,
       clientIds: raw<string | null>`group_concat(DISTINCT ${records.clientId})`,
     })
@@ -81,11 +93,12 @@ async function readDriving(
     purposes: toPhrases(purposes),
     routes: ways
       .filter(({ segment }) => segment.fromKey && segment.toKey)
-      .map(({ segment, clientIds }): UsualRoute => ({
-        ...routeOf(toSegment(segment)),
-        clientIds: clientIds?.split(',') ?? [],
-      }))
-      .filter(({ distance }) => distance !== null),
+      .flatMap(({ segment, drives: all, clientIds }): UsualRoute[] => {
+        const last = all.sort((a, b) => (a.at < b.at ? 1 : -1));
+        const own = toSegment(segment);
+        const route = usualDrive(last.map((measure) => ({ ...own, ...measure })));
+        return route ? [{ ...route, clientIds: clientIds?.split(',') ?? [] }] : [];
+      }),
   };
 }
 
