@@ -72,3 +72,21 @@ test('a combined record can be finalized and corrected by keyboard alone', async
   await tabTo(button(page, 'New record'));
   await expect(page.getByTestId('record-row')).toContainText(/Müller Bau.*Corrected/);
 });
+
+test('a number is selected the instant that its field has the focus, and after a tap', async ({
+  page,
+}) => {
+  await pressButtons(page, 'Work report');
+  await activate(tab(page, 'Materials'));
+  await pressButtons(page, 'Add material');
+  await expect(field(page, 'Material')).toBeFocused();
+  const quantity = field(page, 'Quantity');
+  const selected = (input: HTMLInputElement) => {
+    input.focus();
+    return input.value.slice(input.selectionStart!, input.selectionEnd!);
+  };
+  expect(await quantity.evaluate(selected)).toBe('1');
+  await field(page, 'Unit price').tap();
+  await quantity.tap();
+  await expect.poll(() => quantity.evaluate(selected)).toBe('1');
+});

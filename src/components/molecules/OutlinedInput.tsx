@@ -3,6 +3,7 @@ import { TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { requiredContext } from '@/context/requiredContext';
+import { selectOnFocus } from '@/platform/selectOnFocus';
 import { textSize, useTextScale } from '@/platform/textScale';
 import { palette, radii, sizes } from '@/theme/tokens';
 
@@ -11,11 +12,14 @@ const [InputContext, useInputProps] = requiredContext<TextInputProps>('An outlin
 /** Takes its look from Paper, and its text and handlers from `OutlinedInput`. */
 function BareInput(paper: TextInputProps): ReactElement {
   const own = useInputProps();
+  const selecting = own.selectTextOnFocus ? selectOnFocus : {};
   return (
     <NativeInput
       {...paper}
       {...own}
+      {...selecting}
       onFocus={(event) => {
+        selecting.onFocus?.(event);
         paper.onFocus?.(event);
         own.onFocus?.(event);
       }}

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { useFormat } from '@/context/format';
 import type { ValueKind } from '@/domain/input/kinds';
@@ -86,8 +85,7 @@ export function ValueField({
       value={text}
       onChangeText={read}
       inputMode={kind.keys === 'digits' ? 'numeric' : 'decimal'}
-      // A browser selects a moment late, and would catch the first digit typed into an empty field.
-      selectTextOnFocus={Platform.OS !== 'web' || text !== ''}
+      selectTextOnFocus
       error={fault ? (isMidWord ? undefined : faultText(fault, t)) : error}
       trailing={signButton || unitLabel}
       onFocusChange={(isFocused) => {
