@@ -18,7 +18,7 @@ import { AppLock } from '@/features/Unlock/components/AppLock';
 import { UnlockGate } from '@/features/Unlock/screens/UnlockGate';
 import { startTranslations } from '@/i18n';
 import { ScreenStack } from '@/navigation/ScreenStack';
-import { deviceLanguage } from '@/platform/deviceLocale';
+import { deviceLanguage } from '@/platform/locale/deviceLocale';
 
 startTranslations(deviceLanguage());
 

@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
@@ -18,7 +20,29 @@ const LAYERS = [
   ['theme', 'i18n'],
 ];
 
+/** A feature may import only from the rows below its own, so no two import each other. */
+const FEATURES = [
+  ['Home', 'Settings'],
+  ['Editor', 'Unlock'],
+  ['Backup', 'Exports', 'Logbook'],
+  ['Vehicles'],
+  ['Clients', 'Pro'],
+  ['Records'],
+  ['Images'],
+];
+
 const inSource = (folder) => `./src/${folder}`;
+
+// Read from the disk, so that a feature without a row may import no other.
+const featureImports = readdirSync(`${__dirname}/src/features`).map((name) => {
+  const row = FEATURES.findIndex((names) => names.includes(name));
+  return {
+    target: inSource(`features/${name}`),
+    from: inSource('features'),
+    except: [name, ...(row < 0 ? [] : FEATURES.slice(row + 1).flat())],
+    message: 'A feature imports only from those below it in eslint.config.js.',
+  };
+});
 
 const upwardImports = LAYERS.slice(1).map((row, index) => ({
   target: row.map(inSource),
@@ -96,7 +120,10 @@ module.exports = defineConfig([
     files: SOURCE,
     ignores: TESTS,
     rules: {
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: upwardImports }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...upwardImports, ...featureImports] },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'no-restricted-properties': ['error', ...hermesProperties],

@@ -2,11 +2,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-
 import { sql as raw } from 'drizzle-orm';
 
 import type { Watcher } from '@/domain/backup';
-import { inbox } from '@/platform/inbox';
+import { inbox } from '@/platform/sharing/inbox';
 import { loadImage } from '@/services/attachments';
 import { createBackup } from '@/services/backup/create';
 import { stageRestore } from '@/services/backup/restore';

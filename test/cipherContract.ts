@@ -1,5 +1,5 @@
 /** What the attachment cipher must do on every platform. */
-import { seal, unseal, unsealToDataUri } from '@/platform/cipher';
+import { seal, unseal, unsealToDataUri } from '@/platform/crypto/cipher';
 
 import { expectSame } from './contractChecks';
 

@@ -1,5 +1,5 @@
-import { databases } from '@/platform/databases';
-import { files } from '@/platform/files';
+import { databases } from '@/platform/database/databases';
+import { files } from '@/platform/storage/files';
 
 import { fillDisk } from './device';
 import { device } from './fakes/deviceState';

@@ -1,5 +1,5 @@
-import { databases } from '@/platform/databases';
-import type { SqlValue } from '@/platform/contracts';
+import type { SqlValue } from '@/platform/database/contract';
+import { databases } from '@/platform/database/databases';
 
 import { reopenWorkspace, type TestWorkspace } from './workspace';
 

@@ -2,12 +2,12 @@
  * What storage must do on every platform. Each case starts on an empty device. The imports
  * resolve to the phone's files in Jest, and to their twins when bundled for a browser.
  */
-import { databases } from '@/platform/databases';
-import { files } from '@/platform/files';
-import { newId } from '@/platform/ids';
-import { instanceLock } from '@/platform/instanceLock';
-import { keyStore } from '@/platform/keyStore';
-import { preferences } from '@/platform/preferences';
+import { newId } from '@/platform/crypto/ids';
+import { keyStore } from '@/platform/crypto/keyStore';
+import { databases } from '@/platform/database/databases';
+import { files } from '@/platform/storage/files';
+import { instanceLock } from '@/platform/storage/instanceLock';
+import { preferences } from '@/platform/storage/preferences';
 
 import { expectRefusal, expectSame } from './contractChecks';
 

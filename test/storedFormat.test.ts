@@ -1,11 +1,10 @@
 /** Opens what version 1 of the app stored. The values are spelled out, since the files never change. */
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { sql as raw } from 'drizzle-orm';
 
 import { signState } from '@/domain/record/signing';
-import { keyStore } from '@/platform/keyStore';
+import { keyStore } from '@/platform/crypto/keyStore';
 import { loadImage } from '@/services/attachments';
 import { loadDirectory } from '@/services/directory';
 import { voidRecord } from '@/services/records/commands';

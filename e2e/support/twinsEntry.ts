@@ -1,12 +1,12 @@
 import { createElement, createRef } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import type { SignaturePadHandle } from '@/platform/contracts';
-import { SignaturePad } from '@/platform/SignaturePad';
+import type { SignaturePadHandle } from '@/platform/signature/contract';
+import { SignaturePad } from '@/platform/signature/SignaturePad';
 
-export { imageSource } from '@/platform/imageSource';
-export { instanceLock } from '@/platform/instanceLock';
-export { keyStore } from '@/platform/keyStore';
+export { imageSource } from '@/platform/images/imageSource';
+export { instanceLock } from '@/platform/storage/instanceLock';
+export { keyStore } from '@/platform/crypto/keyStore';
 
 export * from '../../test/cipherContract';
 export * from '../../test/storageContract';

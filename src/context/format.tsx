@@ -1,10 +1,10 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createFormatter, type Formatter } from '@/domain/display/formatter';
-import type { DistanceUnit } from '@/domain/distance';
+import type { DistanceUnit } from '@/domain/distanceUnits';
 import type { Language } from '@/domain/settings';
-import { deviceRegion } from '@/platform/deviceLocale';
+import { deviceRegion } from '@/platform/locale/deviceLocale';
 
 import { requiredContext } from './requiredContext';
 

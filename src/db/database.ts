@@ -1,7 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { SqlConnection, SqlValue } from '@/platform/contracts';
-import { databases } from '@/platform/databases';
+import type { SqlConnection, SqlValue } from '@/platform/database/contract';
+import { databases } from '@/platform/database/databases';
 
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';

@@ -1,4 +1,4 @@
-import type { SqlConnection } from '@/platform/contracts';
+import type { SqlConnection } from '@/platform/database/contract';
 
 import rules from './migrations/0000_rules.sql';
 import tables from './migrations/0000_tables.sql';

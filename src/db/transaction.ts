@@ -1,4 +1,4 @@
-import type { SqlConnection } from '@/platform/contracts';
+import type { SqlConnection } from '@/platform/database/contract';
 
 export async function inTransaction<Result>(
   connection: SqlConnection,

@@ -1,5 +1,5 @@
 import type { Day, Month } from './days';
-import type { DistanceUnit } from './distance';
+import type { DistanceUnit } from './distanceUnits';
 
 /** The built-in client for drives that belong to no customer. */
 export const PRIVATE_CLIENT_ID = '00000000-0000-4000-8000-000000000000';
@@ -69,4 +69,13 @@ export function soleClientId(clients: readonly Client[]): string | null {
 
 export function isStrictOn(vehicle: Vehicle | undefined, day: Day): boolean {
   return vehicle?.mode === 'strict' && day >= (vehicle.strictFrom ?? day);
+}
+
+export function archivedLast<Entry extends { archived: boolean }>(
+  entries: readonly Entry[],
+): Entry[] {
+  return [
+    ...entries.filter(({ archived }) => !archived),
+    ...entries.filter(({ archived }) => archived),
+  ];
 }

@@ -1,9 +1,7 @@
 import { divideRounded, MILLI } from './arithmetic';
+import { DISTANCE_UNITS, type DistanceUnit } from './distanceUnits';
 import { LIMITS } from './limits';
 import type { Segment } from './record/types';
-
-export const DISTANCE_UNITS = ['km', 'mi'] as const;
-export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 
 /** Thousandths per unit, kept apart so that a total is converted once, at the end. */
 export type DistanceSum = Record<DistanceUnit, number>;

@@ -1,4 +1,4 @@
-import type { DistanceUnit } from './distance';
+import type { DistanceUnit } from './distanceUnits';
 
 export const LANGUAGES = ['en', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];

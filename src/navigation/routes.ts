@@ -1,6 +1,6 @@
 import type { ExportFormat } from '@/domain/exports/request';
 import type { EditorTarget } from '@/features/Editor/hooks/editorContext';
-import type { OutgoingFile } from '@/platform/outboxContract';
+import type { OutgoingFile } from '@/platform/sharing/outboxContract';
 
 export type Routes = {
   Home: undefined;

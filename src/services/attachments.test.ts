@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import { withImage } from '@/domain/record/images';
-import { files } from '@/platform/files';
+import { files } from '@/platform/storage/files';
 import { launch } from '@/store/launch';
 
 import { breakSecureStore, deviceFolder, fillDisk, loseKey } from '../../test/device';

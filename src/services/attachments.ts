@@ -1,8 +1,8 @@
 import { attachments } from '@/db/schema';
 import type { Attachment } from '@/domain/record/types';
-import { seal, unsealToDataUri } from '@/platform/cipher';
-import { files } from '@/platform/files';
-import { newId } from '@/platform/ids';
+import { seal, unsealToDataUri } from '@/platform/crypto/cipher';
+import { newId } from '@/platform/crypto/ids';
+import { files } from '@/platform/storage/files';
 
 import type { Workspace } from './workspace';
 

@@ -3,8 +3,8 @@
  * generation that has a marker file is live, so writing one new file switches all data at once.
  * The first generation, 0, needs no marker.
  */
-import { databases } from '@/platform/databases';
-import { files } from '@/platform/files';
+import { databases } from '@/platform/database/databases';
+import { files } from '@/platform/storage/files';
 
 import { fileNumbers } from './numberedFiles';
 

@@ -1,4 +1,4 @@
-import { files } from '@/platform/files';
+import { files } from '@/platform/storage/files';
 
 /** The numbers that name a folder's files. An interrupted write leaves a name that is no number. */
 export async function fileNumbers(folder: string): Promise<number[]> {

@@ -1,11 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { sql as raw } from 'drizzle-orm';
 
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { PRIVATE_CLIENT_ID } from '@/domain/directory';
-import { keyStore } from '@/platform/keyStore';
+import { keyStore } from '@/platform/crypto/keyStore';
 
 import { breakSecureStore, deviceFolder, fillDisk, freshDevice, loseKey } from '../../test/device';
 import { scanForBytes } from '../../test/scanForBytes';

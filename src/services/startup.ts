@@ -1,7 +1,7 @@
 import { openDatabase } from '@/db/database';
-import { databases } from '@/platform/databases';
-import { instanceLock } from '@/platform/instanceLock';
-import { keyStore } from '@/platform/keyStore';
+import { keyStore } from '@/platform/crypto/keyStore';
+import { databases } from '@/platform/database/databases';
+import { instanceLock } from '@/platform/storage/instanceLock';
 
 import { databaseOf, liveGeneration, removeOtherGenerations } from './generations';
 import { deviceClock, type Clock, type Workspace } from './workspace';

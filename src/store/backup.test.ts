@@ -12,11 +12,11 @@ import { addClient, closeWorkspace, freshWorkspace } from '../../test/workspace'
 import { directoryApi } from './api/directory';
 import { settingsApi } from './api/settings';
 import { backUp } from './backup';
-import type { AppStore, AppThunk, StoreTools } from './createStore';
 import { applyEdit, beginRecord, currentRecord } from './editing';
 import { showHomeView } from './homeView';
 import { launch } from './launch';
 import { launchRestored, openBackup } from './restore';
+import type { AppStore, AppThunk, StoreTools } from './state';
 
 const readTools: AppThunk<StoreTools> = (_dispatch, _getState, tools) => tools;
 

@@ -1,7 +1,7 @@
 import type { Watcher } from '@/domain/backup';
 import { createBackup, type MadeBackup } from '@/services/backup/create';
 
-import type { AppThunk } from './createStore';
+import type { AppThunk } from './state';
 
 export interface ReadyBackup extends MadeBackup {
   /** Drafts that are in the backup without their latest changes, which could not be stored. */

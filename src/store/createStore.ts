@@ -1,35 +1,12 @@
-import {
-  combineReducers,
-  configureStore,
-  type Store,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 
 import type { Workspace } from '@/services/workspace';
 
 import { serviceApi } from './api/base';
 import { DraftQueue } from './draftQueue';
 import { closeUnlessHeld, refreshLists } from './editing';
-import { homeViewReducer } from './homeView';
-import { changed, openRecordsReducer } from './openRecords';
-
-const reducer = combineReducers({
-  [serviceApi.reducerPath]: serviceApi.reducer,
-  openRecords: openRecordsReducer,
-  homeView: homeViewReducer,
-});
-
-export interface StoreTools {
-  workspace: Workspace;
-  drafts: DraftQueue;
-}
-
-export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<AppState, StoreTools, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, AppState, StoreTools, UnknownAction>;
-export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+import { changed } from './openRecords';
+import { appReducer, type AppStore } from './state';
 
 export function createAppStore(workspace: Workspace): AppStore {
   const drafts: DraftQueue = new DraftQueue(workspace, (id, failure) => {
@@ -42,7 +19,7 @@ export function createAppStore(workspace: Workspace): AppStore {
     void store.dispatch(closeUnlessHeld(id));
   });
   const store = configureStore({
-    reducer,
+    reducer: appReducer,
     // Records are private: no browser extension gets to read them.
     devTools: false,
     middleware: (getDefault) =>

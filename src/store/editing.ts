@@ -3,13 +3,13 @@ import { dayOf } from '@/domain/moments';
 import {
   assertWithinLimits,
   blankRecord,
-  sameContent,
   type RecordSeed,
+  sameContent,
 } from '@/domain/record/lifecycle';
 import { breaksLock } from '@/domain/record/protection';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 import { deleteRecord } from '@/services/records/commands';
 import { loadRecord } from '@/services/records/read';
 import type { Clock } from '@/services/workspace';
@@ -17,8 +17,8 @@ import type { Clock } from '@/services/workspace';
 import { serviceApi } from './api/base';
 import { directoryApi } from './api/directory';
 import { settingsApi } from './api/settings';
-import type { AppThunk } from './createStore';
 import { changed, closed, held, isBeingCorrected, opened } from './openRecords';
+import type { AppThunk } from './state';
 
 export type RecordEdit = (record: JobRecord, clock: Clock) => JobRecord;
 export type NewRecord = Pick<RecordSeed, 'type' | 'clientId' | 'projectId'> &

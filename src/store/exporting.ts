@@ -1,10 +1,10 @@
 import type { Wording } from '@/domain/exports/context';
 import type { ExportRequest } from '@/domain/exports/request';
 import { Refusal } from '@/domain/refusal';
-import type { OutgoingFile } from '@/platform/outboxContract';
-import { makeExport, type ExportWatch } from '@/services/exports/makeExport';
+import type { OutgoingFile } from '@/platform/sharing/outboxContract';
+import { type ExportWatch, makeExport } from '@/services/exports/makeExport';
 
-import type { AppThunk } from './createStore';
+import type { AppThunk } from './state';
 
 export const exportFile =
   (request: ExportRequest, wording: Wording, watch: ExportWatch): AppThunk<Promise<OutgoingFile>> =>

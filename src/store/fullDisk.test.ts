@@ -2,7 +2,7 @@ import { withImage } from '@/domain/record/images';
 import { addRow, removeRow } from '@/domain/record/rows';
 import { startTimer } from '@/domain/record/timer';
 import { toFailure } from '@/domain/refusal';
-import { files } from '@/platform/files';
+import { files } from '@/platform/storage/files';
 import { loadImage, sweepOrphans } from '@/services/attachments';
 import { listRecords } from '@/services/records/lists';
 import { loadRecord, loadTimedRecord } from '@/services/records/read';
@@ -23,16 +23,16 @@ import {
 } from '../../test/workspace';
 import { directoryApi } from './api/directory';
 import { settingsApi } from './api/settings';
-import { createAppStore, type AppStore } from './createStore';
+import { createAppStore } from './createStore';
 import {
   applyEdit,
   beginRecord,
   currentRecord,
   editInBackground,
   holdRecord,
+  type RecordEdit,
   releaseRecord,
   tryEdit,
-  type RecordEdit,
 } from './editing';
 import { sealImage } from './images';
 import {
@@ -45,6 +45,7 @@ import {
   restoreDraft,
   saveCorrection,
 } from './recordCommands';
+import type { AppStore } from './state';
 
 let disk: Awaited<ReturnType<typeof workspaceOnFillingDisk>>;
 let store: AppStore;

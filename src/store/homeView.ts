@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { FIRST_HOME_VIEW, type HomeView } from '@/domain/homeView';
-import { preferences } from '@/platform/preferences';
+import { preferences } from '@/platform/storage/preferences';
 
 const PREFERENCE = 'homeView';
 

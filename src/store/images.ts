@@ -1,10 +1,10 @@
 import { withImage } from '@/domain/record/images';
 import type { Attachment, RecordType } from '@/domain/record/types';
-import { imageSource } from '@/platform/imageSource';
-import { storeImage, sweepOrphans, type PlainImage } from '@/services/attachments';
+import { imageSource } from '@/platform/images/imageSource';
+import { type PlainImage, storeImage, sweepOrphans } from '@/services/attachments';
 
-import type { AppThunk } from './createStore';
 import { beginRecord, editInBackground, type RecordEdit } from './editing';
+import type { AppThunk } from './state';
 
 /** Where picked images belong. It is remembered unencrypted while the picker is open. */
 export interface ImageTarget {

@@ -1,14 +1,15 @@
-import { outbox } from '@/platform/outbox';
-import { openWorkspace, startEmpty, type Obstacle } from '@/services/startup';
+import { outbox } from '@/platform/sharing/outbox';
+import { type Obstacle, openWorkspace, startEmpty } from '@/services/startup';
 import type { Workspace } from '@/services/workspace';
 
 import { directoryApi } from './api/directory';
 import { recordsApi } from './api/records';
 import { settingsApi } from './api/settings';
-import { createAppStore, type AppStore } from './createStore';
+import { createAppStore } from './createStore';
 import { recallHomeView } from './homeView';
 import { tidyImages } from './images';
 import { refreshPro } from './pro';
+import type { AppStore } from './state';
 import { resumeCorrections } from './unfinishedCorrections';
 
 export type { Obstacle };

@@ -1,5 +1,5 @@
-import { billing, isTestStore } from '@/platform/billing';
-import { testStore } from '@/platform/testStore';
+import { billing, isTestStore } from '@/platform/billing/billing';
+import { testStore } from '@/platform/billing/testStore';
 import { loadSettings } from '@/services/settings';
 
 import { freshWorkspace } from '../../test/workspace';

@@ -1,8 +1,8 @@
-import { billing } from '@/platform/billing';
-import type { PurchaseResult } from '@/platform/billingContract';
+import { billing } from '@/platform/billing/billing';
+import type { PurchaseResult } from '@/platform/billing/contract';
 
 import { settingsApi } from './api/settings';
-import type { AppThunk } from './createStore';
+import type { AppThunk } from './state';
 
 export type StoreAnswer = PurchaseResult | 'nothingToRestore';
 

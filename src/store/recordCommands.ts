@@ -6,7 +6,7 @@ import { sign, type Signing } from '@/domain/record/signing';
 import { stopTimer, timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal, toFailure } from '@/domain/refusal';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 import {
   correctRecord,
   deleteRecord,
@@ -20,17 +20,17 @@ import { findNeighbours, type Neighbour } from '@/services/records/neighbours';
 import { repeatRecord } from '@/services/records/repeat';
 
 import { directoryApi } from './api/directory';
-import type { AppThunk } from './createStore';
 import {
   applyEdit,
   beginRecord,
   currentRecord,
   editInBackground,
+  type RecordEdit,
   refreshLists,
   tryEdit,
-  type RecordEdit,
 } from './editing';
 import { changed, opened } from './openRecords';
+import type { AppThunk } from './state';
 
 /** Resolves when every change to an open draft is stored, and throws if that fails. */
 export const ensureSaved =

@@ -1,13 +1,13 @@
 /** A restore replaces the store, and also runs where the data did not open and there is none. */
 import type { Watcher } from '@/domain/backup';
-import { inbox } from '@/platform/inbox';
-import type { IncomingFile } from '@/platform/inboxContract';
-import { checkBackup, stageRestore, type StagedRestore } from '@/services/backup/restore';
+import { inbox } from '@/platform/sharing/inbox';
+import type { IncomingFile } from '@/platform/sharing/inboxContract';
+import { checkBackup, type StagedRestore, stageRestore } from '@/services/backup/restore';
 
 import { settingsApi } from './api/settings';
-import type { AppStore, AppThunk, StoreTools } from './createStore';
 import { forgetHomeView } from './homeView';
 import { launch, type Obstacle } from './launch';
+import type { AppStore, AppThunk, StoreTools } from './state';
 
 export type { StagedRestore };
 

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { withImage } from '@/domain/record/images';
-import { files } from '@/platform/files';
+import { files } from '@/platform/storage/files';
 import { loadImage } from '@/services/attachments';
 import { correctRecord } from '@/services/records/commands';
 import { loadRecord } from '@/services/records/read';

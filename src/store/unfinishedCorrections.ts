@@ -3,8 +3,8 @@ import { shallowEqual } from 'react-redux';
 import { keepUnfinished, loadUnfinished } from '@/services/records/unfinished';
 import type { Workspace } from '@/services/workspace';
 
-import type { AppStore } from './createStore';
-import { changed, isBeingCorrected, opened, type OpenCorrection } from './openRecords';
+import { changed, isBeingCorrected, type OpenCorrection, opened } from './openRecords';
+import type { AppStore } from './state';
 
 /** Reopens the corrections that were under way when the app ended, and keeps those to come. */
 export async function resumeCorrections(store: AppStore, workspace: Workspace): Promise<void> {

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { keyStore } from '@/platform/keyStore';
+import { keyStore } from '@/platform/crypto/keyStore';
 
 import { deviceFolder, freshDevice } from '../device';
 import { device } from '../fakes/deviceState';

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-
 import { sql as raw } from 'drizzle-orm';
 
 import { records } from '@/db/schema';
-import { files } from '@/platform/files';
+import { files } from '@/platform/storage/files';
 import { loadImage, sweepOrphans } from '@/services/attachments';
 import { readHistory } from '@/services/records/history';
 import { readRecord } from '@/services/records/read';

@@ -1,4 +1,4 @@
-import { useTextScale } from '@/platform/textScale';
+import { useTextScale } from '@/platform/screen/textScale';
 
 const LARGE_TEXT = 1.3;
 

@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTextScale } from '@/platform/textScale';
+import { useTextScale } from '@/platform/screen/textScale';
 
 /** What a short field's label and value need at the usual text size. */
 const NARROWEST_FIELD = 126;

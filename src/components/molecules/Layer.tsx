@@ -13,7 +13,7 @@ import { Portal } from 'react-native-paper';
 
 import { useFeedback } from '@/context/feedback';
 import { requiredContext } from '@/context/requiredContext';
-import { takeKeys } from '@/platform/overlay';
+import { takeKeys } from '@/platform/screen/overlay';
 
 interface LayerStack {
   ids: string[];

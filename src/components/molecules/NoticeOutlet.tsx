@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeedback, useShownFeedback } from '@/context/feedback';
-import { useTextScale } from '@/platform/textScale';
+import { useTextScale } from '@/platform/screen/textScale';
 import { radii, shadows } from '@/theme/tokens';
 
 import { Rise } from '../animations/Rise';

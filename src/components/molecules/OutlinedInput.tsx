@@ -3,8 +3,8 @@ import { TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { requiredContext } from '@/context/requiredContext';
-import { selectOnFocus } from '@/platform/selectOnFocus';
-import { textSize, useTextScale } from '@/platform/textScale';
+import { selectOnFocus } from '@/platform/screen/selectOnFocus';
+import { textSize, useTextScale } from '@/platform/screen/textScale';
 import { palette, radii, sizes } from '@/theme/tokens';
 
 const [InputContext, useInputProps] = requiredContext<TextInputProps>('An outlined input');

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useTextScale } from '@/platform/textScale';
+import { useTextScale } from '@/platform/screen/textScale';
 
 import { Glyph } from '../atoms/Glyph';
 import { Pill } from '../atoms/Pill';

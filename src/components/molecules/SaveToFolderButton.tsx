@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/context/feedback';
-import { outbox } from '@/platform/outbox';
-import type { OutgoingFile } from '@/platform/outboxContract';
+import { outbox } from '@/platform/sharing/outbox';
+import type { OutgoingFile } from '@/platform/sharing/outboxContract';
 
 import { PillButton } from '../atoms/PillButton';
 

@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 
-import { DISTANCE_UNITS } from '../../domain/distance';
+import { DISTANCE_UNITS } from '../../domain/distanceUnits';
 import { flagColumn, idColumn, textColumn } from './columns';
 
 export const clients = sqliteTable('clients', {

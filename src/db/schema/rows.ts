@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { DISTANCE_UNITS } from '../../domain/distance';
+import { DISTANCE_UNITS } from '../../domain/distanceUnits';
 import { TRIP_CLASSES } from '../../domain/record/types';
 import { idColumn, textColumn } from './columns';
 import { vehicles } from './directory';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { DISTANCE_UNITS } from '../../domain/distance';
+import { DISTANCE_UNITS } from '../../domain/distanceUnits';
 import { LANGUAGES } from '../../domain/settings';
 import { flagColumn, textColumn } from './columns';
 import { vehicles } from './directory';

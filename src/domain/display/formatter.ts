@@ -1,7 +1,8 @@
 import type { Day } from '../days';
-import { inUnit, unitFor, type Distance, type DistanceSum, type DistanceUnit } from '../distance';
+import { type Distance, type DistanceSum, inUnit, unitFor } from '../distance';
+import type { DistanceUnit } from '../distanceUnits';
 import { clockOf, dayOf, type Moment } from '../moments';
-import { withLatinDigits, type Region } from '../region';
+import { type Region, withLatinDigits } from '../region';
 import type { Language } from '../settings';
 import { showClock, showDistance, showHours, showMoney, showRate, showScaled } from './numbers';
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Client, Directory, Project, Vehicle } from '../directory';
 import type { Formatter } from '../display/formatter';
-import type { DistanceUnit } from '../distance';
+import type { DistanceUnit } from '../distanceUnits';
 import type { RecordFilter } from '../listing';
 
 export interface Wording {

@@ -2,12 +2,12 @@ import { minutesInDay } from 'date-fns/constants';
 
 import { CURRENCIES, minorDigits } from '../currencies';
 import { currencySign, showClock, showScaled } from '../display/numbers';
-import type { DistanceUnit } from '../distance';
+import type { DistanceUnit } from '../distanceUnits';
 import { LIMITS } from '../limits';
 import type { Region } from '../region';
 import { readClock } from './clock';
-import { readDecimal, type DecimalRules } from './decimal';
-import { plainInput, unreadable, type Reading } from './reading';
+import { type DecimalRules, readDecimal } from './decimal';
+import { plainInput, type Reading, unreadable } from './reading';
 
 /** A kind of typed value: how it is read, how it is shown again, and which keys it needs. */
 export interface ValueKind {

@@ -1,14 +1,14 @@
 import { byId, type Vehicle } from '../directory';
 import {
   convertDistance,
+  type Distance,
   drivenIn,
   needsLongConfirmation,
   segmentDistance,
-  type Distance,
-  type DistanceUnit,
 } from '../distance';
+import type { DistanceUnit } from '../distanceUnits';
 import { fold, isBlank } from '../text';
-import { isOpenToSuggestion, startReading, type KnownReadings } from './readings';
+import { isOpenToSuggestion, type KnownReadings, startReading } from './readings';
 import { addRow } from './rows';
 import type { JobRecord, Segment } from './types';
 

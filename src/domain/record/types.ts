@@ -1,5 +1,5 @@
 import type { Day } from '../days';
-import type { DistanceUnit } from '../distance';
+import type { DistanceUnit } from '../distanceUnits';
 import type { Moment } from '../moments';
 
 export const RECORD_TYPES = ['trip', 'work', 'combined'] as const;

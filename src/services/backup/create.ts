@@ -5,11 +5,11 @@ import { isLongEnough, MIN_PASSWORD_LENGTH, type Watcher } from '@/domain/backup
 import { dayOf } from '@/domain/moments';
 import type { Attachment } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import { seal, unseal } from '@/platform/cipher';
-import { files } from '@/platform/files';
-import { outbox } from '@/platform/outbox';
-import type { Append, OutgoingFile } from '@/platform/outboxContract';
-import { randomKey } from '@/platform/randomKey';
+import { seal, unseal } from '@/platform/crypto/cipher';
+import { randomKey } from '@/platform/crypto/randomKey';
+import { outbox } from '@/platform/sharing/outbox';
+import type { Append, OutgoingFile } from '@/platform/sharing/outboxContract';
+import { files } from '@/platform/storage/files';
 
 import { sealedFile, type ImageSize } from '../attachments';
 import type { Workspace } from '../workspace';

@@ -2,8 +2,8 @@
 import { gcm } from '@noble/ciphers/aes.js';
 
 import { Refusal } from '@/domain/refusal';
-import type { ReadNext } from '@/platform/inboxContract';
-import type { Append } from '@/platform/outboxContract';
+import type { ReadNext } from '@/platform/sharing/inboxContract';
+import type { Append } from '@/platform/sharing/outboxContract';
 
 import type { ImageSize } from '../attachments';
 import type { Header } from './header';

@@ -2,8 +2,8 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 
 import { Refusal } from '@/domain/refusal';
-import type { ReadNext } from '@/platform/inboxContract';
-import { randomKey } from '@/platform/randomKey';
+import { randomKey } from '@/platform/crypto/randomKey';
+import type { ReadNext } from '@/platform/sharing/inboxContract';
 
 const MAGIC = new TextEncoder().encode('MWBACKUP');
 const VERSION = 1;

@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { toFailure } from '@/domain/refusal';
-import { databases } from '@/platform/databases';
-import { files } from '@/platform/files';
-import { keyStore } from '@/platform/keyStore';
+import { keyStore } from '@/platform/crypto/keyStore';
+import { databases } from '@/platform/database/databases';
+import { files } from '@/platform/storage/files';
 
 import {
   backupOf,

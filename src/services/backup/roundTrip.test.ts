@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { sql as raw } from 'drizzle-orm';
 
 import type { Progress } from '@/domain/backup';
-import { files } from '@/platform/files';
-import { keyStore } from '@/platform/keyStore';
+import { keyStore } from '@/platform/crypto/keyStore';
+import { files } from '@/platform/storage/files';
 
 import {
   backupOf,

@@ -5,8 +5,8 @@ import type { Sql } from '@/db/database';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { attachments } from '@/db/schema';
 import { Refusal } from '@/domain/refusal';
-import { seal, unseal } from '@/platform/cipher';
-import { files } from '@/platform/files';
+import { seal, unseal } from '@/platform/crypto/cipher';
+import { files } from '@/platform/storage/files';
 
 import { sealedFile } from '../attachments';
 import { damaged, type Frame, type FrameReader, type Manifest, type Table } from './frames';

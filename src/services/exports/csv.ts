@@ -8,7 +8,7 @@ import { notedColumns, notedLines } from '@/domain/exports/mileageNotes';
 import { projectCsvColumns, projectLines } from '@/domain/exports/projectTable';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import type { Append } from '@/platform/outboxContract';
+import type { Append } from '@/platform/sharing/outboxContract';
 
 import type { Workspace } from '../workspace';
 import { readMileage } from './mileage';

@@ -1,9 +1,9 @@
 import type { Wording } from '@/domain/exports/context';
 import { paperFor } from '@/domain/exports/pdf/paper';
 import type { ExportRequest } from '@/domain/exports/request';
-import { outbox } from '@/platform/outbox';
-import type { OutgoingFile } from '@/platform/outboxContract';
-import { printer } from '@/platform/printer';
+import { printer } from '@/platform/printing/printer';
+import { outbox } from '@/platform/sharing/outbox';
+import type { OutgoingFile } from '@/platform/sharing/outboxContract';
 
 import type { Workspace } from '../workspace';
 import { writeCsv, type Step } from './csv';

@@ -1,6 +1,6 @@
 import { addRow, patchRow, removeRow } from '@/domain/record/rows';
 import type { JobRecord } from '@/domain/record/types';
-import { files } from '@/platform/files';
+import { files } from '@/platform/storage/files';
 
 import { AMERICAN, exportCsv, exportPdf } from '../../../test/exporting';
 import {

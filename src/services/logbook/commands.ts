@@ -4,7 +4,7 @@ import type { Gap } from '@/domain/logbook/chain';
 import { lockObstacle } from '@/domain/logbook/logbook';
 import { gapNote, reasonFor } from '@/domain/logbook/notes';
 import { Refusal } from '@/domain/refusal';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 
 import { checkedReason } from '../records/commands';
 import { appendHistory } from '../records/history';

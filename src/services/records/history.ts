@@ -5,7 +5,7 @@ import { corrections, records } from '@/db/schema';
 import type { Moment } from '@/domain/moments';
 import type { Change, Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 
 import type { Workspace } from '../workspace';
 import { readRecord } from './read';

@@ -1,7 +1,7 @@
 import { dayOf } from '@/domain/moments';
 import { repeated } from '@/domain/record/repeat';
 import type { JobRecord } from '@/domain/record/types';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 
 import { readTripContext } from '../memory/driving';
 import { readSettings } from '../settings';

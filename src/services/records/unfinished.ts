@@ -4,8 +4,8 @@
  */
 import { sameContent } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
-import { seal, unseal } from '@/platform/cipher';
-import { files } from '@/platform/files';
+import { seal, unseal } from '@/platform/crypto/cipher';
+import { files } from '@/platform/storage/files';
 
 import { fileNumbers } from '../numberedFiles';
 import type { Workspace } from '../workspace';

@@ -8,11 +8,12 @@ import {
   addClient,
   addDraft,
   freshWorkspace,
-  TODAY,
   type TestWorkspace,
+  TODAY,
 } from '../../../test/workspace';
-import { createAppStore, type AppStore } from '../createStore';
+import { createAppStore } from '../createStore';
 import { refreshLists } from '../editing';
+import type { AppStore } from '../state';
 import { recordsApi } from './records';
 
 const { records } = recordsApi.endpoints;

@@ -6,18 +6,18 @@ import type { JobRecord } from '@/domain/record/types';
 import { isCorrected, loadHistory } from '@/services/records/history';
 import {
   countDrafts,
+  type DayMarks,
   hasRecords,
+  type ListQuery,
   markDays,
   tallyMatches,
-  type DayMarks,
-  type ListQuery,
 } from '@/services/records/lists';
 import { sumOtherDriving } from '@/services/records/otherDriving';
-import { loadPage, refreshPage, type LoadedPage } from '@/services/records/pages';
+import { type LoadedPage, loadPage, refreshPage } from '@/services/records/pages';
 import { loadTimedRecord } from '@/services/records/read';
 import { sumSpending } from '@/services/records/spending';
 
-import type { AppState } from '../createStore';
+import type { AppState } from '../state';
 import { serviceApi } from './base';
 
 /**

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/molecules/ListRow';
-import { SettingsGroup } from '@/features/Settings/components/SettingsGroup';
+import { SettingsGroup } from '@/components/molecules/SettingsGroup';
 
 import { useLastBackupText } from '../hooks/useLastBackupText';
 

@@ -8,8 +8,8 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { SaveToFolderButton } from '@/components/molecules/SaveToFolderButton';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useFeedback } from '@/context/feedback';
-import { useSaveSettings } from '@/features/Settings/hooks/useSaveSettings';
-import { outbox } from '@/platform/outbox';
+import { useSaveSettings } from '@/context/useSaveSettings';
+import { outbox } from '@/platform/sharing/outbox';
 import type { ReadyBackup } from '@/store/backup';
 
 interface ReadySheetProps {

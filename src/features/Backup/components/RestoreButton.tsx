@@ -1,14 +1,13 @@
-import { useContext, useState, type ComponentProps, type ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReactReduxContext } from 'react-redux';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { failureText, useFeedback } from '@/context/feedback';
-import { toFailure, type Failure } from '@/domain/refusal';
-import { useRelaunch } from '@/features/Unlock/hooks/useLaunch';
-import type { IncomingFile } from '@/platform/inboxContract';
-import type { AppStore } from '@/store/createStore';
+import { useRelaunch } from '@/context/useLaunch';
+import { type Failure, toFailure } from '@/domain/refusal';
+import type { IncomingFile } from '@/platform/sharing/inboxContract';
 import {
   launchRestored,
   openBackup,
@@ -16,6 +15,7 @@ import {
   releaseBackup,
   type StagedRestore,
 } from '@/store/restore';
+import type { AppStore } from '@/store/state';
 
 import { PasswordSheet } from './PasswordSheet';
 import { PreviewSheet } from './PreviewSheet';

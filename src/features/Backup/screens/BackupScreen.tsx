@@ -8,7 +8,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
-import { useTextScale } from '@/platform/textScale';
+import { useTextScale } from '@/platform/screen/textScale';
 
 import { CreateButton } from '../components/CreateButton';
 import { RestoreButton } from '../components/RestoreButton';

@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 
 import { FormSheet, FormText } from '@/components/molecules/FormSheet';
 import type { Client } from '@/domain/directory';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 import { useDirectory, useSaveClientMutation } from '@/store/api/directory';
 
 import { nameRule } from './nameRule';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { ListRow } from '@/components/molecules/ListRow';
+import { archivedLast } from '@/domain/directory';
 import { useDirectory } from '@/store/api/directory';
 
-import { archivedLast } from './archivedLast';
 import { ProjectForm } from './ProjectForm';
 
 export function ProjectList({ clientId }: { clientId: string }): ReactElement {

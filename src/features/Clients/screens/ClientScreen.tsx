@@ -10,12 +10,12 @@ import { Txt } from '@/components/atoms/Txt';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { PillChoice } from '@/components/molecules/PillRow';
+import { useHomeView } from '@/context/useHomeView';
 import type { Period } from '@/domain/days';
 import { byId } from '@/domain/directory';
-import { NewRecordButton } from '@/features/Home/components/NewRecordButton';
-import { RecordList } from '@/features/Home/components/RecordList';
-import { TallyFigures } from '@/features/Home/components/TallyFigures';
-import { useHomeView } from '@/features/Home/hooks/useHomeView';
+import { NewRecordButton } from '@/features/Records/components/NewRecordButton';
+import { RecordList } from '@/features/Records/components/RecordList';
+import { TallyFigures } from '@/features/Records/components/TallyFigures';
 import { useDirectory } from '@/store/api/directory';
 import { useTallyQuery } from '@/store/api/records';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -12,13 +12,13 @@ import { LongList } from '@/components/molecules/LongList';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { FEW_CHOICES } from '@/components/molecules/PickerSheet';
 import { SearchBox } from '@/components/molecules/SearchBox';
+import { archivedLast } from '@/domain/directory';
 import { withClient } from '@/domain/record/lifecycle';
 import { fold, matching, tidyLine } from '@/domain/text';
 import { useDirectory } from '@/store/api/directory';
 import { editInBackground } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
-import { archivedLast } from '../components/archivedLast';
 import { ClientForm } from '../components/ClientForm';
 
 export function ClientsScreen({ route: { params } }: ScreenProps<'Clients'>): ReactElement {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
+import { AmountRow } from '@/components/molecules/AmountRow';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap } from '@/components/molecules/Page';
 import { useFormat } from '@/context/format';
@@ -11,24 +12,23 @@ import { photosOf } from '@/domain/record/rows';
 import { signState } from '@/domain/record/signing';
 import { recordTotals } from '@/domain/record/totals';
 import type { Attachment } from '@/domain/record/types';
-import { StateBadges } from '@/features/Home/components/recordLook';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { ImageTile, TileGrid } from '@/features/Images/components/Tiles';
-import { useHistoryQuery, useIsCorrectedQuery } from '@/store/api/records';
-
-import { AmountRow } from '../components/AmountRow';
-import { ClassParts } from '../components/ClassParts';
-import { LockedBadge } from '../components/LockedBadge';
-import { useRowText } from '../hooks/useRowText';
-import { EntryWarnings } from '../Tabs/Work/EntryNotes';
-import { HistoryList } from './HistoryList';
+import { HistoryList } from '@/features/Records/components/HistoryList';
+import { StateBadges } from '@/features/Records/components/recordLook';
 import {
   JobHeading,
   MaterialsSection,
   ReportCard,
   WorkSection,
   type SectionProps,
-} from './ReportSections';
+} from '@/features/Records/components/ReportSections';
+import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useHistoryQuery, useIsCorrectedQuery } from '@/store/api/records';
+
+import { ClassParts } from '../components/ClassParts';
+import { LockedBadge } from '../components/LockedBadge';
+import { EntryWarnings } from '../Tabs/Work/EntryNotes';
 import { SignatureBlock } from './SignatureBlock';
 import { SignOffer } from './SignOffer';
 

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/atoms/PillButton';
 import { hasSection } from '@/domain/record/sections';
 import { signState } from '@/domain/record/signing';
-
-import type { SectionProps } from './ReportSections';
+import type { SectionProps } from '@/features/Records/components/ReportSections';
 
 /** The customer often turns up only after the record is final. */
 export function SignOffer({ record }: SectionProps): ReactElement | null {

@@ -9,12 +9,12 @@ import { Txt } from '@/components/atoms/Txt';
 import { Callout } from '@/components/molecules/Callout';
 import { PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
 import { useToday } from '@/context/useToday';
 import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { withClient } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
 import { joined } from '@/domain/text';
-import { useNames } from '@/features/Clients/hooks/useNames';
 import { useDirectory } from '@/store/api/directory';
 
 import { useEditor } from '../hooks/editorContext';

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
@@ -10,8 +10,9 @@ import { useFormat } from '@/context/format';
 import { changesBetween } from '@/domain/record/changes';
 import type { Change } from '@/domain/record/history';
 import { sameContent, tidied } from '@/domain/record/lifecycle';
-import type { Problem } from '@/domain/record/problems';
 import type { JobRecord } from '@/domain/record/types';
+import { ChangeLine } from '@/features/Records/components/ChangeLine';
+import { ReasonSheet } from '@/features/Records/components/ReasonSheet';
 import type { Neighbour } from '@/services/records/neighbours';
 import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
@@ -23,11 +24,9 @@ import {
   saveCorrection,
 } from '@/store/recordCommands';
 
-import { useGapGate } from '../hooks/useGapGate';
 import { useLegWarnings } from '../hooks/useLegWarnings';
-import { ChangeLine } from '../Report/ChangeLine';
+import { useProblemGate } from '../hooks/useProblemGate';
 import { ChangedTotals } from './ChangedTotals';
-import { ReasonSheet } from './ReasonSheet';
 
 interface Review {
   record: JobRecord;
@@ -35,15 +34,7 @@ interface Review {
   neighbours: Neighbour[];
 }
 
-interface CorrectionButtonsProps {
-  uncorrected: JobRecord;
-  onProblems: (problems: Problem[]) => void;
-}
-
-export function CorrectionButtons({
-  uncorrected,
-  onProblems,
-}: CorrectionButtonsProps): ReactElement {
+export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -51,7 +42,7 @@ export function CorrectionButtons({
   const directory = useDirectory();
   const { ask, attempt, notify } = useFeedback();
   const warnings = useLegWarnings();
-  const gate = useGapGate(onProblems);
+  const gate = useProblemGate(t('editor.notReadyToCorrect'));
   const [review, setReview] = useState<Review | null>(null);
   const { id } = uncorrected;
 

@@ -4,26 +4,21 @@ import { Keyboard } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
-import type { Problem } from '@/domain/record/problems';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { finalize } from '@/store/recordCommands';
 
 import { useEditor } from '../hooks/editorContext';
-import { useGapGate } from '../hooks/useGapGate';
 import { useLegWarnings } from '../hooks/useLegWarnings';
+import { useProblemGate } from '../hooks/useProblemGate';
 
-export function FinalizeButton({
-  onProblems,
-}: {
-  onProblems: (problems: Problem[]) => void;
-}): ReactElement {
+export function FinalizeButton(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { recordId } = useEditor();
   const { ask, attempt, notify } = useFeedback();
   const warnings = useLegWarnings();
-  const gate = useGapGate(onProblems);
+  const gate = useProblemGate(t('editor.notReady'));
   const finish = async (): Promise<void> => {
     const problems = await dispatch(finalize(recordId));
     if (problems.length > 0) gate.block(problems, () => attempt(finish));

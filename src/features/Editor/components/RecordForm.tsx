@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,20 +6,11 @@ import { ActionBar } from '@/components/molecules/ActionBar';
 import { Callout } from '@/components/molecules/Callout';
 import { Page } from '@/components/molecules/Page';
 import { failureText } from '@/context/feedback';
-import type { Problem } from '@/domain/record/problems';
 import type { Section } from '@/domain/record/sections';
 import type { RecordType } from '@/domain/record/types';
 import type { OpenRecord } from '@/store/openRecords';
 
-import {
-  ActionsContext,
-  ProblemsContext,
-  RecordContext,
-  TargetContext,
-  type EditorTarget,
-} from '../hooks/editorContext';
-import { useRecordEdit } from '../hooks/useRecordEdit';
-import { useShownProblems } from '../hooks/useShownProblems';
+import type { EditorTarget } from '../hooks/editorContext';
 import { ExpensesPane } from '../Tabs/Expenses/ExpensesPane';
 import { HeaderPane } from '../Tabs/Header/HeaderPane';
 import { MaterialsPane } from '../Tabs/Materials/MaterialsPane';
@@ -30,7 +21,7 @@ import { WorkPane } from '../Tabs/Work/WorkPane';
 import { ContextBar } from './ContextBar';
 import { CorrectionButtons } from './CorrectionButtons';
 import { FinalizeButton } from './FinalizeButton';
-import { ProblemsSheet } from './ProblemsSheet';
+import { RecordScope } from './RecordScope';
 import { RecordTopBar } from './RecordTopBar';
 import { SectionTabs } from './SectionTabs';
 import { SectionTotal } from './SectionTotal';
@@ -67,10 +58,6 @@ export function RecordForm({
   const { t } = useTranslation();
   const { id, type, date, clientId, projectId } = record;
   const [target, goTo] = useState(firstTarget ?? { section: FIRST_SECTION[type] });
-  const [wasChecked, setWasChecked] = useState(false);
-  const [blockers, setBlockers] = useState<Problem[] | null>(null);
-  const problems = useShownProblems(record, wasChecked);
-  const edit = useRecordEdit(id);
   const Pane = PANES[target.section];
   const phase = uncorrected
     ? 'correcting'
@@ -79,49 +66,27 @@ export function RecordForm({
       : record === blank
         ? 'new'
         : 'draft';
-  const showBlockers = (found: Problem[]): void => {
-    setWasChecked(true);
-    setBlockers(found);
-  };
-
   return (
-    <ActionsContext value={{ recordId: id, edit, goTo }}>
-      <RecordContext value={record}>
-        <TargetContext value={target}>
-          <ProblemsContext value={problems}>
-            <Page>
-              <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
-              <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
-              {failure && (
-                <Callout
-                  tone="danger"
-                  className="mx-4 mt-2"
-                  text={failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)}
-                />
-              )}
-              <SectionTabs />
-              <View className="flex-1">
-                <Pane />
-              </View>
-              <ActionBar>
-                <SectionTotal />
-                {uncorrected ? (
-                  <CorrectionButtons uncorrected={uncorrected} onProblems={showBlockers} />
-                ) : (
-                  <FinalizeButton onProblems={showBlockers} />
-                )}
-              </ActionBar>
-              {blockers && (
-                <ProblemsSheet
-                  title={t(uncorrected ? 'editor.notReadyToCorrect' : 'editor.notReady')}
-                  problems={blockers}
-                  onClose={() => setBlockers(null)}
-                />
-              )}
-            </Page>
-          </ProblemsContext>
-        </TargetContext>
-      </RecordContext>
-    </ActionsContext>
+    <RecordScope record={record} target={target} goTo={goTo}>
+      <Page>
+        <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
+        <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
+        {failure && (
+          <Callout
+            tone="danger"
+            className="mx-4 mt-2"
+            text={failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)}
+          />
+        )}
+        <SectionTabs />
+        <View className="flex-1">
+          <Pane />
+        </View>
+        <ActionBar>
+          <SectionTotal />
+          {uncorrected ? <CorrectionButtons uncorrected={uncorrected} /> : <FinalizeButton />}
+        </ActionBar>
+      </Page>
+    </RecordScope>
   );
 }

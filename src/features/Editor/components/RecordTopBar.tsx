@@ -9,12 +9,11 @@ import { useFeedback } from '@/context/feedback';
 import type { RecordType } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { ExportReportButton } from '@/features/Exports/components/ExportReportButton';
-import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
+import { ReasonSheet } from '@/features/Records/components/ReasonSheet';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { findRemoval, markVoid, removeRecord, restoreDraft } from '@/store/recordCommands';
-
-import { ReasonSheet } from './ReasonSheet';
 
 export type RecordPhase = 'new' | 'draft' | 'unsaved' | 'final' | 'correcting' | 'voided';
 

@@ -2,9 +2,9 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Card } from '@/components/atoms/Card';
 import { Tappable } from '@/components/atoms/Tappable';
+import { AmountRow } from '@/components/molecules/AmountRow';
 
 import { useEditor } from '../hooks/editorContext';
-import { AmountRow } from './AmountRow';
 import type { RowPlace } from './RowFields';
 import { RowProblem } from './RowProblem';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
+import { LabelledFigure } from '@/components/molecules/LabelledFigure';
 import { useFormat } from '@/context/format';
 import { recordTotals } from '@/domain/record/totals';
 
 import { useRecord, useTarget } from '../hooks/editorContext';
-import { LabelledFigure } from './LabelledFigure';
 
 /** The live total of the tab in view. */
 export function SectionTotal(): ReactElement | null {

@@ -5,12 +5,11 @@ import { ScrollView, View } from 'react-native';
 import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
 import { isBlank, joined } from '@/domain/text';
-import { useNames } from '@/features/Clients/hooks/useNames';
-
-import { useRowText, type RowLine } from '../hooks/useRowText';
+import { useRowText, type RowLine } from '@/features/Records/hooks/useRowText';
 
 /** The padding under the last line, which may stay out of view. */
 const END_PADDING = 8;

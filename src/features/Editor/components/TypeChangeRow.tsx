@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/molecules/ListRow';
 import { withType } from '@/domain/record/retyping';
 import type { RecordType } from '@/domain/record/types';
-import { TYPE_GLYPHS } from '@/features/Home/components/recordLook';
+import { TYPE_GLYPHS } from '@/features/Records/components/recordLook';
 
 import { useEditor, useRecord } from '../hooks/editorContext';
 

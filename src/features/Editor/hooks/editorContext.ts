@@ -19,6 +19,8 @@ export interface EditorActions {
    */
   edit(change: RecordEdit, prepare?: () => Promise<void>): Promise<boolean>;
   goTo(target: EditorTarget): void;
+  /** From now on the fields also point out what is merely missing. */
+  showOmissions(): void;
 }
 
 // Separate contexts, so that a keystroke redraws only what reads the record.

@@ -8,12 +8,12 @@ import { moveToDate } from '@/domain/record/time';
 import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useEditor } from './editorContext';
 import { useTripContextLookUp } from './useMemory';
-import { useRowText } from './useRowText';
 
 interface HeaderChanges {
   setClient(clientId: string): Promise<boolean>;

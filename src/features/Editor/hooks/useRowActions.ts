@@ -4,7 +4,7 @@ import { useFeedback } from '@/context/feedback';
 import type { FieldName } from '@/domain/record/problems';
 import { removeRow, restoreRow } from '@/domain/record/rows';
 import type { JobRecord, RowList } from '@/domain/record/types';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 import type { Clock } from '@/services/workspace';
 import type { RecordEdit } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { FormSheet, FormText } from '@/components/molecules/FormSheet';
 import { ListRow } from '@/components/molecules/ListRow';
+import { SheetRow } from '@/components/molecules/SettingRows';
+import { SettingsGroup } from '@/components/molecules/SettingsGroup';
 import { useFeedback } from '@/context/feedback';
+import { useSaveSettings } from '@/context/useSaveSettings';
 import { tidyLine } from '@/domain/text';
 import { PickMessages } from '@/features/Images/components/ImageSourceSheet';
 import { SealedImage } from '@/features/Images/components/SealedImage';
 import { useImagePick } from '@/features/Images/hooks/useImagePick';
-import { SheetRow } from '@/features/Settings/components/SettingRows';
-import { SettingsGroup } from '@/features/Settings/components/SettingsGroup';
-import { useSaveSettings } from '@/features/Settings/hooks/useSaveSettings';
 import { useLogoQuery, useSetLogoMutation } from '@/store/api/exports';
 import { useSettings } from '@/store/api/settings';
 

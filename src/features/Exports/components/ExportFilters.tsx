@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/atoms/Card';
 import { ChoiceField } from '@/components/molecules/ChoiceField';
 import { ToggleRow } from '@/components/molecules/ListRow';
-import { archivedLast } from '@/features/Clients/components/archivedLast';
+import { archivedLast } from '@/domain/directory';
 import {
   ClientFilterFields,
   DateFilterFields,
   type FilterFieldsProps,
-} from '@/features/Home/components/FilterFields';
+} from '@/features/Records/components/FilterFields';
 import { useDirectory } from '@/store/api/directory';
 
 export function ExportFilters({ filter, onChange }: FilterFieldsProps): ReactElement {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import type { ExportRequest } from '@/domain/exports/request';
-import { outbox } from '@/platform/outbox';
-import { preferences } from '@/platform/preferences';
+import { outbox } from '@/platform/sharing/outbox';
+import { preferences } from '@/platform/storage/preferences';
 import { exportFile } from '@/store/exporting';
 import { useAppDispatch } from '@/store/hooks';
 

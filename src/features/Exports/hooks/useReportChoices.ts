@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Choice } from '@/components/molecules/PickerSheet';
 import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
 import type { ExportScope } from '@/domain/exports/request';
 import { joined } from '@/domain/text';
-import { useNames } from '@/features/Clients/hooks/useNames';
 import { useReportChoicesQuery } from '@/store/api/exports';
 
 /** The records that a single report can be made of, newest first. Other kinds have none. */

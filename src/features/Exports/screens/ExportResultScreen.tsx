@@ -14,9 +14,9 @@ import { SaveToFolderButton } from '@/components/molecules/SaveToFolderButton';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { paperFor } from '@/domain/exports/pdf/paper';
-import { outbox } from '@/platform/outbox';
-import { PdfPreview } from '@/platform/PdfPreview';
-import type { PdfPreviewHandle } from '@/platform/printerContract';
+import type { PdfPreviewHandle } from '@/platform/printing/contract';
+import { PdfPreview } from '@/platform/printing/PdfPreview';
+import { outbox } from '@/platform/sharing/outbox';
 
 /** Previews a PDF, or hands a CSV straight on. Done leads back to where the export began. */
 export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): ReactElement {

@@ -6,9 +6,9 @@ import { ChoiceField } from '@/components/molecules/ChoiceField';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { PillChoice } from '@/components/molecules/PillRow';
+import { useHomeView } from '@/context/useHomeView';
 import { EXPORT_KINDS, type ExportFormat, type ExportKind } from '@/domain/exports/request';
 import type { ChosenFilter } from '@/domain/homeView';
-import { useHomeView } from '@/features/Home/hooks/useHomeView';
 import { useExportCountQuery } from '@/store/api/exports';
 
 import { ExportBar } from '../components/ExportBar';

@@ -5,7 +5,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import type { ExportFormat } from '@/domain/exports/request';
-import { JobHeading } from '@/features/Editor/Report/ReportSections';
+import { JobHeading } from '@/features/Records/components/ReportSections';
 import { useAppSelector } from '@/store/hooks';
 
 import { ExportBar } from '../components/ExportBar';

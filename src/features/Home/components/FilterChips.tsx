@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import { Glyph } from '@/components/atoms/Glyph';
 import { Pill } from '@/components/atoms/Pill';
 import { useFormat } from '@/context/format';
+import { useHomeView } from '@/context/useHomeView';
+import { useNames } from '@/context/useNames';
 import type { ChosenFilter } from '@/domain/homeView';
-import { useNames } from '@/features/Clients/hooks/useNames';
 import type { ListQuery } from '@/services/records/lists';
 import { useDraftCountQuery } from '@/store/api/records';
-
-import { useHomeView } from '../hooks/useHomeView';
 
 /** The filters in force, each removable, and the way to the drafts among the `listed` records. */
 export function FilterChips({ listed }: { listed: ListQuery | null }): ReactElement {

@@ -6,11 +6,10 @@ import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { Sheet } from '@/components/molecules/Sheet';
+import { useHomeView } from '@/context/useHomeView';
 import { isFiltering } from '@/domain/homeView';
 import { RECORD_TYPES } from '@/domain/record/types';
-
-import { useHomeView } from '../hooks/useHomeView';
-import { ClientFilterFields, DateFilterFields } from './FilterFields';
+import { ClientFilterFields, DateFilterFields } from '@/features/Records/components/FilterFields';
 
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -6,13 +6,13 @@ import { View } from 'react-native';
 import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
+import { useHomeView } from '@/context/useHomeView';
 import { useToday } from '@/context/useToday';
 import { joined } from '@/domain/text';
+import { TallyFigures } from '@/features/Records/components/TallyFigures';
 import { useRecordsInfiniteQuery, useTallyQuery } from '@/store/api/records';
 
 import type { HomeQuery } from '../hooks/useHomeQuery';
-import { useHomeView } from '../hooks/useHomeView';
-import { TallyFigures } from './TallyFigures';
 
 /** With a `scope`, the figures cover that. Otherwise they cover this week or this month. */
 export function SkyBand({ list, scope }: HomeQuery): ReactElement {

@@ -5,15 +5,14 @@ import { View } from 'react-native';
 import { FloatingButton } from '@/components/atoms/FloatingButton';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
 import { startTimer, timedEntry } from '@/domain/record/timer';
-import { useNames } from '@/features/Clients/hooks/useNames';
-import { TimerCard } from '@/features/Editor/components/TimerCard';
-import { newId } from '@/platform/ids';
+import { TimerCard } from '@/features/Records/components/TimerCard';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { newId } from '@/platform/crypto/ids';
 import { useTimedRecordQuery } from '@/store/api/records';
 import { beginRecord, editInBackground, type NewRecord, type RecordEdit } from '@/store/editing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-
-import { useRecordLinks } from '../hooks/useRecordLinks';
 
 /** "Start timer", or the running timer. Both stay under the thumb while the list scrolls. */
 export function TimerDock({

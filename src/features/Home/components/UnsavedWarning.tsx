@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { useAppSelector } from '@/store/hooks';
 import { isBeingCorrected } from '@/store/openRecords';
-
-import { useRecordLinks } from '../hooks/useRecordLinks';
 
 /** Leads back to a draft that could not be stored, or a correction that the app's end cut short. */
 export function UnsavedWarning(): ReactElement | null {

@@ -10,23 +10,23 @@ import type { LongListHandle } from '@/components/molecules/longListProps';
 import { MonthCalendar } from '@/components/molecules/MonthCalendar';
 import { Page } from '@/components/molecules/Page';
 import { SearchBox } from '@/components/molecules/SearchBox';
+import { useHomeView } from '@/context/useHomeView';
 import { useToday } from '@/context/useToday';
 import { monthOf, type Day } from '@/domain/days';
 import { isFiltering } from '@/domain/homeView';
+import { NewRecordButton } from '@/features/Records/components/NewRecordButton';
+import { RecordList } from '@/features/Records/components/RecordList';
 import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
 
 import { CalendarLegend } from '../components/CalendarLegend';
 import { FilterChips } from '../components/FilterChips';
 import { FilterSheet } from '../components/FilterSheet';
 import { HomeEmpty } from '../components/HomeEmpty';
-import { NewRecordButton } from '../components/NewRecordButton';
 import { QuickActions } from '../components/QuickActions';
-import { RecordList } from '../components/RecordList';
 import { SkyBand } from '../components/SkyBand';
 import { TimerDock } from '../components/TimerDock';
 import { UnsavedWarning } from '../components/UnsavedWarning';
 import { useHomeQuery, type CalendarState } from '../hooks/useHomeQuery';
-import { useHomeView } from '../hooks/useHomeView';
 
 const TOOL_BUTTON = 'border border-hairline bg-white';
 /** Scrolls the band and the search out of the way, so that a day's records show under the calendar. */

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Callout } from '@/components/molecules/Callout';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Sheet } from '@/components/molecules/Sheet';
-import { imageSource } from '@/platform/imageSource';
+import { imageSource } from '@/platform/images/imageSource';
 
 import type { ImageOrigin, ImagePick } from '../hooks/useImagePick';
 

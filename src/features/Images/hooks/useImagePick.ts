@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/domain/limits';
-import type { PickRequest, PreparedImage } from '@/platform/contracts';
-import { imageSource } from '@/platform/imageSource';
+import type { PickRequest, PreparedImage } from '@/platform/images/contract';
+import { imageSource } from '@/platform/images/imageSource';
 
 export type ImageOrigin = PickRequest['from'];
 

@@ -11,8 +11,8 @@ import { useFormat } from '@/context/format';
 import { gapText } from '@/domain/display/gapText';
 import { isOverlap, type ChainBreak, type Drive } from '@/domain/logbook/chain';
 import { joined } from '@/domain/text';
-import { ReasonSheet } from '@/features/Editor/components/ReasonSheet';
-import { useRowText } from '@/features/Editor/hooks/useRowText';
+import { ReasonSheet } from '@/features/Records/components/ReasonSheet';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 import { useExplainGapMutation } from '@/store/api/logbook';
 
 interface GapSheetProps {

@@ -19,9 +19,9 @@ import {
   type Logbook,
   type LogbookLine,
 } from '@/domain/logbook/logbook';
-import { useRowText } from '@/features/Editor/hooks/useRowText';
-import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
 import { Paywall } from '@/features/Pro/components/Paywall';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 import { useLockMonthMutation } from '@/store/api/logbook';
 import { useSettings } from '@/store/api/settings';
 

@@ -12,9 +12,9 @@ import { useFormat } from '@/context/format';
 import { gapText } from '@/domain/display/gapText';
 import type { LogbookLine, LoggedGap } from '@/domain/logbook/logbook';
 import { joined } from '@/domain/text';
-import { useRowText } from '@/features/Editor/hooks/useRowText';
-import { HistoryList } from '@/features/Editor/Report/HistoryList';
-import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
+import { HistoryList } from '@/features/Records/components/HistoryList';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 
 function GapLine({ gap, onResolve }: { gap: LoggedGap; onResolve: () => void }): ReactElement {
   const { t } = useTranslation();

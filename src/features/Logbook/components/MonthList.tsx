@@ -19,8 +19,8 @@ import {
   type LoggedGap,
 } from '@/domain/logbook/logbook';
 import { dayOf, deviceZone, momentAt } from '@/domain/moments';
-import { HistoryList } from '@/features/Editor/Report/HistoryList';
-import { useRecordLinks } from '@/features/Home/hooks/useRecordLinks';
+import { HistoryList } from '@/features/Records/components/HistoryList';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
 import { useAppDispatch } from '@/store/hooks';
 import { beginMissingTrip } from '@/store/recordCommands';

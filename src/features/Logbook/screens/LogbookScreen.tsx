@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,9 +13,8 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { useToday } from '@/context/useToday';
 import { monthOf } from '@/domain/days';
-import { byId } from '@/domain/directory';
+import { archivedLast, byId } from '@/domain/directory';
 import { joined } from '@/domain/text';
-import { archivedLast } from '@/features/Clients/components/archivedLast';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
 import { useDirectory } from '@/store/api/directory';
 import { useSettings } from '@/store/api/settings';

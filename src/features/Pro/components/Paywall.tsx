@@ -9,7 +9,7 @@ import { Callout } from '@/components/molecules/Callout';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useFeedback } from '@/context/feedback';
-import { isTestStore } from '@/platform/billing';
+import { isTestStore } from '@/platform/billing/billing';
 import { useAppDispatch } from '@/store/hooks';
 import { buyPro, restorePro, type StoreAnswer } from '@/store/pro';
 import { palette } from '@/theme/tokens';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlyphDisc } from '@/components/atoms/Glyph';
+import { AmountRow } from '@/components/molecules/AmountRow';
 import { ListRow } from '@/components/molecules/ListRow';
-import { AmountRow } from '@/features/Editor/components/AmountRow';
-import { SettingsGroup } from '@/features/Settings/components/SettingsGroup';
+import { SettingsGroup } from '@/components/molecules/SettingsGroup';
 import { useSettings } from '@/store/api/settings';
 
 import { Paywall } from './Paywall';

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { Txt } from '@/components/atoms/Txt';
-import { screenLock } from '@/platform/screenLock';
+import { useSaveSettings } from '@/context/useSaveSettings';
+import { AppLockRow } from '@/features/Unlock/components/AppLockRow';
+import { screenLock } from '@/platform/lock/screenLock';
 import { useSettings } from '@/store/api/settings';
-
-import { useSaveSettings } from '../hooks/useSaveSettings';
-import { AppLockRow } from './AppLockRow';
 
 export function AppLockSetting(): ReactElement {
   const { t } = useTranslation();

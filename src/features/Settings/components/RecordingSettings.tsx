@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet, FormText, FormValue, readableValue } from '@/components/molecules/FormSheet';
 import { ListRow } from '@/components/molecules/ListRow';
+import { ChoiceRow, SheetRow } from '@/components/molecules/SettingRows';
+import { SettingsGroup } from '@/components/molecules/SettingsGroup';
+import { useCurrencyChoices, useUnitChoices } from '@/components/molecules/useChoices';
 import { useFormat } from '@/context/format';
+import { useSaveSettings } from '@/context/useSaveSettings';
 import { rateKind } from '@/domain/input/kinds';
 import { tidyLine } from '@/domain/text';
 import { useSettings } from '@/store/api/settings';
-
-import { useCurrencyChoices, useUnitChoices } from '../hooks/useChoices';
-import { useSaveSettings } from '../hooks/useSaveSettings';
-import { ChoiceRow, SheetRow } from './SettingRows';
-import { SettingsGroup } from './SettingsGroup';
 
 export function RecordingSettings(): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
+import { ChoiceRow } from '@/components/molecules/SettingRows';
+import { SettingsGroup } from '@/components/molecules/SettingsGroup';
 import { LANGUAGES } from '@/domain/settings';
 import { BackupSettings } from '@/features/Backup/components/BackupSettings';
 import { CompanySettings } from '@/features/Exports/components/CompanySettings';
@@ -11,8 +13,6 @@ import { ProSettings } from '@/features/Pro/components/ProSettings';
 
 import { AppLockSetting } from '../components/AppLockSetting';
 import { RecordingSettings } from '../components/RecordingSettings';
-import { ChoiceRow } from '../components/SettingRows';
-import { SettingsGroup } from '../components/SettingsGroup';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

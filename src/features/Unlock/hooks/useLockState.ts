@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { useFeedback } from '@/context/feedback';
-import { screenLock } from '@/platform/screenLock';
-import { isSystemScreenOpen } from '@/platform/systemScreens';
+import { screenLock } from '@/platform/lock/screenLock';
+import { isSystemScreenOpen } from '@/platform/lock/systemScreens';
 
 const AWAY_LIMIT_MS = 60_000;
 /** Long enough for any photo or e-mail, yet a phone put down with its camera open does lock. */

@@ -6,7 +6,7 @@ import { BackHandler, View } from 'react-native';
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
-import { takeKeys } from '@/platform/overlay';
+import { takeKeys } from '@/platform/screen/overlay';
 
 /** Without `onUnlock` it only hides the app, which is away but not locked yet. */
 export function LockScreen({ onUnlock }: { onUnlock?: () => Promise<void> }): ReactElement {

@@ -8,10 +8,9 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { Page } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
 import { FormatProvider } from '@/context/format';
+import { useRelaunch } from '@/context/useLaunch';
 import { RestoreButton } from '@/features/Backup/components/RestoreButton';
 import { launchEmpty, type Obstacle } from '@/store/launch';
-
-import { useRelaunch } from '../hooks/useLaunch';
 
 const ICONS: Record<Obstacle, GlyphName> = {
   keyMissing: 'key-remove',

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 
 import { FormatProvider } from '@/context/format';
-import { deviceLanguage } from '@/platform/deviceLocale';
+import { RelaunchContext, useLaunch } from '@/context/useLaunch';
+import { deviceLanguage } from '@/platform/locale/deviceLocale';
 import { useSettingsQuery } from '@/store/api/settings';
 import { bundledFonts } from '@/theme/fonts';
 
 import { useReportLockSetting } from '../components/AppLock';
-import { RelaunchContext, useLaunch } from '../hooks/useLaunch';
 import { ObstacleScreen } from './ObstacleScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 

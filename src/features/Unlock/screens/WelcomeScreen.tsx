@@ -11,15 +11,15 @@ import { ActionBar } from '@/components/molecules/ActionBar';
 import { ChoiceField } from '@/components/molecules/ChoiceField';
 import { Page } from '@/components/molecules/Page';
 import { PillChoice } from '@/components/molecules/PillRow';
+import { useCurrencyChoices, useUnitChoices } from '@/components/molecules/useChoices';
 import { useFeedback } from '@/context/feedback';
 import { RestoreButton } from '@/features/Backup/components/RestoreButton';
-import { AppLockRow } from '@/features/Settings/components/AppLockRow';
-import { useCurrencyChoices, useUnitChoices } from '@/features/Settings/hooks/useChoices';
-import { deviceUnits } from '@/platform/deviceLocale';
-import { screenLock } from '@/platform/screenLock';
+import { deviceUnits } from '@/platform/locale/deviceLocale';
+import { screenLock } from '@/platform/lock/screenLock';
 import { useCreateSettingsMutation } from '@/store/api/settings';
 
 import mark from '../../../../assets/adaptive-icon.png';
+import { AppLockRow } from '../components/AppLockRow';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
@@ -7,7 +7,7 @@ import { ActionBar } from '@/components/molecules/ActionBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
-import { archivedLast } from '@/features/Clients/components/archivedLast';
+import { archivedLast } from '@/domain/directory';
 import { useDirectory } from '@/store/api/directory';
 import { useSettings } from '@/store/api/settings';
 

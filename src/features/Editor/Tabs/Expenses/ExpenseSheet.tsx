@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldPair } from '@/components/molecules/FieldPair';
+import { LabelledFigure } from '@/components/molecules/LabelledFigure';
+import { phraseOffers, stockPhrases } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
@@ -11,8 +13,6 @@ import { containedVat } from '@/domain/money';
 import { patchRow } from '@/domain/record/rows';
 import { useSettings } from '@/store/api/settings';
 
-import { LabelledFigure } from '../../components/LabelledFigure';
-import { phraseOffers, stockPhrases } from '../../components/phraseOffers';
 import { RowText, RowValue, type RowPlace } from '../../components/RowFields';
 import { RowSheet } from '../../components/RowSheet';
 import { useEditor, useRecord } from '../../hooks/editorContext';

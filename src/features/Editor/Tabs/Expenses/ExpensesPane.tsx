@@ -8,6 +8,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { byId } from '@/domain/directory';
 import { addRow } from '@/domain/record/rows';
 import type { Expense } from '@/domain/record/types';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 import { useSettings } from '@/store/api/settings';
 
 import { AfterPaint } from '../../components/AfterPaint';
@@ -15,7 +16,6 @@ import { RowCard } from '../../components/RowCard';
 import { useRecord, useTarget } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
-import { useRowText } from '../../hooks/useRowText';
 import { ExpenseSheet } from './ExpenseSheet';
 
 const ExpenseCard = memo(function ExpenseCard({

@@ -7,9 +7,9 @@ import { Callout } from '@/components/molecules/Callout';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { PickerField } from '@/components/molecules/PickerField';
 import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
 import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { otherTypeFor } from '@/domain/record/retyping';
-import { useNames } from '@/features/Clients/hooks/useNames';
 import { useDirectory } from '@/store/api/directory';
 
 import { RecordPicker, type PickerName } from '../../components/RecordPickers';

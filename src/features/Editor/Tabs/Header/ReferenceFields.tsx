@@ -4,11 +4,11 @@ import type { TextInput } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
 import { Field } from '@/components/molecules/Field';
+import { phraseOffers } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import { REFERENCES, type Reference } from '@/domain/record/types';
 import { fold } from '@/domain/text';
 
-import { phraseOffers } from '../../components/phraseOffers';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useClientHabits } from '../../hooks/useMemory';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfferCard } from '@/components/molecules/OfferCard';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
 import { sumSegments } from '@/domain/distance';
@@ -10,13 +11,12 @@ import { hasSection } from '@/domain/record/sections';
 import { addShifts } from '@/domain/record/time';
 import { joined } from '@/domain/text';
 import { withStanding } from '@/domain/usualDay';
-import { newId } from '@/platform/ids';
+import { useRowText } from '@/features/Records/hooks/useRowText';
+import { newId } from '@/platform/crypto/ids';
 import { useDirectory } from '@/store/api/directory';
 
-import { OfferCard } from '../../components/OfferCard';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useClientHabits, useTripContext } from '../../hooks/useMemory';
-import { useRowText } from '../../hooks/useRowText';
 
 /** Offers the client's usual route and hours, for whichever of the two is still empty. */
 export function UsualDay(): ReactElement | null {

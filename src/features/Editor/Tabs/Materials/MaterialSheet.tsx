@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { Pill } from '@/components/atoms/Pill';
 import { FieldPair } from '@/components/molecules/FieldPair';
+import { LabelledFigure } from '@/components/molecules/LabelledFigure';
+import { phraseOffers } from '@/components/molecules/phraseOffers';
 import { Offers, PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
@@ -18,8 +20,6 @@ import { useOlderMaterialsQuery } from '@/store/api/memory';
 import { useSettings } from '@/store/api/settings';
 
 import { AfterPaint } from '../../components/AfterPaint';
-import { LabelledFigure } from '../../components/LabelledFigure';
-import { phraseOffers } from '../../components/phraseOffers';
 import { RowText, RowValue, type RowPlace } from '../../components/RowFields';
 import { RowSheet } from '../../components/RowSheet';
 import { useEditor, useRecord } from '../../hooks/editorContext';

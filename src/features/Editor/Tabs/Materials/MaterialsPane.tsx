@@ -12,13 +12,13 @@ import { MILLI } from '@/domain/arithmetic';
 import { byId } from '@/domain/directory';
 import { addRow, unreadKey } from '@/domain/record/rows';
 import type { Material } from '@/domain/record/types';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { RowCard } from '../../components/RowCard';
 import { useRecord, useTarget } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
-import { useRowText } from '../../hooks/useRowText';
 import { materialFrom, materialLabel } from './knownMaterial';
 import { MaterialSheet } from './MaterialSheet';
 

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { OfferCard } from '@/components/molecules/OfferCard';
 import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
 import { routesToOffer } from '@/domain/habits';
 import {
   homewardRoute,
@@ -15,9 +17,7 @@ import {
   type TripContext,
 } from '@/domain/record/routes';
 import { joined } from '@/domain/text';
-import { useNames } from '@/features/Clients/hooks/useNames';
 
-import { OfferCard } from '../../components/OfferCard';
 import { useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 import type { TripActions } from './useTripActions';

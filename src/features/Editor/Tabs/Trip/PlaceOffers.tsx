@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 
+import { phraseOffers } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import { activeClients, byId } from '@/domain/directory';
 import type { Phrase } from '@/domain/habits';
@@ -10,7 +11,6 @@ import { useDirectory } from '@/store/api/directory';
 import { useOlderPlacesQuery } from '@/store/api/memory';
 import { useSettings } from '@/store/api/settings';
 
-import { phraseOffers } from '../../components/phraseOffers';
 import { useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 

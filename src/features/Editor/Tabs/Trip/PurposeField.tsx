@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { phraseOffers, stockPhrases } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import { byId } from '@/domain/directory';
 import { patchRow } from '@/domain/record/rows';
 import { fold, isBlank } from '@/domain/text';
 
 import { AfterPaint } from '../../components/AfterPaint';
-import { phraseOffers, stockPhrases } from '../../components/phraseOffers';
 import { RowText, type RowPlace } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';

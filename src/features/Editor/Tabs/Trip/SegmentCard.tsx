@@ -10,11 +10,11 @@ import { Txt } from '@/components/atoms/Txt';
 import type { Day } from '@/domain/days';
 import { moveRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 
 import { LockedBadge } from '../../components/LockedBadge';
 import { RowProblem } from '../../components/RowProblem';
 import { useEditor } from '../../hooks/editorContext';
-import { useRowText } from '../../hooks/useRowText';
 
 interface SegmentCardProps {
   segment: Segment;

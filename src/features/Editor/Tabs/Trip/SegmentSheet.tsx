@@ -9,13 +9,13 @@ import { withLinkedLegs } from '@/domain/record/linkedLegs';
 import type { TripContext } from '@/domain/record/routes';
 import { patchRow } from '@/domain/record/rows';
 import { joined } from '@/domain/text';
+import { useRowText } from '@/features/Records/hooks/useRowText';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
 import type { RowPlace } from '../../components/RowFields';
 import { RowSheet } from '../../components/RowSheet';
 import { useEditor } from '../../hooks/editorContext';
-import { useRowText } from '../../hooks/useRowText';
 import { SegmentFields } from './SegmentFields';
 import type { TripActions } from './useTripActions';
 

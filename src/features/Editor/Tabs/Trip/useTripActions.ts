@@ -18,7 +18,7 @@ import {
 import { patchRow, unreadKey } from '@/domain/record/rows';
 import type { JobRecord, Segment } from '@/domain/record/types';
 import { isBlank } from '@/domain/text';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/crypto/ids';
 import { useDirectory } from '@/store/api/directory';
 import { memoryApi } from '@/store/api/memory';
 import { currentRecord } from '@/store/editing';

@@ -7,6 +7,7 @@ import { Callout } from '@/components/molecules/Callout';
 import { ToggleRow } from '@/components/molecules/ListRow';
 import { useSettled } from '@/components/molecules/useSettled';
 import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
 import { daysFrom } from '@/domain/days';
 import type { NearbyEntry } from '@/domain/habits';
 import { dayOf } from '@/domain/moments';
@@ -21,7 +22,6 @@ import {
   spanMinutes,
 } from '@/domain/record/time';
 import type { JobRecord, TimeEntry } from '@/domain/record/types';
-import { useNames } from '@/features/Clients/hooks/useNames';
 import { useNearbyEntriesQuery } from '@/store/api/memory';
 
 import { useEditor, useProblems, useRecord } from '../../hooks/editorContext';

@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
+import { useNames } from '@/context/useNames';
 import { useToday } from '@/context/useToday';
 import { deviceZone, momentAt } from '@/domain/moments';
 import { removeRow, restoreRow } from '@/domain/record/rows';
 import { shiftsOf } from '@/domain/record/time';
 import { ranPastMidnight, startTimer, stopTimer } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
-import { useNames } from '@/features/Clients/hooks/useNames';
-import { newId } from '@/platform/ids';
+import { useRowText } from '@/features/Records/hooks/useRowText';
+import { newId } from '@/platform/crypto/ids';
 import { useTimedRecordQuery } from '@/store/api/records';
 import { editInBackground, type RecordEdit } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useRemoval } from '../../hooks/useRowActions';
-import { useRowText } from '../../hooks/useRowText';
 
 const begin: RecordEdit = (draft, clock) => startTimer(draft, newId(), clock.now());
 const beginAfresh: RecordEdit = (draft, clock) =>

@@ -12,7 +12,7 @@ import { breakKind } from '@/domain/input/kinds';
 import { patchRow } from '@/domain/record/rows';
 import { netMinutes } from '@/domain/record/time';
 import type { TimeEntry } from '@/domain/record/types';
-import { useTextScale } from '@/platform/textScale';
+import { useTextScale } from '@/platform/screen/textScale';
 
 import { RowValue } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';

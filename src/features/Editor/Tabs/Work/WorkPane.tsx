@@ -4,21 +4,21 @@ import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { FormScroll } from '@/components/molecules/FormScroll';
+import { OfferCard } from '@/components/molecules/OfferCard';
 import { addRow } from '@/domain/record/rows';
 import { addShifts, blankTimeEntry } from '@/domain/record/time';
 import { timedEntry } from '@/domain/record/timer';
-import { newId } from '@/platform/ids';
+import { TimerCard } from '@/features/Records/components/TimerCard';
+import { useRowText } from '@/features/Records/hooks/useRowText';
+import { newId } from '@/platform/crypto/ids';
 
-import { OfferCard } from '../../components/OfferCard';
-import { TimerCard } from '../../components/TimerCard';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useClientHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
-import { useRowText } from '../../hooks/useRowText';
+import { ChangeStartButton } from './ChangeStartButton';
 import { LastNightOffer } from './LastNightOffer';
 import { StartTimerButton } from './StartTimerButton';
 import { TimeEntryCard } from './TimeEntryCard';
-import { ChangeStartButton } from './ChangeStartButton';
 import { WorkTextField } from './WorkTextField';
 
 function TimeEntries(): ReactElement {

@@ -2,11 +2,11 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
+import { phraseOffers } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import type { Phrase } from '@/domain/habits';
 import { LIMITS } from '@/domain/limits';
 
-import { phraseOffers } from '../../components/phraseOffers';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useClientHabits, useHabits } from '../../hooks/useMemory';
 

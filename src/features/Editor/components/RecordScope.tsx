@@ -1,0 +1,40 @@
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
+
+import type { JobRecord } from '@/domain/record/types';
+
+import {
+  ActionsContext,
+  type EditorActions,
+  type EditorTarget,
+  ProblemsContext,
+  RecordContext,
+  TargetContext,
+} from '../hooks/editorContext';
+import { useRecordEdit } from '../hooks/useRecordEdit';
+import { useShownProblems } from '../hooks/useShownProblems';
+
+interface RecordScopeProps extends PropsWithChildren {
+  record: JobRecord;
+  target: EditorTarget;
+  /** Leads to a field: in place where the screen has it, and otherwise in the editor. */
+  goTo: EditorActions['goTo'];
+}
+
+/** Lets the editor's fields, trip actions and Finalize work on a held record, on any screen. */
+export function RecordScope({ record, target, goTo, children }: RecordScopeProps): ReactElement {
+  const [wasChecked, setWasChecked] = useState(false);
+  const problems = useShownProblems(record, wasChecked);
+  const { id: recordId } = record;
+  const edit = useRecordEdit(recordId);
+  const showOmissions = (): void => setWasChecked(true);
+
+  return (
+    <ActionsContext value={{ recordId, edit, goTo, showOmissions }}>
+      <RecordContext value={record}>
+        <TargetContext value={target}>
+          <ProblemsContext value={problems}>{children}</ProblemsContext>
+        </TargetContext>
+      </RecordContext>
+    </ActionsContext>
+  );
+}

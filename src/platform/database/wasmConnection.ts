@@ -1,0 +1,77 @@
+import { Factory, SQLITE_ROW, SQLITE_TEXT } from '@journeyapps/wa-sqlite';
+import loadSqlite from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.mjs';
+import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.wasm';
+
+import type { SqlConnection, SqlValue } from './contract';
+import { openBlockStorage } from './wasmBlockStorage';
+
+/** SQLite's own words for storage that fails. */
+export const STORAGE_FAULT = 'disk I/O error';
+
+// wa-sqlite's own decoder drops a leading byte-order mark.
+const utf8 = new TextDecoder('utf-8', { ignoreBOM: true });
+
+/** wa-sqlite binds any number beyond 32 bits as a float. */
+function toBinding(value: SqlValue): SqlValue | bigint {
+  return typeof value === 'number' && Number.isInteger(value) ? BigInt(value) : value;
+}
+
+function readRow(sqlite: SQLiteAPI, statement: number): SqlValue[] {
+  return Array.from({ length: sqlite.data_count(statement) }, (_, index) => {
+    if (sqlite.column_type(statement, index) === SQLITE_TEXT) {
+      return utf8.decode(sqlite.column_blob(statement, index));
+    }
+    const value = sqlite.column(statement, index);
+    return value === null ? null : Number(value);
+  });
+}
+
+/**
+ * Opens the SQLite file kept in the IndexedDB database `storageName`, not yet keyed. Each
+ * connection has its own WebAssembly instance, since one instance cannot await two calls at once.
+ */
+export async function openWasmConnection(storageName: string): Promise<SqlConnection> {
+  const wasm = await loadSqlite({ locateFile: () => wasmUrl });
+  const sqlite = Factory(wasm);
+  const storage = await openBlockStorage(storageName, wasm);
+  sqlite.vfs_register(storage, true);
+  wasm.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [storageName, 1]);
+  const handle = await sqlite.open_v2(storageName);
+
+  async function run(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
+    const rows: SqlValue[][] = [];
+    // Unscoped, because the library would not wait for its own call to finalize.
+    for await (const statement of sqlite.statements(handle, sql, { unscoped: true })) {
+      try {
+        sqlite.bind_collection(statement, params.map(toBinding));
+        while ((await sqlite.step(statement)) === SQLITE_ROW) {
+          rows.push(readRow(sqlite, statement));
+        }
+      } finally {
+        await sqlite.finalize(statement);
+      }
+    }
+    return rows;
+  }
+
+  function query(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
+    return run(sql, params).catch((error: unknown) => {
+      // SQLite takes a page that the storage failed to deliver for a damaged database.
+      throw storage.lastError ? new Error(STORAGE_FAULT, { cause: error }) : error;
+    });
+  }
+
+  return {
+    query,
+    async execute(script): Promise<void> {
+      await query(script, []);
+    },
+    async close(): Promise<void> {
+      try {
+        await sqlite.close(handle);
+      } finally {
+        await storage.close();
+      }
+    },
+  };
+}

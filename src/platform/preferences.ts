@@ -1,8 +1,0 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import type { Preferences } from './contracts';
-
-export const preferences: Preferences = {
-  read: (name) => AsyncStorage.getItem(name),
-  write: (name, value) => AsyncStorage.setItem(name, value),
-};
