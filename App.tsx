@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/atoms/TapShield';
 import { CrashGuard } from '@/components/molecules/CrashGuard';
+import { ErrorLogOutlet } from '@/components/molecules/ErrorLogOutlet';
 import { LayerHost } from '@/components/molecules/Layer';
 import { NoticeOutlet } from '@/components/molecules/NoticeOutlet';
 import { PaperLook } from '@/components/molecules/PaperLook';
@@ -44,6 +45,7 @@ export default function App(): ReactElement {
                         </UnlockGate>
                       </CrashGuard>
                       <QuestionOutlet />
+                      <ErrorLogOutlet />
                     </LayerHost>
                     <NoticeOutlet />
                   </AppLock>

@@ -25,6 +25,7 @@ function phoneProject(preset, ignoredPaths) {
     ...settings,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}', '<rootDir>/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ignoredPaths,
+    transform: { ...preset.transform, '\\.sql$': '<rootDir>/scripts/lib/sqlAsText.js' },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
     moduleNameMapper: {

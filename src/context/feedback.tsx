@@ -1,15 +1,16 @@
 import type { TFunction } from 'i18next';
 import {
+  type PropsWithChildren,
+  type ReactElement,
   useCallback,
   useMemo,
   useRef,
   useState,
-  type PropsWithChildren,
-  type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toFailure, type Failure } from '@/domain/refusal';
+import type { Failure } from '@/domain/refusal';
+import { noteFailure } from '@/store/errorLog';
 import type { Tone } from '@/theme/tokens';
 
 import { requiredContext } from './requiredContext';
@@ -37,9 +38,13 @@ export interface Feedback {
   ask(question: Question): Promise<boolean>;
   /** Runs a task and tells the user why, if it fails. Resolves to whether it went through. */
   attempt(task: () => unknown): Promise<boolean>;
+  showErrorLog(isShown?: boolean): void;
+  /** The way to the error log, for a failure that is in it. */
+  detailsOf(failure: Failure): Notice['action'];
 }
 
 interface Showing {
+  isLogShown: boolean;
   notice: Notice | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
 }
@@ -50,7 +55,7 @@ const [ShowingContext, useShownFeedback] = requiredContext<Showing>('Shown feedb
 export { useFeedback, useShownFeedback };
 
 export function failureText({ code, params }: Failure, t: TFunction): string {
-  return t(`refusal.${code}`, { count: 0, limit: 0, ...params });
+  return t(`refusal.${code}`, { count: 0, limit: 0, cause: '', ...params });
 }
 
 const isTrouble = (notice: Notice | null): boolean =>
@@ -60,6 +65,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   const { t } = useTranslation();
   const [notice, setNotice] = useState<Notice | null>(null);
   const [question, setQuestion] = useState<Showing['question']>(null);
+  const [isLogShown, setIsLogShown] = useState(false);
   // A question that another replaces counts as declined, or its caller would wait for ever.
   const waiting = useRef<(confirmed: boolean) => void>(null);
 
@@ -67,9 +73,18 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     (options) => setNotice((shown) => (options?.unlessTrouble && isTrouble(shown) ? shown : null)),
     [],
   );
+  const detailsOf = useCallback<Feedback['detailsOf']>(
+    ({ code }) =>
+      code === 'unexpected'
+        ? { label: t('errors.details'), run: () => setIsLogShown(true) }
+        : undefined,
+    [t],
+  );
   const feedback = useMemo<Feedback>(
     () => ({
       notify: setNotice,
+      showErrorLog: (isShown = true) => setIsLogShown(isShown),
+      detailsOf,
       dismissNotice,
       ask: (asked) =>
         new Promise((resolve) => {
@@ -86,14 +101,15 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
           await task();
           return true;
         } catch (error) {
-          setNotice({ text: failureText(toFailure(error), t), tone: 'danger' });
+          const failure = noteFailure('action', error);
+          setNotice({ text: failureText(failure, t), tone: 'danger', action: detailsOf(failure) });
           return false;
         }
       },
     }),
-    [dismissNotice, t],
+    [detailsOf, dismissNotice, t],
   );
-  const showing = useMemo(() => ({ notice, question }), [notice, question]);
+  const showing = useMemo(() => ({ notice, question, isLogShown }), [notice, question, isLogShown]);
 
   return (
     <FeedbackContext value={feedback}>

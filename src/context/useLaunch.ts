@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { launch, type Obstacle } from '@/store/launch';
 import type { AppStore } from '@/store/state';
@@ -16,14 +16,34 @@ interface Launched {
 
 export const [RelaunchContext, useRelaunch] = requiredContext<Relaunch>('Relaunching');
 
-export function useLaunch(): Launched & { relaunch: Relaunch } {
+/** A migration that is over by then shows no screen of its own. */
+const UNNOTICED_MS = 400;
+
+interface Launch extends Launched {
+  /** How far a long migration has come, from 0 to 1. Null when there is none. */
+  upgraded: number | null;
+  relaunch: Relaunch;
+}
+
+function watchedLaunch(show: (share: number) => void): Promise<AppStore | Obstacle> {
+  let begun: number | undefined;
+  return launch((share) => {
+    begun ??= performance.now();
+    if (performance.now() - begun > UNNOTICED_MS) show(share);
+  });
+}
+
+export function useLaunch(): Launch {
   const [launched, setLaunched] = useState<Launched>({ result: null, count: 0 });
-  useEffect(() => {
-    void launch().then((result) => setLaunched({ result, count: 0 }));
-  }, []);
-  const relaunch: Relaunch = async (launcher = launch) => {
-    const result = await launcher();
-    setLaunched(({ count }) => ({ result, count: count + 1 }));
-  };
-  return { ...launched, relaunch };
+  const [upgraded, setUpgraded] = useState<number | null>(null);
+  const relaunch = useCallback<Relaunch>(
+    (launcher = () => watchedLaunch(setUpgraded)) =>
+      launcher().then((result) => {
+        setUpgraded(null);
+        setLaunched(({ count }) => ({ result, count: count + 1 }));
+      }),
+    [],
+  );
+  useEffect(() => void relaunch(), [relaunch]);
+  return { ...launched, upgraded, relaunch };
 }

@@ -1,12 +1,9 @@
-import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-
-import type { SqlConnection, SqlValue } from '@/platform/database/contract';
+import type { SqlConnection } from '@/platform/database/contract';
 import { databases } from '@/platform/database/databases';
 
-import { migrate } from './migrate';
+import { migrate, type MigrationPlan } from './migrate';
 import { inTransaction } from './transaction';
-
-export type Sql = SqliteRemoteDatabase;
+import { type Sql, typedSql } from './typedSql';
 
 /**
  * One connection behind one queue, so that no query lands inside another job's transaction.
@@ -23,15 +20,7 @@ export interface Database {
 const CACHE_KIB = 32_768;
 
 function queued(connection: SqlConnection): Database {
-  const sql = drizzle(
-    async (statement, params: SqlValue[], method) => {
-      const rows = await connection.query(statement, params);
-      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
-    },
-    // Drizzle reads the casing only from its third argument.
-    undefined,
-    { casing: 'snake_case' },
-  );
+  const sql = typedSql(connection);
   let lastJob: Promise<unknown> = Promise.resolve();
   const enqueue = <Result>(job: () => Promise<Result>): Promise<Result> => {
     const result = lastJob.then(job);
@@ -48,12 +37,16 @@ function queued(connection: SqlConnection): Database {
 export async function openDatabase(
   name: string,
   key: string,
+  plan: MigrationPlan,
 ): Promise<Database | 'wrongKey' | 'newer'> {
   const connection = await databases.open(name, key);
   if (!connection) return 'wrongKey';
   try {
-    await connection.execute(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${CACHE_KIB}`);
-    if ((await migrate(connection)) === 'current') return queued(connection);
+    await connection.execute(`PRAGMA cache_size = -${CACHE_KIB}`);
+    if ((await migrate(connection, plan)) === 'current') {
+      await connection.execute('PRAGMA foreign_keys = ON');
+      return queued(connection);
+    }
   } catch (error) {
     await connection.close();
     throw error;

@@ -15,7 +15,7 @@ export const COUNTED = ['records', 'clients', 'projects', 'vehicles', 'images'] 
 export type Counts = Record<(typeof COUNTED)[number], number>;
 
 export interface Progress {
-  stage: 'key' | 'data';
+  stage: 'key' | 'data' | 'upgrade';
   /** How much of this stage is done, from 0 to 1. */
   share: number;
 }

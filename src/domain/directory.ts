@@ -1,5 +1,6 @@
 import type { Day, Month } from './days';
 import type { DistanceUnit } from './distanceUnits';
+import { fold, withUnmarkedWords } from './text';
 
 /** The built-in client for drives that belong to no customer. */
 export const PRIVATE_CLIENT_ID = '00000000-0000-4000-8000-000000000000';
@@ -78,4 +79,12 @@ export function archivedLast<Entry extends { archived: boolean }>(
     ...entries.filter(({ archived }) => !archived),
     ...entries.filter(({ archived }) => archived),
   ];
+}
+
+export function clientSearchText({ name }: Pick<Client, 'name'>): string {
+  return withUnmarkedWords(fold(name));
+}
+
+export function projectSearchText({ name, code }: Pick<Project, 'name' | 'code'>): string {
+  return withUnmarkedWords(fold(`${name} ${code}`));
 }

@@ -1,5 +1,9 @@
+import { causeText, isStorageFull } from './faults';
+
 const REFUSAL_CODES = [
-  'storage',
+  'storageFull',
+  'unexpected',
+  'cancelled',
   'passwordShort',
   'notABackup',
   'backupNewer',
@@ -49,10 +53,23 @@ export class Refusal extends Error implements Failure {
   }
 }
 
-/** Whatever is not a refusal went wrong in storage, most likely on a full disk. */
-export function toFailure(error: unknown): Failure {
-  // Told by its code and not its class, since the store passes refusals on as plain data.
+/** Told by its code and not its class, since the store passes refusals on as plain data. */
+export function asRefusal(error: unknown): Failure | null {
   const failure = error as Partial<Failure> | null;
   const code = REFUSAL_CODES.find((known) => known === failure?.code);
-  return code ? { code, params: failure?.params } : { code: 'storage' };
+  return code ? { code, params: failure?.params } : null;
+}
+
+export function toFailure(error: unknown): Failure {
+  return (
+    asRefusal(error) ??
+    (isStorageFull(error)
+      ? { code: 'storageFull' }
+      : { code: 'unexpected', params: { cause: causeText(error) } })
+  );
+}
+
+/** Whether it was the device or the app that failed, and no rule that refused. */
+export function isBreakdown({ code }: Failure): boolean {
+  return code === 'storageFull' || code === 'unexpected';
 }

@@ -1,7 +1,6 @@
 import { and, count, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
-import type { Sql } from '@/db/database';
 import {
   clients,
   corrections,
@@ -12,19 +11,22 @@ import {
   tripSegments,
   vehicles,
 } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import {
-  PRIVATE_CLIENT_ID,
   type Client,
+  clientSearchText,
   type Directory,
   type DirectoryKind,
+  PRIVATE_CLIENT_ID,
   type Project,
+  projectSearchText,
   type Vehicle,
 } from '@/domain/directory';
-import { textValue, type Change } from '@/domain/record/history';
+import { type Change, textValue } from '@/domain/record/history';
 import { assertShortEnough } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import { fold, isBlank, tidyLine, withUnmarkedWords } from '@/domain/text';
+import { isBlank, tidyLine } from '@/domain/text';
 
 import { assertModeAllows, hasLocks, SIMPLE_MODE, type StrictMode } from './logbook/strictMode';
 import { matchesFilter } from './records/filters';
@@ -143,7 +145,7 @@ export async function saveClient(
     name,
     address: tidyLine(input.address),
     contactNote: input.contactNote.trim(),
-    searchText: withUnmarkedWords(fold(name)),
+    searchText: clientSearchText(input),
   };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(clients).where(eq(clients.id, id));
@@ -164,7 +166,7 @@ export async function saveProject(
   const values = {
     name,
     code: tidyLine(input.code),
-    searchText: withUnmarkedWords(fold(`${name} ${input.code}`)),
+    searchText: projectSearchText(input),
   };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(projects).where(eq(projects.id, id));

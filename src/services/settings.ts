@@ -1,5 +1,5 @@
-import type { Sql } from '@/db/database';
 import { settings } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import { assertShortEnough } from '@/domain/record/lifecycle';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';

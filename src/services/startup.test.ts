@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { sql as raw } from 'drizzle-orm';
 
-import { SCHEMA_VERSION } from '@/db/migrate';
+import { SCHEMA_VERSION } from '@/db/migrations/versions';
 import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { keyStore } from '@/platform/crypto/keyStore';
 
@@ -91,7 +92,7 @@ describe('start-up', () => {
 
   it('recovers from a first launch on a full disk', async () => {
     fillDisk(true);
-    expect(await openWorkspace()).toBe('failed');
+    expect(await openWorkspace()).toBe('storageFull');
     fillDisk(false);
     expect(await hasRecords(await reopenWorkspace())).toBe(false);
   });

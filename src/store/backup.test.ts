@@ -29,7 +29,7 @@ async function unsavedDraft(store: AppStore) {
   const id = store.dispatch(beginRecord({ type: 'work' }));
   fillDisk(true);
   type(store, id, 'Typed on a full disk');
-  expect(await store.dispatch(readTools).drafts.flush(id)).toEqual({ code: 'storage' });
+  expect(await store.dispatch(readTools).drafts.flush(id)).toEqual({ code: 'storageFull' });
   fillDisk(false);
   return id;
 }

@@ -1,4 +1,5 @@
 import type { Failure } from '@/domain/refusal';
+import { readErrorLog } from '@/services/errorLog';
 import { loadRecord } from '@/services/records/read';
 
 import { fillDisk } from '../../test/device';
@@ -39,7 +40,7 @@ it('keeps trying on a full disk, and stores the latest text once there is room',
   fillDisk(true);
   for (const text of ['Fuse', 'Fuse board']) {
     type(text);
-    expect(await flush()).toEqual({ code: 'storage' });
+    expect(await flush()).toEqual({ code: 'storageFull' });
   }
   expect(jest.getTimerCount()).toBe(1);
   jest.runOnlyPendingTimers();
@@ -48,7 +49,10 @@ it('keeps trying on a full disk, and stores the latest text once there is room',
   fillDisk(false);
   jest.runOnlyPendingTimers();
   expect(await storedText()).toBe('Fuse board');
-  expect(reports.map((failure) => failure?.code)).toEqual([...Array(3).fill('storage'), undefined]);
+  expect(reports.map((failure) => failure?.code)).toEqual([
+    ...Array(3).fill('storageFull'),
+    undefined,
+  ]);
   expect(jest.getTimerCount()).toBe(0);
 });
 
@@ -69,4 +73,18 @@ it('does not bring back a draft that was forgotten while its write was failing',
   fillDisk(false);
   expect(jest.getTimerCount()).toBe(0);
   await expect(storedText()).rejects.toThrow('notFound');
+});
+
+it('names an unexpected fault, and tries again only when asked', async () => {
+  const { type, flush, writes, storedText } = await trackedDraft();
+  writes.mockRejectedValueOnce(new TypeError('x is not a function'));
+  type('Fuse');
+  expect(await flush()).toEqual({
+    code: 'unexpected',
+    params: { cause: 'TypeError: is not a function' },
+  });
+  expect(await readErrorLog()).toMatchObject([{ source: 'saving' }]);
+  expect(jest.getTimerCount()).toBe(0);
+  expect(await flush()).toBeNull();
+  expect(await storedText()).toBe('Fuse');
 });

@@ -1,7 +1,9 @@
 import type { JobRecord } from '@/domain/record/types';
-import { toFailure, type Failure } from '@/domain/refusal';
+import type { Failure } from '@/domain/refusal';
 import { saveDraft } from '@/services/records/commands';
 import type { Workspace } from '@/services/workspace';
+
+import { noteFailure } from './errorLog';
 
 const RETRY_MS = 2_000;
 
@@ -83,11 +85,13 @@ export class DraftQueue {
         draft.isUnlisted = true;
       } catch (error) {
         // A newer state may be free of the fault, so it gets its own try.
-        if (draft.latest === next) failure = toFailure(error);
+        if (draft.latest === next) failure = noteFailure('saving', error);
       }
     }
     draft.writing = null;
-    if (failure) draft.retry = setTimeout(() => void this.flush(id), RETRY_MS);
+    // Only a full disk mends with time. After any other fault, the next change or Retry tries again.
+    if (failure?.code === 'storageFull')
+      draft.retry = setTimeout(() => void this.flush(id), RETRY_MS);
     this.onSettled(id, failure);
     return failure;
   }

@@ -10,6 +10,7 @@ import { breaksLock } from '@/domain/record/protection';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { newId } from '@/platform/crypto/ids';
+import { noting } from '@/services/errorLog';
 import { deleteRecord } from '@/services/records/commands';
 import { loadRecord } from '@/services/records/read';
 import type { Clock } from '@/services/workspace';
@@ -94,7 +95,7 @@ export const closeUnlessHeld =
     dispatch(closed(id));
     await drafts.forget(id);
     // If this fails, an empty draft stays in the list, where the user can delete it.
-    if (isLeftover) await deleteRecord(workspace, id).catch(() => undefined);
+    if (isLeftover) await deleteRecord(workspace, id).catch(noting('saving'));
     if (isLeftover || isUnlisted) dispatch(refreshLists());
   };
 
@@ -130,13 +131,22 @@ export const applyEdit =
     drafts.submit(record);
   };
 
-/** Changes a draft that no screen has to show, as Home does with the timer. */
+/** Resolves when every change to an open draft is stored, and throws if that fails. */
+export const ensureSaved =
+  (id: string): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, { drafts }) => {
+    const failure = await drafts.flush(id);
+    if (failure) throw new Refusal(failure.code, failure.params);
+  };
+
+/** Changes a draft that no screen has to show. It throws if the change is not stored, but keeps it. */
 export const editInBackground =
   (id: string, edit: RecordEdit): AppThunk<Promise<void>> =>
   async (dispatch) => {
     await dispatch(holdRecord(id));
     try {
       dispatch(applyEdit(dispatch(tryEdit(id, edit)).after));
+      await dispatch(ensureSaved(id));
     } finally {
       await dispatch(releaseRecord(id));
     }

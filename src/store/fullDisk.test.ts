@@ -29,6 +29,7 @@ import {
   beginRecord,
   currentRecord,
   editInBackground,
+  ensureSaved,
   holdRecord,
   type RecordEdit,
   releaseRecord,
@@ -37,7 +38,6 @@ import {
 import { sealImage } from './images';
 import {
   beginCorrection,
-  ensureSaved,
   finalize,
   markVoid,
   removeRecord,
@@ -78,7 +78,7 @@ async function failEachWrite(action: () => Promise<unknown>, afterFailure = () =
     const told = await action().then(() => null, toFailure);
     const wasFull = device.diskFull;
     disk.makeRoom();
-    expect(told).toEqual(wasFull ? { code: 'storage' } : null);
+    expect(told).toEqual(wasFull ? { code: 'storageFull' } : null);
     if (!wasFull) return expect(writes).toBeGreaterThan(1);
     expect(await allRows(disk.workspace)).toEqual(before);
     afterFailure();
@@ -118,7 +118,7 @@ describe('a disk that fills at any write', () => {
       () =>
         expect(store.getState().openRecords[id]).toMatchObject({
           record,
-          failure: { code: 'storage' },
+          failure: { code: 'storageFull' },
         }),
     );
     expect(await stored(id)).toEqual(record);
@@ -202,7 +202,7 @@ describe('a record that no screen shows', () => {
     disk.fillAfter(0);
     edit(id, (record) => ({ ...record, workText: 'Fuse board' }));
     await store.dispatch(releaseRecord(id));
-    expect(store.getState().openRecords[id].failure).toEqual({ code: 'storage' });
+    expect(store.getState().openRecords[id].failure).toEqual({ code: 'storageFull' });
 
     await makeRoomAndWait();
     expect((await stored(id)).workText).toBe('Fuse board');
@@ -213,7 +213,9 @@ describe('a record that no screen shows', () => {
     const start = disk.workspace.clock.now();
     const id = store.dispatch(beginRecord({ type: 'work' }));
     disk.fillAfter(0);
-    await store.dispatch(editInBackground(id, (record) => startTimer(record, 'timer', start)));
+    await expect(
+      store.dispatch(editInBackground(id, (record) => startTimer(record, 'timer', start))),
+    ).rejects.toThrow('storageFull');
     disk.workspace.clock.advanceMinutes(30);
 
     await makeRoomAndWait();
@@ -224,7 +226,7 @@ describe('a record that no screen shows', () => {
     const deleted = aRecord(aDay());
     disk.fillAfter(0);
     await store.dispatch(restoreDraft(deleted));
-    expect(store.getState().openRecords[deleted.id].failure).toEqual({ code: 'storage' });
+    expect(store.getState().openRecords[deleted.id].failure).toEqual({ code: 'storageFull' });
 
     await makeRoomAndWait();
     expect(await stored(deleted.id)).toEqual(deleted);

@@ -1,7 +1,9 @@
 import { withImage } from '@/domain/record/images';
 import type { Attachment, RecordType } from '@/domain/record/types';
+import { isBreakdown, toFailure } from '@/domain/refusal';
 import { imageSource } from '@/platform/images/imageSource';
 import { type PlainImage, storeImage, sweepOrphans } from '@/services/attachments';
+import { noting } from '@/services/errorLog';
 
 import { beginRecord, editInBackground, type RecordEdit } from './editing';
 import type { AppThunk } from './state';
@@ -27,7 +29,8 @@ const recoverPick = (): AppThunk<Promise<void>> => async (dispatch) => {
     const attachment = await dispatch(sealImage('photo', image));
     const add: RecordEdit = (record) => withImage(record, attachment, expenseId);
     // A record that was never stored, or is final and not being corrected, leaves it to a new draft.
-    await dispatch(editInBackground(recordId, add)).catch(() => {
+    await dispatch(editInBackground(recordId, add)).catch((error: unknown) => {
+      if (isBreakdown(toFailure(error))) return;
       spareId ??= dispatch(beginRecord({ type }));
       return dispatch(editInBackground(spareId, add));
     });
@@ -46,6 +49,6 @@ export const tidyImages =
       () => dispatch(recoverPick()),
       imageSource.sweepPlaintext,
     ]) {
-      await step().catch(() => undefined);
+      await step().catch(noting('images'));
     }
   };

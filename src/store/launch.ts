@@ -1,6 +1,7 @@
 import { outbox } from '@/platform/sharing/outbox';
-import { type Obstacle, openWorkspace, startEmpty } from '@/services/startup';
-import type { Workspace } from '@/services/workspace';
+import { noting, readErrorLog } from '@/services/errorLog';
+import { type Obstacle, type OnUpgrade, openWorkspace, startEmpty } from '@/services/startup';
+import { deviceClock, type Workspace } from '@/services/workspace';
 
 import { directoryApi } from './api/directory';
 import { recordsApi } from './api/records';
@@ -31,16 +32,18 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
   if (settings.isSuccess && directory.isSuccess) {
     void store.dispatch(tidyImages());
     void store.dispatch(refreshPro());
+    // Seals what was logged while there was no key.
+    void readErrorLog();
     return store;
   }
   await workspace.db.close();
   return 'failed';
 }
 
-export async function launch(): Promise<AppStore | Obstacle> {
+export async function launch(onUpgrade?: OnUpgrade): Promise<AppStore | Obstacle> {
   // Exports are plaintext, so they go even if the data will not open. The next launch tries again.
-  await outbox.sweep().catch(() => undefined);
-  return storeFor(await openWorkspace());
+  await outbox.sweep().catch(noting('launch'));
+  return storeFor(await openWorkspace(deviceClock, onUpgrade));
 }
 
 export async function launchEmpty(): Promise<AppStore | Obstacle> {

@@ -1,5 +1,6 @@
 import { billing } from '@/platform/billing/billing';
 import type { PurchaseResult } from '@/platform/billing/contract';
+import { noting } from '@/services/errorLog';
 
 import { settingsApi } from './api/settings';
 import type { AppThunk } from './state';
@@ -43,5 +44,5 @@ export const refreshPro = (): AppThunk<Promise<void>> => async (dispatch, getSta
   const hadPro = settingsApi.endpoints.settings.select()(getState()).data?.proActive ?? false;
   const hasPro = await billing.getProStatus().catch(() => hadPro);
   // If this cannot be stored, the next launch asks again.
-  if (hasPro !== hadPro) await dispatch(setPro(hasPro)).catch(() => undefined);
+  if (hasPro !== hadPro) await dispatch(setPro(hasPro)).catch(noting('saving'));
 };

@@ -5,7 +5,7 @@ import type { Removal } from '@/domain/record/protection';
 import { sign, type Signing } from '@/domain/record/signing';
 import { stopTimer, timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
-import { Refusal, toFailure } from '@/domain/refusal';
+import { asRefusal, Refusal, toFailure } from '@/domain/refusal';
 import { newId } from '@/platform/crypto/ids';
 import {
   correctRecord,
@@ -25,20 +25,13 @@ import {
   beginRecord,
   currentRecord,
   editInBackground,
+  ensureSaved,
   type RecordEdit,
   refreshLists,
   tryEdit,
 } from './editing';
 import { changed, opened } from './openRecords';
 import type { AppThunk } from './state';
-
-/** Resolves when every change to an open draft is stored, and throws if that fails. */
-export const ensureSaved =
-  (id: string): AppThunk<Promise<void>> =>
-  async (_dispatch, _getState, { drafts }) => {
-    const failure = await drafts.flush(id);
-    if (failure) throw new Refusal(failure.code, failure.params);
-  };
 
 const showStored =
   (record: JobRecord): AppThunk =>
@@ -146,8 +139,8 @@ export const restoreDraft =
         return dispatch(
           restoreDraft(stopTimer(record, workspace.clock.now(), workspace.clock.zone)),
         );
-      if (code !== 'storage') throw error;
-      // Undo is offered only once, so the queue takes over and keeps trying.
+      if (asRefusal(error)) throw error;
+      // Undo is offered only once, so the queue keeps the draft until it can be stored.
       if (!getState().openRecords[record.id]) dispatch(opened({ record, blank: null }));
       drafts.track(record.id, null);
       drafts.submit(record);

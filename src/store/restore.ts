@@ -3,6 +3,7 @@ import type { Watcher } from '@/domain/backup';
 import { inbox } from '@/platform/sharing/inbox';
 import type { IncomingFile } from '@/platform/sharing/inboxContract';
 import { checkBackup, type StagedRestore, stageRestore } from '@/services/backup/restore';
+import { noting } from '@/services/errorLog';
 
 import { settingsApi } from './api/settings';
 import { forgetHomeView } from './homeView';
@@ -14,7 +15,7 @@ export type { StagedRestore };
 const readTools: AppThunk<StoreTools> = (_dispatch, _getState, tools) => tools;
 
 /** Deletes the app's copy of the picked file. If this fails, the next pick does it. */
-export const releaseBackup = (): Promise<void> => inbox.sweep().catch(() => undefined);
+export const releaseBackup = (): Promise<void> => inbox.sweep().catch(noting('backup'));
 
 /** Null when the user cancels. A file that is no backup is refused. */
 export async function pickBackup(): Promise<IncomingFile | null> {
@@ -52,6 +53,6 @@ export async function launchRestored(
   await staged.switchOver(settings ?? null);
   const old = store?.dispatch(readTools);
   await old?.drafts.forgetAll();
-  await old?.workspace.db.close().catch(() => undefined);
+  await old?.workspace.db.close().catch(noting('backup'));
   return launch();
 }

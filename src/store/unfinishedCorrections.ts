@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
+import { noting } from '@/services/errorLog';
 import { keepUnfinished, loadUnfinished } from '@/services/records/unfinished';
 import type { Workspace } from '@/services/workspace';
 
@@ -9,7 +10,8 @@ import type { AppStore } from './state';
 /** Reopens the corrections that were under way when the app ended, and keeps those to come. */
 export async function resumeCorrections(store: AppStore, workspace: Workspace): Promise<void> {
   // The records themselves are whole without them, so a failure must not stop the launch.
-  for (const { record, uncorrected } of await loadUnfinished(workspace).catch(() => [])) {
+  const kept = await loadUnfinished(workspace).catch(noting('launch'));
+  for (const { record, uncorrected } of kept ?? []) {
     store.dispatch(opened({ record, blank: null }));
     store.dispatch(changed({ id: record.id, uncorrected }));
   }
@@ -26,7 +28,7 @@ export async function resumeCorrections(store: AppStore, workspace: Workspace): 
       if (latest !== wanted) return;
       const corrections = latest.map(({ record, uncorrected }) => ({ record, uncorrected }));
       // The form says "not saved yet" throughout, and saving it reports a full disk.
-      await keepUnfinished(workspace, corrections).catch(() => undefined);
+      await keepUnfinished(workspace, corrections).catch(noting('saving'));
     });
   });
 }

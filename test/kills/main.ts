@@ -1,4 +1,4 @@
-/** `main <kills> <seed>` kills a writer at seeded moments. Started with `write`, it is the writer. */
+/** `main <kills> <seed>` kills a child at seeded moments. With `write` or `migrate`, it is that child. */
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -12,6 +12,7 @@ import { keyStore } from '@/platform/crypto/keyStore';
 import { deviceFolder, freshDevice } from '../device';
 import { device } from '../fakes/deviceState';
 import { randomFor } from '../random';
+import { killMigrations, migrateUntilKilled } from './migration';
 import { checkSurvivors, type Stored } from './survivors';
 import { writeUntilKilled } from './writer';
 
@@ -20,10 +21,10 @@ const KILLS_PER_PHONE = 10;
 
 const journalFile = () => join(deviceFolder(), 'journal');
 
-async function killWriter(name: string, cue: string, delayMs: number) {
+async function killChild(role: string, name: string, cue: string, delayMs: number) {
   writeFileSync(journalFile(), '');
   const phone = JSON.stringify({ folder: deviceFolder(), keys: [...device.secureStore] });
-  const writer = spawn(process.execPath, [process.argv[1], 'write', name, phone], {
+  const writer = spawn(process.execPath, [process.argv[1], role, name, phone], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const ended = once(writer, 'exit');
@@ -46,7 +47,7 @@ async function killRepeatedly(kills: number, seed: string) {
       stored = new Map();
     }
     const delayMs = random.between(0, isFirstLaunch ? 40 : 200);
-    await killWriter(`${seed} ${kill}`, isFirstLaunch ? 'opening' : 'writing', delayMs);
+    await killChild('write', `${seed} ${kill}`, isFirstLaunch ? 'opening' : 'writing', delayMs);
     const found = await checkSurvivors(stored, readFileSync(journalFile(), 'utf8'));
     stored = found.stored;
     counts.acknowledged += found.acknowledged;
@@ -57,13 +58,16 @@ async function killRepeatedly(kills: number, seed: string) {
     `${kills} kills, ${counts.inWrite} of them during a database write. ` +
       `All ${counts.acknowledged} acknowledged writes were kept.`,
   );
+  await killMigrations(Math.ceil(kills / 2), random, (ms) =>
+    killChild('migrate', seed, 'migrating', ms),
+  );
 }
 
 const [first, ...rest] = process.argv.slice(2);
-if (first === 'write') {
+if (first === 'write' || first === 'migrate') {
   const { folder, keys } = JSON.parse(rest[1]);
   Object.assign(device, { folder, secureStore: new Map(keys) });
-  void writeUntilKilled(rest[0], journalFile());
+  void (first === 'write' ? writeUntilKilled(rest[0], journalFile()) : migrateUntilKilled());
 } else {
   void killRepeatedly(Number(first), rest[0]);
 }

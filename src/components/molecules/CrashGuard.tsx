@@ -2,8 +2,11 @@ import { Component, type PropsWithChildren, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { noteFailure } from '@/store/errorLog';
+
 import { PillButton } from '../atoms/PillButton';
 import { EmptyState } from './EmptyState';
+import { ErrorLogButton } from './ErrorLogOutlet';
 
 function WayBack({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +19,7 @@ function WayBack({ onPress }: { onPress: () => void }): ReactElement {
         help={t('launch.crashHelp')}
       >
         <PillButton label={t('launch.backToHome')} onPress={onPress} />
+        <ErrorLogButton />
       </EmptyState>
     </View>
   );
@@ -27,6 +31,10 @@ export class CrashGuard extends Component<PropsWithChildren, { hasCrashed: boole
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    noteFailure('screen', error);
   }
 
   override render(): ReactNode {

@@ -9,7 +9,7 @@ import {
 } from '../../domain/record/history';
 import { SIGN_STATES } from '../../domain/record/signing';
 import { RECORD_TYPES } from '../../domain/record/types';
-import { idColumn, textColumn } from './columns';
+import { flagColumn, idColumn, textColumn } from './columns';
 import { clients, projects } from './directory';
 
 export const records = sqliteTable(
@@ -32,6 +32,7 @@ export const records = sqliteTable(
     miMilli: integer().notNull(),
     signState: text({ enum: SIGN_STATES }).notNull(),
     headline: textColumn(),
+    billable: flagColumn(),
     // The long texts come last, where a list does not have to read past them.
     quoteRef: textColumn(),
     orderRef: textColumn(),

@@ -8,12 +8,13 @@ import {
   signedBy,
 } from '../../../test/builders';
 import { BERLIN } from '../../../test/zones';
-import { PRIVATE_CLIENT_ID, soleClientId, type Client } from '../directory';
+import { type Client, PRIVATE_CLIENT_ID, soleClientId } from '../directory';
+import { blankTimeEntry } from './blankRows';
 import { assertWithinLimits, headlineOf, sameContent, tidied, withClient } from './lifecycle';
 import { findProblems } from './problems';
 import { patchRow, removeRow, restoreRow, withUnread } from './rows';
 import { signState } from './signing';
-import { blankTimeEntry, moveToDate } from './time';
+import { moveToDate } from './time';
 import { recordTotals } from './totals';
 import type { JobRecord } from './types';
 

@@ -2,42 +2,17 @@ import type { Moment } from '../moments';
 import { Refusal } from '../refusal';
 import { isBlank, tidyLine } from '../text';
 import { findProblems, type Problem } from './problems';
-import { addRow, removeRow, withoutEmptyRows } from './rows';
+import { addRow, removeRow } from './rows';
+import { inTodaysTerms, signedContent } from './signedContent';
 import { timedEntry } from './timer';
-import { REFERENCES, type Attachment, type JobRecord, type Signature } from './types';
+import type { Attachment, JobRecord, Signature } from './types';
 
 export const SIGN_STATES = ['unsigned', 'signed', 'changed'] as const;
 export type SignState = (typeof SIGN_STATES)[number];
 
-/** What a signature covers, written so that Finalize's tidying does not alter it. */
-export function signedContent(record: JobRecord): string {
-  const { times, materials } = withoutEmptyRows(record);
-  return JSON.stringify({
-    date: record.date,
-    clientId: record.clientId,
-    projectId: record.projectId,
-    references: REFERENCES.map((reference) => tidyLine(record[reference])),
-    workText: record.workText.trim(),
-    times: times.map(({ start, end, breakMin }) => [
-      start?.at,
-      start?.offset,
-      end?.at,
-      end?.offset,
-      breakMin ?? 0,
-    ]),
-    currency: record.currency,
-    materials: materials.map((row) => [
-      tidyLine(row.name),
-      row.quantity,
-      tidyLine(row.unit),
-      row.unitPrice,
-    ]),
-  });
-}
-
 export function signState(record: JobRecord): SignState {
   if (!record.signature) return 'unsigned';
-  return record.signature.content === signedContent(record) ? 'signed' : 'changed';
+  return inTodaysTerms(record.signature.content) === signedContent(record) ? 'signed' : 'changed';
 }
 
 export function withoutSignature(record: JobRecord): JobRecord {

@@ -4,10 +4,10 @@ import { AUCKLAND, BERLIN, localMoment, LOS_ANGELES, minutesOf, US } from '../..
 import { createFormatter } from '../display/formatter';
 import { hundredthsOfHours } from '../display/numbers';
 import { clockOf, dayOf } from '../moments';
+import { blankTimeEntry } from './blankRows';
 import { findProblems } from './problems';
 import { withUnread } from './rows';
 import {
-  blankTimeEntry,
   clockChange,
   endsLater,
   entryZone,

@@ -1,9 +1,10 @@
 import { differenceInMinutes } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
 
-import { daysFrom, type Day } from '../days';
+import { type Day, daysFrom } from '../days';
 import { readClock } from '../input/clock';
-import { clockOf, dayOf, momentOn, zoneOf, type Moment, type Zone } from '../moments';
+import { clockOf, dayOf, type Moment, momentOn, type Zone, zoneOf } from '../moments';
+import { blankTimeEntry } from './blankRows';
 import { addRow, patchRow, unreadKey, withUnread } from './rows';
 import type { JobRecord, TimeEntry } from './types';
 
@@ -19,10 +20,6 @@ export interface Shift {
 const HALF_DAY = minutesInDay / 2;
 const ONE_AM = 60;
 const EARLIEST_USUAL_START = 6 * 60;
-
-export function blankTimeEntry(id: string): TimeEntry {
-  return { id, start: null, end: null, breakMin: null, timer: null };
-}
 
 /** Elapsed minutes. Negative while an end before the start is unconfirmed. */
 export function spanMinutes({ start, end }: Pick<TimeEntry, TimeEnd>): number | null {

@@ -1,9 +1,10 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { dayOf, momentAt, momentOn, wholeMinute, type Moment, type Zone } from '../moments';
+import { dayOf, type Moment, momentAt, momentOn, wholeMinute, type Zone } from '../moments';
 import { Refusal } from '../refusal';
+import { blankTimeEntry } from './blankRows';
 import { addRow, patchRow } from './rows';
-import { blankTimeEntry, entryZone, spanMinutes } from './time';
+import { entryZone, spanMinutes } from './time';
 import type { JobRecord, TimeEntry, Timer } from './types';
 
 /** Pauses this long are the night after the real end, and no break. */

@@ -21,6 +21,7 @@ export const backup = bilingual(
     noRecovery:
       'Choose {{limit}} characters or more. The password cannot be recovered, and without it nobody can open the backup.',
     stage: {
+      upgrade: 'Updating the records to this version…',
       key: 'Step 1 of 2: Processing your password',
       data: 'Step 2 of 2: Records and images',
     },
@@ -51,7 +52,7 @@ export const backup = bilingual(
     replaces:
       'The backup replaces all records, images and settings in this app. This cannot be undone.',
     restored: 'Backup restored',
-    restoreFailed: 'Could not restore. The storage may be full. Nothing has been changed.',
+    restoreFailed: 'Could not restore. The storage is full. Nothing has been changed.',
   },
   {
     group: 'Ihre Daten',
@@ -73,6 +74,7 @@ export const backup = bilingual(
     noRecovery:
       'Wählen Sie mindestens {{limit}} Zeichen. Das Passwort lässt sich nicht zurücksetzen, und ohne es kann niemand die Sicherung öffnen.',
     stage: {
+      upgrade: 'Einträge werden an diese Version angepasst…',
       key: 'Schritt 1 von 2: Passwort verarbeiten',
       data: 'Schritt 2 von 2: Einträge und Bilder',
     },
@@ -105,6 +107,6 @@ export const backup = bilingual(
       'Die Sicherung ersetzt endgültig alle Einträge, Bilder und Einstellungen in dieser App.',
     restored: 'Sicherung wiederhergestellt',
     restoreFailed:
-      'Wiederherstellen fehlgeschlagen. Vielleicht ist der Speicher voll. Es wurde nichts verändert.',
+      'Wiederherstellen fehlgeschlagen. Der Speicher ist voll. Es wurde nichts verändert.',
   },
 );

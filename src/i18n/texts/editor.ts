@@ -18,7 +18,7 @@ export const editor = bilingual(
       correcting: 'Correction, not saved yet',
     },
     unsaved:
-      'Not saved yet. Your storage may be full. What you typed is kept, and the app keeps trying.',
+      'Not saved yet. The storage is full. What you typed is kept, and the app keeps trying.',
     futureDate: 'This date is in the future.',
     chooseClient: 'Choose client',
     noClients: 'You have no clients yet.',
@@ -76,7 +76,7 @@ export const editor = bilingual(
       correcting: 'Korrektur, noch nicht gespeichert',
     },
     unsaved:
-      'Noch nicht gespeichert. Vielleicht ist der Speicher voll. Ihre Eingaben bleiben erhalten, die App versucht es weiter.',
+      'Noch nicht gespeichert. Der Speicher ist voll. Ihre Eingaben bleiben erhalten, die App versucht es weiter.',
     futureDate: 'Das Datum liegt in der Zukunft.',
     chooseClient: 'Kunde wählen',
     noClients: 'Sie haben noch keine Kunden.',

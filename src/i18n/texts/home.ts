@@ -33,7 +33,7 @@ export const home = bilingual(
     calendar: 'Calendar',
     list: 'List',
     timer: { running: 'Timer running', paused: 'Timer paused' },
-    unsaved: 'A record is not saved yet. Free some storage and keep the app open.',
+    unsaved: 'A record is not saved yet. Keep the app open.',
     unfinishedCorrection: 'A correction is not saved yet.',
   },
   {
@@ -68,8 +68,7 @@ export const home = bilingual(
     calendar: 'Kalender',
     list: 'Liste',
     timer: { running: 'Timer läuft', paused: 'Timer pausiert' },
-    unsaved:
-      'Ein Eintrag ist noch nicht gespeichert. Speicher freigeben und die App geöffnet lassen.',
+    unsaved: 'Ein Eintrag ist noch nicht gespeichert. Bitte die App geöffnet lassen.',
     unfinishedCorrection: 'Eine Korrektur ist noch nicht gespeichert.',
   },
 );

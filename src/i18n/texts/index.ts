@@ -2,6 +2,7 @@ export { backup } from './backup';
 export { clients } from './clients';
 export { common } from './common';
 export { editor } from './editor';
+export { errors } from './errors';
 export { exportTexts as exports } from './exports';
 export { field } from './field';
 export { history } from './history';

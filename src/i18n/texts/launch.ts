@@ -18,9 +18,21 @@ export const launch = bilingual(
       title: 'Your data is from a newer version',
       help: 'Update the app to open it. Nothing has been changed.',
     },
+    storageFull: {
+      title: 'The storage is full',
+      help: 'Your records are untouched. Free some space, then try again.',
+    },
+    notUpgraded: {
+      title: 'Your records could not be updated',
+      help: 'This version stores them differently, and the change failed. They are all still there, as they were. Do not uninstall the app.',
+    },
     failed: {
-      title: "The device's storage did not answer",
-      help: 'Your records are untouched. Check that there is free space, then try again.',
+      title: 'Your records did not open',
+      help: 'Nothing has been changed. Try again, or see the cause under Details.',
+    },
+    upgrading: {
+      title: 'Updating your records',
+      help: 'This happens once after an update. Closing the app loses nothing.',
     },
     startEmpty: 'Start empty',
     startEmptyTitle: 'Delete the unreadable data?',
@@ -46,9 +58,21 @@ export const launch = bilingual(
       title: 'Ihre Daten stammen aus einer neueren Version',
       help: 'Bitte die App aktualisieren. Es wurde nichts verändert.',
     },
+    storageFull: {
+      title: 'Der Speicher ist voll',
+      help: 'Ihre Einträge sind unverändert. Speicher freigeben und erneut versuchen.',
+    },
+    notUpgraded: {
+      title: 'Ihre Einträge ließen sich nicht anpassen',
+      help: 'Diese Version speichert sie anders, und die Umstellung ist gescheitert. Alle sind noch unverändert da. Bitte die App nicht löschen.',
+    },
     failed: {
-      title: 'Der Gerätespeicher antwortet nicht',
-      help: 'Ihre Einträge sind unverändert. Freien Speicher prüfen und erneut versuchen.',
+      title: 'Ihre Einträge ließen sich nicht öffnen',
+      help: 'Es wurde nichts verändert. Erneut versuchen, oder die Ursache unter Details ansehen.',
+    },
+    upgrading: {
+      title: 'Ihre Einträge werden angepasst',
+      help: 'Das geschieht einmal nach einem Update. Wird die App geschlossen, geht nichts verloren.',
     },
     startEmpty: 'Leer beginnen',
     startEmptyTitle: 'Unlesbare Daten löschen?',

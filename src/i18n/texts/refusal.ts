@@ -2,7 +2,9 @@ import { bilingual } from '../bilingual';
 
 export const refusal = bilingual(
   {
-    storage: "Could not save. Your phone's storage may be full.",
+    storageFull: 'Could not save. The storage is full.',
+    unexpected: 'That did not work, because of an unexpected error ({{cause}}).',
+    cancelled: 'Cancelled.',
     passwordShort: 'Use at least {{limit}} characters.',
     notABackup: 'This file is not a backup from this app, or it is damaged.',
     backupNewer: 'This backup is from a newer version. Update the app to restore it.',
@@ -36,7 +38,9 @@ export const refusal = bilingual(
     hasLocks: 'This vehicle has locked months; archive instead.',
   },
   {
-    storage: 'Speichern fehlgeschlagen. Vielleicht ist der Speicher voll.',
+    storageFull: 'Speichern fehlgeschlagen. Der Speicher ist voll.',
+    unexpected: 'Das ist an einem unerwarteten Fehler gescheitert ({{cause}}).',
+    cancelled: 'Abgebrochen.',
     passwordShort: 'Bitte mindestens {{limit}} Zeichen verwenden.',
     notABackup: 'Diese Datei ist keine Sicherung dieser App, oder sie ist beschädigt.',
     backupNewer: 'Diese Sicherung stammt aus einer neueren Version. Bitte die App aktualisieren.',

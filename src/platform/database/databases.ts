@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { AppFault } from '@/domain/faults';
+
 import type { EncryptedDatabases, SqlConnection, SqlValue } from './contract';
 import { keyedConnection, keyPragma } from './keyedConnection';
 
@@ -43,7 +45,7 @@ export const databases: EncryptedDatabases = {
       await connection.execute(giveKey);
       const [cipherVersion] = await connection.query('PRAGMA cipher_version', []);
       if (!cipherVersion?.[0]) {
-        throw new Error('This build has no SQLCipher, so it would store data unencrypted.');
+        throw new AppFault('This build has no SQLCipher, so it would store data unencrypted.');
       }
       await connection.execute('PRAGMA journal_mode = WAL; PRAGMA checkpoint_fullfsync = ON');
     });

@@ -1,9 +1,11 @@
+import { AppFault } from '@/domain/faults';
+
 import type { SqlConnection } from './contract';
 
 /** The raw form skips SQLCipher's password stretching, which a random key does not need. */
 export function keyPragma(key: string): string {
   // Anything else would be taken as a password, and an empty one turns encryption off.
-  if (!/^[0-9a-f]{64}$/i.test(key)) throw new Error('A database key must be 64 hex digits.');
+  if (!/^[0-9a-f]{64}$/i.test(key)) throw new AppFault('A database key must be 64 hex digits.');
   return `PRAGMA key = "x'${key}'"`;
 }
 

@@ -1,6 +1,8 @@
 import { SQLITE_IOERR_LOCK } from '@journeyapps/wa-sqlite';
 import { IDBBatchAtomicVFS } from '@journeyapps/wa-sqlite/src/examples/IDBBatchAtomicVFS.js';
 
+import { browserShelf } from '../storage/browserShelf';
+
 interface LockingStorage extends SQLiteVFS {
   /** Set once IndexedDB has refused a request. */
   lastError: unknown;
@@ -29,4 +31,18 @@ export async function openBlockStorage(name: string, wasm: unknown): Promise<Loc
   storage.jUnlock = async (file, level) =>
     jUnlock.call(storage, file, level).catch(() => webLocks.jUnlock.call(storage, file, level));
   return storage;
+}
+
+const PROBE_BYTES = 65_536;
+
+/** The library drops the reason for an aborted write, so a write of our own asks for it again. */
+export function whyRefused(reported: unknown): Promise<unknown> {
+  const shelf = browserShelf<Uint8Array>('probe');
+  return shelf
+    .put('probe', crypto.getRandomValues(new Uint8Array(PROBE_BYTES)))
+    .then(() => shelf.remove('probe'))
+    .then(
+      () => reported,
+      (reason: unknown) => reason,
+    );
 }

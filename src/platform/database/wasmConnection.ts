@@ -3,7 +3,7 @@ import loadSqlite from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.mjs';
 import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.wasm';
 
 import type { SqlConnection, SqlValue } from './contract';
-import { openBlockStorage } from './wasmBlockStorage';
+import { openBlockStorage, whyRefused } from './wasmBlockStorage';
 
 /** SQLite's own words for storage that fails. */
 export const STORAGE_FAULT = 'disk I/O error';
@@ -55,9 +55,11 @@ export async function openWasmConnection(storageName: string): Promise<SqlConnec
   }
 
   function query(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
-    return run(sql, params).catch((error: unknown) => {
+    return run(sql, params).catch(async (error: unknown) => {
       // SQLite takes a page that the storage failed to deliver for a damaged database.
-      throw storage.lastError ? new Error(STORAGE_FAULT, { cause: error }) : error;
+      throw storage.lastError
+        ? new Error(STORAGE_FAULT, { cause: await whyRefused(storage.lastError) })
+        : error;
     });
   }
 

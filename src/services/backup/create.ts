@@ -1,6 +1,6 @@
-import type { Sql } from '@/db/database';
-import { SCHEMA_VERSION } from '@/db/migrate';
+import { SCHEMA_VERSION } from '@/db/migrations/versions';
 import { attachments } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import { isLongEnough, MIN_PASSWORD_LENGTH, type Watcher } from '@/domain/backup';
 import { dayOf } from '@/domain/moments';
 import type { Attachment } from '@/domain/record/types';
@@ -11,11 +11,11 @@ import { outbox } from '@/platform/sharing/outbox';
 import type { Append, OutgoingFile } from '@/platform/sharing/outboxContract';
 import { files } from '@/platform/storage/files';
 
-import { sealedFile, type ImageSize } from '../attachments';
+import { type ImageSize, sealedFile } from '../attachments';
+import { pacer } from '../pace';
 import type { Workspace } from '../workspace';
 import { frameWriter, type Table, type WriteFrame } from './frames';
 import { newHeader, ROUNDS } from './header';
-import { pacer } from './pace';
 import { passwordKey } from './passwordKey';
 import { describeTables, eachPage } from './tables';
 

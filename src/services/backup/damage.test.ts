@@ -1,4 +1,6 @@
-import { HEADER_BYTES, readParts, rewritten, type Part } from '../../../test/backupReader';
+import { SCHEMA_VERSION } from '@/db/migrations/versions';
+
+import { HEADER_BYTES, type Part, readParts, rewritten } from '../../../test/backupReader';
 import { backupOf, contentsOf, PASSWORD, picked, stage, storedFiles } from '../../../test/backups';
 import { fc } from '../../../test/properties';
 import { addSampleData } from '../../../test/sampleData';
@@ -110,7 +112,7 @@ describe('a backup from another writer', () => {
 
   it('is refused as newer when its schema is', () =>
     expectRefused(
-      withManifest((manifest) => (manifest.schemaVersion = 2)),
+      withManifest((manifest) => (manifest.schemaVersion = SCHEMA_VERSION + 1)),
       'backupNewer',
     ));
 

@@ -5,7 +5,7 @@ import { backupOf, contentsOf, PASSWORD, UNWATCHED } from '../../../test/backups
 import { fc } from '../../../test/properties';
 import { addSampleData, SAMPLE_IMAGES } from '../../../test/sampleData';
 import { freshWorkspace } from '../../../test/workspace';
-import { pacer } from './pace';
+import { pacer } from '../pace';
 import { passwordKey } from './passwordKey';
 
 it('derives the same key as PBKDF2 in OpenSSL', () =>
@@ -29,7 +29,7 @@ it('can be read whole with @noble alone', async () => {
   const stored = await contentsOf(workspace);
   const parts = readParts(await backupOf(workspace), PASSWORD);
   const manifest = parts[0].frame;
-  expect(manifest).toMatchObject({ kind: 'manifest', schemaVersion: 1 });
+  expect(manifest).toMatchObject({ kind: 'manifest', schemaVersion: 2 });
   expect(parts.at(-1)?.frame).toEqual({ kind: 'end', unreadableImages: 0 });
 
   const read: Record<string, object[]> = {};

@@ -142,7 +142,7 @@ it('reports a disk that fills up at any step, and keeps the old data', async () 
       .then(() => null, toFailure);
     fillDisk(false);
     if (!failure) break;
-    expect(failure).toEqual({ code: 'storage' });
+    expect(failure).toEqual({ code: 'storageFull' });
     expect([await contentsOf(workspace), storedFiles()]).toEqual([old, filesBefore]);
   }
   jest.restoreAllMocks();
@@ -156,6 +156,6 @@ it('leaves nothing behind when it is cancelled among the images', async () => {
   const signal = { aborted: false };
   watchSteps(() => (signal.aborted ||= storedFiles().length > filesBefore.length + 1));
   const staging = stageRestore(workspace, file, PASSWORD, { ...UNWATCHED, signal });
-  await expect(staging).rejects.toThrow('Cancelled');
+  await expect(staging).rejects.toThrow('cancelled');
   expect([await contentsOf(workspace), storedFiles()]).toEqual([old, filesBefore]);
 });

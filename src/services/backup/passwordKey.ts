@@ -3,8 +3,8 @@ import { sha256 } from '@noble/hashes/sha2.js';
 
 import { canonicalPassword } from '@/domain/backup';
 
+import type { Pace } from '../pace';
 import type { Header } from './header';
-import type { Pace } from './pace';
 
 const FIRST_BLOCK = Uint8Array.of(0, 0, 0, 1);
 const ROUNDS_PER_STEP = 200;

@@ -1,6 +1,9 @@
-import { openDatabase, type Database } from '@/db/database';
+import { type Database, openDatabase } from '@/db/database';
+import type { MigrationPlan } from '@/db/migrate';
 import { settings } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Counts, Watcher } from '@/domain/backup';
+import { AppFault } from '@/domain/faults';
 import type { Settings } from '@/domain/settings';
 import { newId } from '@/platform/crypto/ids';
 import { keyStore } from '@/platform/crypto/keyStore';
@@ -11,11 +14,13 @@ import { files } from '@/platform/storage/files';
 import { instanceLock } from '@/platform/storage/instanceLock';
 
 import { ATTACHMENT_FOLDER } from '../attachments';
+import { renewDerived } from '../derived';
+import { noting } from '../errorLog';
 import { databaseOf, liveGeneration, makeLive } from '../generations';
+import { pacer } from '../pace';
 import type { Workspace } from '../workspace';
 import { frameReader } from './frames';
 import { readHeader } from './header';
-import { pacer } from './pace';
 import { passwordKey } from './passwordKey';
 import { countContents } from './tables';
 import { readManifest, unpack } from './unpack';
@@ -47,7 +52,7 @@ interface Staging {
 
 async function newStaging(): Promise<Staging> {
   // A launch that failed may not have got as far as claiming the data.
-  if (!(await instanceLock.claim())) throw new Error('The data is open in another window.');
+  if (!(await instanceLock.claim())) throw new AppFault('The data is open in another window.');
   const storedKey = await keyStore.read();
   return {
     generation: (await liveGeneration()) + 1,
@@ -60,9 +65,15 @@ async function newStaging(): Promise<Staging> {
 async function withStaged<Result>(
   { generation, key }: Staging,
   job: (db: Database) => Promise<Result>,
+  filling?: Omit<MigrationPlan, 'derive'>,
 ): Promise<Result> {
-  const db = await openDatabase(databaseOf(generation), key);
-  if (typeof db === 'string') throw new Error(`The unpacked backup did not open: ${db}.`);
+  const plan = {
+    derive: renewDerived,
+    advance: async () => {},
+    ...filling,
+  } satisfies MigrationPlan;
+  const db = await openDatabase(databaseOf(generation), key, plan);
+  if (typeof db === 'string') throw new AppFault(`The unpacked backup did not open: ${db}.`);
   return job(db).finally(() => db.close());
 }
 
@@ -87,7 +98,7 @@ async function switchOver(
         .set({ appLock, proActive, lastBackupAt })
         .returning({ id: settings.id });
       // Had it been deleted meanwhile, opening it would have made an empty one.
-      if (changed.length === 0) throw new Error('The unpacked backup is gone.');
+      if (changed.length === 0) throw new AppFault('The unpacked backup is gone.');
     }),
   );
   if (staging.isNewKey) await keyStore.save(staging.key);
@@ -114,18 +125,21 @@ export function stageRestore(
 
     const staging = await newStaging();
     // Whatever this leaves is swept at the next launch.
-    const discard = (): Promise<void> => removeStaged(staging).catch(() => undefined);
+    const discard = (): Promise<void> => removeStaged(staging).catch(noting('backup'));
     try {
       await databases.remove(databaseOf(staging.generation));
       const { key: deviceKey, pathPrefix } = staging;
-      const found = await withStaged(staging, (db) =>
-        db.write(async (sql) => ({
-          unreadableImages: await unpack(sql, { reader, manifest, deviceKey, pathPrefix, pace }),
-          counts: await countContents(sql),
-        })),
-      );
+      let unreadableImages = 0;
+      const fill = async (sql: Sql): Promise<void> => {
+        unreadableImages = await unpack(sql, { reader, manifest, deviceKey, pathPrefix, pace });
+      };
+      const counts = await withStaged(staging, (db) => db.read(countContents), {
+        seed: { version: manifest.schemaVersion, fill },
+        advance: (share) => pace('upgrade', share),
+      });
       return {
-        ...found,
+        counts,
+        unreadableImages,
         createdAt: manifest.createdAt,
         currentCounts: current && (await current.db.read(countContents).catch(() => null)),
         switchOver: (kept) => switchOver(staging, kept, manifest.createdAt),

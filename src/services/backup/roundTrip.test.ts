@@ -231,7 +231,7 @@ describe('while a backup is made', () => {
 
   it.each(['key', 'data'])('Cancel in the %s stage leaves no file', async (when) => {
     const making = watchedBackup(({ stage }, signal) => (signal.aborted = stage === when));
-    await expect(making).rejects.toThrow('Cancelled');
+    await expect(making).rejects.toThrow('cancelled');
     expect(outgoing()).toEqual([]);
   });
 

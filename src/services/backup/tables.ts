@@ -1,29 +1,12 @@
 /** Moves whole tables in and out of a database, as arrays of stored values. */
-import { count, getTableName, not, sql as raw, type SQL } from 'drizzle-orm';
+import { count, not, sql as raw, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Sql } from '@/db/database';
 import * as schema from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Counts } from '@/domain/backup';
 
 import { damaged, type Table } from './frames';
-
-/** A table comes after those it points to. Locks come last, or they would keep rows out. */
-const TABLES = [
-  schema.clients,
-  schema.projects,
-  schema.vehicles,
-  schema.records,
-  schema.attachments,
-  schema.timeEntries,
-  schema.materials,
-  schema.expenses,
-  schema.tripSegments,
-  schema.signatures,
-  schema.corrections,
-  schema.settings,
-  schema.periodLocks,
-].map((table): string => getTableName(table));
 
 /** These say something about a device, and stay out of its backups. */
 const DEVICE_COLUMNS: Partial<Record<string, string[]>> = {
@@ -44,7 +27,11 @@ const listOf = (columns: readonly string[]): SQL =>
 
 export async function describeTables(sql: Sql): Promise<Table[]> {
   const tables: Table[] = [];
-  for (const table of TABLES) {
+  // Asked of the database, so that no table or column of any version can be forgotten.
+  const found = await sql.values<[string]>(
+    raw`SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name`,
+  );
+  for (const [table] of found) {
     const names = await sql.values<[string]>(raw`SELECT name FROM pragma_table_info(${table})`);
     const [counted] = await sql.values<[number]>(
       raw`SELECT count(*) FROM ${raw.identifier(table)} WHERE ${wantedFrom(table)}`,

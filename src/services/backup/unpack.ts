@@ -1,16 +1,16 @@
-/** Reads a backup's frames into an empty database, and checks that nothing is missing. */
-import { eq } from 'drizzle-orm';
+/** Reads a backup's frames into an empty database of its version, and checks that nothing is missing. */
+import { eq, sql as raw } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
-import { SCHEMA_VERSION } from '@/db/migrate';
+import { SCHEMA_VERSION } from '@/db/migrations/versions';
 import { attachments } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import { Refusal } from '@/domain/refusal';
 import { seal, unseal } from '@/platform/crypto/cipher';
 import { files } from '@/platform/storage/files';
 
 import { sealedFile } from '../attachments';
+import type { Pace } from '../pace';
 import { damaged, type Frame, type FrameReader, type Manifest, type Table } from './frames';
-import type { Pace } from './pace';
 import { describeTables, insertRows } from './tables';
 
 export interface Unpacking {
@@ -55,7 +55,7 @@ async function unpackImage(
 export async function unpack(sql: Sql, unpacking: Unpacking): Promise<number> {
   const { reader, manifest, pathPrefix, pace } = unpacking;
   const shapeOf = (tables: Table[]): string =>
-    JSON.stringify(tables.map(({ name, columns }) => [name, columns]));
+    JSON.stringify(tables.map(({ name, columns }) => [name, columns]).sort());
   if (shapeOf(manifest.tables) !== shapeOf(await describeTables(sql))) throw damaged();
 
   let frame = await reader.frame();
@@ -69,6 +69,7 @@ export async function unpack(sql: Sql, unpacking: Unpacking): Promise<number> {
 
   const unpacked = await describeTables(sql);
   const isWhole = unpacked.every(({ name, rows }) => rows === tableNamed(name, manifest).rows);
-  if (!isWhole || reader.share() !== 1) throw damaged();
+  const orphans = await sql.values(raw`PRAGMA foreign_key_check`);
+  if (!isWhole || orphans.length > 0 || reader.share() !== 1) throw damaged();
   return frame.unreadableImages;
 }

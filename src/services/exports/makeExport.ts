@@ -1,12 +1,13 @@
 import type { Wording } from '@/domain/exports/context';
 import { paperFor } from '@/domain/exports/pdf/paper';
 import type { ExportRequest } from '@/domain/exports/request';
+import { Refusal } from '@/domain/refusal';
 import { printer } from '@/platform/printing/printer';
 import { outbox } from '@/platform/sharing/outbox';
 import type { OutgoingFile } from '@/platform/sharing/outboxContract';
 
 import type { Workspace } from '../workspace';
-import { writeCsv, type Step } from './csv';
+import { type Step, writeCsv } from './csv';
 import { composeHtml } from './pdf';
 import { readPlan } from './plan';
 
@@ -27,7 +28,7 @@ function stepper({ onProgress, signal }: ExportWatch): Step {
       await new Promise((resolve) => setTimeout(resolve));
       lastTurn = Date.now();
     }
-    if (signal?.aborted) throw new Error('The export was cancelled.');
+    if (signal?.aborted) throw new Refusal('cancelled');
   };
 }
 

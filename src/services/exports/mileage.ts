@@ -1,7 +1,7 @@
 import { inArray, sql as raw } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { corrections } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { DayRange } from '@/domain/days';
 import type { ExportContext } from '@/domain/exports/context';
 import type { MileageSources } from '@/domain/exports/mileageTable';

@@ -1,11 +1,11 @@
-import type { Sql } from '@/db/database';
+import type { Sql } from '@/db/typedSql';
 import { billingBody } from '@/domain/exports/pdf/billing';
 import type { Content } from '@/domain/exports/pdf/markup';
 import { mileageBody } from '@/domain/exports/pdf/mileage';
 import { printedPage, type Sheet } from '@/domain/exports/pdf/page';
 import type { Paper } from '@/domain/exports/pdf/paper';
 import { projectBody } from '@/domain/exports/pdf/project';
-import { reportSheet, type Images } from '@/domain/exports/pdf/report';
+import { type Images, reportSheet } from '@/domain/exports/pdf/report';
 import { summaryFacts } from '@/domain/exports/pdf/summaryFacts';
 import type { Attachment, JobRecord } from '@/domain/record/types';
 

@@ -1,14 +1,14 @@
 import { count, max, min } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { records } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { DayRange } from '@/domain/days';
 import { exportContext, type ExportContext, type Wording } from '@/domain/exports/context';
 import { fileStem } from '@/domain/exports/fileName';
 import {
   exportObstacle,
-  MOST_RECORDS_IN_A_PDF,
   type ExportRequest,
+  MOST_RECORDS_IN_A_PDF,
 } from '@/domain/exports/request';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';

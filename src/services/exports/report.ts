@@ -1,4 +1,4 @@
-import type { Sql } from '@/db/database';
+import type { Sql } from '@/db/typedSql';
 import { customerCopy, customerHistory } from '@/domain/exports/customerCopy';
 import type { Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';

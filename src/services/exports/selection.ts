@@ -1,9 +1,8 @@
 import { and, eq, gt, isNull, lte, sql as raw, type SQL } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { expenses, materials, records, tripSegments } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
-import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import type { ExportScope } from '@/domain/exports/request';
 import type { RecordSummary } from '@/domain/listing';
 import type { JobRecord } from '@/domain/record/types';
@@ -21,16 +20,12 @@ type RowTable = typeof tripSegments | typeof materials | typeof expenses;
 export const hasRow = (table: RowTable, that: SQL = raw`1`): SQL =>
   raw`EXISTS (SELECT 1 FROM ${table} WHERE ${table.recordId} = ${records.id} AND ${that})`;
 
-const IS_BILLABLE = raw`${records.clientId} IS NOT ${PRIVATE_CLIENT_ID} AND (${records.netMinutes} > 0
-  OR ${hasRow(materials)} OR ${hasRow(expenses)}
-  OR ${hasRow(tripSegments, eq(tripSegments.tripClass, 'business'))})`;
-
 /** The records that a document is made of. */
 export function inScope({ kind, filter, recordId }: ExportScope): SQL | undefined {
   return and(
     recordId ? eq(records.id, recordId) : matchesFilter(filter),
     kind === 'mileage' ? hasRow(tripSegments) : isNull(records.voidedAt),
-    kind === 'billing' ? IS_BILLABLE : undefined,
+    kind === 'billing' ? eq(records.billable, true) : undefined,
   );
 }
 

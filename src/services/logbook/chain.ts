@@ -14,10 +14,11 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { corrections, records, tripSegments } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import { isStrictOn, type Vehicle } from '@/domain/directory';
+import { inChainOrder } from '@/domain/logbook/chain';
 import { chainProblems } from '@/domain/logbook/finalizing';
 import type { LoggedDrive } from '@/domain/logbook/logbook';
 import type { Correction } from '@/domain/record/history';
@@ -28,7 +29,8 @@ import { toCorrection } from '../records/history';
 import { toSegment } from '../records/mapping';
 
 const { date, odoStart, odoEnd, seq } = tripSegments;
-const CHAIN_ORDER = [date, odoStart, odoEnd, records.createdAt, records.id, seq];
+/** `inChainOrder` keeps this order among the segments that its own rule cannot tell apart. */
+const AS_ENTERED = [date, records.createdAt, records.id, seq];
 const IS_LINK = and(isNull(records.voidedAt), gte(odoEnd, odoStart));
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
 
@@ -43,7 +45,7 @@ export async function readDrives(
     .from(tripSegments)
     .innerJoin(records, eq(records.id, tripSegments.recordId))
     .where(and(eq(tripSegments.vehicleId, vehicleId), where))
-    .orderBy(...CHAIN_ORDER.map((column) => direction(column)))
+    .orderBy(...AS_ENTERED.map((column) => direction(column)))
     .limit(limit);
   return rows.map(({ row, status, voidedAt }) => ({
     date: row.date,
@@ -51,6 +53,17 @@ export async function readDrives(
     recordId: row.recordId,
     status: voidedAt === null ? status : 'voided',
   }));
+}
+
+/** The links of the earliest or latest day that has any, in the order of the chain. */
+async function readOuterDay(
+  sql: Sql,
+  vehicleId: string,
+  where: SQL | undefined,
+  direction: typeof asc,
+): Promise<LoggedDrive[]> {
+  const [any] = await readDrives(sql, vehicleId, where, { direction, limit: 1 });
+  return any ? inChainOrder(await readDrives(sql, vehicleId, and(eq(date, any.date), where))) : [];
 }
 
 /** The chain's last segment before a day, or none. */
@@ -62,7 +75,7 @@ export async function readPrevious(
 ): Promise<LoggedDrive[]> {
   if (!isStrictOn(vehicle, day)) return [];
   const earlier = and(IS_LINK, gte(date, vehicle.strictFrom ?? ''), lt(date, day), only);
-  return readDrives(sql, vehicle.id, earlier, { direction: desc, limit: 1 });
+  return (await readOuterDay(sql, vehicle.id, earlier, desc)).slice(-1);
 }
 
 /** Oldest first: a vehicle's withdrawn segments, and the reasons for gaps near these start readings. */
@@ -97,7 +110,7 @@ export async function readChainProblems(
     const drives = [
       ...(await readPrevious(sql, vehicle, record.date, others)),
       ...(await readDrives(sql, vehicle.id, and(others, eq(date, record.date)))),
-      ...(await readDrives(sql, vehicle.id, and(others, gt(date, record.date)), { limit: 1 })),
+      ...(await readOuterDay(sql, vehicle.id, and(others, gt(date, record.date)), asc)),
     ];
     const breaks = chainProblems(record, { vehicle, drives, notes: [] });
     if (breaks.length === 0) continue;

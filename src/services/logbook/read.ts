@@ -1,8 +1,8 @@
 import { and, between, desc, eq, inArray, lt, sql as raw } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { corrections, periodLocks, tripSegments, vehicles } from '@/db/schema';
-import { monthOf, type DayRange, type Month } from '@/domain/days';
+import type { Sql } from '@/db/typedSql';
+import { type DayRange, type Month, monthOf } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
 import { assembleLogbook, type Logbook } from '@/domain/logbook/logbook';
 import { Refusal } from '@/domain/refusal';

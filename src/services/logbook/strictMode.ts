@@ -1,7 +1,7 @@
 import { and, eq, gte, isNull, or, sql as raw } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { corrections, periodLocks, records, tripSegments } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Vehicle } from '@/domain/directory';
 import { Refusal } from '@/domain/refusal';
 

@@ -1,12 +1,12 @@
 import { and, between, desc, eq, lte, sql as raw, type SQL } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { records, tripSegments, vehicles } from '@/db/schema';
-import { shiftDay, type Day } from '@/domain/days';
+import type { Sql } from '@/db/typedSql';
+import { type Day, shiftDay } from '@/domain/days';
 import { byId, isStrictOn, type Vehicle } from '@/domain/directory';
 import { needsLongConfirmation } from '@/domain/distance';
 import type { LastReading } from '@/domain/record/readings';
-import { samePlace, usualDrive, type Route, type TripContext } from '@/domain/record/routes';
+import { type Route, samePlace, type TripContext, usualDrive } from '@/domain/record/routes';
 import { fold, isBlank } from '@/domain/text';
 
 import { toSegment } from '../records/mapping';

@@ -1,7 +1,7 @@
 import { and, desc, eq, gte, isNotNull, isNull, max, ne, sql as raw, type SQL } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { expenses, materials, records, tripSegments } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Habits, Phrase, UsualRoute } from '@/domain/habits';
 import { dayOf } from '@/domain/moments';
 import { usualDrive } from '@/domain/record/routes';

@@ -1,4 +1,4 @@
-import type { Sql } from '@/db/database';
+import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import type { JobRecord } from '@/domain/record/types';
 

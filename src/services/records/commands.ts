@@ -1,5 +1,5 @@
-import type { Sql } from '@/db/database';
 import { vehicles } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import { isSameBreak } from '@/domain/logbook/finalizing';
 import { withdrawalNotes } from '@/domain/logbook/notes';
 import { changesBetween } from '@/domain/record/changes';

@@ -135,7 +135,7 @@ describe('a full disk', () => {
       const failure = await job(workspace).then(() => null, toFailure);
       left = Infinity;
       if (!failure) return steps;
-      expect([failure, await stored()]).toEqual([{ code: 'storage' }, before]);
+      expect([failure, await stored()]).toEqual([{ code: 'storageFull' }, before]);
     }
   }
 

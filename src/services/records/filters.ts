@@ -1,8 +1,8 @@
 import { and, desc, eq, gte, inArray, lte, or, sql as raw, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { Sql } from '@/db/database';
 import { clients, projects, records, tripSegments, vehicles } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
 import type { RecordFilter } from '@/domain/listing';

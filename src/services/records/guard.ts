@@ -1,11 +1,11 @@
 import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { corrections, periodLocks, records, timeEntries, vehicles } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import { monthOf } from '@/domain/days';
 import type { PeriodLock } from '@/domain/directory';
 import { assertWithinLimits } from '@/domain/record/lifecycle';
-import { breaksLock, removalOf, type Removal } from '@/domain/record/protection';
+import { breaksLock, type Removal, removalOf } from '@/domain/record/protection';
 import { signState } from '@/domain/record/signing';
 import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';

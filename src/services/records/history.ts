@@ -1,7 +1,7 @@
 import { and, asc, eq, gte, inArray, isNull, ne, or, sql as raw } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { corrections, records } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Moment } from '@/domain/moments';
 import type { Change, Correction } from '@/domain/record/history';
 import type { JobRecord } from '@/domain/record/types';

@@ -1,7 +1,7 @@
 import { and, count, eq, isNull, sql as raw, type SQL } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { records } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import {
   addTallies,

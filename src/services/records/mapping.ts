@@ -8,6 +8,7 @@ import type {
   tripSegments,
 } from '@/db/schema';
 import type { Moment } from '@/domain/moments';
+import { isBillable } from '@/domain/record/billing';
 import { headlineOf, searchTextOf } from '@/domain/record/lifecycle';
 import { signState } from '@/domain/record/signing';
 import { recordTotals } from '@/domain/record/totals';
@@ -36,18 +37,34 @@ type Own<Row> = Omit<Row, 'recordId' | 'seq'>;
 const toMoment = (at: number | null, offset: number | null): Moment | null =>
   at === null ? null : { at, offset: offset ?? 0 };
 
-export function recordColumns(record: JobRecord): Omit<StoredRecord, 'updatedAt'> {
-  const { times, materials, expenses, segments, attachments, signature, ...header } = record;
+/** What lists and sums read in place of a record's rows. A change of rule needs a new version. */
+export const DERIVED_COLUMNS = [
+  'netMinutes',
+  'kmMilli',
+  'miMilli',
+  'signState',
+  'headline',
+  'billable',
+  'searchText',
+] as const;
+export type DerivedColumn = (typeof DERIVED_COLUMNS)[number];
+
+export function derivedColumns(record: JobRecord): Pick<StoredRecord, DerivedColumn> {
   const { minutes, distance } = recordTotals(record);
   return {
-    ...header,
     netMinutes: minutes,
     kmMilli: distance.km,
     miMilli: distance.mi,
     signState: signState(record),
     headline: headlineOf(record),
+    billable: isBillable(record),
     searchText: searchTextOf(record),
   };
+}
+
+export function recordColumns(record: JobRecord): Omit<StoredRecord, 'updatedAt'> {
+  const { times, materials, expenses, segments, attachments, signature, ...header } = record;
+  return { ...header, ...derivedColumns(record) };
 }
 
 export function timeColumns({ id, start, end, breakMin, timer }: TimeEntry): Own<StoredTime> {

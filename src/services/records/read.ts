@@ -1,6 +1,5 @@
 import { getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import {
   attachments,
   expenses,
@@ -10,11 +9,14 @@ import {
   timeEntries,
   tripSegments,
 } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 
 import type { Workspace } from '../workspace';
 import {
+  DERIVED_COLUMNS,
+  type DerivedColumn,
   toAttachment,
   toExpense,
   toMaterial,
@@ -23,16 +25,11 @@ import {
   toTimeEntry,
 } from './mapping';
 
-const {
-  updatedAt,
-  netMinutes,
-  kmMilli,
-  miMilli,
-  signState,
-  headline,
-  searchText,
-  ...headerColumns
-} = getTableColumns(records);
+const allColumns = getTableColumns(records);
+const UNREAD: readonly string[] = ['updatedAt', ...DERIVED_COLUMNS];
+const headerColumns = Object.fromEntries(
+  Object.entries(allColumns).filter(([name]) => !UNREAD.includes(name)),
+) as Omit<typeof allColumns, 'updatedAt' | DerivedColumn>;
 
 /** Whole records in the order of `ids`, in seven queries however many they are. */
 export async function readRecords(sql: Sql, ids: string[]): Promise<JobRecord[]> {

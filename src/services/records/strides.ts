@@ -1,7 +1,7 @@
 import { and, gte, lt, type SQL } from 'drizzle-orm';
 
-import type { Sql } from '@/db/database';
 import { records } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import type { RecordFilter } from '@/domain/listing';
 

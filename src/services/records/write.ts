@@ -1,7 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Sql } from '@/db/database';
 import {
   attachments,
   expenses,
@@ -11,6 +10,7 @@ import {
   timeEntries,
   tripSegments,
 } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
 import type { JobRecord } from '@/domain/record/types';
 
 import {

@@ -1,7 +1,9 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
-import { toFailure, type Failure } from '@/domain/refusal';
+import type { Failure } from '@/domain/refusal';
 import type { Workspace } from '@/services/workspace';
+
+import { noteFailure } from '../errorLog';
 
 /** An endpoint's "request" is a call to a service. */
 export type ServiceCall = (workspace: Workspace, signal: AbortSignal) => Promise<unknown>;
@@ -10,7 +12,7 @@ const callService: BaseQueryFn<ServiceCall, unknown, Failure> = async (call, { e
   try {
     return { data: (await call((extra as { workspace: Workspace }).workspace, signal)) ?? null };
   } catch (error) {
-    return { error: toFailure(error) };
+    return { error: noteFailure('service', error) };
   }
 };
 

@@ -1,15 +1,16 @@
 import type { Directory } from '@/domain/directory';
+import { AppFault } from '@/domain/faults';
 import {
+  type ClientInput,
   deleteEntry,
+  type DirectoryEntry,
   loadDirectory,
   loadUseCount,
+  type ProjectInput,
   saveClient,
   saveProject,
   saveVehicle,
   setArchived,
-  type ClientInput,
-  type DirectoryEntry,
-  type ProjectInput,
   type VehicleInput,
 } from '@/services/directory';
 
@@ -67,6 +68,6 @@ const selectDirectory = directoryApi.endpoints.directory.select();
  */
 export function useDirectory(): Directory {
   const data = useAppSelector((state) => selectDirectory(state).data);
-  if (!data) throw new Error('The directory was read before it was loaded.');
+  if (!data) throw new AppFault('The directory was read before it was loaded.');
   return data;
 }

@@ -1,9 +1,10 @@
+import { AppFault } from '@/domain/faults';
 import type { Settings } from '@/domain/settings';
 import {
   changeSettings,
   createSettings,
-  loadSettings,
   type FirstSettings,
+  loadSettings,
 } from '@/services/settings';
 
 import { useAppSelector } from '../hooks';
@@ -34,6 +35,6 @@ const selectSettings = settingsApi.endpoints.settings.select();
 /** For screens behind the first launch, where the settings are always loaded. */
 export function useSettings(): Settings {
   const data = useAppSelector((state) => selectSettings(state).data);
-  if (!data) throw new Error('The settings were read before the first launch was completed.');
+  if (!data) throw new AppFault('The settings were read before the first launch was completed.');
   return data;
 }

@@ -1,5 +1,5 @@
 import { FormikProvider, useFormik } from 'formik';
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { object, string } from 'yup';
@@ -9,6 +9,7 @@ import { Callout } from '@/components/molecules/Callout';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { FormText } from '@/components/molecules/FormSheet';
 import { Sheet } from '@/components/molecules/Sheet';
+import { useFeedback } from '@/context/feedback';
 import {
   canonicalPassword,
   isLongEnough,
@@ -36,6 +37,7 @@ const SECRET = { secureTextEntry: true, autoCapitalize: 'none' } as const;
 export function PasswordSheet(props: PasswordSheetProps): ReactElement {
   const { title, isNew, task, explain, onClose, children } = props;
   const { t } = useTranslation();
+  const { detailsOf } = useFeedback();
   const { progress, run, cancel } = useWatchedTask();
   const [failure, setFailure] = useState<Failure | null>(null);
   const repeatField = useRef<TextInput>(null);
@@ -91,7 +93,7 @@ export function PasswordSheet(props: PasswordSheetProps): ReactElement {
               onNext={form.submitForm}
             />
           )}
-          {failure && <Callout tone="danger" text={explain(failure)} />}
+          {failure && <Callout tone="danger" text={explain(failure)} action={detailsOf(failure)} />}
         </FormScroll>
       </FormikProvider>
     </Sheet>

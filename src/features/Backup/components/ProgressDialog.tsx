@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
+import { ShareBar } from '@/components/atoms/ShareBar';
 import { Txt } from '@/components/atoms/Txt';
 import { Layer } from '@/components/molecules/Layer';
 import type { Progress } from '@/domain/backup';
@@ -17,7 +18,7 @@ interface ProgressDialogProps {
 export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProps): ReactElement {
   const { t } = useTranslation();
   const stage = t(`backup.stage.${progress.stage}`);
-  const percent = Math.floor(progress.share * 100);
+
   return (
     <Layer label={title} onDismiss={() => undefined}>
       <View className="flex-1 justify-center p-6" pointerEvents="box-none">
@@ -28,17 +29,7 @@ export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProp
           <Txt variant="control" aria-live="polite">
             {stage}
           </Txt>
-          <View
-            accessible
-            role="progressbar"
-            aria-label={stage}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            className="h-2 overflow-hidden rounded-full bg-pill"
-          >
-            <View className="h-2 bg-action" style={{ width: `${percent}%` }} />
-          </View>
+          <ShareBar label={stage} share={progress.share} />
           <Txt variant="detail">{t('backup.keepOpen')}</Txt>
           <PillButton kind="outline" label={t('common.cancel')} onPress={onCancel} />
         </ScrollView>

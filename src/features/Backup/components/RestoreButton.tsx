@@ -6,8 +6,9 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { failureText, useFeedback } from '@/context/feedback';
 import { useRelaunch } from '@/context/useLaunch';
-import { type Failure, toFailure } from '@/domain/refusal';
+import type { Failure } from '@/domain/refusal';
 import type { IncomingFile } from '@/platform/sharing/inboxContract';
+import { noteFailure } from '@/store/errorLog';
 import {
   launchRestored,
   openBackup,
@@ -25,16 +26,18 @@ type Look = Pick<ComponentProps<typeof PillButton>, 'kind' | 'className'>;
 /** The whole way from picking a file to the restored app. It works with or without open data. */
 export function RestoreButton(look: Look): ReactElement {
   const { t } = useTranslation();
-  const { notify } = useFeedback();
+  const { notify, detailsOf } = useFeedback();
   const relaunch = useRelaunch();
   const store = (useContext(ReactReduxContext)?.store ?? null) as AppStore | null;
   const [file, setFile] = useState<IncomingFile | null>(null);
   const [staged, setStaged] = useState<StagedRestore | null>(null);
 
   const explain = (failure: Failure): string =>
-    failure.code === 'storage' ? t('backup.restoreFailed') : failureText(failure, t);
-  const report = (error: unknown): void =>
-    notify({ text: explain(toFailure(error)), tone: 'danger' });
+    failure.code === 'storageFull' ? t('backup.restoreFailed') : failureText(failure, t);
+  const report = (error: unknown): void => {
+    const failure = noteFailure('backup', error);
+    notify({ text: explain(failure), tone: 'danger', action: detailsOf(failure) });
+  };
 
   return (
     <>

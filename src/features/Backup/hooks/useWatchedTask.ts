@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Progress, Watcher } from '@/domain/backup';
-import { toFailure, type Failure } from '@/domain/refusal';
+import type { Failure } from '@/domain/refusal';
+import { noteFailure } from '@/store/errorLog';
 
 interface WatchedTask {
   /** Null unless a task is running. */
@@ -25,7 +26,10 @@ export function useWatchedTask(): WatchedTask {
       running.current = new AbortController();
       const { signal } = running.current;
       setProgress({ stage: 'key', share: 0 });
-      const failure = await task({ signal, onProgress: setProgress }).then(() => null, toFailure);
+      const failure = await task({ signal, onProgress: setProgress }).then(
+        () => null,
+        (error: unknown) => noteFailure('backup', error),
+      );
       running.current = null;
       setProgress(null);
       return signal.aborted ? null : failure;

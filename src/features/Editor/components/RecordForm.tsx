@@ -1,11 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionBar } from '@/components/molecules/ActionBar';
-import { Callout } from '@/components/molecules/Callout';
 import { Page } from '@/components/molecules/Page';
-import { failureText } from '@/context/feedback';
 import type { Section } from '@/domain/record/sections';
 import type { RecordType } from '@/domain/record/types';
 import type { OpenRecord } from '@/store/openRecords';
@@ -25,6 +22,7 @@ import { RecordScope } from './RecordScope';
 import { RecordTopBar } from './RecordTopBar';
 import { SectionTabs } from './SectionTabs';
 import { SectionTotal } from './SectionTotal';
+import { UnsavedNote } from './UnsavedNote';
 
 const PANES: Record<Section, () => ReactElement> = {
   header: HeaderPane,
@@ -55,7 +53,6 @@ export function RecordForm({
   firstTarget,
   isRepeat = false,
 }: RecordFormProps): ReactElement {
-  const { t } = useTranslation();
   const { id, type, date, clientId, projectId } = record;
   const [target, goTo] = useState(firstTarget ?? { section: FIRST_SECTION[type] });
   const Pane = PANES[target.section];
@@ -71,13 +68,7 @@ export function RecordForm({
       <Page>
         <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
         <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
-        {failure && (
-          <Callout
-            tone="danger"
-            className="mx-4 mt-2"
-            text={failure.code === 'storage' ? t('editor.unsaved') : failureText(failure, t)}
-          />
-        )}
+        {failure && <UnsavedNote failure={failure} />}
         <SectionTabs />
         <View className="flex-1">
           <Pane />

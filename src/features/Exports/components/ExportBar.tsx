@@ -3,34 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
+import { ShareBar } from '@/components/atoms/ShareBar';
 import { Txt } from '@/components/atoms/Txt';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Callout } from '@/components/molecules/Callout';
 import { failureText } from '@/context/feedback';
 import {
   exportObstacle,
-  MOST_RECORDS_IN_A_PDF,
   type ExportRequest,
+  MOST_RECORDS_IN_A_PDF,
 } from '@/domain/exports/request';
 
 import { useExportRun } from '../hooks/useExportRun';
 
 function Progress({ share }: { share: number }): ReactElement {
   const { t } = useTranslation();
-  const percent = Math.round(share * 100);
+
   return (
     <View className="grow gap-1.5">
       <Txt variant="control">{t('exports.working')}</Txt>
-      <View
-        role="progressbar"
-        aria-label={t('exports.working')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-1.5 overflow-hidden rounded-full bg-pill"
-      >
-        <View className="h-full min-w-2 bg-action" style={{ width: `${percent}%` }} />
-      </View>
+      <ShareBar label={t('exports.working')} share={share} />
     </View>
   );
 }

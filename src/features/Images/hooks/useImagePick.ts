@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { failureText, useFeedback } from '@/context/feedback';
 import { LIMITS } from '@/domain/limits';
 import type { PickRequest, PreparedImage } from '@/platform/images/contract';
 import { imageSource } from '@/platform/images/imageSource';
+import { noteFailure } from '@/store/errorLog';
 
 export type ImageOrigin = PickRequest['from'];
 
@@ -22,6 +24,7 @@ export function useImagePick(
   receive: (image: PreparedImage) => Promise<unknown>,
 ): ImagePick {
   const { t } = useTranslation();
+  const { notify, detailsOf } = useFeedback();
   const [denied, setDenied] = useState<ImageOrigin | null>(null);
   const [progress, setProgress] = useState<string | null>(null);
   const [complaints, setComplaints] = useState<string[]>([]);
@@ -42,7 +45,11 @@ export function useImagePick(
             }),
           );
       })
-      .catch(() => complain(t('media.pickFailed')));
+      .catch((error: unknown) => {
+        const failure = noteFailure('images', error);
+        const text = `${t('media.pickFailed')} ${failureText(failure, t)}`;
+        notify({ text, tone: 'danger', action: detailsOf(failure) });
+      });
     setProgress(null);
     setDenied(status === 'denied' ? from : null);
     return status !== 'denied';

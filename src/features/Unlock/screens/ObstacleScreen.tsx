@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import type { GlyphName } from '@/components/atoms/Glyph';
 import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { ErrorLogButton } from '@/components/molecules/ErrorLogOutlet';
 import { Page } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
 import { FormatProvider } from '@/context/format';
@@ -16,13 +17,16 @@ const ICONS: Record<Obstacle, GlyphName> = {
   keyMissing: 'key-remove',
   alreadyOpen: 'tab',
   newer: 'update',
-  failed: 'harddisk-remove',
+  storageFull: 'harddisk-remove',
+  notUpgraded: 'update',
+  failed: 'alert-circle-outline',
 };
 
 export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactElement {
   const { t } = useTranslation();
   const { ask } = useFeedback();
   const relaunch = useRelaunch();
+  const isFault = obstacle === 'failed' || obstacle === 'notUpgraded';
   const isKeyMissing = obstacle === 'keyMissing';
   const startEmpty = async (): Promise<void> => {
     const question = { title: t('launch.startEmptyTitle'), message: t('launch.startEmptyMessage') };
@@ -47,7 +51,8 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactEleme
               onPress={() => relaunch()}
             />
             {/* No retry mends a damaged database. */}
-            {obstacle === 'failed' && <RestoreButton kind="plain" />}
+            {isFault && <RestoreButton kind="plain" />}
+            {isFault && <ErrorLogButton />}
             {isKeyMissing && (
               <PillButton kind="plain" label={t('launch.startEmpty')} onPress={startEmpty} />
             )}

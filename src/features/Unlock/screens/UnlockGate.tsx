@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 
@@ -12,6 +12,7 @@ import { bundledFonts } from '@/theme/fonts';
 
 import { useReportLockSetting } from '../components/AppLock';
 import { ObstacleScreen } from './ObstacleScreen';
+import { UpgradeScreen } from './UpgradeScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -43,14 +44,15 @@ function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
 /** Opens the encrypted data behind the splash screen, and shows its children once that is done. */
 export function UnlockGate({ children }: PropsWithChildren): ReactElement | null {
   const [hasFonts, fontError] = useFonts(bundledFonts);
-  const { result, count, relaunch } = useLaunch();
-  const isReady = (hasFonts || !!fontError) && result !== null;
+  const { result, count, upgraded, relaunch } = useLaunch();
+  const isReady = (hasFonts || !!fontError) && (result !== null || upgraded !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (!isReady) return null;
+  if (isReady && upgraded !== null) return <UpgradeScreen share={upgraded} />;
+  if (!isReady || result === null) return null;
   return (
     <RelaunchContext value={relaunch}>
       {typeof result === 'string' ? (

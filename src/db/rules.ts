@@ -1,8 +1,13 @@
--- The part of version 1 that Drizzle's schema cannot express.
+/** The triggers and views. Every migration drops them first, and makes them from here at its end. */
 
-INSERT INTO clients (id, name, built_in, created_at)
-VALUES ('00000000-0000-4000-8000-000000000000', '', 1, 0);
+import type { SqlConnection } from '@/platform/database/contract';
 
+import { columnsOf, namesOf, quotedList } from './catalogue';
+
+/** A lock covers every other column. `seq` shifts when the record's other segments come and go. */
+const LEFT_OUT_OF_LOCK = ['seq'];
+
+const rules = (lockedColumns: string): string => `
 CREATE TRIGGER built_in_client_is_fixed BEFORE UPDATE ON clients WHEN OLD.built_in
 BEGIN SELECT RAISE(ABORT, 'the built-in client cannot change'); END;
 
@@ -52,10 +57,8 @@ WHEN EXISTS (SELECT 1 FROM period_locks
   OR EXISTS (SELECT 1 FROM locked_segments WHERE id = NEW.id)
 BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
 
--- Every column but seq, which shifts when the record's other segments come and go.
 CREATE TRIGGER locked_segment_is_fixed
-BEFORE UPDATE OF id, record_id, vehicle_id, date, "from", "to", from_key, to_key, purpose,
-  trip_class, odo_start, odo_end, distance_milli, unit, confirmed_milli ON trip_segments
+BEFORE UPDATE OF ${lockedColumns} ON trip_segments
 WHEN EXISTS (SELECT 1 FROM locked_segments WHERE id IN (OLD.id, NEW.id))
   OR EXISTS (SELECT 1 FROM period_locks
     WHERE vehicle_id = NEW.vehicle_id AND month = substr(NEW.date, 1, 7))
@@ -87,3 +90,18 @@ BEGIN SELECT RAISE(ABORT, 'a lock is permanent'); END;
 
 CREATE TRIGGER lock_stays BEFORE DELETE ON period_locks
 BEGIN SELECT RAISE(ABORT, 'a lock is permanent'); END;
+`;
+
+export async function dropRules(connection: SqlConnection): Promise<void> {
+  for (const kind of ['trigger', 'view'] as const) {
+    for (const name of await namesOf(connection, kind))
+      await connection.execute(`DROP ${kind} "${name}"`);
+  }
+}
+
+export async function makeRules(connection: SqlConnection): Promise<void> {
+  const columns = await columnsOf(connection, 'trip_segments');
+  await connection.execute(
+    rules(quotedList(columns.filter((name) => !LEFT_OUT_OF_LOCK.includes(name)))),
+  );
+}

@@ -1,4 +1,5 @@
 import type { Progress, Watcher } from '@/domain/backup';
+import { Refusal } from '@/domain/refusal';
 
 /** The longest that work may keep the screen waiting. */
 const SLICE_MS = 50;
@@ -15,6 +16,6 @@ export function pacer({ onProgress, signal }: Watcher): Pace {
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastPause = performance.now();
     }
-    if (signal.aborted) throw new Error('Cancelled.');
+    if (signal.aborted) throw new Refusal('cancelled');
   };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE `records` ADD `billable` integer DEFAULT false NOT NULL;

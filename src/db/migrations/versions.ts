@@ -1,0 +1,19 @@
+import tables from './0000_tables.sql';
+import version2 from './0001_version_2.sql';
+import { type MigrationStep, sqlStep } from './steps';
+
+const BUILT_IN_CLIENT = `INSERT INTO clients (id, name, built_in, created_at)
+  VALUES ('00000000-0000-4000-8000-000000000000', '', 1, 0)`;
+
+export type FormatSteps = readonly (readonly MigrationStep[])[];
+
+/**
+ * Entry n takes a database from version n to version n + 1. A released entry never changes. One
+ * without steps renews the triggers and the derived columns, for a release that changes their rules.
+ */
+export const FORMAT_STEPS: FormatSteps = [
+  [sqlStep(tables), sqlStep(BUILT_IN_CLIENT)],
+  [sqlStep(version2)],
+];
+
+export const SCHEMA_VERSION = FORMAT_STEPS.length;

@@ -1,0 +1,38 @@
+import { MILLI } from '../arithmetic';
+import type { Expense, Material, RowList, RowOf, Segment, TimeEntry } from './types';
+
+export function blankTimeEntry(id: string): TimeEntry {
+  return { id, start: null, end: null, breakMin: null, timer: null };
+}
+
+export function blankMaterial(id: string): Material {
+  return { id, name: '', quantity: MILLI, unit: '', unitPrice: null };
+}
+
+export function blankExpense(id: string): Expense {
+  return { id, category: '', amount: null, vatRate: null, receiptId: null };
+}
+
+export function blankSegment(id: string): Segment {
+  return {
+    id,
+    vehicleId: null,
+    from: '',
+    to: '',
+    purpose: '',
+    tripClass: 'business',
+    odoStart: null,
+    odoEnd: null,
+    distance: null,
+    unit: 'km',
+    confirmedDistance: null,
+  };
+}
+
+export const BLANK_ROWS: { [List in RowList]: (id: string) => RowOf<List> } = {
+  times: blankTimeEntry,
+  materials: blankMaterial,
+  expenses: blankExpense,
+  segments: blankSegment,
+  attachments: (id) => ({ id, kind: 'photo', path: '', mime: '', caption: '', createdAt: 0 }),
+};

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ShareBar } from '@/components/atoms/ShareBar';
+import { EmptyState } from '@/components/molecules/EmptyState';
+
+export function UpgradeScreen({ share }: { share: number }): ReactElement {
+  const { t } = useTranslation();
+  const title = t('launch.upgrading.title');
+  return (
+    <View className="flex-1 justify-center bg-page p-6">
+      <EmptyState icon="update" title={title} help={t('launch.upgrading.help')} />
+      <ShareBar label={title} share={share} />
+    </View>
+  );
+}
