@@ -32,7 +32,7 @@ export function paperTheme(reduceMotion: boolean): MD3Theme {
       onSurface: palette.ink,
       onSurfaceVariant: palette.muted,
       outline: palette.muted,
-      outlineVariant: palette.hairline,
+      outlineVariant: palette.divider,
       error: palette.danger,
     },
   };

@@ -6,7 +6,7 @@ export const palette = {
   navy: '#263F69',
   page: '#F2F4F7',
   white: '#FFFFFF',
-  hairline: '#E0E0E0',
+  divider: '#E0E0E0',
   ink: '#101828',
   heading: '#344054',
   muted: '#667085',

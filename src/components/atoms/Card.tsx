@@ -6,7 +6,7 @@ import { shadows } from '@/theme/tokens';
 export function Card({ className = '', ...props }: ViewProps): ReactElement {
   return (
     <View
-      className={`rounded-card border border-hairline bg-white ${className}`}
+      className={`rounded-card border border-divider bg-white ${className}`}
       style={{ boxShadow: shadows.card }}
       {...props}
     />

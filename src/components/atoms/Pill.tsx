@@ -23,7 +23,7 @@ export function Pill({
 }: PillProps): ReactElement {
   // A chosen option differs by more than its colour.
   const outline = props.role === 'radio' ? 'border-navy' : 'border-pill';
-  const ground = selected ? `${outline} bg-pill` : 'border-hairline bg-white';
+  const ground = selected ? `${outline} bg-pill` : 'border-divider bg-white';
   return (
     <Tappable
       className={`min-h-target min-w-target max-w-full justify-center ${className}`}

@@ -7,7 +7,7 @@ export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      className="flex-row flex-wrap items-center gap-x-3 gap-y-2 border-t border-hairline bg-white px-4 pt-2.5"
+      className="flex-row flex-wrap items-center gap-x-3 gap-y-2 border-t border-divider bg-white px-4 pt-2.5"
       style={{ paddingBottom: Math.max(bottom, 10) }}
     >
       {children}

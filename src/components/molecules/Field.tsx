@@ -26,6 +26,8 @@ export interface FieldProps extends InputProps {
   value: string;
   onChangeText: (text: string) => void;
   error?: string;
+  /** Sentences, which the keyboard may correct. It leaves names, plates and references alone. */
+  isProse?: boolean;
   /** Longer text is refused whole, with a message, and never cut short. */
   limit?: number;
   /** A unit, or a small button, at the field's right end. */
@@ -53,6 +55,7 @@ export function Field(props: FieldProps): ReactElement {
     label,
     onChangeText,
     error,
+    isProse = false,
     limit = LIMITS.nameLength,
     trailing,
     offers,
@@ -87,6 +90,8 @@ export function Field(props: FieldProps): ReactElement {
           hasTrailing={!!trailing}
           // Nothing typed here belongs in the system's autofill store.
           autoComplete="off"
+          autoCorrect={isProse}
+          spellCheck={isProse}
           enterKeyHint={input.multiline ? undefined : onNext ? 'next' : 'done'}
           submitBehavior={onNext ? 'submit' : undefined}
           onSubmitEditing={onNext}

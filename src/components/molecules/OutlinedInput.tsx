@@ -56,7 +56,7 @@ const Outline = memo(function Outline({
     <TextInput
       mode="outlined"
       activeOutlineColor={palette.navy}
-      outlineColor={readOnly ? palette.hairline : undefined}
+      outlineColor={readOnly ? palette.divider : undefined}
       textColor={readOnly ? palette.muted : undefined}
       outlineStyle={{ borderRadius: radii.field }}
       style={{ fontSize: textSize(16), height: multiline ? undefined : height }}

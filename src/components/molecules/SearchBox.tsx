@@ -19,7 +19,7 @@ export function SearchBox({ value, onChangeText, className = '' }: SearchBoxProp
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
-      className={`min-h-target flex-row items-center rounded-pill border bg-white pl-3.5 ${isFocused ? 'border-navy' : 'border-hairline'} ${className}`}
+      className={`min-h-target flex-row items-center rounded-pill border bg-white pl-3.5 ${isFocused ? 'border-navy' : 'border-divider'} ${className}`}
     >
       <Glyph name="magnify" color="muted" size={22} />
       <TextInput

@@ -55,7 +55,7 @@ export function Sheet({
             <View className="shrink grow overflow-hidden rounded-t-sheet bg-white">
               <GestureDetector gesture={pullDown}>
                 <View collapsable={false}>
-                  <View className="mt-2 h-1 w-10 self-center rounded-full bg-hairline" />
+                  <View className="mt-2 h-1 w-10 self-center rounded-full bg-divider" />
                   <View className="flex-row items-center pl-5 pr-2">
                     <Txt
                       role="heading"

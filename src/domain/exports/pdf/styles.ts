@@ -40,7 +40,7 @@ tr { break-inside: avoid; }
 th, td { padding: 3.5pt 0 3.5pt 9pt; text-align: left; vertical-align: top; }
 th:first-child, td:first-child { padding-left: 0; }
 th { border-bottom: 1pt solid ${palette.navy}; vertical-align: bottom; overflow-wrap: normal; }
-td { border-top: 0.5pt solid ${palette.hairline}; }
+td { border-top: 0.5pt solid ${palette.divider}; }
 .tight, .figure { width: 1%; }
 td.tight, td.figure { white-space: nowrap; }
 .figure { min-width: 42pt; text-align: right; }

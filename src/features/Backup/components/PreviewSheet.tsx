@@ -43,7 +43,7 @@ function CountTable({ counts, currentCounts }: StagedRestore): ReactElement {
                 ? t('backup.compared', { name, now, backup })
                 : t('backup.counted', { name, backup })
             }
-            className="flex-row flex-wrap items-center justify-end border-t border-hairline py-2"
+            className="flex-row flex-wrap items-center justify-end border-t border-divider py-2"
           >
             <Txt className="grow">{name}</Txt>
             {!!now && (

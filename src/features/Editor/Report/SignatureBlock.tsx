@@ -21,7 +21,7 @@ export function SignatureBlock({ record }: { record: JobRecord }): ReactElement 
       {signState(record) === 'changed' && (
         <Callout tone="warning" text={t('common.badge.changed')} />
       )}
-      <View className="h-28 border-b border-hairline pb-2">
+      <View className="h-28 border-b border-divider pb-2">
         <SealedImage
           image={drawing}
           size="full"

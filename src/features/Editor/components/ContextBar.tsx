@@ -57,7 +57,7 @@ export function ContextBar({ type, date, clientId, projectId }: ContextBarProps)
 
   return (
     <>
-      <View className="flex-row items-center border-b border-hairline bg-white">
+      <View className="flex-row items-center border-b border-divider bg-white">
         <Tappable
           className="min-h-target flex-row items-center gap-1.5 pl-4 pr-2"
           onPress={() => setPicker('date')}

@@ -79,7 +79,7 @@ export function SigningSummary({ record }: { record: JobRecord }): ReactElement 
   );
   return (
     <CuedScroll>
-      <View className="border-b border-hairline pb-1">
+      <View className="border-b border-divider pb-1">
         <Txt role="heading" variant="strong" className="leading-5">
           {nameOf(record.clientId) ?? t('common.noClient')}
         </Txt>
@@ -99,7 +99,7 @@ export function SigningSummary({ record }: { record: JobRecord }): ReactElement 
         )}
       </View>
       {materials.length > 0 && (
-        <View className="border-t border-hairline pt-1">
+        <View className="border-t border-divider pt-1">
           {materials.map((material) => (
             <Line key={material.id} {...text.material(material, currency)} />
           ))}

@@ -57,7 +57,7 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
   return (
     <>
       <SigningSummary record={record} />
-      <View className="shrink gap-2 border-t border-hairline bg-white px-4 pb-2 pt-2">
+      <View className="shrink gap-2 border-t border-divider bg-white px-4 pb-2 pt-2">
         <Field
           label={t('field.signerName')}
           autoCapitalize="words"

@@ -45,7 +45,7 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
         <Callout className="m-4" tone="warning" text={t('exports.previewFailed')} />
       )}
       {hasPreview ? (
-        <View className="flex-1 border-t border-hairline">
+        <View className="flex-1 border-t border-divider">
           <PdfPreview
             ref={preview}
             file={file}

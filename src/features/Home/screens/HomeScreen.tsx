@@ -28,7 +28,7 @@ import { TimerDock } from '../components/TimerDock';
 import { UnsavedWarning } from '../components/UnsavedWarning';
 import { useHomeQuery, type CalendarState } from '../hooks/useHomeQuery';
 
-const TOOL_BUTTON = 'border border-hairline bg-white';
+const TOOL_BUTTON = 'border border-divider bg-white';
 /** Scrolls the band and the search out of the way, so that a day's records show under the calendar. */
 const CALENDAR_OFFSET = 176;
 

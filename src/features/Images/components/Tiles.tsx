@@ -29,7 +29,7 @@ export function ImageTile({
       className="w-1/3 p-1"
       onPress={onPress}
     >
-      <View className="aspect-square overflow-hidden rounded-card border border-hairline bg-white">
+      <View className="aspect-square overflow-hidden rounded-card border border-divider bg-white">
         <SealedImage image={image} size="thumbnail" label={label} />
       </View>
       {image.caption !== '' && (

@@ -28,7 +28,7 @@ export function MonthBar({ months, lockedMonths, chosen, onChoose }: MonthBarPro
   const [older, newer] = [months[index + 1], months[index - 1]];
 
   return (
-    <View className="flex-row items-center border-b border-hairline bg-white px-1">
+    <View className="flex-row items-center border-b border-divider bg-white px-1">
       <GlyphButton
         repeats
         icon="chevron-left"

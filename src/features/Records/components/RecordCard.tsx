@@ -50,7 +50,7 @@ export const RecordCard = memo(function RecordCard({
       <Card testID="record-row" className="flex-row items-center">
         <Tappable className="flex-1 flex-row py-2.5" onPress={() => links.open({ id: record.id })}>
           {hasDateBlock && (
-            <View className="min-w-14 items-center justify-center border-r border-hairline px-2">
+            <View className="min-w-14 items-center justify-center border-r border-divider px-2">
               <Txt variant="total">{Number(record.date.slice(8))}</Txt>
               <Txt variant="caption" className="uppercase">
                 {format.day(record.date, 'monthShort')}

@@ -31,7 +31,7 @@ export function LockScreen({ onUnlock }: { onUnlock?: () => Promise<void> }): Re
       </Txt>
       {onUnlock && (
         <>
-          <Txt color="hairline" className="text-center">
+          <Txt color="divider" className="text-center">
             {t('lock.locked')}
           </Txt>
           <PillButton
