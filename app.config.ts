@@ -8,6 +8,21 @@ import { palette } from './src/theme/tokens';
 
 const APP_ID = 'app.mileageworkreport';
 
+/** Why iOS asks for a permission. Android words its own questions. */
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'The camera takes photos of your work and receipts for your reports.',
+    NSPhotoLibraryUsageDescription: 'Photos that you choose are added to your reports.',
+    NSFaceIDUsageDescription: 'Face ID unlocks your records.',
+  },
+  de: {
+    NSCameraUsageDescription:
+      'Mit der Kamera fotografieren Sie Arbeiten und Belege für Ihre Berichte.',
+    NSPhotoLibraryUsageDescription: 'Fotos, die Sie auswählen, kommen in Ihre Berichte.',
+    NSFaceIDUsageDescription: 'Face ID entsperrt Ihre Einträge.',
+  },
+};
+
 export default {
   name: 'Mileage Work Report',
   slug: 'mileage-work-report',
@@ -16,7 +31,8 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, buildNumber: '1' },
+  locales: { en: { ios: { ...PERMISSION_TEXTS.en } }, de: { ios: PERMISSION_TEXTS.de } },
+  ios: { bundleIdentifier: APP_ID, buildNumber: '1', infoPlist: PERMISSION_TEXTS.en },
   android: {
     package: APP_ID,
     versionCode: 1,
@@ -43,18 +59,13 @@ export default {
   },
   experiments: { reactCompiler: true },
   plugins: [
+    // An app built for iOS 27 without the scene life cycle is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-sqlite', { useSQLCipher: true }],
     'expo-secure-store',
-    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your records.' }],
+    'expo-local-authentication',
     'expo-font',
-    [
-      'expo-image-picker',
-      {
-        microphonePermission: false,
-        cameraPermission: 'The camera takes photos of your work and receipts for your reports.',
-        photosPermission: 'Photos that you choose are added to your reports.',
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [
       'expo-splash-screen',

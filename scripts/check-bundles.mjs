@@ -1,4 +1,5 @@
-// Builds the iOS and Android release bundles and checks that no browser-only code is in them.
+// Builds the iOS and Android release bundles and checks that they hold no browser-only code and no
+// stand-in store, even when the stand-in is asked for.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
@@ -25,7 +26,7 @@ const readJson = (file) => JSON.parse(readFileSync(path.join(OUTPUT, file), 'utf
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 runExpo(['export', ...platforms, ...bytecode, '--source-maps', '--output-dir', OUTPUT], {
-  EXPO_PUBLIC_TEST_STORE: undefined,
+  EXPO_PUBLIC_TEST_STORE: 'ok',
 });
 
 for (const platform of PLATFORMS) {
@@ -48,6 +49,11 @@ for (const platform of PLATFORMS) {
     ),
     [],
     `The ${platform} bundle holds browser-only code.`,
+  );
+  assert.deepEqual(
+    files.filter((file) => file.startsWith('/src/platform/billing/testStore')),
+    [],
+    `The ${platform} release would give Pro away.`,
   );
   assert.ok(!assets.some(({ ext }) => ext === 'wasm'), `The ${platform} bundle holds WebAssembly.`);
   console.log(`${platform}: ${files.length} modules, none of them for the browser`);

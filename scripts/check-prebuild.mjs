@@ -1,4 +1,4 @@
-// Generates the native projects in a temporary copy and checks the settings that protect the data.
+// Generates the native projects in a temporary copy and checks what no test can see in them.
 import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -39,7 +39,11 @@ function fateOf(permission, buildType) {
 }
 
 const iosApp = readdirSync(path.join(copy, 'ios')).find((name) => name.endsWith('.xcodeproj'));
-const infoPlist = read(`ios/${path.parse(iosApp).name}/Info.plist`);
+const readIos = (file) => read(`ios/${path.parse(iosApp).name}/${file}`);
+const infoPlist = readIos('Info.plist');
+const germanTexts = readIos('Supporting/de.lproj/InfoPlist.strings');
+// Only a development build asks for the local network.
+const iosPermissions = infoPlist.match(/NS(?!LocalNetwork)\w+UsageDescription/g);
 
 assert.deepEqual(
   {
@@ -54,6 +58,9 @@ assert.deepEqual(
     developmentInternet: fateOf('INTERNET', debug),
     iosFaceId: infoPlist.includes('Face ID unlocks your records.'),
     iosMicrophone: infoPlist.includes('NSMicrophoneUsageDescription'),
+    iosSceneManifest: /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/.test(infoPlist),
+    iosSceneStartsApp: readIos('AppDelegate.swift').includes('ExpoReactNativeFactoryProvider'),
+    iosPermissionsWithoutGerman: iosPermissions.filter((key) => !germanTexts.includes(key)),
   },
   {
     androidSqlCipher: true,
@@ -67,6 +74,10 @@ assert.deepEqual(
     developmentInternet: 'granted',
     iosFaceId: true,
     iosMicrophone: false,
+    iosSceneManifest: true,
+    iosSceneStartsApp: true,
+    iosPermissionsWithoutGerman: [],
   },
 );
 console.log('SQLCipher is on, system backup is off, and a release has no network or microphone.');
+console.log('iOS uses scenes, and asks for its permissions in German too.');
