@@ -45,6 +45,11 @@ export function spellingsOf(word: string): string[] {
   return [...new Set(spellings)];
 }
 
+/** Pasted text may hold control characters, and SQLite ends a text at NUL. Tabs and lines stay. */
+export function withoutControls(text: string): string {
+  return text.replace(/[\v\f\u0085]/g, ' ').replace(/[\0-\b\u000e-\u001f\u007f-\u009f]/g, '');
+}
+
 export function isBlank(text: string): boolean {
   return text.trim() === '';
 }

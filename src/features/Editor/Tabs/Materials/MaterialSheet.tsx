@@ -12,7 +12,7 @@ import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
 import type { KnownMaterial } from '@/domain/habits';
 import { moneyKind } from '@/domain/input/kinds';
-import { quantityKindIn, withUnit } from '@/domain/input/quantity';
+import { withUnit } from '@/domain/input/quantity';
 import { lineTotal } from '@/domain/money';
 import type { Material } from '@/domain/record/types';
 import { uniqueBy } from '@/domain/text';
@@ -20,11 +20,12 @@ import { useOlderMaterialsQuery } from '@/store/api/memory';
 import { useSettings } from '@/store/api/settings';
 
 import { AfterPaint } from '../../components/AfterPaint';
-import { RowText, RowValue, type RowPlace } from '../../components/RowFields';
+import { type RowPlace, RowText, RowValue } from '../../components/RowFields';
 import { RowSheet } from '../../components/RowSheet';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 import { materialFrom, materialLabel } from './knownMaterial';
+import { QuantityField } from './QuantityField';
 
 const MOST_UNITS = 12;
 
@@ -98,13 +99,7 @@ function MeasureFields({
   return (
     <View>
       <FieldPair>
-        <RowValue
-          place={place}
-          field="quantity"
-          next="unitPrice"
-          kind={quantityKindIn(unit)}
-          value={quantity}
-        />
+        <QuantityField place={place} quantity={quantity} unit={unit} />
         <RowText
           place={place}
           field="unit"
