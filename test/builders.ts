@@ -2,8 +2,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Vehicle } from '@/domain/directory';
+import { blankExpense } from '@/domain/record/blankRows';
 import { blankRecord } from '@/domain/record/lifecycle';
-import { sign } from '@/domain/record/signing';
+import { sign, type Signing } from '@/domain/record/signing';
 import type {
   Attachment,
   Expense,
@@ -65,7 +66,7 @@ export function aMaterial(values: Partial<Material> = {}): Material {
 
 export function anExpense(values: Partial<Expense> = {}): Expense {
   const id = randomUUID();
-  return { id, category: 'Parking', amount: 500, vatRate: 190_000, receiptId: null, ...values };
+  return { ...blankExpense(id), category: 'Parking', amount: 500, vatRate: 190_000, ...values };
 }
 
 /** The row alone: it has no file. */
@@ -90,11 +91,18 @@ export function aVehicle(values: Partial<Vehicle> = {}): Vehicle {
   };
 }
 
-export function signedBy(signerName: string, record: JobRecord): JobRecord {
+export function signedBy(
+  signerName: string,
+  record: JobRecord,
+  shown: Partial<Signing> = {},
+): JobRecord {
   return sign(record, {
     id: randomUUID(),
     signerName,
     drawing: anAttachment({ kind: 'signature', mime: 'image/png' }),
     signedAt: localMoment(`${record.date} 17:00`),
+    party: null,
+    hidPrices: false,
+    ...shown,
   });
 }

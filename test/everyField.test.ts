@@ -36,16 +36,19 @@ import {
 const LEFT_OUT = {
   corrections: [
     // `correctRecord` keeps these as they were. Another type shows in the rows that it needs.
-    ...['status', 'createdAt', 'finalizedAt', 'voidedAt', 'type'],
+    ...['status', 'createdAt', 'finalizedAt', 'voidedAt', 'reportNumber', 'type'],
     // Only a draft has these.
     ...['unread', 'times.timer'],
     // These change only together with a field that the history has.
     ...['segments.confirmedDistance', 'signature.attachmentId', 'signature.content'],
     ...['attachments.path', 'attachments.mime', 'attachments.createdAt'],
+    ...['signature.party', 'signature.hidPrices'],
+    // Nothing sets it yet.
+    'expenses.ownCost',
   ],
   signature: [
     ...['type', 'status', 'createdAt', 'finalizedAt', 'voidedAt', 'unread', 'times.timer'],
-    ...['segments.*', 'expenses.*', 'attachments.*', 'signature.*'],
+    ...['reportNumber', 'segments.*', 'expenses.*', 'attachments.*', 'signature.*'],
   ],
   // Among the fields that hold text. Clients, projects, vehicles and classes are found by name.
   search: [

@@ -90,6 +90,8 @@ export async function addSampleData(workspace: TestWorkspace) {
       signerName: 'Sample Signer',
       drawing: await storeImage(workspace, 'signature', { mime, bytes: signature }),
       signedAt: workspace.clock.now(),
+      party: null,
+      hidPrices: false,
     }),
   );
 

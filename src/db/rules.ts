@@ -18,6 +18,10 @@ CREATE TRIGGER final_stays_final BEFORE UPDATE OF status ON records
 WHEN OLD.status = 'final' AND NEW.status <> 'final'
 BEGIN SELECT RAISE(ABORT, 'a final record stays final'); END;
 
+CREATE TRIGGER report_number_is_fixed BEFORE UPDATE OF report_number ON records
+WHEN OLD.report_number IS NOT NULL AND NEW.report_number IS NOT OLD.report_number
+BEGIN SELECT RAISE(ABORT, 'a report number never changes'); END;
+
 CREATE TRIGGER history_is_fixed BEFORE UPDATE ON corrections
 BEGIN SELECT RAISE(ABORT, 'history is append-only'); END;
 

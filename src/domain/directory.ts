@@ -10,6 +10,8 @@ export interface Client {
   name: string;
   address: string;
   contactNote: string;
+  /** Whether material prices are left off what this client sees. */
+  hidesPrices: boolean;
   builtIn: boolean;
   archived: boolean;
 }

@@ -9,6 +9,9 @@ export interface Settings {
   /** In millionths. */
   defaultVat: number;
   companyName: string;
+  /** This and the next may have several lines. */
+  companyAddress: string;
+  companyContact: string;
   logoAttachmentId: string | null;
   appLock: boolean;
   /** Null follows the device. */

@@ -108,31 +108,32 @@ function checkedName(name: string, ...otherLines: string[]): string {
   return tidyLine(name);
 }
 
-/** Final records show the present name, so a new one must leave a trace. */
-async function noteRename(
+/** What documents print of a client, a project or a vehicle. */
+const PRINTED_FIELDS = ['name', 'address', 'code', 'plate'] as const;
+type Printed = Partial<Record<(typeof PRINTED_FIELDS)[number], string>>;
+
+/** Final records show the present wording, so a new one must leave a trace. */
+async function noteChanges(
   workspace: Workspace,
   sql: Sql,
   entry: DirectoryEntry,
-  field: 'name' | 'plate',
-  [before, after]: [string | undefined, string],
+  [before, after]: [Printed | undefined, Printed],
 ): Promise<void> {
-  if (before === undefined || before === after) return;
+  if (!before) return;
+  const changes = PRINTED_FIELDS.filter((field) => before[field] !== after[field]).map(
+    (field): Change => ({
+      kind: 'edit',
+      entity: entry.kind,
+      entityId: entry.id,
+      subject: '',
+      field,
+      oldValue: textValue(before[field]),
+      newValue: textValue(after[field]),
+    }),
+  );
+  if (changes.length === 0) return;
   if ((await countUses(sql, entry, matchesFilter({ status: 'final' }))) === 0) return;
-  const change: Change = {
-    kind: 'edit',
-    entity: entry.kind,
-    entityId: entry.id,
-    subject: '',
-    field,
-    oldValue: textValue(before),
-    newValue: textValue(after),
-  };
-  await appendHistory(sql, {
-    recordId: null,
-    changes: [change],
-    reason: '',
-    at: workspace.clock.now(),
-  });
+  await appendHistory(sql, { recordId: null, changes, reason: '', at: workspace.clock.now() });
 }
 
 export async function saveClient(
@@ -149,7 +150,7 @@ export async function saveClient(
   };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(clients).where(eq(clients.id, id));
-    await noteRename(workspace, sql, { kind: 'client', id }, 'name', [old?.name, name]);
+    await noteChanges(workspace, sql, { kind: 'client', id }, [old, values]);
     await sql
       .insert(clients)
       .values({ id, ...values, createdAt: workspace.clock.now().at })
@@ -170,7 +171,7 @@ export async function saveProject(
   };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(projects).where(eq(projects.id, id));
-    await noteRename(workspace, sql, { kind: 'project', id }, 'name', [old?.name, name]);
+    await noteChanges(workspace, sql, { kind: 'project', id }, [old, values]);
     await sql
       .insert(projects)
       .values({ id, clientId, ...values, createdAt: workspace.clock.now().at })
@@ -195,8 +196,7 @@ export async function saveVehicle(
     if (old && old.unit !== values.unit && (await countUses(sql, entry)) > 0)
       throw new Refusal('unitFixed');
     await assertModeAllows(sql, old, { id, ...SIMPLE_MODE, ...old, ...values });
-    await noteRename(workspace, sql, entry, 'name', [old?.name, values.name]);
-    await noteRename(workspace, sql, entry, 'plate', [old?.plate, values.plate]);
+    await noteChanges(workspace, sql, entry, [old, values]);
     await sql
       .insert(vehicles)
       .values({ id, ...values })
@@ -216,6 +216,14 @@ export async function setArchived(
   await db.write((sql) =>
     sql.update(TABLES[kind]).set({ archived }).where(eq(TABLES[kind].id, id)),
   );
+}
+
+export async function setHidesPrices(
+  { db }: Workspace,
+  { id, hidesPrices }: Pick<Client, 'id' | 'hidesPrices'>,
+): Promise<void> {
+  assertEditable(id);
+  await db.write((sql) => sql.update(clients).set({ hidesPrices }).where(eq(clients.id, id)));
 }
 
 export async function deleteEntry({ db }: Workspace, entry: DirectoryEntry): Promise<void> {

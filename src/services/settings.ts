@@ -26,6 +26,7 @@ export async function createSettings({ db }: Workspace, first: FirstSettings): P
 }
 
 export async function changeSettings({ db }: Workspace, patch: Partial<Settings>): Promise<void> {
-  assertShortEnough([patch.companyName ?? '', patch.homeBase ?? '']);
+  const { companyName = '', companyAddress = '', companyContact = '', homeBase = '' } = patch;
+  assertShortEnough([companyName, companyAddress, companyContact, homeBase]);
   await db.write((sql) => sql.update(settings).set(patch));
 }

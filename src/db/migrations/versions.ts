@@ -1,5 +1,6 @@
 import tables from './0000_tables.sql';
 import version2 from './0001_version_2.sql';
+import { KEEP_SIGNED_NAMES, NUMBER_FINAL_RECORDS } from './reportSteps';
 import { type MigrationStep, sqlStep } from './steps';
 
 const BUILT_IN_CLIENT = `INSERT INTO clients (id, name, built_in, created_at)
@@ -13,7 +14,7 @@ export type FormatSteps = readonly (readonly MigrationStep[])[];
  */
 export const FORMAT_STEPS: FormatSteps = [
   [sqlStep(tables), sqlStep(BUILT_IN_CLIENT)],
-  [sqlStep(version2)],
+  [sqlStep(version2), sqlStep(NUMBER_FINAL_RECORDS), sqlStep(KEEP_SIGNED_NAMES)],
 ];
 
 export const SCHEMA_VERSION = FORMAT_STEPS.length;

@@ -8,6 +8,7 @@ export const clients = sqliteTable('clients', {
   name: text().notNull(),
   address: textColumn(),
   contactNote: textColumn(),
+  hidesPrices: flagColumn(),
   builtIn: flagColumn(),
   archived: flagColumn(),
   createdAt: integer().notNull(),

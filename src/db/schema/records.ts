@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { foreignKey, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  foreignKey,
+  index,
+  integer,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import {
   CHANGE_KINDS,
@@ -26,6 +33,7 @@ export const records = sqliteTable(
     updatedAt: integer().notNull(),
     finalizedAt: integer(),
     voidedAt: integer(),
+    reportNumber: text(),
     // Derived by the domain's rules at every write, so that lists and sums read this table alone.
     netMinutes: integer().notNull(),
     kmMilli: integer().notNull(),
@@ -46,6 +54,9 @@ export const records = sqliteTable(
       columns: [table.clientId, table.projectId],
       foreignColumns: [projects.clientId, projects.id],
     }),
+    uniqueIndex('one_record_per_number')
+      .on(table.reportNumber)
+      .where(sql`report_number IS NOT NULL`),
     index('records_by_date').on(table.date, table.createdAt),
     index('records_by_client').on(table.clientId, table.date, table.createdAt),
     index('records_by_project').on(table.projectId, table.date, table.createdAt),
@@ -56,6 +67,12 @@ export const records = sqliteTable(
       .where(sql`sign_state <> 'unsigned'`),
   ],
 );
+
+/** The last report number given in each year. It outlives the record that got it. */
+export const reportCounters = sqliteTable('report_counters', {
+  year: text().primaryKey(),
+  last: integer().notNull(),
+});
 
 export const corrections = sqliteTable(
   'corrections',

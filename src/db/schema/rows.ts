@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { DISTANCE_UNITS } from '../../domain/distanceUnits';
-import { TRIP_CLASSES } from '../../domain/record/types';
-import { idColumn, textColumn } from './columns';
+import { type Party, TRIP_CLASSES } from '../../domain/record/types';
+import { flagColumn, idColumn, textColumn } from './columns';
 import { vehicles } from './directory';
 import { records } from './records';
 
@@ -78,6 +78,8 @@ export const expenses = sqliteTable(
     category: textColumn(),
     amountMinor: integer(),
     vatRate: integer(),
+    /** Null in rows of version 1, which are passed on without anyone having chosen so. */
+    ownCost: integer({ mode: 'boolean' }),
     receiptAttachmentId: text().references(() => attachments.id),
   },
   (table) => [
@@ -130,6 +132,8 @@ export const signatures = sqliteTable(
     signedAt: integer().notNull(),
     signedOffset: integer().notNull(),
     content: text().notNull(),
+    party: text({ mode: 'json' }).$type<Party>(),
+    hidPrices: flagColumn(),
   },
   (table) => [index('signatures_by_attachment').on(table.attachmentId)],
 );

@@ -16,6 +16,8 @@ export const settings = sqliteTable(
     unit: text({ enum: DISTANCE_UNITS }).notNull(),
     defaultVat: integer().notNull().default(0),
     companyName: textColumn(),
+    companyAddress: textColumn(),
+    companyContact: textColumn(),
     logoAttachmentId: text().references(() => attachments.id, { onDelete: 'set null' }),
     appLock: flagColumn(),
     locale: text({ enum: LANGUAGES }),

@@ -10,7 +10,7 @@ export function blankMaterial(id: string): Material {
 }
 
 export function blankExpense(id: string): Expense {
-  return { id, category: '', amount: null, vatRate: null, receiptId: null };
+  return { id, category: '', amount: null, vatRate: null, receiptId: null, ownCost: false };
 }
 
 export function blankSegment(id: string): Segment {

@@ -29,6 +29,7 @@ export function blankRecord({ clientId = null, projectId = null, ...seed }: Reco
     status: 'draft',
     finalizedAt: null,
     voidedAt: null,
+    reportNumber: null,
     times: [],
     materials: [],
     expenses: [],
@@ -97,7 +98,9 @@ function typedLines(record: JobRecord): string[] {
 }
 
 export function searchTextOf(record: JobRecord): string {
-  return withUnmarkedWords(fold([...typedLines(record), record.workText].join(' ')));
+  return withUnmarkedWords(
+    fold([record.reportNumber ?? '', ...typedLines(record), record.workText].join(' ')),
+  );
 }
 
 export function assertShortEnough(

@@ -1,7 +1,9 @@
 import { byId } from '../directory';
 import { BLANK_ROWS } from './blankRows';
 import { rowsOf } from './rows';
-import type { JobRecord, RowList, RowLists } from './types';
+import type { JobRecord, RowList, RowLists, Signature } from './types';
+
+const UNKNOWN_AT_SIGNING: Partial<Signature> = { party: null, hidPrices: false };
 
 /**
  * Gives a record that an older version wrote down the fields that have come since: as the
@@ -16,6 +18,8 @@ export function withNewerFields(older: JobRecord, stored: JobRecord): JobRecord 
     })),
   ]);
   const signature =
-    older.signature?.id === stored.signature?.id ? stored.signature : older.signature;
+    older.signature?.id === stored.signature?.id
+      ? stored.signature
+      : older.signature && { ...UNKNOWN_AT_SIGNING, ...older.signature };
   return { ...stored, ...older, ...(Object.fromEntries(lists) as RowLists), signature };
 }

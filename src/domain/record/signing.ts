@@ -1,4 +1,3 @@
-import type { Moment } from '../moments';
 import { Refusal } from '../refusal';
 import { isBlank, tidyLine } from '../text';
 import { findProblems, type Problem } from './problems';
@@ -10,9 +9,16 @@ import type { Attachment, JobRecord, Signature } from './types';
 export const SIGN_STATES = ['unsigned', 'signed', 'changed'] as const;
 export type SignState = (typeof SIGN_STATES)[number];
 
+/** Prices that the signer was not shown may be filled in or changed afterwards. */
+function contentShown(record: JobRecord, hidPrices: boolean): string {
+  const materials = record.materials.map((row) => (hidPrices ? { ...row, unitPrice: null } : row));
+  return signedContent({ ...record, materials });
+}
+
 export function signState(record: JobRecord): SignState {
   if (!record.signature) return 'unsigned';
-  return inTodaysTerms(record.signature.content) === signedContent(record) ? 'signed' : 'changed';
+  const { content, hidPrices } = record.signature;
+  return inTodaysTerms(content) === contentShown(record, hidPrices) ? 'signed' : 'changed';
 }
 
 export function withoutSignature(record: JobRecord): JobRecord {
@@ -28,23 +34,19 @@ export function withSignature(
   return { ...addRow(withoutSignature(record), 'attachments', drawing), signature };
 }
 
-export interface Signing {
-  id: string;
-  signerName: string;
+export interface Signing extends Omit<Signature, 'attachmentId' | 'content'> {
   drawing: Attachment;
-  signedAt: Moment;
 }
 
 /** Signs the record as it now stands, in place of any earlier signature. */
-export function sign(record: JobRecord, { id, signerName, drawing, signedAt }: Signing): JobRecord {
+export function sign(record: JobRecord, { signerName, drawing, ...signing }: Signing): JobRecord {
   if (timedEntry(record)) throw new Refusal('timerRunning');
   if (isBlank(signerName)) throw new Refusal('nameNeeded');
   const signature = {
-    id,
+    ...signing,
     signerName: tidyLine(signerName),
     attachmentId: drawing.id,
-    signedAt,
-    content: signedContent(record),
+    content: contentShown(record, signing.hidPrices),
   };
   return withSignature(record, signature, drawing);
 }

@@ -45,6 +45,8 @@ export interface Expense {
   /** In millionths. */
   vatRate: number | null;
   receiptId: string | null;
+  /** The user bears it, and the client neither sees nor pays it. */
+  ownCost: boolean;
 }
 
 export interface Segment {
@@ -73,6 +75,15 @@ export interface Attachment {
   createdAt: number;
 }
 
+/** What a report prints of its client and project. */
+export interface Party {
+  client: string;
+  address: string;
+  project: string;
+  projectCode: string;
+  site: string;
+}
+
 export interface Signature {
   id: string;
   signerName: string;
@@ -80,6 +91,10 @@ export interface Signature {
   signedAt: Moment;
   /** What the signer was shown, as `signedContent` wrote it. */
   content: string;
+  /** As worded at the time. Where that is not known, a report has today's wording. */
+  party: Party | null;
+  /** The signer was shown the materials without their prices. */
+  hidPrices: boolean;
 }
 
 export interface RowLists {
@@ -106,6 +121,8 @@ export interface JobRecord extends RowLists, Record<Reference, string> {
   createdAt: number;
   finalizedAt: number | null;
   voidedAt: number | null;
+  /** Such as 2027-014. Given at Finalize, and never changed or used again. */
+  reportNumber: string | null;
   signature: Signature | null;
   /** Typed text that could not be read, by `unreadKey`. The value that it stands for is null. */
   unread: Record<string, string>;

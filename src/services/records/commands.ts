@@ -17,6 +17,7 @@ import type { Workspace } from '../workspace';
 import { assertLocksAllow, commitRecord } from './guard';
 import { appendHistory } from './history';
 import { readRecord } from './read';
+import { takeReportNumber } from './reportNumbers';
 
 /** The record as it is now stored, and what kept it from changing, if anything did. */
 export interface Outcome {
@@ -62,17 +63,21 @@ export function saveDraft(
   return db.write((sql) => commitRecord(sql, { intent: 'draft', before, after }, clock.now().at));
 }
 
+/** Finalizes a stored draft inside the caller's transaction. */
+export async function finalizeWithin(sql: Sql, id: string, at: number): Promise<Outcome> {
+  const before = await readRecord(sql, id);
+  if (before.status === 'final') throw new Refusal('recordFinal');
+  const problems = await readProblems(sql, before);
+  if (problems.length > 0) return { record: before, problems };
+
+  const reportNumber = await takeReportNumber(sql, before.date);
+  const after: JobRecord = { ...tidied(before), status: 'final', finalizedAt: at, reportNumber };
+  await commitRecord(sql, { intent: 'finalize', before, after }, at);
+  return { record: after, problems };
+}
+
 export function finalizeRecord({ db, clock }: Workspace, id: string): Promise<Outcome> {
-  return db.write(async (sql) => {
-    const before = await readRecord(sql, id);
-    if (before.status === 'final') throw new Refusal('recordFinal');
-    const problems = await readProblems(sql, before);
-    if (problems.length > 0) return { record: before, problems };
-    const { at } = clock.now();
-    const after: JobRecord = { ...tidied(before), status: 'final', finalizedAt: at };
-    await commitRecord(sql, { intent: 'finalize', before, after }, at);
-    return { record: after, problems };
-  });
+  return db.write((sql) => finalizeWithin(sql, id, clock.now().at));
 }
 
 /** Changes a final record and adds every difference to its history, under one reason. */
@@ -85,7 +90,7 @@ export function correctRecord(
     const before = await readRecord(sql, corrected.id);
     if (before.status !== 'final') throw new Refusal('recordNotFinal');
     // The history has no words for these, so a correction cannot reach them.
-    const { currency, status, createdAt, finalizedAt, voidedAt } = before;
+    const { currency, status, createdAt, finalizedAt, voidedAt, reportNumber } = before;
     const after = {
       ...tidied(corrected),
       // Another type needs other rows, and those stand in the history.
@@ -95,6 +100,7 @@ export function correctRecord(
       createdAt,
       finalizedAt,
       voidedAt,
+      reportNumber,
     };
     // Before the problems: mending those would be work for nothing.
     await assertLocksAllow(sql, before, after);

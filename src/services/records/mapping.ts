@@ -109,8 +109,16 @@ export function toExpense({
   amountMinor,
   vatRate,
   receiptAttachmentId,
+  ownCost,
 }: StoredExpense): Expense {
-  return { id, category, amount: amountMinor, vatRate, receiptId: receiptAttachmentId };
+  return {
+    id,
+    category,
+    amount: amountMinor,
+    vatRate,
+    receiptId: receiptAttachmentId,
+    ownCost: ownCost ?? false,
+  };
 }
 
 export function segmentColumns(

@@ -1,4 +1,4 @@
-import type { Directory } from '@/domain/directory';
+import type { Client, Directory } from '@/domain/directory';
 import { AppFault } from '@/domain/faults';
 import {
   type ClientInput,
@@ -11,6 +11,7 @@ import {
   saveProject,
   saveVehicle,
   setArchived,
+  setHidesPrices,
   type VehicleInput,
 } from '@/services/directory';
 
@@ -43,6 +44,10 @@ export const directoryApi = serviceApi.injectEndpoints({
       query: (entry) => (workspace) => setArchived(workspace, entry),
       invalidatesTags: ['Directory'],
     }),
+    setHidesPrices: build.mutation<null, Pick<Client, 'id' | 'hidesPrices'>>({
+      query: (client) => (workspace) => setHidesPrices(workspace, client),
+      invalidatesTags: ['Directory'],
+    }),
     deleteEntry: build.mutation<null, DirectoryEntry>({
       query: (entry) => (workspace) => deleteEntry(workspace, entry),
       invalidatesTags: ['Directory', 'Settings'],
@@ -57,6 +62,7 @@ export const {
   useSaveProjectMutation,
   useSaveVehicleMutation,
   useSetArchivedMutation,
+  useSetHidesPricesMutation,
   useDeleteEntryMutation,
 } = directoryApi;
 

@@ -45,7 +45,13 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
     setLacks({ name: isBlank(signerName), ink: !bytes });
     if (!bytes || isBlank(signerName) || !navigation.isFocused()) return;
     const drawing = await dispatch(sealImage('signature', { mime: 'image/png', bytes }));
-    await dispatch(addSignature(recordId, { signerName, drawing }, t('media.signedLater')));
+    await dispatch(
+      addSignature(
+        recordId,
+        { signerName, drawing, party: null, hidPrices: false },
+        t('media.signedLater'),
+      ),
+    );
     navigation.goBack();
   };
   const clear = (): void => {

@@ -6,6 +6,7 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { byId } from '@/domain/directory';
+import { blankExpense } from '@/domain/record/blankRows';
 import { addRow } from '@/domain/record/rows';
 import type { Expense } from '@/domain/record/types';
 import { useRowText } from '@/features/Records/hooks/useRowText';
@@ -43,7 +44,6 @@ function ExpenseRows(): ReactElement {
   const add = useAddRow('expenses');
   const { lastVatRate } = useHabits();
   const vatRate = defaultVat || (expenses.at(-1)?.vatRate ?? lastVatRate ?? 0);
-  const blank = { category: '', amount: null, vatRate, receiptId: null };
 
   return (
     <>
@@ -62,7 +62,10 @@ function ExpenseRows(): ReactElement {
         icon="plus"
         label={t('money.addExpense')}
         onPress={() =>
-          add((record, id) => addRow(record, 'expenses', { id, ...blank }), 'category')
+          add(
+            (record, id) => addRow(record, 'expenses', { ...blankExpense(id), vatRate }),
+            'category',
+          )
         }
       />
     </>
