@@ -29,20 +29,29 @@ export function withUnmarkedWords(folded: string): string {
   return [folded, ...new Set(marked.map((word) => word.replace(MARKS, '')))].join(' ');
 }
 
-export function foldedWords(text: string): string[] {
-  return fold(text).split(' ').filter(Boolean);
-}
-
 /**
  * What a folded search word may stand for: "mueller" for Müller, and "1.5" for 1,5. The "ue" of
  * "Steuer" or "Quelle" is no umlaut, and the end of "Joe" or "Sue" would find far too much.
  */
-export function spellingsOf(word: string): string[] {
+function spellingsOf(word: string): string[] {
   const spellings = [word, word.replace(/(a|o|(?<![aeq])u)e(?=.)/g, '$1')].flatMap((spelling) => [
     spelling,
     ...['.', ','].map((mark) => spelling.replace(/(?<=\d)[.,](?=\d)/g, mark)),
   ]);
   return [...new Set(spellings)];
+}
+
+/** Spaces and the punctuation between words. That within "1,5", "7:30" or "a.de" belongs to them. */
+const BETWEEN_WORDS = /[\s;·()"„“”]+|(?<!\d),|,(?!\d)|[.:!?]+(?=[\s,;)]|$)/;
+
+/** The words of a search, each in all of its folded spellings: "Schröder" is also Schroeder. */
+export function searchWords(typed: string): string[][] {
+  const words = new Set(typed.normalize('NFC').toLowerCase().split(BETWEEN_WORDS));
+  return [...words]
+    .filter((word) => fold(word) !== '')
+    .map((word) => [
+      ...new Set([word, word.replace(/[äöü]/g, '$&e')].map(fold).flatMap(spellingsOf)),
+    ]);
 }
 
 /** Pasted text may hold control characters, and SQLite ends a text at NUL. Tabs and lines stay. */
@@ -68,9 +77,8 @@ export function matching<Item>(
   typed: string,
   keyOf: (item: Item) => string,
 ): Item[] {
-  const words = foldedWords(typed);
-  const start = words.join(' ');
-  const spelled = words.map(spellingsOf);
+  const start = fold(typed);
+  const spelled = searchWords(typed);
   const found = items.filter((item) => {
     const key = withUnmarkedWords(keyOf(item));
     return spelled.every((spellings) => spellings.some((word) => key.includes(word)));

@@ -11,6 +11,13 @@ interface WebViewProps {
   onLoadEnd(): void;
 }
 
+const ONE_LINE = {
+  points: [
+    { x: 30, y: 30 },
+    { x: 200, y: 90 },
+  ],
+};
+
 export function WebView({ ref, onMessage, onLoadEnd }: WebViewProps) {
   const drawing = useRef<string | null>(null);
   const post = (data: string) => onMessage({ nativeEvent: { data } });
@@ -33,6 +40,9 @@ export function WebView({ ref, onMessage, onLoadEnd }: WebViewProps) {
   useImperativeHandle(ref, () => ({
     injectJavaScript(script) {
       if (script.startsWith('clearSignature(')) drawing.current = null;
+      if (script.startsWith('getData(')) {
+        void Promise.resolve(JSON.stringify(drawing.current ? [ONE_LINE] : [])).then(post);
+      }
       if (script.startsWith('readSignature(')) {
         void Promise.resolve(drawing.current ?? 'EMPTY').then(post);
       }

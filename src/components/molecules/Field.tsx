@@ -1,9 +1,10 @@
-import { useId, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
+import { type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
 
 import { useFormat } from '@/context/format';
 import { LIMITS } from '@/domain/limits';
+import { withoutControls } from '@/domain/text';
 
 import { Txt } from '../atoms/Txt';
 import { useFormFocus } from './FormScroll';
@@ -38,6 +39,8 @@ export interface FieldProps extends InputProps {
   /** Called by the keyboard's "next" key. Without it, that key closes the keyboard. */
   onNext?: () => void;
   onFocusChange?: (isFocused: boolean) => void;
+  /** Runs on focus. If it returns an answer to wait for, typing begins only after a yes. */
+  askFirst?: () => Promise<boolean> | null;
   inputRef?: Ref<NativeInput>;
   className?: string;
 }
@@ -48,6 +51,15 @@ export function FieldError({ text }: { text?: string }): ReactElement | null {
       {text}
     </Txt>
   ) : null;
+}
+
+async function focusAfter(
+  answer: Promise<boolean>,
+  input: Pick<NativeInput, 'blur' | 'focus'>,
+): Promise<void> {
+  input.blur();
+  // The question keeps the field covered for one more frame.
+  if (await answer) requestAnimationFrame(() => input.focus());
 }
 
 export function Field(props: FieldProps): ReactElement {
@@ -62,6 +74,7 @@ export function Field(props: FieldProps): ReactElement {
     showOffers,
     onNext,
     onFocusChange,
+    askFirst,
     inputRef,
     className,
     ...input
@@ -95,11 +108,14 @@ export function Field(props: FieldProps): ReactElement {
           enterKeyHint={input.multiline ? undefined : onNext ? 'next' : 'done'}
           submitBehavior={onNext ? 'submit' : undefined}
           onSubmitEditing={onNext}
-          onChangeText={(text) => {
+          onChangeText={(typed) => {
+            const text = input.secureTextEntry ? typed : withoutControls(typed);
             setWasTooLong(text.length > limit);
             if (text.length <= limit) onChangeText(text);
           }}
-          onFocus={() => {
+          onFocus={(event) => {
+            const answer = askFirst?.();
+            if (answer) return void focusAfter(answer, event.currentTarget);
             form?.activate(id, frame);
             onFocusChange?.(true);
           }}

@@ -14,6 +14,8 @@ export interface PillTab<Key> {
   count: number;
   /** Shows a tick, for a tab that holds one thing at most. */
   isDone?: boolean;
+  /** Something to know that blocks nothing, in the words of a screen reader. */
+  warning?: string;
   hasProblem: boolean;
 }
 
@@ -53,13 +55,13 @@ export function PillTabs<Key extends string>({
       keyboardShouldPersistTaps="handled"
     >
       <View role="tablist" className="flex-row gap-2 px-4 pt-1">
-        {tabs.map(({ key, label, count, isDone, hasProblem }) => (
+        {tabs.map(({ key, label, count, isDone, warning, hasProblem }) => (
           <Pill
             key={key}
             role="tab"
             aria-label={label}
             aria-selected={key === active}
-            accessibilityHint={hasProblem ? t('common.needsAttention') : undefined}
+            accessibilityHint={hasProblem ? t('common.needsAttention') : warning}
             label={label}
             selected={key === active}
             onPress={() => onSelect(key)}
@@ -67,6 +69,10 @@ export function PillTabs<Key extends string>({
             trailing={
               hasProblem ? (
                 <View testID="problem-dot" className="h-2.5 w-2.5 rounded-full bg-danger" />
+              ) : warning ? (
+                <View testID="warning-sign">
+                  <Glyph name="alert" size={18} color="warning" />
+                </View>
               ) : isDone ? (
                 <Glyph name="check" size={16} />
               ) : (

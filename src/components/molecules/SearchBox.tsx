@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { LIMITS } from '@/domain/limits';
+import { withoutControls } from '@/domain/text';
 import { palette } from '@/theme/tokens';
 
 import { Glyph } from '../atoms/Glyph';
@@ -32,7 +33,7 @@ export function SearchBox({ value, onChangeText, className = '' }: SearchBoxProp
         autoCorrect={false}
         maxLength={LIMITS.nameLength}
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={(text) => onChangeText(withoutControls(text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { WebView } from 'react-native-webview';
 
 import { drawOnPad } from '../../../test/device';
 import type { SignaturePadHandle } from './contract';
@@ -33,4 +34,21 @@ it('keeps the canvas at its size when the keyboard takes room', () => {
   }
   const [canvasFrame] = screen.getByTestId('signature-pad').children;
   expect(canvasFrame.props.style).toContainEqual({ minWidth: 320, minHeight: 300 });
+});
+
+it('takes taps for no signature, even with a finger that slips', async () => {
+  const { pad } = showPad();
+  act(() => drawOnPad(png));
+  const taps = [
+    { points: [{ x: 20, y: 20 }] },
+    {
+      points: [
+        { x: 200, y: 90 },
+        { x: 206, y: 94 },
+      ],
+    },
+  ];
+  const reading = pad.read();
+  screen.UNSAFE_getByType(WebView).props.onMessage({ nativeEvent: { data: JSON.stringify(taps) } });
+  expect(await reading).toBeNull();
 });

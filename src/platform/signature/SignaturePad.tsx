@@ -1,8 +1,9 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 
 import type { SignaturePadProps } from './contract';
 import { signaturePen, SigningSurface } from './SigningSurface';
+import { isWriting, type Stroke } from './strokes';
 
 /** Strips the library's page down to its canvas. */
 const BARE_CANVAS = `
@@ -46,7 +47,7 @@ export function SignaturePad({
       if (!hasInk.current) return null;
       return new Promise((resolve) => {
         readers.current.push(resolve);
-        canvas.current?.readSignature();
+        canvas.current?.getData();
       });
     },
   }));
@@ -64,6 +65,11 @@ export function SignaturePad({
           hasInk.current = true;
           onStrokeStart?.();
         }}
+        onGetData={(strokes) =>
+          isWriting(JSON.parse(strokes) as Stroke[])
+            ? canvas.current?.readSignature()
+            : answer(null)
+        }
         onOK={(dataUri) => answer(bytesOf(dataUri))}
         onEmpty={becomeEmpty}
         onLoadEnd={becomeEmpty}

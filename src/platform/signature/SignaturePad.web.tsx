@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import InkPad from 'signature_pad';
 
 import { canvasBytes } from '../images/canvasBytes';
 import type { SignaturePadProps } from './contract';
 import { signaturePen, SigningSurface } from './SigningSurface';
+import { isWriting } from './strokes';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
@@ -58,7 +59,7 @@ export function SignaturePad({
     clear: () => padRef.current?.clear(),
     async read(): Promise<Uint8Array | null> {
       const [canvas, pad] = [canvasRef.current, padRef.current];
-      return canvas && pad && !pad.isEmpty() ? inkAsPng(canvas, pad) : null;
+      return canvas && pad && isWriting(pad.toData()) ? inkAsPng(canvas, pad) : null;
     },
   }));
 

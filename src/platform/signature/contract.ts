@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 
 export interface SignaturePadHandle {
   clear(): void;
-  /** A PNG of the ink on white, cut to the strokes. Null when nothing is drawn. */
+  /** A PNG of the ink on white, cut to the strokes. Null when nothing but dots is drawn. */
   read(): Promise<Uint8Array | null>;
 }
 

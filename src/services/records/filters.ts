@@ -4,9 +4,10 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { clients, projects, records, tripSegments, vehicles } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
+import type { Vehicle } from '@/domain/directory';
 import { LIMITS } from '@/domain/limits';
 import type { RecordFilter } from '@/domain/listing';
-import { fold, foldedWords, matching, spellingsOf } from '@/domain/text';
+import { fold, searchWords, withUnmarkedWords } from '@/domain/text';
 import { common } from '@/i18n/texts/common';
 
 export const NEWEST_FIRST = [desc(records.date), desc(records.createdAt)];
@@ -41,13 +42,16 @@ export function matchesFilter({
   );
 }
 
-const holds = (text: SQLiteColumn, word: string): SQL | undefined =>
-  or(...spellingsOf(word).map((spelling) => raw`instr(${text}, ${spelling})`));
+/** A searched word, in all of its spellings. */
+type Word = readonly string[];
 
-/** Whether `column` points to an entry whose name holds the word. Undefined when none does. */
+const holds = (text: SQLiteColumn, word: Word): SQL | undefined =>
+  or(...word.map((spelling) => raw`instr(${text}, ${spelling})`));
+
+/** Whether `column` points to an entry whose name or address holds the word. Undefined when none does. */
 async function namedWith(
   sql: Sql,
-  word: string,
+  word: Word,
   table: typeof clients | typeof projects,
   column: SQLiteColumn,
 ): Promise<SQL | undefined> {
@@ -58,11 +62,18 @@ async function namedWith(
   return raw`+${column} IN (SELECT value FROM json_each(${ids}))`;
 }
 
-/** Whether a segment's vehicle has the word in its name, or its class is the word in any language. */
-async function drivenAs(sql: Sql, word: string): Promise<SQL | undefined> {
-  const fleet = matching(await sql.select().from(vehicles), word, ({ name }) => fold(name));
+/** A plate is also typed without its spaces and dashes. */
+function vehicleSearchText({ name, plate }: Vehicle): string {
+  return withUnmarkedWords(fold(`${name} ${plate} ${plate.replace(/[\s-]/g, '')}`));
+}
+
+/** Whether the word is in a segment's vehicle or plate, or is its class in any language. */
+async function drivenAs(sql: Sql, word: Word): Promise<SQL | undefined> {
+  const fleet = (await sql.select().from(vehicles)).filter((vehicle) =>
+    word.some((spelling) => vehicleSearchText(vehicle).includes(spelling)),
+  );
   const classes = (['commute', 'private'] as const).filter((name) =>
-    [common.en, common.de].some(({ tripClass }) => fold(tripClass[name]) === word),
+    [common.en, common.de].some(({ tripClass }) => word.includes(fold(tripClass[name]))),
   );
   if (fleet.length + classes.length === 0) return undefined;
   const isNamed = or(
@@ -82,7 +93,7 @@ async function drivenAs(sql: Sql, word: string): Promise<SQL | undefined> {
 export async function matchesSearch(sql: Sql, search: string): Promise<SQL | undefined> {
   const conditions = [];
   // SQLite refuses a query with a thousand conditions, which a pasted page of text would make.
-  for (const word of new Set(foldedWords(search.slice(0, LIMITS.nameLength)))) {
+  for (const word of searchWords(search.slice(0, LIMITS.nameLength))) {
     conditions.push(
       or(
         holds(records.searchText, word),

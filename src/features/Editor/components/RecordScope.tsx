@@ -25,11 +25,11 @@ export function RecordScope({ record, target, goTo, children }: RecordScopeProps
   const [wasChecked, setWasChecked] = useState(false);
   const problems = useShownProblems(record, wasChecked);
   const { id: recordId } = record;
-  const edit = useRecordEdit(recordId);
+  const { edit, askIfSigned } = useRecordEdit(recordId);
   const showOmissions = (): void => setWasChecked(true);
 
   return (
-    <ActionsContext value={{ recordId, edit, goTo, showOmissions }}>
+    <ActionsContext value={{ recordId, edit, askIfSigned, goTo, showOmissions }}>
       <RecordContext value={record}>
         <TargetContext value={target}>
           <ProblemsContext value={problems}>{children}</ProblemsContext>

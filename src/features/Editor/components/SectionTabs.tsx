@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { PillTabs } from '@/components/molecules/PillTabs';
 import { photosOf } from '@/domain/record/rows';
-import { SECTIONS, type Section } from '@/domain/record/sections';
+import { type Section, SECTIONS } from '@/domain/record/sections';
+import { type SignState, signState } from '@/domain/record/signing';
 import type { RecordType } from '@/domain/record/types';
 
 import { useEditor, useProblems, useRecord, useTarget } from '../hooks/editorContext';
 
 const CountedTabs = memo(function CountedTabs({
   type,
+  signing,
   ...counts
-}: { type: RecordType } & Record<Section, number>): ReactElement {
+}: { type: RecordType; signing: SignState } & Record<Section, number>): ReactElement {
   const { t } = useTranslation();
   const { goTo } = useEditor();
   const problems = useProblems();
@@ -19,7 +21,8 @@ const CountedTabs = memo(function CountedTabs({
     key,
     label: t(`editor.section.${key}`),
     count: counts[key],
-    isDone: key === 'signature' && counts.signature > 0,
+    isDone: key === 'signature' && signing === 'signed',
+    warning: key === 'signature' && signing === 'changed' ? t('common.badge.changed') : undefined,
     hasProblem: problems.some(({ section }) => section === key),
   }));
   return (
@@ -38,7 +41,8 @@ export function SectionTabs(): ReactElement {
       materials={record.materials.length}
       expenses={record.expenses.length}
       photos={photosOf(record).length}
-      signature={record.signature ? 1 : 0}
+      signature={0}
+      signing={signState(record)}
     />
   );
 }

@@ -18,6 +18,8 @@ export interface EditorActions {
    * `prepare` runs just before, once nothing more will be asked.
    */
   edit(change: RecordEdit, prepare?: () => Promise<void>): Promise<boolean>;
+  /** For the `askFirst` of a field that a signature covers. Null when there is nothing to ask. */
+  askIfSigned(): Promise<boolean> | null;
   goTo(target: EditorTarget): void;
   /** From now on the fields also point out what is merely missing. */
   showOmissions(): void;
