@@ -1,11 +1,18 @@
 import { withImage } from '@/domain/record/images';
 import type { Attachment, RecordType } from '@/domain/record/types';
 import { isBreakdown, toFailure } from '@/domain/refusal';
+import { newId } from '@/platform/crypto/ids';
 import { imageSource } from '@/platform/images/imageSource';
 import { type PlainImage, storeImage, sweepOrphans } from '@/services/attachments';
 import { noting } from '@/services/errorLog';
 
-import { beginRecord, editInBackground, type RecordEdit } from './editing';
+import {
+  beginRecord,
+  editInBackground,
+  holdRecord,
+  type RecordEdit,
+  releaseRecord,
+} from './editing';
 import type { AppThunk } from './state';
 
 /** Where picked images belong. It is remembered unencrypted while the picker is open. */
@@ -20,6 +27,37 @@ export const sealImage =
   (_dispatch, _getState, { workspace }) =>
     storeImage(workspace, kind, image);
 
+/** Keeps the record open until the pick's last image is in, even if the user leaves the editor. */
+export const expectImages =
+  <Result>(target: ImageTarget, picking: Promise<Result>): AppThunk<Promise<Result>> =>
+  (dispatch, _getState, { arrivals }) => {
+    void dispatch(holdRecord(target.recordId));
+    arrivals.set(picking, target);
+    return picking.finally(() => {
+      arrivals.delete(picking);
+      return dispatch(releaseRecord(target.recordId));
+    });
+  };
+
+/** Resolves when the images that were picked for a record, or for one expense, are in it. */
+export const imagesArrived =
+  (ownerId: string): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, { arrivals }) => {
+    // A map's iterator also visits the picks that begin during the wait.
+    for (const [picking, { recordId, expenseId }] of arrivals) {
+      if (ownerId === recordId || ownerId === expenseId) await picking;
+    }
+  };
+
+/** Why files were left out of a record that no screen shows any more. */
+export const unseenComplaints =
+  (id: string): AppThunk<string[]> =>
+  (_dispatch, getState) => {
+    const { openRecords, imagePicks } = getState();
+    if (openRecords[id]?.holders) return [];
+    return imagePicks.flatMap(({ recordId, complaints }) => (recordId === id ? complaints : []));
+  };
+
 /** Android may end the app while the camera is open. The picture then arrives at the next launch. */
 const recoverPick = (): AppThunk<Promise<void>> => async (dispatch) => {
   let spareId: string | undefined;
@@ -32,7 +70,9 @@ const recoverPick = (): AppThunk<Promise<void>> => async (dispatch) => {
     await dispatch(editInBackground(recordId, add)).catch((error: unknown) => {
       if (isBreakdown(toFailure(error))) return;
       spareId ??= dispatch(beginRecord({ type }));
-      return dispatch(editInBackground(spareId, add));
+      // The expense's id may still be taken by the final record.
+      const addAnew: RecordEdit = (record) => withImage(record, attachment, expenseId && newId());
+      return dispatch(editInBackground(spareId, addAnew));
     });
   });
 };

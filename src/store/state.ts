@@ -11,17 +11,21 @@ import type { Workspace } from '@/services/workspace';
 import { serviceApi } from './api/base';
 import { DraftQueue } from './draftQueue';
 import { homeViewReducer } from './homeView';
+import { imagePicksReducer, type RecordPick } from './imagePicks';
 import { openRecordsReducer } from './openRecords';
 
 export const appReducer = combineReducers({
   [serviceApi.reducerPath]: serviceApi.reducer,
   openRecords: openRecordsReducer,
   homeView: homeViewReducer,
+  imagePicks: imagePicksReducer,
 });
 
 export interface StoreTools {
   workspace: Workspace;
   drafts: DraftQueue;
+  /** The picks whose images are still on their way, and where those belong. */
+  arrivals: Map<Promise<unknown>, Pick<RecordPick, 'recordId' | 'expenseId'>>;
 }
 
 export type AppState = ReturnType<typeof appReducer>;

@@ -1,4 +1,5 @@
 import { byId } from '../directory';
+import { blankExpense } from './blankRows';
 import { addRow, patchRow, removeRow } from './rows';
 import type { Attachment, JobRecord } from './types';
 
@@ -14,10 +15,11 @@ export function withReceipt(
   return receipt ? addRow(cleared, 'attachments', receipt) : cleared;
 }
 
-/** Adds an image as an expense's receipt. If there is no such expense, it is kept as a photo. */
+/** Adds a photo, or a receipt. That brings back an expense that has gone: customers see photos. */
 export function withImage(record: JobRecord, image: Attachment, expenseId?: string): JobRecord {
-  const expense = byId(record.expenses, expenseId);
-  return expense
-    ? withReceipt(record, expense.id, { ...image, kind: 'receipt' })
-    : addRow(record, 'attachments', { ...image, kind: 'photo' });
+  if (!expenseId) return addRow(record, 'attachments', { ...image, kind: 'photo' });
+  const withExpense = byId(record.expenses, expenseId)
+    ? record
+    : addRow(record, 'expenses', blankExpense(expenseId));
+  return withReceipt(withExpense, expenseId, { ...image, kind: 'receipt' });
 }

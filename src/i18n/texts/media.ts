@@ -10,6 +10,7 @@ export const media = bilingual(
     photosHelp: 'Show the job before and after. Photos are stored without their location.',
     previous: 'Previous photo',
     next: 'Next photo',
+    fetching: 'Fetching images…',
     adding: 'Encrypting {{done}} of {{total}}…',
     denied: {
       camera:
@@ -19,6 +20,7 @@ export const media = bilingual(
     openSettings: 'Open settings',
     notAnImage: '{{name}} is not an image.',
     tooLarge: '{{name}} is larger than {{limit}} MB.',
+    gotIt: 'Got it',
     unnamedFile: 'A file',
     pickFailed: 'The image could not be fetched.',
     damaged: 'Image damaged',
@@ -46,6 +48,7 @@ export const media = bilingual(
       'Zeigen Sie den Zustand vorher und nachher. Fotos werden ohne Standort gespeichert.',
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
+    fetching: 'Lade Bilder…',
     adding: 'Verschlüssele {{done}} von {{total}}…',
     denied: {
       camera:
@@ -55,6 +58,7 @@ export const media = bilingual(
     openSettings: 'Einstellungen öffnen',
     notAnImage: '{{name}} ist kein Bild.',
     tooLarge: '{{name}} ist größer als {{limit}} MB.',
+    gotIt: 'Verstanden',
     unnamedFile: 'Eine Datei',
     pickFailed: 'Das Bild ließ sich nicht laden.',
     damaged: 'Bild beschädigt',

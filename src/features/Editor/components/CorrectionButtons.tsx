@@ -17,6 +17,7 @@ import type { Neighbour } from '@/services/records/neighbours';
 import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
+import { imagesArrived } from '@/store/images';
 import {
   cancelCorrection,
   checkCorrection,
@@ -53,6 +54,7 @@ export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): 
       cancelLabel: t('common.keepEditing'),
       tone: 'danger',
     } as const;
+    await dispatch(imagesArrived(id));
     if (sameContent(uncorrected, dispatch(currentRecord(id))) || (await ask(question)))
       dispatch(cancelCorrection(id));
   };
@@ -60,6 +62,7 @@ export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): 
   usePreventRemove(true, () => void cancel());
 
   const check = async (): Promise<void> => {
+    await dispatch(imagesArrived(id));
     const record = dispatch(currentRecord(id));
     const problems = await dispatch(checkCorrection(record));
     const found = changesBetween(uncorrected, tidied(record), directory);

@@ -18,6 +18,7 @@ import { WorkPane } from '../Tabs/Work/WorkPane';
 import { ContextBar } from './ContextBar';
 import { CorrectionButtons } from './CorrectionButtons';
 import { FinalizeButton } from './FinalizeButton';
+import { PickNotes } from './PickNotes';
 import { RecordScope } from './RecordScope';
 import { RecordTopBar } from './RecordTopBar';
 import { SectionTabs } from './SectionTabs';
@@ -73,6 +74,7 @@ export function RecordForm({
         <View className="flex-1">
           <Pane />
         </View>
+        <PickNotes ownerId={id} className="mx-4 my-2" />
         <ActionBar>
           <SectionTotal />
           {uncorrected ? <CorrectionButtons uncorrected={uncorrected} /> : <FinalizeButton />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -10,6 +10,7 @@ import { ExportReportButton } from '@/features/Exports/components/ExportReportBu
 import { useAppDispatch } from '@/store/hooks';
 import { beginCorrection } from '@/store/recordCommands';
 
+import { PickNotes } from '../components/PickNotes';
 import { RecordForm } from '../components/RecordForm';
 import { RecordTopBar } from '../components/RecordTopBar';
 import { useHeldRecord } from '../hooks/useHeldRecord';
@@ -47,6 +48,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
         phase={isCorrectable ? 'final' : 'voided'}
         isEarlier
       />
+      <PickNotes ownerId={id} className="mx-4 my-2" />
       <RecordReport record={record} />
       {isCorrectable && (
         <ActionBar>

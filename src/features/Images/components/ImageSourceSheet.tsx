@@ -25,7 +25,7 @@ function DeniedMessage({ origin }: { origin: ImageOrigin }): ReactElement {
 
 interface ImageSourceSheetProps {
   title: string;
-  picker: ImagePick;
+  picker: Pick<ImagePick, 'pick' | 'denied'>;
   onOpenChange: (isOpen: boolean) => void;
 }
 

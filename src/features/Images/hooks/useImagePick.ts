@@ -6,17 +6,14 @@ import { LIMITS } from '@/domain/limits';
 import type { PickRequest, PreparedImage } from '@/platform/images/contract';
 import { imageSource } from '@/platform/images/imageSource';
 import { noteFailure } from '@/store/errorLog';
+import type { PickReport } from '@/store/imagePicks';
 
 export type ImageOrigin = PickRequest['from'];
 
-export interface ImagePick {
-  /** Resolves to false when permission was denied. */
-  pick(from: ImageOrigin): Promise<boolean>;
+export interface ImagePick extends PickReport {
+  /** Resolves to false when permission was denied. `report` takes the place of this hook's own. */
+  pick(from: ImageOrigin, report?: (report: PickReport) => void): Promise<boolean>;
   denied: ImageOrigin | null;
-  /** Says how far a pick of several images has come. */
-  progress: string | null;
-  /** Why files were left out. */
-  complaints: string[];
 }
 
 export function useImagePick(
@@ -26,19 +23,19 @@ export function useImagePick(
   const { t } = useTranslation();
   const { notify, detailsOf } = useFeedback();
   const [denied, setDenied] = useState<ImageOrigin | null>(null);
-  const [progress, setProgress] = useState<string | null>(null);
-  const [complaints, setComplaints] = useState<string[]>([]);
-  const complain = (text: string): void =>
-    setComplaints((earlier) => [...new Set([...earlier, text])]);
+  const [own, setOwn] = useState<PickReport>({ progress: null, complaints: [] });
 
-  const pick = async (from: ImageOrigin): Promise<boolean> => {
-    setComplaints([]);
+  const pick: ImagePick['pick'] = async (from, report) => {
+    const complaints = new Set<string>();
+    const show = (progress: string | null): void =>
+      (report ?? setOwn)({ progress, complaints: [...complaints] });
+    show(t('media.fetching'));
     const status = await imageSource
       .pick({ ...request, from }, async ({ image, refusal, name, index, count }) => {
-        setProgress(t('media.adding', { done: index + 1, total: count }));
+        show(t('media.adding', { done: index + 1, total: count }));
         if (image) await receive(image);
         else
-          complain(
+          complaints.add(
             t(`media.${refusal}`, {
               name: name ?? t('media.unnamedFile'),
               limit: LIMITS.pickedImageMegabytes,
@@ -50,9 +47,9 @@ export function useImagePick(
         const text = `${t('media.pickFailed')} ${failureText(failure, t)}`;
         notify({ text, tone: 'danger', action: detailsOf(failure) });
       });
-    setProgress(null);
+    show(null);
     setDenied(status === 'denied' ? from : null);
     return status !== 'denied';
   };
-  return { pick, denied, progress, complaints };
+  return { pick, denied, ...own };
 }

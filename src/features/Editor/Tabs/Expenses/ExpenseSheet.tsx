@@ -7,13 +7,15 @@ import { phraseOffers, stockPhrases } from '@/components/molecules/phraseOffers'
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
-import { withUsualRate, type Phrase } from '@/domain/habits';
+import { type Phrase, withUsualRate } from '@/domain/habits';
 import { moneyKind, rateKind } from '@/domain/input/kinds';
 import { containedVat } from '@/domain/money';
 import { patchRow } from '@/domain/record/rows';
 import { useSettings } from '@/store/api/settings';
+import { useAppDispatch } from '@/store/hooks';
+import { imagesArrived } from '@/store/images';
 
-import { RowText, RowValue, type RowPlace } from '../../components/RowFields';
+import { type RowPlace, RowText, RowValue } from '../../components/RowFields';
 import { RowSheet } from '../../components/RowSheet';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
@@ -107,8 +109,11 @@ function ContainedVat({ id }: { id: string }): ReactElement {
 /** Its parts read the row for themselves, so a keystroke does not redraw the sheet around them. */
 export function ExpenseSheet({ id }: { id: string }): ReactElement {
   const place: RowPlace = { section: 'expenses', rowId: id };
+  const dispatch = useAppDispatch();
+  // Without its receipt the expense may look empty, and an empty row goes with its sheet.
+  const awaitReceipt = (): Promise<boolean> => dispatch(imagesArrived(id)).then(() => true);
   return (
-    <RowSheet place={place} result={<ContainedVat id={id} />}>
+    <RowSheet place={place} beforeClose={awaitReceipt} result={<ContainedVat id={id} />}>
       <ExpenseFields place={place} />
     </RowSheet>
   );

@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { byId } from '@/domain/directory';
 import { withImage, withReceipt } from '@/domain/record/images';
 import type { Attachment, Expense } from '@/domain/record/types';
-import { ImageSourceSheet, PickMessages } from '@/features/Images/components/ImageSourceSheet';
+import { ImageSourceSheet } from '@/features/Images/components/ImageSourceSheet';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { DashedTile, ImageRow } from '@/features/Images/components/Tiles';
 
+import { PickNotes } from '../../components/PickNotes';
 import { useRecord } from '../../hooks/editorContext';
 import { useRecordImages } from '../../hooks/useRecordImages';
 import { useRemoval } from '../../hooks/useRowActions';
@@ -35,7 +36,7 @@ export function ReceiptField({ expense }: { expense: Expense }): ReactElement {
       ) : (
         <DashedTile label={t('media.addReceipt')} onPress={() => setIsChoosing(true)} />
       )}
-      <PickMessages picker={picker} />
+      <PickNotes ownerId={expense.id} />
       {isChoosing && (
         <ImageSourceSheet
           title={t('media.addReceipt')}

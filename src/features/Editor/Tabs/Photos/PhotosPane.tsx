@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
@@ -8,7 +8,7 @@ import { byId } from '@/domain/directory';
 import { LIMITS } from '@/domain/limits';
 import { patchRow, photosOf } from '@/domain/record/rows';
 import type { Attachment } from '@/domain/record/types';
-import { ImageSourceSheet, PickMessages } from '@/features/Images/components/ImageSourceSheet';
+import { ImageSourceSheet } from '@/features/Images/components/ImageSourceSheet';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { DashedTile, ImageTile, TileGrid } from '@/features/Images/components/Tiles';
 
@@ -68,7 +68,6 @@ export function PhotosPane(): ReactElement {
 
   return (
     <FormScroll>
-      <PickMessages picker={picker} />
       <DashedTile
         label={t('media.addPhoto')}
         help={photos.length === 0 ? t('media.photosHelp') : undefined}
