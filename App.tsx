@@ -19,9 +19,9 @@ import { AppLock } from '@/features/Unlock/components/AppLock';
 import { UnlockGate } from '@/features/Unlock/screens/UnlockGate';
 import { startTranslations } from '@/i18n';
 import { ScreenStack } from '@/navigation/ScreenStack';
-import { deviceLanguage } from '@/platform/locale/deviceLocale';
+import { deviceLanguage, deviceRegion } from '@/platform/locale/deviceLocale';
 
-startTranslations(deviceLanguage());
+startTranslations(deviceLanguage(), deviceRegion().country);
 
 export default function App(): ReactElement {
   const reduceMotion = useReducedMotion();

@@ -174,6 +174,8 @@ export function jobCsvColumns(
 ): Column<JobLine>[] {
   const { date, client, project, references, status } = recordColumns(context);
   const { item, text, start, end, breakMin, ...figures } = jobColumns(context);
+  figures.vatRate.title = context.t('money.csvColumn.vatRate');
+  figures.vat.title = context.t('money.csvColumn.vat');
   const times = kind === 'report' ? [start, end, breakMin] : [];
   const head = [date, client, project, ...references, item, text];
   return [...head, ...times, ...Object.values(figures), status];
