@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PRIVATE_CLIENT_ID, type Directory } from '@/domain/directory';
+import { type Directory, PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { distinctNames } from '@/domain/namesakes';
 import { useDirectory } from '@/store/api/directory';
 
 /** Looks up a client, project or vehicle by its id. Undefined for none. */
@@ -18,7 +19,10 @@ function nameIndex(directory: Directory): Map<string, string> {
   const { clients, projects, vehicles } = directory;
   const index =
     indexes.get(directory) ??
-    new Map([...clients, ...projects, ...vehicles].map(({ id, name }) => [id, name]));
+    new Map([
+      ...distinctNames(clients),
+      ...[...projects, ...vehicles].map(({ id, name }) => [id, name] as const),
+    ]);
   indexes.set(directory, index);
   return index;
 }

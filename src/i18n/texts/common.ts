@@ -39,8 +39,8 @@ export const common = bilingual(
     loadFailed: 'This could not be loaded.',
     records_one: '{{count}} record',
     records_other: '{{count}} records',
-    noClient: 'No client yet',
-    privateClient: 'Private / no client',
+    noClient: 'Client not chosen',
+    privateClient: 'No client',
     type: {
       trip: 'Trip',
       work: 'Work report',
@@ -111,8 +111,8 @@ export const common = bilingual(
     loadFailed: 'Das konnte nicht geladen werden.',
     records_one: '{{count}} Eintrag',
     records_other: '{{count}} Einträge',
-    noClient: 'Noch kein Kunde',
-    privateClient: 'Privat / kein Kunde',
+    noClient: 'Kunde noch offen',
+    privateClient: 'Kein Kunde',
     type: {
       trip: 'Fahrt',
       work: 'Arbeitsbericht',

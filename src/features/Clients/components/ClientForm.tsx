@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -7,7 +7,8 @@ import type { Client } from '@/domain/directory';
 import { newId } from '@/platform/crypto/ids';
 import { useDirectory, useSaveClientMutation } from '@/store/api/directory';
 
-import { nameRule } from './nameRule';
+import { ArchivedOffers } from './ArchivedOffers';
+import { clientNameRule } from './nameRule';
 
 interface ClientFormProps {
   /** Without an id, the form makes a new client. */
@@ -32,7 +33,7 @@ export function ClientForm({ client, onSaved, onClose }: ClientFormProps): React
         address: client.address ?? '',
         contactNote: client.contactNote ?? '',
       }}
-      rules={{ name: nameRule(clients, id, t) }}
+      rules={{ name: clientNameRule(clients, id, t) }}
       onSave={async (values) => {
         await saveClient({ id, ...values }).unwrap();
         await onSaved?.(id);
@@ -46,6 +47,9 @@ export function ClientForm({ client, onSaved, onClose }: ClientFormProps): React
         autoFocus={!client.id}
         onNext={() => address.current?.focus()}
       />
+      {!client.id && (
+        <ArchivedOffers kind="client" entries={clients} onChosen={onSaved} onClose={onClose} />
+      )}
       <FormText
         name="address"
         label={t('clients.address')}

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -7,6 +7,7 @@ import type { Project } from '@/domain/directory';
 import { newId } from '@/platform/crypto/ids';
 import { useDirectory, useSaveProjectMutation } from '@/store/api/directory';
 
+import { ArchivedOffers } from './ArchivedOffers';
 import { nameRule } from './nameRule';
 
 interface ProjectFormProps {
@@ -41,6 +42,9 @@ export function ProjectForm({ project, onSaved, onClose }: ProjectFormProps): Re
         autoFocus={!project.id}
         onNext={() => code.current?.focus()}
       />
+      {!project.id && (
+        <ArchivedOffers kind="project" entries={siblings} onChosen={onSaved} onClose={onClose} />
+      )}
       <FormText
         name="code"
         label={t('clients.projectCode')}

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateSheet } from '@/components/molecules/DateSheet';
 import { PickerSheet } from '@/components/molecules/PickerSheet';
+import { useNames } from '@/context/useNames';
 import { activeClients, byId, PRIVATE_CLIENT_ID, type Project } from '@/domain/directory';
 import { uniqueBy } from '@/domain/text';
 import { ClientForm } from '@/features/Clients/components/ClientForm';
@@ -20,13 +21,15 @@ interface PickerProps {
 /** The clients that can be chosen, the most recently used first, and then the built-in one. */
 export function useClientChoices(): { value: string; label: string; hint: string }[] {
   const { t } = useTranslation();
+  const nameOf = useNames();
   const active = activeClients(useDirectory().clients);
   const recent = useHabits().clientIds.flatMap((id) => byId(active, id) ?? []);
   return [
     ...uniqueBy([...recent, ...active], ({ id }) => id).map(({ id, name, address }) => ({
       value: id,
-      label: name,
-      hint: address,
+      label: nameOf(id) ?? name,
+      // A namesake's label holds the address already.
+      hint: nameOf(id) === name ? address : '',
     })),
     { value: PRIVATE_CLIENT_ID, label: t('common.privateClient'), hint: t('clients.privateHint') },
   ];

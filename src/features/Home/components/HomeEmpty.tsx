@@ -13,6 +13,8 @@ interface HomeEmptyProps {
   isNarrowed: boolean;
   hasRecords: boolean;
   calendar: CalendarState | null;
+  /** Whether the chosen day has any, whatever the filter. */
+  dayHasRecords: boolean;
   onNewRecord: () => void;
   onShowAll: () => void;
 }
@@ -21,6 +23,7 @@ export function HomeEmpty({
   isNarrowed,
   hasRecords,
   calendar,
+  dayHasRecords,
   onNewRecord,
   onShowAll,
 }: HomeEmptyProps): ReactElement {
@@ -29,9 +32,10 @@ export function HomeEmpty({
   const navigation = useNavigation();
   const create = <PillButton label={t('home.firstRecord')} onPress={onNewRecord} />;
 
-  if (hasRecords && isNarrowed) {
+  if (isNarrowed && (calendar?.day ? dayHasRecords : hasRecords)) {
+    const title = t(calendar?.day ? 'home.dayHidden' : 'common.nothingMatches');
     return (
-      <EmptyState icon="magnify" title={t('common.nothingMatches')} help={t('home.noMatchHelp')}>
+      <EmptyState icon="magnify" title={title} help={t('home.noMatchHelp')}>
         <PillButton kind="soft" label={t('home.resetFilters')} onPress={onShowAll} />
       </EmptyState>
     );

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,10 +12,12 @@ import { Page } from '@/components/molecules/Page';
 import { SearchBox } from '@/components/molecules/SearchBox';
 import { useHomeView } from '@/context/useHomeView';
 import { useToday } from '@/context/useToday';
-import { monthOf, type Day } from '@/domain/days';
+import { type Day, monthOf, monthRange } from '@/domain/days';
 import { isFiltering } from '@/domain/homeView';
+import { activeLinks } from '@/domain/record/links';
 import { NewRecordButton } from '@/features/Records/components/NewRecordButton';
 import { RecordList } from '@/features/Records/components/RecordList';
+import { useDirectory } from '@/store/api/directory';
 import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
 
 import { CalendarLegend } from '../components/CalendarLegend';
@@ -26,7 +28,7 @@ import { QuickActions } from '../components/QuickActions';
 import { SkyBand } from '../components/SkyBand';
 import { TimerDock } from '../components/TimerDock';
 import { UnsavedWarning } from '../components/UnsavedWarning';
-import { useHomeQuery, type CalendarState } from '../hooks/useHomeQuery';
+import { type CalendarState, useHomeQuery } from '../hooks/useHomeQuery';
 
 const TOOL_BUTTON = 'border border-divider bg-white';
 /** Scrolls the band and the search out of the way, so that a day's records show under the calendar. */
@@ -44,14 +46,17 @@ export function HomeScreen(): ReactElement {
   const { list: query, scope } = useHomeQuery(search, calendar);
   const { data: hasRecords } = useHasRecordsQuery();
   const { currentData: marks } = useDayMarksQuery(calendar && scope ? scope.filter : skipToken);
-  const linkedTo = { clientId: filter.clientId, projectId: filter.projectId };
+  const { currentData: allMarks } = useDayMarksQuery(
+    calendar ? monthRange(calendar.month) : skipToken,
+  );
+  const linkedTo = activeLinks(filter, useDirectory());
   const latestDay = query.filter.to && query.filter.to < today ? query.filter.to : today;
 
   const selectDay = (day: Day): void => {
     const isAgain = day === calendar?.day;
     setCalendar({ month: monthOf(day), day: isAgain ? null : day });
     if (isAgain) return;
-    if (marks?.[day]) list.current?.scrollToOffset({ offset: CALENDAR_OFFSET });
+    if (allMarks?.[day]) list.current?.scrollToOffset({ offset: CALENDAR_OFFSET });
     else setOverlay('new');
   };
   const showAll = (): void => {
@@ -117,6 +122,7 @@ export function HomeScreen(): ReactElement {
               hasRecords={hasRecords}
               isNarrowed={isFiltering(filter) || !!query.search}
               calendar={calendar}
+              dayHasRecords={!!calendar?.day && !!allMarks?.[calendar.day]}
               onNewRecord={() => setOverlay('new')}
               onShowAll={showAll}
             />
