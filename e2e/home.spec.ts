@@ -20,7 +20,7 @@ test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: new Date('2026-06-10T18:00:00+02:00') });
   await getStarted(page);
   await newRecord(page, 'Trip');
-  await button(page, 'Private / no client').tap();
+  await button(page, 'No client').tap();
   await button(page, 'Today').tap();
   await page.getByRole('radio', { name: 'Yesterday' }).tap();
   await addSegment(page, 'Yard', 'Harbour', '12');

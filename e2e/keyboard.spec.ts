@@ -12,7 +12,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a trip can be recorded by keyboard alone', async ({ page }) => {
-  await pressButtons(page, 'Trip', 'Private / no client', 'Add segment');
+  await pressButtons(page, 'Trip', 'No client', 'Add segment');
   await typeAlong(page, { From: 'Yard', To: 'Site', Distance: '7', Purpose: 'Survey' });
   await pressButtons(page, 'Done', 'Finalize');
   await expect(button(page, 'Correct')).toBeVisible();

@@ -96,7 +96,7 @@ test('a half-typed draft survives a restart, and the profile holds none of it', 
 async function finalTrip(page: Page) {
   await getStarted(page);
   await newRecord(page, 'Trip');
-  await button(page, 'Private / no client').tap();
+  await button(page, 'No client').tap();
   await addSegment(page, 'Yard', 'Site', '12,5');
   await button(page, 'Finalize').tap();
   await expect(button(page, 'Correct')).toBeVisible();

@@ -18,7 +18,7 @@ async function slideFinger(page: Page, x: number, fromY: number, toY: number, ho
 test.beforeEach(async ({ page }) => {
   await getStarted(page);
   await newRecord(page, 'Trip');
-  await button(page, 'Private / no client').tap();
+  await button(page, 'No client').tap();
 });
 
 test('a finger scrolls a long route, and drags a segment by its handle', async ({ page }) => {

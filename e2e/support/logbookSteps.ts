@@ -28,7 +28,7 @@ export async function startWithStrictVan(page: Page, startOdometer: string) {
 export async function draftByReadings(page: Page, to: string, end: string, start?: string) {
   await newRecord(page, 'Trip');
   await button(page, 'Choose client').tap();
-  await page.getByRole('button', { name: 'Private / no client' }).tap();
+  await page.getByRole('button', { name: 'No client' }).tap();
   await button(page, 'Add segment').tap();
   await field(page, 'From').fill('Workshop');
   await field(page, 'To').fill(to);
