@@ -10,7 +10,8 @@ export type Routes = {
   Signature: { id: string };
   Exports: undefined;
   ReportExport: { id: string };
-  ExportResult: { file: OutgoingFile; fileFormat: ExportFormat };
+  /** With `isSending`, no screen of choices lies beneath it. */
+  ExportResult: { file: OutgoingFile; fileFormat: ExportFormat; isSending: boolean };
   /** `forRecordId` gives a new client to that record and leads back to it. */
   Clients: { add?: boolean; forRecordId?: string } | undefined;
   Client: { clientId: string; projectId?: undefined };

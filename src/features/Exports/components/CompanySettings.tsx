@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormSheet, FormText } from '@/components/molecules/FormSheet';
 import { ListRow } from '@/components/molecules/ListRow';
-import { SheetRow } from '@/components/molecules/SettingRows';
 import { SettingsGroup } from '@/components/molecules/SettingsGroup';
 import { useFeedback } from '@/context/feedback';
-import { useSaveSettings } from '@/context/useSaveSettings';
-import { tidyLine } from '@/domain/text';
 import { PickMessages } from '@/features/Images/components/ImageSourceSheet';
 import { SealedImage } from '@/features/Images/components/SealedImage';
 import { useImagePick } from '@/features/Images/hooks/useImagePick';
 import { useLogoQuery, useSetLogoMutation } from '@/store/api/exports';
-import { useSettings } from '@/store/api/settings';
+
+import { SenderRow } from './SenderSheet';
 
 /** It names no record, so a pick that Android interrupts is dropped and not added to one. */
 const LOGO_PICK = { several: false, target: '{}' };
@@ -21,8 +18,7 @@ const LOGO_PICK = { several: false, target: '{}' };
 export function CompanySettings(): ReactElement {
   const { t } = useTranslation();
   const { attempt } = useFeedback();
-  const { companyName } = useSettings();
-  const save = useSaveSettings();
+
   const logo = useLogoQuery().data;
   const [setLogo] = useSetLogoMutation();
   const picker = useImagePick(LOGO_PICK, ({ mime, bytes }) =>
@@ -32,27 +28,7 @@ export function CompanySettings(): ReactElement {
   return (
     <>
       <SettingsGroup title={t('exports.company.title')}>
-        <SheetRow
-          icon="domain"
-          title={t('exports.company.name')}
-          hint={companyName || t('exports.company.nameHint')}
-          sheet={(close) => (
-            <FormSheet
-              title={t('exports.company.title')}
-              initialValues={{ companyName }}
-              rules={{}}
-              onSave={(values) => save({ companyName: tidyLine(values.companyName) })}
-              onClose={close}
-            >
-              <FormText
-                name="companyName"
-                label={t('exports.company.name')}
-                autoCapitalize="words"
-                autoFocus
-              />
-            </FormSheet>
-          )}
-        />
+        <SenderRow />
         <ListRow
           icon="image-outline"
           title={t('exports.company.logo')}

@@ -15,6 +15,7 @@ import {
 } from '@/domain/exports/request';
 
 import { useExportRun } from '../hooks/useExportRun';
+import { FirstExportSheet } from './FirstExportSheet';
 
 function Progress({ share }: { share: number }): ReactElement {
   const { t } = useTranslation();
@@ -70,6 +71,7 @@ export function ExportBar({ request, matches }: ExportBarProps): ReactElement {
         disabled={code !== null || (isSingle && !request.recordId)}
         onPress={() => run.start(request)}
       />
+      {run.firstExport && <FirstExportSheet {...run.firstExport} />}
     </ActionBar>
   );
 }

@@ -12,7 +12,14 @@ import { useAppDispatch } from '@/store/hooks';
 
 const DISCLAIMER_SEEN = 'exportDisclaimerSeen';
 
+export interface FirstExport {
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
 export interface ExportRun {
+  /** For a `FirstExportSheet`, while the first export waits for it. */
+  firstExport: FirstExport | null;
   /** From 0 to 1 while a file is being made, and otherwise null. */
   progress: number | null;
   start(request: ExportRequest): Promise<void>;
@@ -20,24 +27,16 @@ export interface ExportRun {
 }
 
 /** Makes a file and opens it on the result screen. Leaving the screen cancels it. */
-export function useExportRun(): ExportRun {
+export function useExportRun({ isSending = false } = {}): ExportRun {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { ask, attempt } = useFeedback();
+  const { attempt } = useFeedback();
   const [progress, setProgress] = useState<number | null>(null);
+  const [waiting, setWaiting] = useState<ExportRequest | null>(null);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
-
-  // If the flag cannot be read or kept, the worst that follows is a second showing.
-  const passDisclaimer = async (): Promise<boolean> => {
-    if (await preferences.read(DISCLAIMER_SEEN).catch(() => null)) return true;
-    const question = { title: t('exports.disclaimerTitle'), message: t('settings.disclaimer') };
-    if (!(await ask({ ...question, tone: 'info' }))) return false;
-    await preferences.write(DISCLAIMER_SEEN, 'yes').catch(() => undefined);
-    return true;
-  };
 
   const make = async (request: ExportRequest, signal: AbortSignal): Promise<void> => {
     const onProgress = (share: number): void => void (signal.aborted || setProgress(share));
@@ -45,20 +44,32 @@ export function useExportRun(): ExportRun {
       (error: unknown) => (signal.aborted ? null : Promise.reject(error)),
     );
     if (!file) return;
-    if (signal.aborted) return outbox.discard(file);
+    if (signal.aborted || !navigation.isFocused()) return outbox.discard(file);
     const { fileFormat } = request;
-    navigation.navigate('ExportResult', { file, fileFormat });
+    navigation.navigate('ExportResult', { file, fileFormat, isSending });
   };
 
+  const run = async (request: ExportRequest): Promise<void> => {
+    const controller = new AbortController();
+    running.current = controller;
+    setProgress(0);
+    await attempt(() => make(request, controller.signal));
+    if (!controller.signal.aborted) setProgress(null);
+  };
+
+  // If the flag cannot be read or kept, the worst that follows is a second showing.
   return {
     progress,
+    firstExport: waiting && {
+      onConfirm(): void {
+        void preferences.write(DISCLAIMER_SEEN, 'yes').catch(() => undefined);
+        void run(waiting);
+      },
+      onClose: () => setWaiting(null),
+    },
     async start(request): Promise<void> {
-      if (!(await passDisclaimer())) return;
-      const controller = new AbortController();
-      running.current = controller;
-      setProgress(0);
-      await attempt(() => make(request, controller.signal));
-      if (!controller.signal.aborted) setProgress(null);
+      const isSeen = await preferences.read(DISCLAIMER_SEEN).catch(() => null);
+      return isSeen ? run(request) : setWaiting(request);
     },
     cancel(): void {
       running.current?.abort();

@@ -24,14 +24,16 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
   const navigation = useNavigation();
   const { region } = useFormat();
   const { attempt } = useFeedback();
-  const { file, fileFormat } = route.params;
+  const { file, fileFormat, isSending } = route.params;
   const hasPreview = fileFormat === 'pdf';
   const preview = useRef<PdfPreviewHandle>(null);
   const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
 
+  // A browser has no share sheet, and makes its PDF only in the print dialog.
+  const sharesAtOnce = !hasPreview || (isSending && !outbox.downloads);
   useEffect(() => {
-    if (!hasPreview) void attempt(() => outbox.share(file));
-  }, [attempt, file, hasPreview]);
+    if (sharesAtOnce) void attempt(() => outbox.share(file));
+  }, [attempt, file, sharesAtOnce]);
 
   const browserLabel = hasPreview ? 'exports.print' : 'exports.download';
 
@@ -66,7 +68,9 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
           kind="outline"
           className="grow"
           label={t('common.done')}
-          onPress={() => navigation.isFocused() && navigation.dispatch(StackActions.pop(2))}
+          onPress={() =>
+            navigation.isFocused() && navigation.dispatch(StackActions.pop(isSending ? 1 : 2))
+          }
         />
         <PillButton
           className="grow"
