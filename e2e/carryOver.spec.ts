@@ -83,7 +83,8 @@ test('a night call that is written up after midnight moves to its own day', asyn
   await tab(page, 'Work').tap();
   await addTimeEntry(page, '2230', '115');
   await page.getByRole('switch', { name: 'Ends next day' }).tap();
-  await button(page, 'Move to yesterday').tap();
+  await button(page, 'Today').tap();
+  await page.getByRole('radio', { name: 'Yesterday' }).tap();
   await button(page, '9 Jun').waitFor();
   await button(page, 'Finalize').tap();
   await page.getByRole('button', { name: /^Make it a work report/ }).tap();

@@ -89,6 +89,13 @@ test('a crashed screen leads back to Home, and what was not yet saved is still s
   await mend.evaluate((run) => run());
   problems.push(...problems.splice(0).filter((line) => !line.includes('Provoked crash')));
 
+  await button(page, 'Details').tap();
+  await expect(page.getByRole('dialog')).toContainText(/Z screen\s+Error\s+at /);
+  const download = page.waitForEvent('download');
+  await button(page, 'Download log').tap();
+  expect((await download).suggestedFilename()).toBe('error-log.txt');
+  await button(page, 'Close').tap();
+
   await button(page, 'Back to Home').tap();
   await expect(page.getByText('A record is not saved yet.')).toBeVisible();
   await makeRoom();

@@ -17,11 +17,11 @@ test('a night shift counts once it is confirmed, and says that the clocks change
   await expect(hours).toHaveText('3.50 h');
 });
 
-test('"5" after 08:00 offers 17:00, and an overlap names the other entry', async ({ page }) => {
+test('"5" after 08:00 is 17:00, and an overlap names the other entry', async ({ page }) => {
   await getStarted(page);
   await newRecord(page, 'Work report');
   await addTimeEntry(page, '8', '5');
-  await button(page, 'I meant 17:00').tap();
+
   await button(page, '45 min').tap();
   await expect(page.getByTestId('net-hours')).toHaveText('8.25 h');
   await addTimeEntry(page, '16', '18');
@@ -68,6 +68,29 @@ test('a timer left paused overnight says since when, and ends at the pause', asy
   await expect(page.getByText('6.00 h saved as a draft')).toBeVisible();
 });
 
+test("Resume on a later day begins that day's record, and a slip of the thumb leaves none", async ({
+  page,
+}) => {
+  await page.clock.install({ time: new Date('2026-06-10T08:00:00+02:00') });
+  const tapAt = async (time: string, name: string, next: string) => {
+    await page.clock.setFixedTime(new Date(`2026-06-${time}:00+02:00`));
+    await button(page, name).tap();
+    await button(page, next).waitFor();
+  };
+  await getStarted(page);
+  await tapAt('10T07:00', 'Start timer', 'Pause');
+  await tapAt('10T07:00', 'Stop timer', 'Start timer');
+  await expect(page.getByText('No records yet')).toBeVisible();
+
+  await tapAt('10T08:00', 'Start timer', 'Pause');
+  await tapAt('10T12:00', 'Pause', 'Resume');
+  await tapAt('10T12:45', 'Resume', 'Pause');
+  await tapAt('10T17:00', 'Pause', 'Resume');
+  await tapAt('11T07:00', 'Resume', 'Pause');
+  await tapAt('11T11:00', 'Stop timer', 'Start timer');
+  await expect(page.getByTestId('record-row')).toHaveText([/4\.00 h/, /8\.25 h/]);
+});
+
 test('a timer that was started late takes the real start, and runs on', async ({ page }) => {
   await page.clock.install({ time: new Date('2026-06-10T09:00:00+02:00') });
   await getStarted(page);
@@ -82,11 +105,11 @@ test('a timer that was started late takes the real start, and runs on', async ({
 test.describe('on a 12-hour phone', () => {
   test.use({ locale: 'en-US' });
 
-  test('"1" to "3" offers the afternoon, and 12am ends the day', async ({ page }) => {
+  test('"1" to "3" is the afternoon, and 12am ends the day', async ({ page }) => {
     await getStarted(page);
     await newRecord(page, 'Work report');
     await addTimeEntry(page, '1', '3');
-    await button(page, 'I meant 1:00 PM').tap();
+
     await expect(field(page, 'Start')).toHaveValue('1:00 PM');
     await expect(field(page, 'End')).toHaveValue('3:00 PM');
     await expect(button(page, '60 min')).toBeInViewport({ ratio: 1 });

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Vehicle } from '@/domain/directory';
-import { blankExpense } from '@/domain/record/blankRows';
+import { blankExpense, blankSegment, blankTimeEntry } from '@/domain/record/blankRows';
 import { blankRecord } from '@/domain/record/lifecycle';
 import { sign, type Signing } from '@/domain/record/signing';
 import type {
@@ -30,17 +30,13 @@ export function aRecord(values: Partial<JobRecord> = {}): JobRecord {
 /** 12 km from Workshop to Site. With both readings it has no distance of its own. */
 export function aSegment(values: Partial<Segment> = {}): Segment {
   return {
-    id: randomUUID(),
-    vehicleId: null,
+    ...blankSegment(randomUUID()),
     from: 'Workshop',
     to: 'Site',
     purpose: 'Repair',
-    tripClass: 'business',
-    odoStart: null,
-    odoEnd: null,
+
     distance: values.odoEnd === undefined ? 12_000 : null,
-    unit: 'km',
-    confirmedDistance: null,
+
     ...values,
   };
 }
@@ -52,11 +48,10 @@ export function aTimeEntry(
   { breakMin = null as number | null, date = TODAY, zone = BERLIN } = {},
 ): TimeEntry {
   return {
-    id: randomUUID(),
+    ...blankTimeEntry(randomUUID()),
     start: localMoment(`${date} ${start}`, zone),
     end: localMoment(`${date} ${end}`, zone),
     breakMin,
-    timer: null,
   };
 }
 

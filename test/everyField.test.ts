@@ -36,19 +36,41 @@ import {
 const LEFT_OUT = {
   corrections: [
     // `correctRecord` keeps these as they were. Another type shows in the rows that it needs.
-    ...['status', 'createdAt', 'finalizedAt', 'voidedAt', 'reportNumber', 'type'],
+    ...['status', 'createdAt', 'finalizedAt', 'voidedAt', 'stopRank', 'reportNumber', 'type'],
     // Only a draft has these.
-    ...['unread', 'times.timer'],
+    ...['unread', 'suggested', 'times.timer'],
     // These change only together with a field that the history has.
-    ...['segments.confirmedDistance', 'signature.attachmentId', 'signature.content'],
+    ...[
+      'times.pauses',
+      'segments.confirmedDistance',
+      'signature.attachmentId',
+      'signature.content',
+    ],
     ...['attachments.path', 'attachments.mime', 'attachments.createdAt'],
     ...['signature.party', 'signature.hidPrices'],
     // Nothing sets it yet.
     'expenses.ownCost',
   ],
   signature: [
-    ...['type', 'status', 'createdAt', 'finalizedAt', 'voidedAt', 'unread', 'times.timer'],
-    ...['reportNumber', 'segments.*', 'expenses.*', 'attachments.*', 'signature.*'],
+    ...[
+      'type',
+      'status',
+      'createdAt',
+      'finalizedAt',
+      'voidedAt',
+      'stopRank',
+      'unread',
+      'times.timer',
+    ],
+    ...[
+      'reportNumber',
+      'suggested',
+      'times.pauses',
+      'segments.*',
+      'expenses.*',
+      'attachments.*',
+      'signature.*',
+    ],
   ],
   // Among the fields that hold text. Clients, projects, vehicles and classes are found by name.
   search: [
@@ -116,7 +138,9 @@ beforeAll(async () => {
     clientId,
     projectId: await addProject(workspace, clientId),
     times: [aTimeEntry('8:00', '12:00')],
-    segments: [aSegment({ vehicleId })],
+    segments: [
+      aSegment({ vehicleId, departure: workspace.clock.now(), arrival: workspace.clock.now() }),
+    ],
     materials: [aMaterial()],
     expenses: [anExpense({ receiptId: receipt.id })],
     attachments: [anAttachment(), receipt],

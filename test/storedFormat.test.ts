@@ -43,8 +43,8 @@ const restoredBackup = async () =>
 const schemaOf = ({ db }: Workspace) =>
   db.read((sql) => sql.values(raw`SELECT name, sql FROM sqlite_master ORDER BY name`));
 
-/** Worked out afresh by a migration, or not carried by a backup. */
-const MAY_DIFFER = /^(search_text|\w+_key|path|pro_active|last_backup_at)$/;
+/** Worked out afresh or replaced by a migration, or not carried by a backup. */
+const MAY_DIFFER = /^(search_text|\w+_key|paused_ms|path|pro_active|last_backup_at)$/;
 
 const CASES = (['today', 'an added column', 'a rebuild of every table'] as const).flatMap(
   (change) => [

@@ -12,6 +12,8 @@ export interface Client {
   contactNote: string;
   /** Whether material prices are left off what this client sees. */
   hidesPrices: boolean;
+  /** Whether a drive to them counts as Travel hours. */
+  countsTravel: boolean;
   builtIn: boolean;
   archived: boolean;
 }
@@ -21,6 +23,8 @@ export interface Project {
   clientId: string;
   name: string;
   code: string;
+  /** The address that its trips go to, in place of the client's. */
+  site: string;
   archived: boolean;
 }
 
@@ -87,6 +91,10 @@ export function clientSearchText({ name }: Pick<Client, 'name'>): string {
   return withUnmarkedWords(fold(name));
 }
 
-export function projectSearchText({ name, code }: Pick<Project, 'name' | 'code'>): string {
-  return withUnmarkedWords(fold(`${name} ${code}`));
+export function projectSearchText({
+  name,
+  code,
+  site,
+}: Pick<Project, 'name' | 'code' | 'site'>): string {
+  return withUnmarkedWords(fold(`${name} ${code} ${site}`));
 }

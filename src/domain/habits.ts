@@ -37,6 +37,7 @@ export interface Habits {
   materials: KnownMaterial[];
   categories: KnownCategory[];
   lastVatRate: number | null;
+  hoursKinds: Phrase[];
 }
 
 /** What a job for one client usually looks like. */
@@ -51,7 +52,7 @@ export interface ClientHabits {
 }
 
 /** A time entry of another record, which an entry in the editor may overlap. */
-export interface NearbyEntry extends Pick<TimeEntry, 'start' | 'end'> {
+export interface NearbyEntry extends Pick<TimeEntry, 'kind' | 'start' | 'end'> {
   clientId: string | null;
 }
 

@@ -39,7 +39,8 @@ export interface DirectoryEntry {
 }
 
 export type ClientInput = Pick<Client, 'id' | 'name' | 'address' | 'contactNote'>;
-export type ProjectInput = Pick<Project, 'id' | 'clientId' | 'name' | 'code'>;
+export type ProjectInput = Pick<Project, 'id' | 'clientId' | 'name' | 'code'> &
+  Partial<Pick<Project, 'site'>>;
 export type VehicleInput = Pick<Vehicle, 'id' | 'name' | 'plate' | 'startOdo' | 'unit'> & {
   isDefault: boolean;
   /** Left out, it stays as it is. */
@@ -109,7 +110,7 @@ function checkedName(name: string, ...otherLines: string[]): string {
 }
 
 /** What documents print of a client, a project or a vehicle. */
-const PRINTED_FIELDS = ['name', 'address', 'code', 'plate'] as const;
+const PRINTED_FIELDS = ['name', 'address', 'code', 'site', 'plate'] as const;
 type Printed = Partial<Record<(typeof PRINTED_FIELDS)[number], string>>;
 
 /** Final records show the present wording, so a new one must leave a trace. */
@@ -160,14 +161,15 @@ export async function saveClient(
 
 export async function saveProject(
   workspace: Workspace,
-  { id, clientId, ...input }: ProjectInput,
+  { id, clientId, site = '', ...input }: ProjectInput,
 ): Promise<void> {
   assertEditable(clientId);
-  const name = checkedName(input.name, input.code);
+  const name = checkedName(input.name, input.code, site);
   const values = {
     name,
     code: tidyLine(input.code),
-    searchText: projectSearchText(input),
+    site: tidyLine(site),
+    searchText: projectSearchText({ ...input, site }),
   };
   await workspace.db.write(async (sql) => {
     const [old] = await sql.select().from(projects).where(eq(projects.id, id));

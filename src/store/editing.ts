@@ -3,10 +3,12 @@ import { dayOf } from '@/domain/moments';
 import {
   assertWithinLimits,
   blankRecord,
+  holdsNothing,
   type RecordSeed,
   sameContent,
 } from '@/domain/record/lifecycle';
 import { breaksLock } from '@/domain/record/protection';
+import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { newId } from '@/platform/crypto/ids';
@@ -126,8 +128,11 @@ export const tryEdit =
 /** Takes the result of `tryEdit`. A draft is saved at once; a correction waits for its reason. */
 export const applyEdit =
   (record: JobRecord): AppThunk =>
-  (dispatch, _getState, { drafts }) => {
-    dispatch(changed({ id: record.id, record }));
+  (dispatch, getState, { drafts }) => {
+    const before = getState().openRecords[record.id]?.record;
+    // A timer that was stopped at once leaves its record as good as never begun.
+    const isVoid = before && timedEntry(before) && holdsNothing(record);
+    dispatch(changed({ id: record.id, record, ...(isVoid && { blank: record }) }));
     drafts.submit(record);
   };
 

@@ -1,3 +1,4 @@
+import type { Day } from '@/domain/days';
 import type { ChainBreak } from '@/domain/logbook/chain';
 import { addMissingSegment } from '@/domain/logbook/finalizing';
 import { findProblems, type Problem } from '@/domain/record/problems';
@@ -162,10 +163,10 @@ export const undoRemoval =
 
 /** Makes today's draft from an earlier record and returns its id. */
 export const repeat =
-  (earlierId: string): AppThunk<Promise<string>> =>
+  (earlierId: string, date?: Day): AppThunk<Promise<string>> =>
   async (dispatch, _getState, { workspace, drafts }) => {
     await dispatch(ensureSaved(earlierId));
-    const record = await repeatRecord(workspace, earlierId);
+    const record = await repeatRecord(workspace, earlierId, date);
     drafts.track(record.id, record);
     dispatch(opened({ record, blank: null }));
     dispatch(refreshLists());

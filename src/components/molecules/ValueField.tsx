@@ -19,14 +19,14 @@ export interface Typed {
 
 export interface ValueFieldProps extends Typed, Omit<FieldProps, 'value' | 'onChangeText'> {
   kind: ValueKind;
-  onChange: (typed: Typed) => void;
+  onChange: (typed: Typed, text: string) => void;
   unit?: string;
   /** Why text that reads well was still not taken. */
   rejection?: InputFault;
 }
 
 export function faultText({ code, params }: InputFault, t: TFunction): string {
-  return t(`input.${code}`, { count: 0, limit: '', unit: '', ...params });
+  return t(`input.${code}`, { count: 0, limit: '', unit: '', example: '', ...params });
 }
 
 /** A number or clock time. It reads each keystroke, and shows its reading when it is left. */
@@ -61,7 +61,7 @@ export function ValueField({
   const read = (next: string): void => {
     const reading = kind.read(next, region);
     setTyped(next);
-    onChange({ value: reading.value, unread: reading.fault ? next : null });
+    onChange({ value: reading.value, unread: reading.fault ? next : null }, next);
   };
 
   const unitLabel = unit && (

@@ -6,6 +6,10 @@ import { type MigrationStep, sqlStep } from './steps';
 const BUILT_IN_CLIENT = `INSERT INTO clients (id, name, built_in, created_at)
   VALUES ('00000000-0000-4000-8000-000000000000', '', 1, 0)`;
 
+/** Version 1 kept only the sum of a running timer's pauses, which Stop added to the break. */
+const PAUSES_INTO_BREAK = `UPDATE time_entries
+  SET break_min = coalesce(break_min, 0) + (paused_ms + 30000) / 60000 WHERE paused_ms >= 30000`;
+
 export type FormatSteps = readonly (readonly MigrationStep[])[];
 
 /**
@@ -14,7 +18,12 @@ export type FormatSteps = readonly (readonly MigrationStep[])[];
  */
 export const FORMAT_STEPS: FormatSteps = [
   [sqlStep(tables), sqlStep(BUILT_IN_CLIENT)],
-  [sqlStep(version2), sqlStep(NUMBER_FINAL_RECORDS), sqlStep(KEEP_SIGNED_NAMES)],
+  [
+    sqlStep(PAUSES_INTO_BREAK),
+    sqlStep(version2),
+    sqlStep(NUMBER_FINAL_RECORDS),
+    sqlStep(KEEP_SIGNED_NAMES),
+  ],
 ];
 
 export const SCHEMA_VERSION = FORMAT_STEPS.length;

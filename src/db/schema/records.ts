@@ -15,7 +15,7 @@ import {
   type HistoryValue,
 } from '../../domain/record/history';
 import { SIGN_STATES } from '../../domain/record/signing';
-import { RECORD_TYPES } from '../../domain/record/types';
+import { RECORD_TYPES, type Suggested } from '../../domain/record/types';
 import { flagColumn, idColumn, textColumn } from './columns';
 import { clients, projects } from './directory';
 
@@ -33,6 +33,7 @@ export const records = sqliteTable(
     updatedAt: integer().notNull(),
     finalizedAt: integer(),
     voidedAt: integer(),
+    stopRank: integer(),
     reportNumber: text(),
     // Derived by the domain's rules at every write, so that lists and sums read this table alone.
     netMinutes: integer().notNull(),
@@ -46,6 +47,7 @@ export const records = sqliteTable(
     orderRef: textColumn(),
     claimRef: textColumn(),
     unread: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
+    suggested: text({ mode: 'json' }).$type<Suggested>().notNull().default({ marks: {} }),
     searchText: textColumn(),
     workText: textColumn(),
   },
@@ -62,6 +64,9 @@ export const records = sqliteTable(
     index('records_by_project').on(table.projectId, table.date, table.createdAt),
     index('records_by_type').on(table.type, table.date, table.createdAt),
     index('records_by_status').on(table.status, table.date, table.createdAt),
+    index('records_by_stop')
+      .on(table.stopRank)
+      .where(sql`stop_rank IS NOT NULL`),
     index('records_signed_for_client')
       .on(table.clientId, table.date, table.createdAt)
       .where(sql`sign_state <> 'unsigned'`),

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { DISTANCE_UNITS } from '../../domain/distanceUnits';
-import { type Party, TRIP_CLASSES } from '../../domain/record/types';
+import { type Party, type Pause, TRIP_CLASSES } from '../../domain/record/types';
 import { flagColumn, idColumn, textColumn } from './columns';
 import { vehicles } from './directory';
 import { records } from './records';
@@ -35,15 +35,17 @@ export const timeEntries = sqliteTable(
   'time_entries',
   {
     ...rowColumns(),
+    kind: text().notNull().default('work'),
     startAt: integer(),
     startOffset: integer(),
     endAt: integer(),
     endOffset: integer(),
     breakMin: integer(),
+    lengthMin: integer(),
     /** 1 while the timer runs or is paused, and otherwise null. */
     timed: integer(),
     pausedAt: integer(),
-    pausedMs: integer(),
+    pauses: text({ mode: 'json' }).$type<Pause[]>().notNull().default([]),
   },
   (table) => [
     index('time_entries_by_record').on(table.recordId, table.seq),
@@ -106,6 +108,10 @@ export const tripSegments = sqliteTable(
     distanceMilli: integer(),
     unit: text({ enum: DISTANCE_UNITS }).notNull(),
     confirmedMilli: integer(),
+    departureAt: integer(),
+    departureOffset: integer(),
+    arrivalAt: integer(),
+    arrivalOffset: integer(),
   },
   (table) => [
     index('segments_by_record').on(table.recordId, table.seq),

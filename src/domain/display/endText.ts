@@ -13,7 +13,10 @@ export function endText(
   t: TFunction,
 ): string {
   return joined(
-    dayOf(end) !== date && t('work.endsOn', { day: format.day(dayOf(end), 'weekday') }),
+    dayOf(end) !== date &&
+      t(start && dayOf(start) === dayOf(end) ? 'work.afterMidnight' : 'work.endsOn', {
+        day: format.day(dayOf(end), 'weekday'),
+      }),
     start && start.offset !== end.offset && t('work.clocksChanged'),
   );
 }

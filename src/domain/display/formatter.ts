@@ -4,7 +4,15 @@ import type { DistanceUnit } from '../distanceUnits';
 import { clockOf, dayOf, type Moment } from '../moments';
 import { type Region, withLatinDigits } from '../region';
 import type { Language } from '../settings';
-import { showClock, showDistance, showHours, showMoney, showRate, showScaled } from './numbers';
+import {
+  showClock,
+  showDistance,
+  showHours,
+  showLength,
+  showMoney,
+  showRate,
+  showScaled,
+} from './numbers';
 
 const DAY_STYLES = {
   numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
@@ -26,6 +34,7 @@ export interface Formatter {
   whole(value: number): string;
   quantity(milli: number): string;
   hours(minutes: number): string;
+  length(minutes: number): string;
   distance(distance: Distance): string;
   distanceSum(sum: DistanceSum): string;
   money(minor: number, currency: string): string;
@@ -55,6 +64,7 @@ export function createFormatter(region: Region, language: Language, unit: Distan
     whole: (value) => showScaled(value, 0, region),
     quantity: (milli) => showScaled(milli, 3, region),
     hours: (minutes) => showHours(minutes, region),
+    length: showLength,
     distance: (distance) => showDistance(distance, region),
     distanceSum: (sum) => showDistance(inUnit(sum, unitFor(sum, unit)), region),
     money: (minor, currency) => showMoney(minor, currency, region),

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Change, HistoryPart, HistoryValue } from '../record/history';
 import type { Formatter } from './formatter';
+import { kindText } from './timeText';
 
 function partText(part: HistoryPart, format: Formatter, t: TFunction): string {
   switch (part.kind) {
@@ -19,6 +20,10 @@ function partText(part: HistoryPart, format: Formatter, t: TFunction): string {
       return format.moment(part.moment);
     case 'minutes':
       return t('work.minutes', { minutes: part.minutes });
+    case 'hours':
+      return format.hours(part.minutes);
+    case 'hoursKind':
+      return kindText(part.name, t);
     case 'quantity':
       return format.quantity(part.milli);
     case 'money':

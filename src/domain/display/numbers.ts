@@ -30,6 +30,11 @@ export function showHours(minutes: number, region: Region): string {
   return `${showScaled(hundredthsOfHours(minutes), 2, region, 2)} h`;
 }
 
+/** Hours and minutes, such as 0:50. */
+export function showLength(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
 export function showDistance({ milli, unit }: Distance, region: Region): string {
   return `${showScaled(milli, 3, region)} ${unit}`;
 }

@@ -1,6 +1,5 @@
 import { GERMANY, minutesOf, US } from '../../../test/zones';
-import { readClock } from './clock';
-import { clockKind } from './kinds';
+import { clockKind, readClock } from './clock';
 
 it.each([
   ['07:30', ['730', '7:30', '7.30', '0730', '7:30 am', '7,30', '7 30', '7h30', '7.30 Uhr', '٧:٣٠']],
@@ -20,6 +19,10 @@ it.each(['25:00', '24:01', '7:60', '7:', '7:3', '7,5', '13am', '0pm', '12345', '
   (text) =>
     expect(readClock(text, 'end')).toMatchObject({ value: null, fault: { code: 'notATime' } }),
 );
+
+it.each(['3h', '3 hours', '2,5 Std.'])('does not take %j for an end', (text) => {
+  expect(readClock(text, 'end').fault?.code).toBe('lengthAsEnd');
+});
 
 it('takes 24:00 as an end only', () => {
   expect(readClock('24:00', 'end')).toEqual({ value: 1_440 });

@@ -1,13 +1,18 @@
 import { minutesInDay } from 'date-fns/constants';
 
-import { plainInput, unreadable, type Reading } from './reading';
+import { showClock } from '../display/numbers';
+import type { ValueKind } from './kinds';
+import { plainInput, type Reading, unreadable } from './reading';
 
 const CLOCK = /^(\d{1,2}?)(?: ?[:.,h ]? ?(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?|uhr|h)?$/;
+
+const MAY_BE_A_LENGTH = /^([1-9]|1[0-2])([.,]\d)? ?(h|hrs?|hours?|std\.?)$/;
 
 /** Minutes since midnight. 24:00, which only an end may be, is 1,440, and so is 12am as an end. */
 export function readClock(text: string, role: 'start' | 'end'): Reading {
   const plain = plainInput(text);
   if (plain === '') return { value: null };
+  if (role === 'end' && MAY_BE_A_LENGTH.test(plain)) return unreadable('lengthAsEnd');
   const [, hourText, minuteText = '0', half] = CLOCK.exec(plain) ?? [];
   const hour = Number(hourText);
   const minute = Number(minuteText);
@@ -22,4 +27,31 @@ export function readClock(text: string, role: 'start' | 'end'): Reading {
   const value = hour * 60 + minute;
   if (value > minutesInDay) return unreadable('notATime');
   return value === minutesInDay && role === 'start' ? unreadable('midnightAsStart') : { value };
+}
+
+/** An hour from 1 to 12 with no am, pm or leading zero, which may mean either half of the day. */
+export function isBareClock(text: string): boolean {
+  const [, hour = '', , half] = CLOCK.exec(plainInput(text)) ?? [];
+  return !half && /^([1-9]|1[0-2])$/.test(hour);
+}
+
+/** `meant` picks the half of the day for a bare hour. */
+export function clockKind(
+  role: 'start' | 'end',
+  meant: (minutes: number) => number = (minutes) => minutes,
+): ValueKind {
+  return {
+    read: (text) => {
+      const reading = readClock(text, role);
+      return reading.value !== null && isBareClock(text)
+        ? { value: meant(reading.value) }
+        : reading;
+    },
+    // The day's two midnights must differ, or one would be read back as the other.
+    show: (minutes, region) => {
+      if (!region.hour12) return minutes === minutesInDay ? '24:00' : showClock(minutes, region);
+      return role === 'end' && minutes === 0 ? '0:00' : showClock(minutes, region);
+    },
+    keys: 'digits',
+  };
 }

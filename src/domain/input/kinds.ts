@@ -1,13 +1,10 @@
-import { minutesInDay } from 'date-fns/constants';
-
 import { CURRENCIES, minorDigits } from '../currencies';
-import { currencySign, showClock, showScaled } from '../display/numbers';
+import { currencySign, showScaled } from '../display/numbers';
 import type { DistanceUnit } from '../distanceUnits';
 import { LIMITS } from '../limits';
 import type { Region } from '../region';
-import { readClock } from './clock';
 import { type DecimalRules, readDecimal } from './decimal';
-import { plainInput, type Reading, unreadable } from './reading';
+import { plainInput, type Reading } from './reading';
 
 /** A kind of typed value: how it is read, how it is shown again, and which keys it needs. */
 export interface ValueKind {
@@ -104,37 +101,3 @@ export const rateKind = decimalKind({
   loneMark: 'decimal',
   units: ['%'],
 });
-
-const minutesKind = decimalKind({
-  decimals: 0,
-  sign: 'notNegative',
-  largest: LIMITS.breakMinutes,
-  units: ['min', 'mins', 'minute', 'minutes', 'minuten', 'm'],
-});
-
-const HOURS_AND_MINUTES =
-  /^(\d{1,2}) ?(?:h|hr|std\.?|(?::|h|hr|std\.?) ?([0-5]\d)(?: ?(?:min|m|h))?)$/;
-
-/** Minutes, also typed as 0:45 or 1h. */
-export const breakKind: ValueKind = {
-  ...minutesKind,
-  read: (text, region) => {
-    const plain = plainInput(text);
-    // "1.00" is far more likely an hour than a minute.
-    if (/^\d[.,]00?$/.test(plain)) return unreadable('wholeNumbersOnly');
-    const [, hours, minutes = '0'] = HOURS_AND_MINUTES.exec(plain) ?? [];
-    return minutesKind.read(hours ? String(Number(hours) * 60 + Number(minutes)) : text, region);
-  },
-};
-
-export function clockKind(role: 'start' | 'end'): ValueKind {
-  return {
-    read: (text) => readClock(text, role),
-    // The day's two midnights must differ, or one would be read back as the other.
-    show: (minutes, region) => {
-      if (!region.hour12) return minutes === minutesInDay ? '24:00' : showClock(minutes, region);
-      return role === 'end' && minutes === 0 ? '0:00' : showClock(minutes, region);
-    },
-    keys: 'digits',
-  };
-}

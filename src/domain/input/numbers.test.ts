@@ -4,9 +4,8 @@ import { CURRENCIES } from '../currencies';
 import { showDistance, showMoney, showRate } from '../display/numbers';
 import { largestAmount } from '../money';
 import type { Region } from '../region';
+import { clockKind } from './clock';
 import {
-  breakKind,
-  clockKind,
   distanceKind,
   moneyKind,
   odometerKind,
@@ -14,6 +13,7 @@ import {
   rateKind,
   type ValueKind,
 } from './kinds';
+import { breakKind } from './length';
 
 const [FRANCE, SWITZERLAND, INDIA, EGYPT, ...OTHERS] =
   'fr-FR de-CH en-IN ar-EG en-GB de-AT da-DK pt-BR ja-JP es-PA en-PK'.split(' ').map(namedRegion);

@@ -10,6 +10,8 @@ export type InputFaultCode =
   | 'notNegative'
   | 'tooLarge'
   | 'notATime'
+  | 'hoursOrMinutes'
+  | 'lengthAsEnd'
   | 'midnightAsStart'
   | 'skippedTime';
 

@@ -1,9 +1,10 @@
 import type { Vehicle } from '../directory';
+import { blankSegment } from '../record/blankRows';
 import type { Correction } from '../record/history';
 import type { Problem } from '../record/problems';
 import { addRow } from '../record/rows';
 import type { JobRecord } from '../record/types';
-import { chainBreaks, isOverlap, sameGap, type ChainBreak, type Drive } from './chain';
+import { type ChainBreak, chainBreaks, type Drive, isOverlap, sameGap } from './chain';
 import { reasonFor } from './notes';
 
 /** What other records hold of a vehicle's chain around one date. */
@@ -42,7 +43,7 @@ export function isSameBreak({ gap: a }: Problem, { gap: b }: Problem): boolean {
 export function addMissingSegment(record: JobRecord, id: string, gap: ChainBreak): JobRecord {
   const { vehicleId, unit, from, id: nextId } = gap.after.segment;
   const missing = {
-    id,
+    ...blankSegment(id),
     vehicleId,
     unit,
     from: gap.before?.segment.to ?? '',
@@ -51,8 +52,6 @@ export function addMissingSegment(record: JobRecord, id: string, gap: ChainBreak
     tripClass: 'business',
     odoStart: gap.expected,
     odoEnd: gap.found,
-    distance: null,
-    confirmedDistance: null,
   } as const;
   const next = record.segments.findIndex((segment) => segment.id === nextId);
   return addRow(record, 'segments', missing, Math.max(next, 0));

@@ -2,7 +2,16 @@ import { MILLI } from '../arithmetic';
 import type { Expense, Material, RowList, RowOf, Segment, TimeEntry } from './types';
 
 export function blankTimeEntry(id: string): TimeEntry {
-  return { id, start: null, end: null, breakMin: null, timer: null };
+  return {
+    id,
+    kind: 'work',
+    start: null,
+    end: null,
+    breakMin: null,
+    length: null,
+    timer: null,
+    pauses: [],
+  };
 }
 
 export function blankMaterial(id: string): Material {
@@ -26,6 +35,8 @@ export function blankSegment(id: string): Segment {
     distance: null,
     unit: 'km',
     confirmedDistance: null,
+    departure: null,
+    arrival: null,
   };
 }
 

@@ -1,17 +1,17 @@
-import { byId, PRIVATE_CLIENT_ID, type Directory } from '../directory';
+import { byId, type Directory, PRIVATE_CLIENT_ID } from '../directory';
 import { segmentDistance } from '../distance';
 import { dayOf, type Moment } from '../moments';
 import {
-  textValue,
   type Change,
   type ChangedEntity,
   type ChangedField,
   type HistoryPart,
   type HistoryValue,
+  textValue,
 } from './history';
 import { routeLabel } from './routes';
 import { photosOf } from './rows';
-import { minutesInto } from './time';
+import { minutesInto, netMinutes } from './time';
 import type { JobRecord } from './types';
 
 type Names = Omit<Directory, 'locks'>;
@@ -68,18 +68,22 @@ function entriesOf(record: JobRecord, directory: Names): [ChangedEntity, Entry[]
         kind: 'distance',
         distance: { milli, unit: row.unit },
       })),
+      departure: time(row.departure),
+      arrival: time(row.arrival),
       purpose: textValue(row.purpose),
       tripClass: [{ kind: 'tripClass', tripClass: row.tripClass }],
       vehicleId: textValue(byId(directory.vehicles, row.vehicleId)?.name),
     },
   }));
-  const times = record.times.map((row): Entry => ({
+  const times = record.times.map((row, index): Entry => ({
     id: row.id,
-    subject: '',
+    subject: record.times.length > 1 ? String(index + 1) : '',
     values: {
       start: time(row.start),
       end: time(row.end),
       breakMin: part(row.breakMin || null, (minutes) => ({ kind: 'minutes', minutes })),
+      length: part(netMinutes(record, row), (minutes) => ({ kind: 'hours', minutes })),
+      kind: [{ kind: 'hoursKind', name: row.kind }],
     },
   }));
   const materials = record.materials.map((row): Entry => ({

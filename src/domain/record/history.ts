@@ -11,6 +11,8 @@ export type HistoryPart =
   | { kind: 'time'; moment: Moment; nextDay: boolean }
   | { kind: 'moment'; moment: Moment }
   | { kind: 'minutes'; minutes: number }
+  | { kind: 'hours'; minutes: number }
+  | { kind: 'hoursKind'; name: string }
   | { kind: 'quantity'; milli: number }
   | { kind: 'money'; minor: number; currency: string }
   | { kind: 'rate'; millionths: number }
@@ -50,6 +52,8 @@ export type ChangedField =
   | 'start'
   | 'end'
   | 'breakMin'
+  | 'length'
+  | 'kind'
   | 'name'
   | 'plate'
   | 'address'
@@ -69,6 +73,9 @@ export type ChangedField =
   | 'vehicleId'
   | 'odoStart'
   | 'odoEnd'
+  | 'departure'
+  | 'arrival'
+  | 'site'
   | 'distance'
   | 'caption'
   | 'signerName'

@@ -4,8 +4,9 @@ import { sameData } from '../equality';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import { fold, isBlank, tidyLine, withUnmarkedWords } from '../text';
+import { isBuiltInKind } from './hoursKinds';
 import { photosOf, withoutEmptyRows } from './rows';
-import { REFERENCES, type JobRecord, type RecordType } from './types';
+import { type JobRecord, type RecordType, REFERENCES } from './types';
 
 export interface RecordSeed {
   id: string;
@@ -29,6 +30,7 @@ export function blankRecord({ clientId = null, projectId = null, ...seed }: Reco
     status: 'draft',
     finalizedAt: null,
     voidedAt: null,
+    stopRank: null,
     reportNumber: null,
     times: [],
     materials: [],
@@ -37,6 +39,7 @@ export function blankRecord({ clientId = null, projectId = null, ...seed }: Reco
     attachments: [],
     signature: null,
     unread: {},
+    suggested: { marks: {} },
   };
 }
 
@@ -61,6 +64,7 @@ export function tidied(draft: JobRecord): JobRecord {
   const record = withoutEmptyRows(draft);
   return {
     ...record,
+    suggested: { marks: {} },
     quoteRef: tidyLine(record.quoteRef),
     orderRef: tidyLine(record.orderRef),
     claimRef: tidyLine(record.claimRef),
@@ -86,10 +90,16 @@ export function sameContent(a: JobRecord, b: JobRecord): boolean {
   return sameData(tidied(a), tidied(b));
 }
 
+/** Whether it has no more than a date, a client and a project. */
+export function holdsNothing(record: JobRecord): boolean {
+  return sameContent({ ...record, stopRank: null }, blankRecord(record));
+}
+
 function typedLines(record: JobRecord): string[] {
   return [
     ...REFERENCES.map((reference) => record[reference]),
     ...record.segments.flatMap(({ from, to, purpose }) => [from, to, purpose]),
+    ...record.times.flatMap(({ kind }) => (isBuiltInKind(kind) ? [] : kind)),
     ...record.materials.flatMap(({ name, unit }) => [name, unit]),
     ...record.expenses.map(({ category }) => category),
     ...record.attachments.map(({ caption }) => caption),

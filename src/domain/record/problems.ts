@@ -5,8 +5,8 @@ import { LIMITS } from '../limits';
 import type { ChainBreak } from '../logbook/chain';
 import { isLineTooLarge } from '../money';
 import { isBlank } from '../text';
-import { unreadFields, withoutEmptyRows } from './rows';
-import { hasSection, SECTIONS, type Section } from './sections';
+import { unreadFields, unreadKey, withoutEmptyRows } from './rows';
+import { hasSection, type Section, SECTIONS } from './sections';
 import { spanMinutes } from './time';
 import type { Expense, JobRecord, Material, Segment, TimeEntry } from './types';
 
@@ -31,6 +31,8 @@ export type FieldName =
   | 'start'
   | 'end'
   | 'breakMin'
+  | 'length'
+  | 'workText'
   | 'name'
   | 'quantity'
   | 'unit'
@@ -63,6 +65,7 @@ const failed = (...checks: Check[]): Finding[] =>
 
 function timeFindings(entry: TimeEntry): Finding[] {
   if (entry.timer) return [['timerRunning', 'end']];
+  if (entry.length !== null) return [];
   const span = spanMinutes(entry);
   return failed(
     [!entry.start, 'fieldMissing', 'start'],
@@ -135,7 +138,9 @@ export function findProblems(draft: JobRecord, vehicles: readonly Vehicle[] = []
     ...inRows('trip', record.segments, (row) =>
       segmentFindings(row, isStrictOn(byId(vehicles, row.vehicleId), record.date)),
     ),
-    ...inRows('work', record.times, timeFindings),
+    ...inRows('work', record.times, (row) =>
+      unreadKey(row.id, 'length') in record.unread ? [] : timeFindings(row),
+    ),
     ...inRows('materials', record.materials, (row) => materialFindings(row, record.currency)),
     ...inRows('expenses', record.expenses, expenseFindings),
   ];

@@ -84,6 +84,8 @@ export function addRoute(
     odoStart: startReading(record.segments, vehicleId, context),
     odoEnd: null,
     confirmedDistance: null,
+    departure: null,
+    arrival: null,
   });
 }
 

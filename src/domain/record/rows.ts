@@ -1,6 +1,6 @@
 import { MILLI } from '../arithmetic';
 import { isBlank } from '../text';
-import type { Attachment, JobRecord, RowList, RowOf } from './types';
+import type { Attachment, JobRecord, Mark, RowList, RowOf } from './types';
 
 export function rowsOf<List extends RowList>(record: JobRecord, list: List): RowOf<List>[] {
   return record[list];
@@ -32,6 +32,26 @@ export function withUnread(
   };
 }
 
+export function markOf({ suggested }: JobRecord, rowId: string, field: string): Mark | undefined {
+  return suggested.marks[unreadKey(rowId, field)];
+}
+
+/** Marks fields of a row, or of the header under the record's id. Null makes them the user's own. */
+export function withMarks(
+  record: JobRecord,
+  rowId: string,
+  fields: readonly string[],
+  mark: Mark | null,
+): JobRecord {
+  if (fields.every((field) => (markOf(record, rowId, field) ?? null) === mark)) return record;
+  const marks = { ...record.suggested.marks };
+  for (const field of fields) {
+    if (mark) marks[unreadKey(rowId, field)] = mark;
+    else delete marks[unreadKey(rowId, field)];
+  }
+  return { ...record, suggested: { ...record.suggested, marks } };
+}
+
 export function addRow<List extends RowList>(
   record: JobRecord,
   list: List,
@@ -42,7 +62,7 @@ export function addRow<List extends RowList>(
   return { ...record, [list]: [...rows.slice(0, index), row, ...rows.slice(index)] };
 }
 
-/** Sets values on a row. A value replaces any unreadable text that stood in its field. */
+/** Sets values on a row as the user's own, in place of any suggestion or unreadable text. */
 export function patchRow<List extends RowList>(
   record: JobRecord,
   list: List,
@@ -51,7 +71,7 @@ export function patchRow<List extends RowList>(
 ): JobRecord {
   const rows = rowsOf(record, list).map((row) => (row.id === rowId ? { ...row, ...patch } : row));
   return Object.keys(patch).reduce((next, field) => withUnread(next, rowId, field, null), {
-    ...record,
+    ...withMarks(record, rowId, Object.keys(patch), null),
     [list]: rows,
   });
 }
@@ -106,7 +126,7 @@ export function withoutEmptyRows(record: JobRecord): JobRecord {
   return {
     ...record,
     times: record.times.filter((row) =>
-      keep(row.id, allEmpty(row.start, row.end, row.breakMin || null)),
+      keep(row.id, allEmpty(row.start, row.end, row.length, row.breakMin || null)),
     ),
     materials: record.materials.filter((row) =>
       keep(

@@ -14,7 +14,9 @@ interface Content {
  * Entry n says what version n + 1 meant, in the terms of the next: a field that it did not know
  * gets the value that the migration gave that field.
  */
-const UPGRADES: ((content: Content) => Content)[] = [(content) => content];
+const UPGRADES: ((content: Content) => Content)[] = [
+  (content) => ({ ...content, times: content.times.map((entry) => [...entry, 'work', null]) }),
+];
 
 const VERSION = UPGRADES.length + 1;
 
@@ -28,12 +30,14 @@ export function signedContent(record: JobRecord): string {
     projectId: record.projectId,
     references: REFERENCES.map((reference) => tidyLine(record[reference])),
     workText: record.workText.trim(),
-    times: times.map(({ start, end, breakMin }) => [
+    times: times.map(({ start, end, breakMin, kind, length }) => [
       start?.at,
       start?.offset,
       end?.at,
       end?.offset,
       breakMin ?? 0,
+      kind,
+      length,
     ]),
     currency: record.currency,
     materials: materials.map((row) => [

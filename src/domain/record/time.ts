@@ -1,25 +1,22 @@
 import { differenceInMinutes } from 'date-fns';
-import { minutesInDay } from 'date-fns/constants';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
+import { sumOf } from '../arithmetic';
 import { type Day, daysFrom } from '../days';
+import { byId } from '../directory';
 import { readClock } from '../input/clock';
 import { clockOf, dayOf, type Moment, momentOn, type Zone, zoneOf } from '../moments';
 import { blankTimeEntry } from './blankRows';
 import { addRow, patchRow, unreadKey, withUnread } from './rows';
-import type { JobRecord, TimeEntry } from './types';
+import type { JobRecord, Pause, TimeEntry } from './types';
 
 export type TimeEnd = 'start' | 'end';
 
-/** An entry as clock times, free of any date. An end on the next day is 1,440 minutes later. */
-export interface Shift {
-  start: number;
-  end: number;
-  breakMin: number | null;
+/** An entry free of any date. Its ends are minutes into the day, and null where it has a length. */
+export interface Shift extends Pick<TimeEntry, 'kind' | 'breakMin' | 'length'> {
+  start: number | null;
+  end: number | null;
 }
-
-const HALF_DAY = minutesInDay / 2;
-const ONE_AM = 60;
-const EARLIEST_USUAL_START = 6 * 60;
 
 /** Elapsed minutes. Negative while an end before the start is unconfirmed. */
 export function spanMinutes({ start, end }: Pick<TimeEntry, TimeEnd>): number | null {
@@ -27,7 +24,8 @@ export function spanMinutes({ start, end }: Pick<TimeEntry, TimeEnd>): number | 
 }
 
 /** Null while the entry counts for nothing: incomplete, unconfirmed or with an impossible break. */
-export function netMinutes(record: JobRecord, entry: TimeEntry): number | null {
+export function netMinutes(record: Pick<JobRecord, 'unread'>, entry: TimeEntry): number | null {
+  if (entry.length !== null) return entry.length;
   const span = spanMinutes(entry);
   if (span === null || unreadKey(entry.id, 'breakMin') in record.unread) return null;
   const net = span - (entry.breakMin ?? 0);
@@ -39,8 +37,8 @@ export function minutesInto(day: Day, moment: Moment): number {
   return daysFrom(day, dayOf(moment)) * minutesInDay + clockOf(moment);
 }
 
-export function endsLater(record: JobRecord, entry: TimeEntry): boolean {
-  return entry.end !== null && dayOf(entry.end) > record.date;
+export function endsLater({ start, end }: Pick<TimeEntry, TimeEnd>): boolean {
+  return !!start && !!end && dayOf(end) > dayOf(start);
 }
 
 /** Minutes by which the clocks went forward (positive) or back during the entry. */
@@ -48,38 +46,28 @@ export function clockChange({ start, end }: TimeEntry): number {
   return start && end && end.at >= start.at ? end.offset - start.offset : 0;
 }
 
-/** 08:00 to "5" most likely means 17:00. */
-export function likelyAfternoon({ start, end }: TimeEntry): number | null {
-  if (!start || !end || end.at >= start.at || clockOf(end) >= HALF_DAY) return null;
-  return clockOf(end) + HALF_DAY > clockOf(start) ? clockOf(end) + HALF_DAY : null;
+/** How much of the timer's pauses lies between two instants, in milliseconds. */
+export function pausedBetween(pauses: readonly Pause[], start = -Infinity, end = Infinity): number {
+  return sumOf(pauses, ({ from, to }) => Math.max(0, Math.min(to, end) - Math.max(from, start)));
 }
 
-/**
- * On a 12-hour clock, "1" to "5pm" and "1" to "3" most likely start at 1 PM. Gives the entry as it
- * would then be, in minutes into the record's day.
- */
-export function likelyAfternoonShift(
-  record: JobRecord,
-  entry: TimeEntry,
-): Pick<Shift, TimeEnd> | null {
-  if (!entry.start || !entry.end) return null;
-  const start = minutesInto(record.date, entry.start);
-  const end = minutesInto(record.date, entry.end);
-  if (start < ONE_AM || start >= HALF_DAY || end <= start) return null;
-  if (end > start + HALF_DAY) return { start: start + HALF_DAY, end };
-  return start < EARLIEST_USUAL_START && end < HALF_DAY
-    ? { start: start + HALF_DAY, end: end + HALF_DAY }
-    : null;
+/** A timed entry's break is what its pauses leave between its ends, until the user types one. */
+export function breakOf({ pauses, start, end, breakMin }: TimeEntry): number | null {
+  if (pauses.length === 0) return breakMin;
+  return Math.round(pausedBetween(pauses, start?.at, end?.at) / millisecondsInMinute) || null;
 }
 
-/** Whether a record of today holds only hours that fit the night before far better. */
-export function likelyLastNight(record: JobRecord, now: Moment): boolean {
-  const isTonight = (entry: TimeEntry): boolean => {
-    const ahead = spanMinutes({ start: now, end: entry.start }) ?? 0;
-    return ahead > HALF_DAY || (ahead > 0 && clockOf(now) < HALF_DAY && endsLater(record, entry));
-  };
-  const complete = record.times.filter(({ start, end }) => start && end);
-  return record.date === dayOf(now) && complete.length > 0 && complete.every(isTonight);
+export function setBreak(record: JobRecord, entryId: string, breakMin: number | null): JobRecord {
+  return patchRow(record, 'times', entryId, { breakMin, pauses: [] });
+}
+
+/** An entry has clock times or a length, never both. */
+export function setLength(record: JobRecord, entryId: string, length: number | null): JobRecord {
+  return patchRow(setBreak(record, entryId, null), 'times', entryId, {
+    length,
+    start: null,
+    end: null,
+  });
 }
 
 export function entryZone(entry: TimeEntry, zone: Zone): Zone {
@@ -98,7 +86,9 @@ export function setClock(
   zone: Zone,
 ): JobRecord {
   const moment = momentOn(record.date, minutes, zone);
-  const next = patchRow(record, 'times', entryId, { [which]: moment });
+  const entry = byId(record.times, entryId);
+  const paused = entry?.pauses.length ? { breakMin: breakOf({ ...entry, [which]: moment }) } : {};
+  const next = patchRow(record, 'times', entryId, { [which]: moment, length: null, ...paused });
   if (moment) return next;
   const hour = Math.floor((minutes % minutesInDay) / 60);
   return withUnread(next, entryId, which, `${hour}:${String(minutes % 60).padStart(2, '0')}`);
@@ -110,16 +100,23 @@ export function setEndsNextDay(
   nextDay: boolean,
   zone: Zone,
 ): JobRecord {
-  if (!entry.end) return record;
-  const minutes = clockOf(entry.end) + (nextDay ? minutesInDay : 0);
+  if (!entry.start || !entry.end) return record;
+  const days = daysFrom(record.date, dayOf(entry.start)) + Number(nextDay);
+  const minutes = clockOf(entry.end) + days * minutesInDay;
   return setClock(record, entry.id, 'end', minutes, entryZone(entry, zone));
 }
 
-/** Changes the date. The entries move along and keep their clock times. */
+/** Changes the date. The entries keep their clock times, and one that crossed zones its length. */
 export function moveToDate(record: JobRecord, date: Day, zone: Zone): JobRecord {
   if (date === record.date) return record;
-  let moved = { ...record, date };
+  // The pauses belong to the old date. The break that they made stays.
+  let moved: JobRecord = {
+    ...record,
+    date,
+    times: record.times.map((entry) => ({ ...entry, pauses: [] })),
+  };
   for (const entry of record.times) {
+    const isElsewhere = [entry.start, entry.end].some((end) => zoneOf(end, zone) !== zone);
     for (const which of ['start', 'end'] as const) {
       const moment = entry[which];
       // A time that a clock change skipped on the old date may exist on the new one.
@@ -127,22 +124,25 @@ export function moveToDate(record: JobRecord, date: Day, zone: Zone): JobRecord 
         ? minutesInto(record.date, moment)
         : readClock(record.unread[unreadKey(entry.id, which)] ?? '', which).value;
       if (minutes === null) continue;
-      moved = setClock(moved, entry.id, which, minutes, entryZone(entry, zone));
+      const own: Zone = moment && isElsewhere ? () => moment.offset : entryZone(entry, zone);
+      moved = setClock(moved, entry.id, which, minutes, own);
     }
   }
-  return moved;
+  return { ...moved, suggested: record.suggested };
 }
 
 export function shiftsOf(record: JobRecord): Shift[] {
-  return record.times.flatMap((entry) =>
-    entry.start && entry.end && netMinutes(record, entry) !== null
-      ? {
-          start: minutesInto(record.date, entry.start),
-          end: minutesInto(record.date, entry.end),
-          breakMin: entry.breakMin,
-        }
-      : [],
-  );
+  const minutes = (moment: Moment | null): number | null =>
+    moment && minutesInto(record.date, moment);
+  return record.times
+    .filter((entry) => netMinutes(record, entry) !== null)
+    .map(({ kind, start, end, breakMin, length }) => ({
+      kind,
+      start: minutes(start),
+      end: minutes(end),
+      breakMin,
+      length,
+    }));
 }
 
 export function addShifts(
@@ -151,11 +151,18 @@ export function addShifts(
   zone: Zone,
   newId: () => string,
 ): JobRecord {
-  return shifts.reduce((next, { start, end, breakMin }) => {
-    const id = newId();
-    const added = addRow(next, 'times', { ...blankTimeEntry(id), breakMin });
-    return setClock(setClock(added, id, 'start', start, zone), id, 'end', end, zone);
-  }, record);
+  const moment = (minutes: number | null): Moment | null =>
+    minutes === null ? null : momentOn(record.date, minutes, zone);
+  return shifts.reduce(
+    (next, shift) =>
+      addRow(next, 'times', {
+        ...blankTimeEntry(newId()),
+        ...shift,
+        start: moment(shift.start),
+        end: moment(shift.end),
+      }),
+    record,
+  );
 }
 
 export function overlaps(a: Pick<TimeEntry, TimeEnd>, b: Pick<TimeEntry, TimeEnd>): boolean {

@@ -3,12 +3,12 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { dayOf, type Moment, momentAt, momentOn, wholeMinute, type Zone } from '../moments';
 import { Refusal } from '../refusal';
 import { blankTimeEntry } from './blankRows';
-import { addRow, patchRow } from './rows';
-import { entryZone, spanMinutes } from './time';
+import { addRow, patchRow, removeRow } from './rows';
+import { breakOf, entryZone, pausedBetween, spanMinutes } from './time';
 import type { JobRecord, TimeEntry, Timer } from './types';
 
-/** Pauses this long are the night after the real end, and no break. */
-const SHORTEST_NIGHT_MS = 6 * millisecondsInHour;
+/** A shorter pause that reaches past midnight is a night shift's break. */
+const SHORTEST_NIGHT_MS = 4 * millisecondsInHour;
 
 export interface TimedEntry extends TimeEntry {
   start: Moment;
@@ -19,17 +19,15 @@ export function timedEntry(record: JobRecord): TimedEntry | undefined {
   return record.times.find((entry): entry is TimedEntry => !!entry.timer && !!entry.start);
 }
 
-function pausedSoFar({ pausedAt, pausedMs }: Timer, now: number): number {
-  return pausedMs + Math.max(0, now - (pausedAt ?? now));
-}
-
-export function workedMs({ start, timer }: TimedEntry, now: number): number {
-  return Math.max(0, now - start.at - pausedSoFar(timer, now));
+export function workedMs({ start, timer, pauses, breakMin }: TimedEntry, now: number): number {
+  const until = Math.min(now, timer.pausedAt ?? now);
+  const idle = pausedBetween(pauses, start.at, until) + (breakMin ?? 0) * millisecondsInMinute;
+  return Math.max(0, until - start.at - idle);
 }
 
 export function startTimer(record: JobRecord, id: string, now: Moment): JobRecord {
   if (timedEntry(record)) return record;
-  const timer = { pausedAt: null, pausedMs: 0 };
+  const timer = { pausedAt: null };
   return addRow(record, 'times', { ...blankTimeEntry(id), start: now, timer });
 }
 
@@ -50,14 +48,21 @@ export function moveTimerStart(
 export function pauseTimer(record: JobRecord, now: Moment): JobRecord {
   const entry = timedEntry(record);
   if (!entry || entry.timer.pausedAt !== null) return record;
-  return patchRow(record, 'times', entry.id, { timer: { ...entry.timer, pausedAt: now.at } });
+  return patchRow(record, 'times', entry.id, { timer: { pausedAt: now.at } });
 }
 
 export function resumeTimer(record: JobRecord, now: Moment): JobRecord {
   const entry = timedEntry(record);
-  if (!entry) return record;
-  const timer = { pausedAt: null, pausedMs: pausedSoFar(entry.timer, now.at) };
-  return patchRow(record, 'times', entry.id, { timer });
+  const from = entry?.timer.pausedAt;
+  if (!entry || !from) return record;
+  const pauses = [...entry.pauses, { from, to: now.at }];
+  return patchRow(record, 'times', entry.id, { timer: { pausedAt: null }, pauses });
+}
+
+/** Whether resuming now would be another day's work. */
+export function wasPausedOvernight(record: JobRecord, now: Moment): boolean {
+  const pausedAt = timedEntry(record)?.timer.pausedAt ?? now.at;
+  return dayOf(now) > record.date && now.at - pausedAt >= SHORTEST_NIGHT_MS;
 }
 
 export function pausedSince(entry: TimedEntry, zone: Zone): Moment | null {
@@ -65,33 +70,42 @@ export function pausedSince(entry: TimedEntry, zone: Zone): Moment | null {
   return pausedAt === null ? null : momentAt(pausedAt, entryZone(entry, zone));
 }
 
-/** Such a timer may have been forgotten, so it is not stopped without a question. */
-export function ranPastMidnight(record: JobRecord, now: Moment, zone: Zone): boolean {
+/** Why the present time may not be the real end, so that Stop has to ask. */
+export function doubtAboutEnd(
+  record: JobRecord,
+  now: Moment,
+  zone: Zone,
+): 'pastMidnight' | 'clockSetBack' | null {
   const entry = timedEntry(record);
-  return !!entry && dayOf(pausedSince(entry, zone) ?? now) > record.date;
+  if (!entry) return null;
+  const end = pausedSince(entry, zone) ?? now;
+  const taps = [entry.start.at, ...entry.pauses.flatMap(({ from, to }) => [from, to])];
+  if (end.at < Math.max(...taps)) return 'clockSetBack';
+  return dayOf(end) > dayOf(entry.start) ? 'pastMidnight' : null;
 }
 
-/** Leaves an ordinary entry in whole minutes, with its resumed pauses added to its break. */
+function stoppedAt(record: JobRecord, entry: TimedEntry, end: Moment | null): JobRecord {
+  const start = wholeMinute(entry.start);
+  const paused = breakOf({ ...entry, start, end, breakMin: null }) ?? 0;
+  const breakMin =
+    Math.min(paused + (entry.breakMin ?? 0), spanMinutes({ start, end }) ?? Infinity) || null;
+  // With a break of its own besides, the pauses no longer tell the whole of it.
+  const pauses = entry.breakMin ? [] : entry.pauses;
+  return patchRow(record, 'times', entry.id, { start, end, breakMin, pauses, timer: null });
+}
+
+/** Stops a timer whose end is in doubt, and leaves that for the user to enter. */
+export function stopTimerWithoutEnd(record: JobRecord): JobRecord {
+  const entry = timedEntry(record);
+  return entry ? stoppedAt(record, entry, null) : record;
+}
+
+/** Leaves an ordinary entry in whole minutes, or none after less than a minute. */
 export function stopTimer(record: JobRecord, now: Moment, zone: Zone): JobRecord {
   const entry = timedEntry(record);
   if (!entry) return record;
-  const start = wholeMinute(entry.start);
+  if (doubtAboutEnd(record, now, zone) === 'clockSetBack') return stoppedAt(record, entry, null);
+  if (workedMs(entry, now.at) < millisecondsInMinute) return removeRow(record, 'times', entry.id);
   // Work that was never resumed ended when it was paused.
-  const last = pausedSince(entry, zone) ?? now;
-  // The phone's clock may have been set back while the timer ran.
-  const end = last.at < start.at ? start : wholeMinute(last);
-  const paused = Math.round(entry.timer.pausedMs / millisecondsInMinute);
-  const breakMin =
-    Math.min((entry.breakMin ?? 0) + paused, spanMinutes({ start, end }) ?? 0) || null;
-  return patchRow(record, 'times', entry.id, { start, end, breakMin, timer: null });
-}
-
-/** Stops a forgotten timer, and leaves its end for the user to enter. */
-export function stopTimerWithoutEnd(record: JobRecord, now: Moment, zone: Zone): JobRecord {
-  const entry = timedEntry(record);
-  if (!entry) return record;
-  const stopped = patchRow(stopTimer(record, now, zone), 'times', entry.id, { end: null });
-  return entry.timer.pausedMs < SHORTEST_NIGHT_MS
-    ? stopped
-    : patchRow(stopped, 'times', entry.id, { breakMin: entry.breakMin });
+  return stoppedAt(record, entry, wholeMinute(pausedSince(entry, zone) ?? now));
 }

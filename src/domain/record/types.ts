@@ -14,17 +14,27 @@ export type Reference = (typeof REFERENCES)[number];
 export interface Timer {
   /** When the present pause began. Null while running. */
   pausedAt: number | null;
-  /** The length of all earlier pauses. */
-  pausedMs: number;
+}
+
+/** Two instants. */
+export interface Pause {
+  from: number;
+  to: number;
 }
 
 export interface TimeEntry {
   id: string;
+  /** `WORK`, `TRAVEL` or a name that the user gave. */
+  kind: string;
   start: Moment | null;
   /** Before `start` until the user confirms that the entry ends on the next day. */
   end: Moment | null;
   breakMin: number | null;
+  /** In minutes, for an entry without clock times. */
+  length: number | null;
   timer: Timer | null;
+  /** The pauses that the timer has ended. They make the break, until the user types one. */
+  pauses: Pause[];
 }
 
 export interface Material {
@@ -63,6 +73,8 @@ export interface Segment {
   unit: DistanceUnit;
   /** An unusually long distance between readings that the user has vouched for. */
   confirmedDistance: number | null;
+  departure: Moment | null;
+  arrival: Moment | null;
 }
 
 export interface Attachment {
@@ -108,6 +120,24 @@ export interface RowLists {
 export type RowList = keyof RowLists;
 export type RowOf<List extends RowList> = RowLists[List][number];
 
+/**
+ * Why a value is not simply the user's own. `suggested` follows what it was drawn from, and `back`
+ * the place where the record began. `open` awaits an answer, `bare` was typed without its half of
+ * the day, and `removed` stands for a suggested row that the user took out.
+ */
+export type Mark = 'suggested' | 'back' | 'open' | 'bare' | 'removed';
+
+/** How a draft's rows were brought in one tap. */
+export type QuickWay = { name: 'usual' | 'last' } | { name: 'repeat'; recordId: string };
+
+export interface Suggested {
+  /** By `unreadKey`. A field without a mark is the user's own. */
+  marks: Record<string, Mark>;
+  way?: QuickWay;
+  /** The choices that the suggested values were last drawn for. */
+  basis?: string;
+}
+
 /** One record with all of its rows. Every edit makes a new one. */
 export interface JobRecord extends RowLists, Record<Reference, string> {
   id: string;
@@ -121,9 +151,12 @@ export interface JobRecord extends RowLists, Record<Reference, string> {
   createdAt: number;
   finalizedAt: number | null;
   voidedAt: number | null;
+  /** Counts up through the stops of all tours. The record with the highest is the present stop. */
+  stopRank: number | null;
   /** Such as 2027-014. Given at Finalize, and never changed or used again. */
   reportNumber: string | null;
   signature: Signature | null;
   /** Typed text that could not be read, by `unreadKey`. The value that it stands for is null. */
   unread: Record<string, string>;
+  suggested: Suggested;
 }

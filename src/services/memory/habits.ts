@@ -1,9 +1,22 @@
-import { and, desc, eq, gte, isNotNull, isNull, max, ne, sql as raw, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  isNotNull,
+  isNull,
+  max,
+  ne,
+  notInArray,
+  sql as raw,
+  type SQL,
+} from 'drizzle-orm';
 
-import { expenses, materials, records, tripSegments } from '@/db/schema';
+import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { Habits, Phrase, UsualRoute } from '@/domain/habits';
 import { dayOf } from '@/domain/moments';
+import { TRAVEL, WORK } from '@/domain/record/hoursKinds';
 import { usualDrive } from '@/domain/record/routes';
 import type { Segment } from '@/domain/record/types';
 import { fold, tidyLine, uniqueBy } from '@/domain/text';
@@ -105,7 +118,9 @@ async function readDriving(
 async function readWork(
   sql: Sql,
   { where, score }: Scope,
-): Promise<Pick<Habits, 'descriptions' | 'materials' | 'categories' | 'lastVatRate'>> {
+): Promise<
+  Pick<Habits, 'descriptions' | 'materials' | 'categories' | 'lastVatRate' | 'hoursKinds'>
+> {
   const descriptions = await sql
     .select({ text: records.workText })
     .from(records)
@@ -142,7 +157,21 @@ async function readWork(
     .where(and(where, eq(expenses.recordId, records.id), isNotNull(expenses.amountMinor)))
     .orderBy(...NEWEST_FIRST, desc(expenses.seq))
     .limit(1);
+  const kinds = await sql
+    .select({ text: timeEntries.kind })
+    .from(records)
+    .crossJoin(timeEntries)
+    .where(
+      and(
+        where,
+        eq(timeEntries.recordId, records.id),
+        notInArray(timeEntries.kind, [WORK, TRAVEL]),
+      ),
+    )
+    .groupBy(timeEntries.kind)
+    .orderBy(desc(score));
   return {
+    hoursKinds: toPhrases(kinds),
     lastVatRate: lastExpense?.vatRate ?? null,
     descriptions: toPhrases(descriptions),
     materials: toPhrases(used),

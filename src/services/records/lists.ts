@@ -2,7 +2,7 @@ import { and, count, eq, isNull, sql as raw, type SQL } from 'drizzle-orm';
 
 import { records } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import type { Day } from '@/domain/days';
+import { type Day, shiftDay } from '@/domain/days';
 import {
   addTallies,
   type RecordFilter,
@@ -10,7 +10,7 @@ import {
   type RecordSummary,
   type Tally,
 } from '@/domain/listing';
-import type { Moment } from '@/domain/moments';
+import { dayOf, type Moment } from '@/domain/moments';
 import type { TripClass } from '@/domain/record/types';
 
 import type { Workspace } from '../workspace';
@@ -165,4 +165,15 @@ export async function markDays({ db }: Workspace, filter: RecordFilter): Promise
       .groupBy(records.date),
   );
   return Object.fromEntries(rows.map(({ date, status }) => [date, status]));
+}
+
+/** How far ahead a day without a record is looked for. */
+const CATCH_UP_DAYS = 31;
+
+/** The first day after this one that has no record, up to today. */
+export async function findFreeDayAfter(workspace: Workspace, day: Day): Promise<Day | null> {
+  const today = dayOf(workspace.clock.now());
+  const marks = await markDays(workspace, { from: day, to: shiftDay(day, CATCH_UP_DAYS) });
+  const days = Array.from({ length: CATCH_UP_DAYS }, (_, index) => shiftDay(day, index + 1));
+  return days.find((next) => next <= today && !marks[next]) ?? null;
 }

@@ -67,7 +67,16 @@ export function recordColumns(record: JobRecord): Omit<StoredRecord, 'updatedAt'
   return { ...header, ...derivedColumns(record) };
 }
 
-export function timeColumns({ id, start, end, breakMin, timer }: TimeEntry): Own<StoredTime> {
+export function timeColumns({
+  id,
+  kind,
+  start,
+  end,
+  breakMin,
+  length,
+  timer,
+  pauses,
+}: TimeEntry): Own<StoredTime> {
   return {
     id,
     startAt: start?.at ?? null,
@@ -75,9 +84,11 @@ export function timeColumns({ id, start, end, breakMin, timer }: TimeEntry): Own
     endAt: end?.at ?? null,
     endOffset: end?.offset ?? null,
     breakMin,
+    kind,
+    lengthMin: length,
     timed: timer && 1,
     pausedAt: timer?.pausedAt ?? null,
-    pausedMs: timer?.pausedMs ?? null,
+    pauses,
   };
 }
 
@@ -87,7 +98,10 @@ export function toTimeEntry(row: StoredTime): TimeEntry {
     start: toMoment(row.startAt, row.startOffset),
     end: toMoment(row.endAt, row.endOffset),
     breakMin: row.breakMin,
-    timer: row.timed ? { pausedAt: row.pausedAt, pausedMs: row.pausedMs ?? 0 } : null,
+    kind: row.kind,
+    length: row.lengthMin,
+    timer: row.timed ? { pausedAt: row.pausedAt } : null,
+    pauses: row.pauses,
   };
 }
 
@@ -122,7 +136,7 @@ export function toExpense({
 }
 
 export function segmentColumns(
-  { distance, confirmedDistance, ...row }: Segment,
+  { distance, confirmedDistance, departure, arrival, ...row }: Segment,
   date: string,
 ): Own<StoredSegment> {
   return {
@@ -132,12 +146,30 @@ export function segmentColumns(
     toKey: fold(row.to),
     distanceMilli: distance,
     confirmedMilli: confirmedDistance,
+    departureAt: departure?.at ?? null,
+    departureOffset: departure?.offset ?? null,
+    arrivalAt: arrival?.at ?? null,
+    arrivalOffset: arrival?.offset ?? null,
   };
 }
 
 export function toSegment(row: StoredSegment): Segment {
-  const { recordId, seq, date, fromKey, toKey, distanceMilli, confirmedMilli, ...own } = row;
-  return { ...own, distance: distanceMilli, confirmedDistance: confirmedMilli };
+  const { id, vehicleId, from, to, purpose, tripClass, odoStart, odoEnd, unit } = row;
+  return {
+    id,
+    vehicleId,
+    from,
+    to,
+    purpose,
+    tripClass,
+    odoStart,
+    odoEnd,
+    unit,
+    distance: row.distanceMilli,
+    confirmedDistance: row.confirmedMilli,
+    departure: toMoment(row.departureAt, row.departureOffset),
+    arrival: toMoment(row.arrivalAt, row.arrivalOffset),
+  };
 }
 
 export function toAttachment({ recordId, seq, ...own }: StoredAttachment): Attachment {

@@ -1,3 +1,4 @@
+import type { Day } from '@/domain/days';
 import { dayOf } from '@/domain/moments';
 import { repeated } from '@/domain/record/repeat';
 import type { JobRecord } from '@/domain/record/types';
@@ -10,11 +11,15 @@ import { commitRecord } from './guard';
 import { readRecord } from './read';
 
 /** Stores today's draft, made from an earlier record. */
-export function repeatRecord({ db, clock }: Workspace, earlierId: string): Promise<JobRecord> {
+export function repeatRecord(
+  { db, clock }: Workspace,
+  earlierId: string,
+  date?: Day,
+): Promise<JobRecord> {
   return db.write(async (sql) => {
     const now = clock.now();
     const { currency } = await readSettings(sql);
-    const seed = { id: newId(), date: dayOf(now), currency, createdAt: now.at };
+    const seed = { id: newId(), date: date ?? dayOf(now), currency, createdAt: now.at };
     const context = await readTripContext(sql, { recordId: seed.id, date: seed.date });
     const after = repeated(await readRecord(sql, earlierId), seed, {
       context,

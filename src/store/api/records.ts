@@ -2,17 +2,20 @@ import type { Day } from '@/domain/days';
 import type { DistanceSum } from '@/domain/distance';
 import type { RecordFilter, Spending, Tally } from '@/domain/listing';
 import type { Correction } from '@/domain/record/history';
+import type { KindSum } from '@/domain/record/hoursKinds';
 import type { JobRecord } from '@/domain/record/types';
 import { isCorrected, loadHistory } from '@/services/records/history';
 import {
   countDrafts,
   type DayMarks,
+  findFreeDayAfter,
   hasRecords,
   type ListQuery,
   markDays,
   tallyMatches,
 } from '@/services/records/lists';
 import { sumOtherDriving } from '@/services/records/otherDriving';
+import { sumOtherHours } from '@/services/records/otherHours';
 import { type LoadedPage, loadPage, refreshPage } from '@/services/records/pages';
 import { loadTimedRecord } from '@/services/records/read';
 import { sumSpending } from '@/services/records/spending';
@@ -63,6 +66,15 @@ export const recordsApi = serviceApi.injectEndpoints({
         sumOtherDriving(workspace, filter, () => signal.aborted),
       providesTags: ['Records'],
     }),
+    otherHours: build.query<KindSum[], RecordFilter>({
+      query: (filter) => (workspace, signal) =>
+        sumOtherHours(workspace, filter, () => signal.aborted),
+      providesTags: ['Records'],
+    }),
+    freeDayAfter: build.query<Day | null, Day>({
+      query: (day) => (workspace) => findFreeDayAfter(workspace, day),
+      providesTags: ['Records'],
+    }),
     hasRecords: build.query<boolean, void>({ query: () => hasRecords, providesTags: ['Records'] }),
     draftCount: build.query<number, ListQuery>({
       query: (query) => (workspace) => countDrafts(workspace, query),
@@ -92,6 +104,8 @@ export const {
   useTallyQuery,
   useSpendingQuery,
   useOtherDrivingQuery,
+  useOtherHoursQuery,
+  useFreeDayAfterQuery,
   useHasRecordsQuery,
   useDraftCountQuery,
   useDayMarksQuery,

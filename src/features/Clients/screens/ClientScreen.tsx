@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,6 +21,7 @@ import { useTallyQuery } from '@/store/api/records';
 
 import { ClientForm } from '../components/ClientForm';
 import { EntryActions } from '../components/EntryActions';
+import { HoursByKindLine } from '../components/HoursByKindLine';
 import { OtherDrivingLine } from '../components/OtherDrivingLine';
 import { ProjectForm } from '../components/ProjectForm';
 import { ProjectList } from '../components/ProjectList';
@@ -80,6 +81,7 @@ export function ClientScreen({
               {entry.archived && <Badge label={t('common.badge.archived')} />}
               <View className="mt-2 gap-1 self-stretch">
                 <TallyFigures tally={tally} />
+                {tally && <HoursByKindLine filter={filter} minutes={tally.minutes} />}
                 <OtherDrivingLine filter={filter} />
                 <SpendingLines filter={filter} />
                 {!!tally?.count && (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,8 +20,8 @@ import {
   JobHeading,
   MaterialsSection,
   ReportCard,
-  WorkSection,
   type SectionProps,
+  WorkSection,
 } from '@/features/Records/components/ReportSections';
 import { useRowText } from '@/features/Records/hooks/useRowText';
 import { useHistoryQuery, useIsCorrectedQuery } from '@/store/api/records';
@@ -29,6 +29,7 @@ import { useHistoryQuery, useIsCorrectedQuery } from '@/store/api/records';
 import { ClassParts } from '../components/ClassParts';
 import { LockedBadge } from '../components/LockedBadge';
 import { EntryWarnings } from '../Tabs/Work/EntryNotes';
+import { NextFreeDay } from './NextFreeDay';
 import { SignatureBlock } from './SignatureBlock';
 import { SignOffer } from './SignOffer';
 
@@ -115,6 +116,7 @@ export function RecordReport({ record }: SectionProps): ReactElement {
 
   return (
     <FormScroll forReading>
+      <NextFreeDay record={record} />
       <JobHeading record={record}>
         <View className="mt-1.5 flex-row flex-wrap gap-1">
           <StateBadges

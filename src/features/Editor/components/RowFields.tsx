@@ -1,15 +1,17 @@
-import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/molecules/Field';
-import { ValueField, type Typed, type ValueFieldProps } from '@/components/molecules/ValueField';
+import { type Typed, ValueField, type ValueFieldProps } from '@/components/molecules/ValueField';
 import type { FieldName } from '@/domain/record/problems';
 import { patchRow, unreadKey, withUnread } from '@/domain/record/rows';
 import type { JobRecord } from '@/domain/record/types';
+import type { Clock } from '@/services/workspace';
 
-import { useEditor, useProblems, useRecord, useTarget } from '../hooks/editorContext';
-import { listOf, useProblemText, type RowSection } from '../hooks/useProblemText';
+import { useEditor, useProblems, useRecord } from '../hooks/editorContext';
+import { useFocusWhen } from '../hooks/useFocusWhen';
+import { listOf, type RowSection, useProblemText } from '../hooks/useProblemText';
 
 export interface RowPlace {
   section: RowSection;
@@ -31,21 +33,12 @@ type Wiring = Pick<FieldProps, 'label' | 'error' | 'onNext'> & {
 function useWiring({ place, field, next }: RowFieldProps): Wiring {
   const { t } = useTranslation();
   const { goTo } = useEditor();
-  const target = useTarget();
+
   const text = useProblemText(useRecord());
   const problem = useProblems().find(
     (found) => found.rowId === place.rowId && found.field === field,
   );
-  const inputRef = useRef<TextInput>(null);
-
-  useEffect(() => {
-    if (target.rowId !== place.rowId || target.field !== field) return;
-    inputRef.current?.focus();
-    if (inputRef.current?.isFocused()) return;
-    // A sheet that is closing keeps the field covered for one more frame.
-    const frame = requestAnimationFrame(() => inputRef.current?.focus());
-    return () => cancelAnimationFrame(frame);
-  }, [target, place.rowId, field]);
+  const inputRef = useFocusWhen(field, place.rowId);
 
   return {
     inputRef,
@@ -75,8 +68,8 @@ export function RowText({ place, field, next, ...props }: RowTextProps): ReactEl
 
 interface RowValueProps
   extends RowFieldProps, Omit<ValueFieldProps, 'label' | 'unread' | 'onChange'> {
-  /** Takes the place of the plain write, for a value that was read. */
-  onValue?: (value: number) => unknown;
+  /** Takes the place of the plain write. The value is null for empty or unreadable text. */
+  write?: (record: JobRecord, value: number | null, text: string, clock: Clock) => JobRecord;
   onTyped?: () => void;
   /** Carries the plain write over to other rows. */
   follow?: (before: JobRecord, after: JobRecord) => JobRecord;
@@ -88,29 +81,27 @@ export function RowValue({
   place,
   field,
   next,
-  onValue,
+  write = (record, value) =>
+    patchRow(record, listOf(place.section), place.rowId, { [field]: value }),
   onTyped,
   follow = leaveOthers,
   ...props
 }: RowValueProps): ReactElement {
   const { edit } = useEditor();
-  const { rowId, section } = place;
+  const { rowId } = place;
   const unread = useRecord().unread[unreadKey(rowId, field)] ?? null;
-  const change = (typed: Typed): unknown => {
+  const change = (typed: Typed, text: string): unknown => {
     onTyped?.();
-    if (onValue && typed.value !== null) return onValue(typed.value);
-    return edit((record) =>
+    return edit((record, clock) =>
       follow(
         record,
-        withUnread(
-          patchRow(record, listOf(section), rowId, { [field]: typed.value }),
-          rowId,
-          field,
-          typed.unread,
-        ),
+        typed.unread === null
+          ? write(record, typed.value, text, clock)
+          : withUnread(write(record, null, text, clock), rowId, field, typed.unread),
       ),
     );
   };
+
   return (
     <ValueField
       {...useWiring({ place, field, next })}

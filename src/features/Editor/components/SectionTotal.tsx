@@ -6,6 +6,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { LabelledFigure } from '@/components/molecules/LabelledFigure';
 import { useFormat } from '@/context/format';
 import { recordTotals } from '@/domain/record/totals';
+import { HoursFigure } from '@/features/Records/components/HoursFigure';
 
 import { useRecord, useTarget } from '../hooks/editorContext';
 
@@ -28,11 +29,10 @@ export function SectionTotal(): ReactElement | null {
       );
     case 'work':
       return (
-        <LabelledFigure
-          testID="net-hours"
-          label={t('work.netHours')}
-          text={format.hours(totals.minutes)}
-        />
+        <View className="min-w-24">
+          <Txt variant="caption">{t('work.netHours')}</Txt>
+          <HoursFigure testID="net-hours" variant="total" minutes={totals.minutes} />
+        </View>
       );
     case 'materials':
       return (

@@ -22,6 +22,7 @@ const NO_HABITS: Habits = {
   materials: [],
   categories: [],
   lastVatRate: null,
+  hoursKinds: [],
 };
 
 export function useHabits(): Habits {

@@ -74,11 +74,15 @@ export function TimerDock({
         links.open({ id, target: { section: 'work', rowId: entry.id, field: 'end' } })
       }
       onStopped={(minutes) =>
-        notify({
-          text: t('work.stopped', { hours: format.hours(minutes) }),
-          tone: 'success',
-          action: { label: t('common.open'), run: () => links.open({ id }) },
-        })
+        notify(
+          minutes === 0
+            ? { text: t('work.tooShort') }
+            : {
+                text: t('work.stopped', { hours: format.hours(minutes) }),
+                tone: 'success',
+                action: { label: t('common.open'), run: () => links.open({ id }) },
+              },
+        )
       }
     />
   );

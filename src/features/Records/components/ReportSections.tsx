@@ -7,11 +7,13 @@ import { Txt } from '@/components/atoms/Txt';
 import { AmountRow } from '@/components/molecules/AmountRow';
 import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
+import { hoursByKind } from '@/domain/record/hoursKinds';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
 import { isBlank, joined } from '@/domain/text';
 
 import { useRowText } from '../hooks/useRowText';
+import { HoursFigure, KindSums } from './HoursFigure';
 
 export interface SectionProps {
   record: JobRecord;
@@ -20,15 +22,20 @@ export interface SectionProps {
 interface ReportCardProps extends PropsWithChildren {
   title: string;
   total?: { text: string; testID: string };
+  /** Stands in for `total`, where that is hours. */
+  minutes?: number;
 }
 
-export function ReportCard({ title, total, children }: ReportCardProps): ReactElement {
+export function ReportCard({ title, total, minutes, children }: ReportCardProps): ReactElement {
   return (
     <Card className="gap-2.5 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Txt role="heading" variant="section">
           {title}
         </Txt>
+        {minutes !== undefined && (
+          <HoursFigure testID="net-hours" variant="total" minutes={minutes} />
+        )}
         {total && (
           <Txt testID={total.testID} variant="total">
             {total.text}
@@ -68,10 +75,8 @@ export function WorkSection({ record }: SectionProps): ReactElement | null {
   const text = useRowText();
   if (record.times.length === 0 && isBlank(record.workText)) return null;
   return (
-    <ReportCard
-      title={t('editor.section.work')}
-      total={{ testID: 'net-hours', text: format.hours(recordTotals(record).minutes) }}
-    >
+    <ReportCard title={t('editor.section.work')} minutes={recordTotals(record).minutes}>
+      <KindSums sums={hoursByKind([record])} />
       {text.times(record).map(({ id, ...line }) => (
         <AmountRow key={id} {...line} />
       ))}

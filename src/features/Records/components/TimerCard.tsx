@@ -1,5 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,18 +11,21 @@ import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
 import { dayOf, deviceZone, momentAt } from '@/domain/moments';
 import {
+  doubtAboutEnd,
   pausedSince,
   pauseTimer,
-  ranPastMidnight,
   resumeTimer,
   stopTimer,
   stopTimerWithoutEnd,
-  workedMs,
   type TimedEntry,
+  wasPausedOvernight,
+  workedMs,
 } from '@/domain/record/timer';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
 import type { RecordEdit } from '@/store/editing';
+import { useAppDispatch } from '@/store/hooks';
+import { resumeOnNewDay } from '@/store/timer';
 
 const twoDigits = (value: number): string => String(Math.floor(value) % 60).padStart(2, '0');
 
@@ -63,7 +66,8 @@ export function TimerCard({
 }: TimerCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { ask } = useFeedback();
+  const dispatch = useAppDispatch();
+  const { ask, attempt, notify } = useFeedback();
   const isPaused = entry.timer.pausedAt !== null;
   const today = useToday();
   const since = pausedSince(entry, deviceZone) ?? entry.start;
@@ -74,24 +78,35 @@ export function TimerCard({
     const now = momentAt(Date.now(), deviceZone);
     const end = pausedSince(entry, deviceZone) ?? now;
     const { minutes } = recordTotals(stopTimer({ ...record, times: [entry] }, now, deviceZone));
-    const stopWithoutEnd: RecordEdit = (running) => stopTimerWithoutEnd(running, now, deviceZone);
-    const isConfirmed =
-      !ranPastMidnight(record, now, deviceZone) ||
-      (await ask({
-        title: t('work.midnightTitle'),
-        message: t('work.midnightMessage', {
-          start: format.moment(entry.start),
-          end: format.moment(end),
-          hours: format.hours(minutes),
-        }),
-        alternative: {
-          label: t('work.fixEnd'),
-          run: async () => (await edit(stopWithoutEnd)) && onFixEnd(),
-        },
-      }));
-    if (isConfirmed && (await edit((running) => stopTimer(running, now, deviceZone))))
-      onStopped?.(minutes);
+    const fixEnd = {
+      label: t('work.fixEnd'),
+      run: async () => (await edit(stopTimerWithoutEnd)) && onFixEnd(),
+    };
+    const doubt = doubtAboutEnd(record, now, deviceZone);
+    if (doubt) {
+      const times = {
+        start: format.moment(entry.start),
+        end: format.moment(end),
+        hours: format.hours(minutes),
+      };
+      const question = {
+        title: t(`work.${doubt}.title`),
+        message: t(`work.${doubt}.message`, times),
+      };
+      if (doubt === 'clockSetBack')
+        return void ((await ask({ ...question, confirmLabel: fixEnd.label })) && fixEnd.run());
+      if (!(await ask({ ...question, alternative: fixEnd }))) return;
+    }
+    if (await edit((running) => stopTimer(running, now, deviceZone))) onStopped?.(minutes);
   };
+  const resume = (): Promise<boolean> =>
+    wasPausedOvernight(record, momentAt(Date.now(), deviceZone))
+      ? attempt(async () => {
+          await dispatch(resumeOnNewDay(record));
+          notify({ text: t('work.newDay', { day: format.day(record.date, 'weekday') }) });
+        })
+      : edit((paused, clock) => resumeTimer(paused, clock.now()));
+  const pause = (): Promise<boolean> => edit((running, clock) => pauseTimer(running, clock.now()));
 
   const reading = (
     <>
@@ -119,9 +134,7 @@ export function TimerCard({
         color="white"
         className={isPaused ? 'bg-navy' : ''}
         label={t(isPaused ? 'work.resume' : 'work.pause')}
-        onPress={() =>
-          edit((running, clock) => (isPaused ? resumeTimer : pauseTimer)(running, clock.now()))
-        }
+        onPress={isPaused ? resume : pause}
       />
       <GlyphButton icon="stop" className="bg-white" label={t('work.stopTimer')} onPress={stop} />
     </View>

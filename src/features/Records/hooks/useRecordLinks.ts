@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useFeedback } from '@/context/feedback';
+import type { Day } from '@/domain/days';
 import { beginRecord, type NewRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { repeat } from '@/store/recordCommands';
@@ -8,7 +9,7 @@ import { repeat } from '@/store/recordCommands';
 interface RecordLinks {
   open(params: ReactNavigation.RootParamList['Editor']): void;
   start(seed: NewRecord): void;
-  repeat(earlierId: string, how?: 'push' | 'replace'): Promise<unknown>;
+  repeat(earlierId: string, how?: 'push' | 'replace', date?: Day): Promise<unknown>;
 }
 
 /** The ways into the editor. A second tap finds the screen left already, and does nothing. */
@@ -24,10 +25,10 @@ export function useRecordLinks(): RecordLinks {
     start: (seed) => {
       if (navigation.isFocused()) open({ id: dispatch(beginRecord(seed)) });
     },
-    repeat: (earlierId, how = 'push') =>
+    repeat: (earlierId, how = 'push', date) =>
       attempt(async () => {
         if (!navigation.isFocused()) return;
-        const id = await dispatch(repeat(earlierId));
+        const id = await dispatch(repeat(earlierId, date));
         navigation.dispatch(StackActions[how]('Editor', { id, isRepeat: true }));
       }),
   };

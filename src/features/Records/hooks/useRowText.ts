@@ -4,11 +4,13 @@ import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import { endText } from '@/domain/display/endText';
 import { referencesText } from '@/domain/display/referencesText';
+import { entryTimesText, kindText } from '@/domain/display/timeText';
 import { segmentDistance } from '@/domain/distance';
 import { containedVat, lineTotal } from '@/domain/money';
+import { WORK } from '@/domain/record/hoursKinds';
 import { routeLabel } from '@/domain/record/routes';
 import { netMinutes, type Shift } from '@/domain/record/time';
-import { type Expense, type JobRecord, type Material, type Segment } from '@/domain/record/types';
+import type { Expense, JobRecord, Material, Segment } from '@/domain/record/types';
 import { isBlank, joined } from '@/domain/text';
 
 export interface RowLine {
@@ -80,14 +82,16 @@ export function useRowText(): RowText {
     }),
     times: (record) =>
       record.times.flatMap((entry) => {
-        const { id, start, end, breakMin } = entry;
-        if (!start || !end) return [];
+        const { id, kind, start, end, breakMin, length } = entry;
+        const times = entryTimesText(entry, format);
+        if (!times && length === null) return [];
         return {
           id,
-          title: `${format.time(start)}–${format.time(end)}`,
+          title: times || kindText(kind, t),
           detail: joined(
+            !!times && kind !== WORK && kindText(kind, t),
             !!breakMin && t('work.breakOf', { minutes: breakMin }),
-            endText(record.date, { start, end }, format, t),
+            end && endText(record.date, { start, end }, format, t),
           ),
           amount: record.times.length > 1 ? format.hours(netMinutes(record, entry) ?? 0) : '',
         };
@@ -95,8 +99,11 @@ export function useRowText(): RowText {
     references: (record) => referencesText(record, t),
     shifts: (shifts) =>
       joined(
-        ...shifts.flatMap(({ start, end, breakMin }) => [
-          `${format.clock(start)}–${format.clock(end)}`,
+        ...shifts.flatMap(({ kind, start, end, breakMin, length }) => [
+          (kind === WORK ? '' : `${kindText(kind, t)} `) +
+            (start === null || end === null
+              ? format.hours(length ?? 0)
+              : `${format.clock(start)}–${format.clock(end)}`),
           !!breakMin && t('work.breakOf', { minutes: breakMin }),
         ]),
       ),

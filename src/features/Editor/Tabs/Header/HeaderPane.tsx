@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
@@ -12,11 +12,10 @@ import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { otherTypeFor } from '@/domain/record/retyping';
 import { useDirectory } from '@/store/api/directory';
 
-import { RecordPicker, type PickerName } from '../../components/RecordPickers';
+import { type PickerName, RecordPicker } from '../../components/RecordPickers';
 import { TypeChangeRow } from '../../components/TypeChangeRow';
 import { useEditor, useProblems, useRecord, useTarget } from '../../hooks/editorContext';
 import { EntryWarnings } from '../Work/EntryNotes';
-import { LastNightOffer } from '../Work/LastNightOffer';
 import { DaySummary } from './DaySummary';
 import { ReferenceFields } from './ReferenceFields';
 import { UsualDay } from './UsualDay';
@@ -54,7 +53,7 @@ export function HeaderPane(): ReactElement {
       {record.times.map((entry) => (
         <EntryWarnings key={entry.id} record={record} entry={entry} />
       ))}
-      <LastNightOffer />
+
       <Card>
         <DaySummary record={record} onSelect={(section) => goTo({ section })} />
       </Card>

@@ -1,80 +1,81 @@
 import { minutesInDay } from 'date-fns/constants';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
-import { Offers, type Offer } from '@/components/molecules/PillRow';
+import { type Offer, Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
-import { clockKind } from '@/domain/input/kinds';
+import { clockKind, isBareClock } from '@/domain/input/clock';
 import { clockOf } from '@/domain/moments';
-import { endsLater, entryZone, minutesInto, setClock, type TimeEnd } from '@/domain/record/time';
+import { markOf, patchRow } from '@/domain/record/rows';
+import { minutesInto, setClock, spanMinutes, type TimeEnd } from '@/domain/record/time';
+import {
+  flippedClock,
+  meantClock,
+  shownClock,
+  withFlipped,
+  withTypedClock,
+} from '@/domain/record/typedClock';
 import type { TimeEntry } from '@/domain/record/types';
 
 import { RowValue } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 
-const HALF_DAY = minutesInDay / 2;
 const USUAL_TIMES = { start: 8 * 60, end: 16 * 60 };
+const FIRST_AFTERNOON_HOUR = 13 * 60;
 
 export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { hour12 } = format.region;
   const record = useRecord();
   const { edit, goTo } = useEditor();
   const [isPicking, setIsPicking] = useState(false);
   // The entry as it was before the typing began. Emptying the field must not forget its day or zone.
   const [atFocus, setAtFocus] = useState<TimeEntry | null>(null);
   const original = atFocus ?? entry;
-  const moment = entry[which];
-  const minutes =
-    moment && (minutesInto(record.date, moment) === minutesInDay ? minutesInDay : clockOf(moment));
-  const next = which === 'start' ? 'end' : 'breakMin';
+  const minutes = shownClock(record, entry, which);
+  const next = which === 'start' ? 'end' : (entry.start ?? entry.end) ? 'breakMin' : 'length';
 
-  const set = (clock: number): Promise<boolean> =>
-    edit((draft, { zone }) => {
-      const staysOvernight =
-        which === 'end' &&
-        endsLater(draft, original) &&
-        !!entry.start &&
-        clock <= clockOf(entry.start);
-      return setClock(
-        draft,
-        entry.id,
-        which,
-        staysOvernight ? clock + minutesInDay : clock,
-        entryZone(original, zone),
-      );
-    });
+  const choose = (picked: number): Promise<boolean> => {
+    // Neither the picker nor "Now" has a 24:00.
+    const clock = which === 'end' && picked === 0 ? minutesInDay : picked;
+    return edit((draft, { zone }) =>
+      withTypedClock(draft, entry, { which, clock, isBare: false }, hour12, zone),
+    );
+  };
   const setToNow = async (): Promise<void> => {
-    const isSet = await edit((draft, clock) => {
-      const now = minutesInto(draft.date, clock.now());
-      // Only an end after midnight lies on another day than the record.
-      const isOvernight =
-        which === 'end' &&
-        !!entry.start &&
-        now >= minutesInDay &&
-        now < clockOf(entry.start) + minutesInDay;
-      return setClock(
-        draft,
-        entry.id,
-        which,
-        isOvernight ? now : clockOf(clock.now()),
-        entryZone(original, clock.zone),
-      );
+    const isSet = await edit((draft, { now, zone }) => {
+      const elapsed = which === 'end' ? spanMinutes({ start: entry.start, end: now() }) : null;
+      // An end that is really now needs no question about the next day.
+      return elapsed !== null && elapsed >= 0 && elapsed < minutesInDay
+        ? setClock(draft, entry.id, which, minutesInto(draft.date, now()), zone)
+        : withTypedClock(
+            draft,
+            entry,
+            { which, clock: clockOf(now()), isBare: false },
+            hour12,
+            zone,
+          );
     });
     if (isSet) goTo({ section: 'work', rowId: entry.id, field: next });
   };
-  // Neither the picker nor the AM chip has a 24:00.
-  const choose = (clock: number): Promise<boolean> =>
-    set(which === 'end' && clock === 0 ? minutesInDay : clock);
 
-  const offers: Offer[] = [{ label: t('work.now'), take: setToNow }];
-  // The number pad cannot type "pm".
-  if (format.region.hour12 && minutes !== null) {
-    const flipped = (minutes + HALF_DAY) % minutesInDay;
-    offers.push({ label: format.clock(flipped).slice(-2), take: () => choose(flipped) });
-  }
+  // The number pad cannot type "pm". A 24-hour phone needs this only for an hour that was moved.
+  const wasGuessed =
+    markOf(record, entry.id, which) === 'bare' &&
+    (hour12 || (minutes ?? 0) >= FIRST_AFTERNOON_HOUR);
+  const flip: Offer[] =
+    minutes !== null && (hour12 || wasGuessed)
+      ? [
+          {
+            icon: 'swap-horizontal',
+            label: format.clock(flippedClock(minutes, which)),
+            take: () => edit((draft, { zone }) => withFlipped(draft, entry, which, hour12, zone)),
+          },
+        ]
+      : [];
 
   return (
     <>
@@ -82,12 +83,27 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
         place={{ section: 'work', rowId: entry.id }}
         field={which}
         next={next}
-        kind={clockKind(which)}
+        kind={clockKind(which, (typed) => meantClock(record, entry, which, typed, hour12))}
         value={minutes}
         rejection={{ code: 'skippedTime' }}
-        onValue={set}
+        write={(draft, clock, text, { zone }) =>
+          clock === null
+            ? patchRow(draft, 'times', entry.id, { [which]: null })
+            : withTypedClock(
+                draft,
+                original,
+                { which, clock, isBare: isBareClock(text) },
+                hour12,
+                zone,
+              )
+        }
         onFocusChange={(isFocused) => setAtFocus(isFocused ? entry : null)}
-        offers={<Offers offers={offers} />}
+        showOffers={wasGuessed}
+        offers={
+          <Offers
+            offers={wasGuessed ? flip : [...flip, { label: t('work.now'), take: setToNow }]}
+          />
+        }
         trailing={
           <GlyphButton
             icon="clock-outline"
@@ -101,7 +117,7 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
       {isPicking && (
         <ClockPicker
           title={t(`field.${which}`)}
-          initial={moment ? clockOf(moment) : USUAL_TIMES[which]}
+          initial={(minutes ?? USUAL_TIMES[which]) % minutesInDay}
           onChoose={choose}
           onClose={() => setIsPicking(false)}
         />

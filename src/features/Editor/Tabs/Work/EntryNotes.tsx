@@ -2,7 +2,6 @@ import { minutesInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pill } from '@/components/atoms/Pill';
 import { Callout } from '@/components/molecules/Callout';
 import { ToggleRow } from '@/components/molecules/ListRow';
 import { useSettled } from '@/components/molecules/useSettled';
@@ -10,17 +9,16 @@ import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import { daysFrom } from '@/domain/days';
 import type { NearbyEntry } from '@/domain/habits';
-import { dayOf } from '@/domain/moments';
+import { clockOf, dayOf } from '@/domain/moments';
+import { excludeEachOther } from '@/domain/record/hoursKinds';
 import {
   clockChange,
   endsLater,
-  entryZone,
-  likelyAfternoon,
   overlaps,
-  setClock,
   setEndsNextDay,
   spanMinutes,
 } from '@/domain/record/time';
+import { mayBeSameNight, shownClock, withSameNight } from '@/domain/record/typedClock';
 import type { JobRecord, TimeEntry } from '@/domain/record/types';
 import { useNearbyEntriesQuery } from '@/store/api/memory';
 
@@ -35,37 +33,42 @@ export function NextDayQuestion({ entry }: { entry: TimeEntry }): ReactElement |
   const isAsked = useProblems().some(
     ({ code, rowId }) => code === 'endBeforeStart' && rowId === entry.id,
   );
-  const isOn = endsLater(record, entry);
-  const afternoon = likelyAfternoon(entry);
-  if (!entry.end || (!isAsked && !isOn)) return null;
+  const isOn = endsLater(entry) && shownClock(record, entry, 'end') !== minutesInDay;
+  if (!entry.start || !entry.end || (!isAsked && !isOn)) return null;
   const endDay = dayOf(entry.end);
 
   return (
-    <>
-      {afternoon !== null && (
-        <Pill
-          selected
-          label={t('work.meant', { time: format.clock(afternoon) })}
-          onPress={() =>
-            edit((draft, { zone }) =>
-              setClock(draft, entry.id, 'end', afternoon, entryZone(entry, zone)),
-            )
-          }
-        />
-      )}
-      <ToggleRow
-        className="-mx-3"
-        title={
-          daysFrom(record.date, endDay) > 1
-            ? t('work.endsOn', { day: format.day(endDay, 'weekday') })
-            : t('work.endsNextDay')
-        }
-        isOn={isOn}
-        onChange={(nextDay) =>
-          edit((draft, { zone }) => setEndsNextDay(draft, entry, nextDay, zone))
-        }
-      />
-    </>
+    <ToggleRow
+      className="-mx-3"
+      title={
+        daysFrom(dayOf(entry.start), endDay) > 1
+          ? t('work.endsOn', { day: format.day(endDay, 'weekday') })
+          : t('work.endsNextDay')
+      }
+      isOn={isOn}
+      onChange={(nextDay) => edit((draft, { zone }) => setEndsNextDay(draft, entry, nextDay, zone))}
+    />
+  );
+}
+
+/** Says that an early start was put after midnight, and lets that be taken back. */
+export function SameNightSwitch({ entry }: { entry: TimeEntry }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const record = useRecord();
+  const { edit } = useEditor();
+  if (!entry.start) return null;
+  const isOn = dayOf(entry.start) > record.date;
+  if (!isOn && !mayBeSameNight(record, entry, clockOf(entry.start))) return null;
+
+  return (
+    <ToggleRow
+      className="-mx-3"
+      title={t('work.sameNight')}
+      hint={format.day(dayOf(entry.start), 'weekday')}
+      isOn={isOn}
+      onChange={(isSame) => edit((draft, { zone }) => withSameNight(draft, entry, isSame, zone))}
+    />
   );
 }
 
@@ -95,16 +98,16 @@ export function EntryWarnings({
           span: `${format.day(dayOf(start), 'short')} ${format.time(start)}–${format.time(end)}`,
         })
       : '';
+  const clashes = (other: NearbyEntry | TimeEntry): boolean =>
+    overlaps(entry, other) && excludeEachOther(entry.kind, other.kind);
   const warnings = [
     ...times.flatMap((other, index) =>
-      other.id !== entry.id && overlaps(entry, other)
+      other.id !== entry.id && clashes(other)
         ? overlapText(other, t('work.entry', { number: index + 1 }))
         : [],
     ),
     ...nearby.flatMap((other) =>
-      overlaps(entry, other)
-        ? overlapText(other, nameOf(other.clientId) ?? t('work.otherDraft'))
-        : [],
+      clashes(other) ? overlapText(other, nameOf(other.clientId) ?? t('work.otherDraft')) : [],
     ),
     ...((spanMinutes(entry) ?? 0) > minutesInDay ? [t('work.overADay')] : []),
   ];

@@ -9,7 +9,7 @@ import { useToday } from '@/context/useToday';
 import { deviceZone, momentAt } from '@/domain/moments';
 import { removeRow, restoreRow } from '@/domain/record/rows';
 import { shiftsOf } from '@/domain/record/time';
-import { ranPastMidnight, startTimer, stopTimer } from '@/domain/record/timer';
+import { doubtAboutEnd, startTimer, stopTimer } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { useRowText } from '@/features/Records/hooks/useRowText';
 import { newId } from '@/platform/crypto/ids';
@@ -54,7 +54,7 @@ export function StartTimerButton(): ReactElement | null {
     notify({ text: t('work.stoppedOther', { name }) });
   };
   const start = async (): Promise<void> => {
-    if (other && ranPastMidnight(other, momentAt(Date.now(), deviceZone), deviceZone)) {
+    if (other && doubtAboutEnd(other, momentAt(Date.now(), deviceZone), deviceZone)) {
       const open = StackActions.push('Editor', { id: other.id, target: { section: 'work' } });
       const action = { label: t('common.open'), run: () => navigation.dispatch(open) };
       return notify({ text: t('work.otherOvernight', { name }), tone: 'warning', action });

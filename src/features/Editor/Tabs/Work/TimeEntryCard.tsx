@@ -8,21 +8,77 @@ import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { useFormat } from '@/context/format';
-import { breakKind } from '@/domain/input/kinds';
-import { patchRow } from '@/domain/record/rows';
-import { netMinutes } from '@/domain/record/time';
+import { entryTimesText } from '@/domain/display/timeText';
+import { breakKind, hoursKind } from '@/domain/input/length';
+import { unreadKey } from '@/domain/record/rows';
+import { netMinutes, setBreak, setLength } from '@/domain/record/time';
 import type { TimeEntry } from '@/domain/record/types';
+import { HoursFigure } from '@/features/Records/components/HoursFigure';
 import { useTextScale } from '@/platform/screen/textScale';
 
 import { RowValue } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useRemoveRow } from '../../hooks/useRowActions';
-import { AfternoonOffer } from './AfternoonOffer';
 import { ClockField } from './ClockField';
-import { EntryWarnings, NextDayQuestion } from './EntryNotes';
+import { EntryWarnings, NextDayQuestion, SameNightSwitch } from './EntryNotes';
+import { KindPill } from './KindPill';
 
 const USUAL_BREAKS = [30, 45, 60];
 const NARROWEST_BREAK_FIELD = 126;
+
+function BreakField({ entry }: { entry: TimeEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { edit } = useEditor();
+  const flexBasis = NARROWEST_BREAK_FIELD * useTextScale();
+  return (
+    <View className="flex-row flex-wrap items-start gap-x-2">
+      <View className="min-w-0 shrink grow" style={{ flexBasis }}>
+        <RowValue
+          place={{ section: 'work', rowId: entry.id }}
+          field="breakMin"
+          next="workText"
+          kind={breakKind}
+          value={entry.breakMin}
+          write={(draft, minutes) => setBreak(draft, entry.id, minutes)}
+        />
+      </View>
+      <View className="max-w-full flex-row flex-wrap gap-x-1 pt-2.5">
+        {USUAL_BREAKS.map((length) => (
+          <Pill
+            key={length}
+            label={String(length)}
+            aria-label={t('work.minutes', { minutes: length })}
+            selected={entry.breakMin === length}
+            onPress={() =>
+              edit((draft) => setBreak(draft, entry.id, entry.breakMin === length ? null : length))
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function HoursAloneField({ entry }: { entry: TimeEntry }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-start gap-3 pl-2">
+      <Txt variant="detail" className="pt-6">
+        {t('work.orOnly')}
+      </Txt>
+      <RowValue
+        className="flex-1"
+        place={{ section: 'work', rowId: entry.id }}
+        field="length"
+        next="workText"
+        kind={hoursKind}
+        unit="h"
+        value={entry.length}
+        write={(draft, minutes) => setLength(draft, entry.id, minutes)}
+      />
+    </View>
+  );
+}
 
 export function TimeEntryCard({
   entry,
@@ -33,19 +89,31 @@ export function TimeEntryCard({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { edit } = useEditor();
   const remove = useRemoveRow();
   const record = useRecord();
   const minutes = netMinutes(record, entry);
-  const flexBasis = NARROWEST_BREAK_FIELD * useTextScale();
+  const { start, end, breakMin } = entry;
+  const isByClock =
+    !!(start ?? end ?? breakMin) || unreadKey(entry.id, 'breakMin') in record.unread;
 
   return (
-    <Card testID="time-entry" className="gap-2 px-3 pb-3">
-      <View className="-mb-1 -mr-2 flex-row items-center gap-2">
-        <Txt variant="section" className="flex-1 pl-1">
-          {t('work.entry', { number })}
-        </Txt>
-        {minutes !== null && <Txt variant="figure">{format.hours(minutes)}</Txt>}
+    <Card
+      testID="time-entry"
+      role="group"
+      aria-label={t('work.entry', { number })}
+      className="gap-2 px-3 pb-3 pt-1"
+    >
+      <View className="-mb-2 -mr-2 flex-row items-center gap-x-1">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <KindPill entry={entry} />
+          {/* The fields keep what is being typed, so its reading shows here at once. */}
+          <View className="max-w-full items-end">
+            {minutes !== null && <HoursFigure minutes={minutes} />}
+            {start && (
+              <Txt variant="caption">{entryTimesText(entry, format) || format.time(start)}</Txt>
+            )}
+          </View>
+        </View>
         <GlyphButton
           icon="trash-can-outline"
           color="muted"
@@ -57,35 +125,9 @@ export function TimeEntryCard({
         <ClockField entry={entry} which="start" />
         <ClockField entry={entry} which="end" />
       </FieldPair>
-      <AfternoonOffer entry={entry} />
+      <SameNightSwitch entry={entry} />
       <NextDayQuestion entry={entry} />
-      <View className="flex-row flex-wrap items-start gap-x-2">
-        <View className="min-w-0 shrink grow" style={{ flexBasis }}>
-          <RowValue
-            place={{ section: 'work', rowId: entry.id }}
-            field="breakMin"
-            kind={breakKind}
-            value={entry.breakMin}
-          />
-        </View>
-        <View className="max-w-full flex-row flex-wrap gap-x-1 pt-2.5">
-          {USUAL_BREAKS.map((length) => (
-            <Pill
-              key={length}
-              label={String(length)}
-              aria-label={t('work.minutes', { minutes: length })}
-              selected={entry.breakMin === length}
-              onPress={() =>
-                edit((draft) =>
-                  patchRow(draft, 'times', entry.id, {
-                    breakMin: entry.breakMin === length ? null : length,
-                  }),
-                )
-              }
-            />
-          ))}
-        </View>
-      </View>
+      {isByClock ? <BreakField entry={entry} /> : <HoursAloneField entry={entry} />}
       <EntryWarnings record={record} entry={entry} />
     </Card>
   );

@@ -6,9 +6,11 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { OfferCard } from '@/components/molecules/OfferCard';
 import { blankTimeEntry } from '@/domain/record/blankRows';
+import { hoursByKind } from '@/domain/record/hoursKinds';
 import { addRow } from '@/domain/record/rows';
 import { addShifts } from '@/domain/record/time';
 import { timedEntry } from '@/domain/record/timer';
+import { KindSums } from '@/features/Records/components/HoursFigure';
 import { TimerCard } from '@/features/Records/components/TimerCard';
 import { useRowText } from '@/features/Records/hooks/useRowText';
 import { newId } from '@/platform/crypto/ids';
@@ -17,7 +19,6 @@ import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useClientHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
 import { ChangeStartButton } from './ChangeStartButton';
-import { LastNightOffer } from './LastNightOffer';
 import { StartTimerButton } from './StartTimerButton';
 import { TimeEntryCard } from './TimeEntryCard';
 import { WorkTextField } from './WorkTextField';
@@ -33,7 +34,6 @@ function TimeEntries(): ReactElement {
 
   return (
     <>
-      <LastNightOffer />
       {record.times.length === 0 && shifts.length > 0 && (
         <OfferCard
           title={t('work.sameAsLast')}
@@ -54,6 +54,7 @@ function TimeEntries(): ReactElement {
           <TimeEntryCard key={entry.id} entry={entry} number={index + 1} />
         ),
       )}
+      <KindSums sums={hoursByKind([record])} />
       <View className="flex-row flex-wrap gap-2">
         <PillButton
           kind="soft"

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
@@ -8,6 +8,7 @@ import type { Phrase } from '@/domain/habits';
 import { LIMITS } from '@/domain/limits';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useFocusWhen } from '../../hooks/useFocusWhen';
 import { useClientHabits, useHabits } from '../../hooks/useMemory';
 
 const lastLineStart = (text: string): number => text.lastIndexOf('\n') + 1;
@@ -48,6 +49,7 @@ export function WorkTextField(): ReactElement {
   return (
     <Field
       multiline
+      inputRef={useFocusWhen('workText')}
       label={t('field.workText')}
       limit={LIMITS.workTextLength}
       value={workText}

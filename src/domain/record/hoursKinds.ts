@@ -1,0 +1,40 @@
+import { fold } from '../text';
+import { netMinutes } from './time';
+import type { JobRecord } from './types';
+
+/** An entry's kind of hours is one of these two, or the name that the user gave it. */
+export const WORK = 'work';
+export const TRAVEL = 'travel';
+
+export interface KindSum {
+  kind: string;
+  minutes: number;
+}
+
+export function isBuiltInKind(kind: string): kind is typeof WORK | typeof TRAVEL {
+  return kind === WORK || kind === TRAVEL;
+}
+
+/** Nobody works and travels at once, but a helper works alongside. */
+export function excludeEachOther(a: string, b: string): boolean {
+  return (isBuiltInKind(a) && isBuiltInKind(b)) || fold(a) === fold(b);
+}
+
+/** Work, Travel, and then the named kinds. Those without a minute are left out. */
+export function addKindSums(parts: readonly KindSum[]): KindSum[] {
+  const sums = new Map([WORK, TRAVEL].map((kind) => [kind, { kind, minutes: 0 }]));
+  for (const { kind, minutes } of parts) {
+    const key = isBuiltInKind(kind) ? kind : fold(kind);
+    const sum = sums.get(key) ?? { kind, minutes: 0 };
+    sums.set(key, { ...sum, minutes: sum.minutes + minutes });
+  }
+  return [...sums.values()].filter(({ minutes }) => minutes > 0);
+}
+
+export function hoursByKind(records: readonly Pick<JobRecord, 'times' | 'unread'>[]): KindSum[] {
+  return addKindSums(
+    records.flatMap((record) =>
+      record.times.map((entry) => ({ kind: entry.kind, minutes: netMinutes(record, entry) ?? 0 })),
+    ),
+  );
+}
