@@ -34,12 +34,12 @@ async function repeatedReport(page: Page) {
 test("one client's references do not reach another unasked", async ({ page }) => {
   await repeatedReport(page);
   await button(page, 'Müller').tap();
-  await page.getByRole('dialog').getByText('Private / no client').tap();
+  await page.getByRole('dialog').getByText('No client').tap();
   await expect(page.getByText(/Order no\. PO-4400/)).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).tap();
   await tab(page, 'Header').tap();
   await expect(field(page, 'Order no.')).toHaveValue('');
-  await expect(button(page, 'Private / no client')).toBeVisible();
+  await expect(button(page, 'No client')).toBeVisible();
 });
 
 test('the timer replaces repeated times, and moves on to the next job', async ({ page }) => {

@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/days';
 import type { ChainBreak } from '@/domain/logbook/chain';
 import { addMissingSegment } from '@/domain/logbook/finalizing';
+import { withoutLostLinks } from '@/domain/record/links';
 import { findProblems, type Problem } from '@/domain/record/problems';
 import type { Removal } from '@/domain/record/protection';
 import { sign, type Signing } from '@/domain/record/signing';
@@ -8,6 +9,7 @@ import { stopTimer, timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { asRefusal, Refusal, toFailure } from '@/domain/refusal';
 import { newId } from '@/platform/crypto/ids';
+import { loadDirectory } from '@/services/directory';
 import {
   correctRecord,
   deleteRecord,
@@ -29,9 +31,11 @@ import {
   ensureSaved,
   type RecordEdit,
   refreshLists,
+  releaseRecord,
   tryEdit,
 } from './editing';
-import { changed, opened } from './openRecords';
+import { imagesArrived } from './images';
+import { changed, held, opened } from './openRecords';
 import type { AppThunk } from './state';
 
 const showStored =
@@ -41,7 +45,7 @@ const showStored =
     dispatch(refreshLists());
   };
 
-export const finalize =
+const finalizeAsItStands =
   (id: string): AppThunk<Promise<Problem[]>> =>
   async (dispatch, getState, { workspace, drafts }) => {
     const { data: directory } = directoryApi.endpoints.directory.select()(getState());
@@ -54,6 +58,19 @@ export const finalize =
     await drafts.forget(id);
     dispatch(showStored(record));
     return [];
+  };
+
+/** Waits for the images that are still on their way, since a final record would refuse them. */
+export const finalize =
+  (id: string): AppThunk<Promise<Problem[]>> =>
+  async (dispatch) => {
+    dispatch(held({ id, by: 1 }));
+    try {
+      await dispatch(imagesArrived(id));
+      return await dispatch(finalizeAsItStands(id));
+    } finally {
+      await dispatch(releaseRecord(id));
+    }
   };
 
 export const beginCorrection =
@@ -129,8 +146,9 @@ export const removeRecord =
   };
 
 export const restoreDraft =
-  (record: JobRecord): AppThunk<Promise<void>> =>
+  (deleted: JobRecord): AppThunk<Promise<void>> =>
   async (dispatch, getState, { workspace, drafts }) => {
+    const record = withoutLostLinks(deleted, await loadDirectory(workspace));
     try {
       await saveDraft(workspace, null, record);
     } catch (error) {
@@ -155,11 +173,15 @@ export const restoreDraft =
 /** Puts a row back, even after the editor was left and the emptied record went with it. */
 export const undoRemoval =
   (earlier: JobRecord, restore: RecordEdit): AppThunk<Promise<void>> =>
-  (dispatch) =>
-    dispatch(editInBackground(earlier.id, restore)).catch((error: unknown) => {
+  async (dispatch, _getState, { workspace }) => {
+    const directory = await loadDirectory(workspace);
+    const putBack: RecordEdit = (record, clock) =>
+      withoutLostLinks(restore(record, clock), directory);
+    await dispatch(editInBackground(earlier.id, putBack)).catch((error: unknown) => {
       if (toFailure(error).code !== 'notFound') throw error;
       return dispatch(restoreDraft(earlier));
     });
+  };
 
 /** Makes today's draft from an earlier record and returns its id. */
 export const repeat =

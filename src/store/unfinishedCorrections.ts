@@ -4,6 +4,7 @@ import { noting } from '@/services/errorLog';
 import { keepUnfinished, loadUnfinished } from '@/services/records/unfinished';
 import type { Workspace } from '@/services/workspace';
 
+import { dropLostLinks } from './lostLinks';
 import { changed, isBeingCorrected, type OpenCorrection, opened } from './openRecords';
 import type { AppStore } from './state';
 
@@ -15,6 +16,7 @@ export async function resumeCorrections(store: AppStore, workspace: Workspace): 
     store.dispatch(opened({ record, blank: null }));
     store.dispatch(changed({ id: record.id, uncorrected }));
   }
+  if (kept?.length) await store.dispatch(dropLostLinks()).catch(noting('launch'));
 
   const underWay = (): OpenCorrection[] =>
     Object.values(store.getState().openRecords).filter(isBeingCorrected);

@@ -10,6 +10,8 @@ import {
   useLazyUsageQuery,
   useSetArchivedMutation,
 } from '@/store/api/directory';
+import { useAppDispatch } from '@/store/hooks';
+import { dropLostLinks } from '@/store/lostLinks';
 
 interface EntryActionsProps {
   kind: DirectoryKind;
@@ -25,6 +27,7 @@ export function EntryActions({
 }: EntryActionsProps): ReactElement {
   const { t } = useTranslation();
   const { ask, attempt, notify } = useFeedback();
+  const dispatch = useAppDispatch();
   const [countUses] = useLazyUsageQuery();
   const [setArchived] = useSetArchivedMutation();
   const [deleteEntry] = useDeleteEntryMutation();
@@ -46,6 +49,7 @@ export function EntryActions({
     ) {
       await deleteEntry({ kind, id }).unwrap();
       onDeleted();
+      await dispatch(dropLostLinks());
     }
   };
 

@@ -25,14 +25,14 @@ interface RowFieldProps {
   next?: FieldName;
 }
 
-type Wiring = Pick<FieldProps, 'label' | 'error' | 'onNext'> & {
+type Wiring = Pick<FieldProps, 'label' | 'error' | 'onNext' | 'askFirst'> & {
   inputRef: RefObject<TextInput | null>;
 };
 
 /** Gives a row's field its label and message, and focuses it whenever the editor leads to it. */
 function useWiring({ place, field, next }: RowFieldProps): Wiring {
   const { t } = useTranslation();
-  const { goTo } = useEditor();
+  const { goTo, askIfSigned } = useEditor();
 
   const text = useProblemText(useRecord());
   const problem = useProblems().find(
@@ -44,6 +44,7 @@ function useWiring({ place, field, next }: RowFieldProps): Wiring {
     inputRef,
     label: t(`field.${field}`),
     error: problem && text.what(problem),
+    askFirst: ['work', 'materials'].includes(place.section) ? askIfSigned : undefined,
     onNext: next && (() => goTo({ ...place, field: next })),
   };
 }

@@ -15,7 +15,7 @@ import { useClientHabits } from '../../hooks/useMemory';
 export function ReferenceFields(): ReactElement {
   const { t } = useTranslation();
   const record = useRecord();
-  const { edit } = useEditor();
+  const { edit, askIfSigned } = useEditor();
   const earlier = useClientHabits()?.references;
   const inputs = useRef<(TextInput | null)[]>([]);
   const set = (name: Reference, text: string): Promise<boolean> =>
@@ -30,6 +30,7 @@ export function ReferenceFields(): ReactElement {
         const phrases = (earlier?.[name] ?? []).map((text) => ({ text, key: fold(text) }));
         return (
           <Field
+            askFirst={askIfSigned}
             key={name}
             label={t(`field.${name}`)}
             value={record[name]}

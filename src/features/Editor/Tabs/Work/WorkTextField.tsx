@@ -39,7 +39,7 @@ function LineOffers({ line, phrases }: LineOffersProps): ReactElement {
 export function WorkTextField(): ReactElement {
   const { t } = useTranslation();
   const { workText } = useRecord();
-  const { edit } = useEditor();
+  const { edit, askIfSigned } = useEditor();
   const { descriptions } = useHabits();
   const own = useClientHabits()?.descriptions ?? [];
   const line = workText.slice(lastLineStart(workText)).slice(0, LIMITS.nameLength);
@@ -48,6 +48,7 @@ export function WorkTextField(): ReactElement {
 
   return (
     <Field
+      askFirst={askIfSigned}
       multiline
       inputRef={useFocusWhen('workText')}
       label={t('field.workText')}
