@@ -18,6 +18,7 @@ import {
   type,
 } from './test/phoneApp';
 import { scanForBytes } from './test/scanForBytes';
+import { localMoment, namedZone } from './test/zones';
 
 beforeEach(async () => {
   await installApp();
@@ -171,7 +172,9 @@ test('a photo arrives even if the system ended the app behind the camera', async
 });
 
 test("the system's time picker sets a time, and a redraw does not reset it", async () => {
-  const timestamp = new Date(2001, 0, 10, 7, 30).getTime();
+  // The phone has travelled, and its picker uses the new zone unless it is given one.
+  const halfPastSeven = ({ timeZoneName = 'Asia/Tokyo' }: { timeZoneName?: string }) =>
+    localMoment('2001-01-10 07:30', namedZone(timeZoneName)).at;
   let answerDialog = (_answer: object) => {};
   const openDialog = jest
     .spyOn(TimeDialog, 'open')
@@ -184,9 +187,11 @@ test("the system's time picker sets a time, and a redraw does not reset it", asy
   if (Platform.OS === 'android') {
     await type('End', '12');
     expect(openDialog).toHaveBeenCalledTimes(1);
+    const timestamp = halfPastSeven(openDialog.mock.calls[0][0] as object);
     await act(async () => answerDialog({ action: 'timeSetAction', timestamp, utcOffset: 0 }));
   } else {
-    fireEvent(screen.getByTestId('clock-wheels'), 'change', { nativeEvent: { timestamp } });
+    const wheels = screen.getByTestId('clock-wheels');
+    fireEvent(wheels, 'change', { nativeEvent: { timestamp: halfPastSeven(wheels.props) } });
     await press('Done');
     await type('End', '12');
   }

@@ -9,6 +9,10 @@ jest.mock(
 
 jest.mock('react-native/Libraries/AppState/AppState', () => jest.requireActual('./fakes/appState'));
 
+jest.mock('react-native/Libraries/Components/TextInput/TextInput', () =>
+  jest.requireActual('./fakes/textInput'),
+);
+
 // Nothing has a size without a screen, and FlashList draws only the rows that fit.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = () => ({ x: 0, y: 0, width: 360, height: 2000 });

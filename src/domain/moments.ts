@@ -11,7 +11,29 @@ export interface Moment {
 /** A time zone: the UTC offset in minutes at an instant. Hermes has no named zones. */
 export type Zone = (at: number) => number;
 
-export const deviceZone: Zone = (at) => 0 - new Date(at).getTimezoneOffset();
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const WEEKDAY_AND_TIME = { weekday: 'short', hour: 'numeric', minute: 'numeric' } as const;
+
+let systemClock: { second: number; format: Intl.DateTimeFormat } | undefined;
+
+/** Such as "Tue 7:30 PM". A format asks the system for its zone when it is made, which is slow. */
+function systemTimeAt(at: number): string {
+  const second = Math.floor(Date.now() / 1000);
+  if (systemClock?.second !== second)
+    systemClock = { second, format: new Intl.DateTimeFormat('en-US', WEEKDAY_AND_TIME) };
+  return systemClock.format.format(at);
+}
+
+/** Not from `Date`, which on Hermes keeps the zone that the app was started in. */
+export const deviceZone: Zone = (at) => {
+  const text = systemTimeAt(at);
+  const [hour = 0, minute = 0] = text.match(/\d+/g)!.map(Number);
+  // An iPhone's 24-hour setting may overrule the locale.
+  const hours = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour;
+  const ahead = hours * 60 + minute - clockOf({ at, offset: 0 });
+  const isSameDay = text.includes(WEEKDAYS[new Date(at).getUTCDay()]!);
+  return isSameDay ? ahead : ahead - Math.sign(ahead) * minutesInDay;
+};
 
 export function momentAt(at: number, zone: Zone): Moment {
   return { at, offset: zone(at) };

@@ -41,12 +41,7 @@ export function ScreenStack(): ReactElement {
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
-        {/* A stroke that starts at the pad's edge must not swipe the screen away. */}
-        <Stack.Screen
-          name="Signature"
-          component={SignatureScreen}
-          options={{ gestureEnabled: false }}
-        />
+        <Stack.Screen name="Signature" component={SignatureScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Exports" component={ExportsScreen} />
         <Stack.Screen name="ReportExport" component={ReportExportScreen} />

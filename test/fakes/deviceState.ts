@@ -32,6 +32,9 @@ export function blankDevice() {
     /** What happens while the camera or the gallery is open. */
     duringPick: null as (() => Promise<void>) | null,
     cameraDenied: false,
+    /** Texts that the app wrote over in their input, which moves the caret. */
+    undoneTexts: [] as string[],
+    wakeLocks: 0,
     nextPick: [] as GalleryFile[],
     pendingPick: [] as GalleryFile[],
     shared: [] as { uri: string; mimeType?: string }[],

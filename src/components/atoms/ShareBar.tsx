@@ -1,8 +1,11 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 /** How much of a long task is done, from 0 to 1. */
 export function ShareBar({ label, share }: { label: string; share: number }): ReactElement {
+  // Android pauses timers when the screen sleeps, and with them the work that this bar follows.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.floor(share * 100);
   return (
     <View

@@ -9,6 +9,9 @@ import { PillButton } from '../atoms/PillButton';
 import type { ClockPickerProps } from './clockPickerProps';
 import { Sheet } from './Sheet';
 
+/** The picker follows a phone into a new time zone, and `Date` does not, so neither uses it. */
+const PICKER_ZONE = 'GMT';
+
 interface SystemPickerProps extends Pick<ClockPickerProps, 'title' | 'onClose'> {
   initial: Date;
   onChoose: (time: Date) => void;
@@ -23,6 +26,7 @@ function ClockDialog({ initial, onChoose, onClose }: SystemPickerProps): null {
     DateTimePickerAndroid.open({
       mode: 'time',
       value: initial,
+      timeZoneName: PICKER_ZONE,
       is24Hour: !hour12,
       onValueChange: (_event, chosen) => choose(chosen),
       onDismiss: () => close(),
@@ -53,6 +57,7 @@ function ClockWheels({ title, initial, onChoose, onClose }: SystemPickerProps): 
           mode="time"
           display="spinner"
           themeVariant="light"
+          timeZoneName={PICKER_ZONE}
           value={time}
           onValueChange={(_event, chosen) => setTime(chosen)}
         />
@@ -67,11 +72,10 @@ export function ClockPicker({ title, initial, onChoose, onClose }: ClockPickerPr
   return (
     <SystemPicker
       title={title}
-      // Any date serves, as long as no clock changes on it.
-      initial={new Date(2001, 0, 10, 0, initial)}
+      initial={new Date(Date.UTC(2001, 0, 10, 0, initial))}
       onChoose={(time) => {
         onClose();
-        onChoose(time.getHours() * 60 + time.getMinutes());
+        onChoose(time.getUTCHours() * 60 + time.getUTCMinutes());
       }}
       onClose={onClose}
     />

@@ -106,6 +106,8 @@ export function Field(props: FieldProps): ReactElement {
           autoCorrect={isProse}
           spellCheck={isProse}
           enterKeyHint={input.multiline ? undefined : onNext ? 'next' : 'done'}
+          // For the key above an iPhone's number pad, which React Native words in English.
+          inputAccessoryViewButtonLabel={t(onNext ? 'common.next' : 'common.done')}
           submitBehavior={onNext ? 'submit' : undefined}
           onSubmitEditing={onNext}
           onChangeText={(typed) => {

@@ -43,6 +43,8 @@ export function LayerHost({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+export const useHasLayers = (): boolean => useLayerStack().ids.length > 0;
+
 interface LayerProps extends PropsWithChildren {
   label: string;
   onDismiss: () => unknown;

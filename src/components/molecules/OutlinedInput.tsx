@@ -7,6 +7,8 @@ import { selectOnFocus } from '@/platform/screen/selectOnFocus';
 import { textSize, useTextScale } from '@/platform/screen/textScale';
 import { palette, radii, sizes } from '@/theme/tokens';
 
+import { useHeldText } from './useHeldText';
+
 const [InputContext, useInputProps] = requiredContext<TextInputProps>('An outlined input');
 
 /** Takes its look from Paper, and its text and handlers from `OutlinedInput`. */
@@ -17,6 +19,7 @@ function BareInput(paper: TextInputProps): ReactElement {
     <NativeInput
       {...paper}
       {...own}
+      {...useHeldText(own)}
       {...selecting}
       onFocus={(event) => {
         selecting.onFocus?.(event);

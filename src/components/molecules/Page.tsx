@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { NavigationContext, useNavigation } from '@react-navigation/native';
+import { use, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,12 +7,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GlyphButton } from '../atoms/GlyphButton';
 import { Txt } from '../atoms/Txt';
 import { AboveKeyboard } from './AboveKeyboard';
-import { LayerHost } from './Layer';
+import { LayerHost, useHasLayers } from './Layer';
+
+interface PageProps extends PropsWithChildren {
+  /** A stroke that starts at a drawing pad's edge must not swipe the screen away. */
+  isDrawnOn?: boolean;
+}
+
+/** On iOS a swipe from the edge leaves the screen, and would take its open sheet along unasked. */
+function SwipeGuard({ isDrawnOn }: PageProps): null {
+  // The screens before Home have no navigation.
+  const navigation = use(NavigationContext);
+  const mustStay = useHasLayers() || isDrawnOn;
+  useEffect(() => {
+    if (!mustStay) return;
+    navigation?.setOptions({ gestureEnabled: false });
+    return () => navigation?.setOptions({ gestureEnabled: true });
+  }, [navigation, mustStay]);
+  return null;
+}
 
 /** The frame of every screen: the grey page, which ends at the keyboard and hosts its sheets. */
-export function Page({ children }: PropsWithChildren): ReactElement {
+export function Page({ isDrawnOn, children }: PageProps): ReactElement {
   return (
     <LayerHost>
+      {process.env.EXPO_OS === 'ios' && <SwipeGuard isDrawnOn={isDrawnOn} />}
       <View className="flex-1 bg-page">
         <AboveKeyboard>{children}</AboveKeyboard>
       </View>

@@ -14,7 +14,7 @@ interface ProgressDialogProps {
   onCancel: () => void;
 }
 
-/** Only its button cancels: a tap that keeps the screen awake must not undo a minute's work. */
+/** Only its button cancels: a stray tap must not undo a minute's work. */
 export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProps): ReactElement {
   const { t } = useTranslation();
   const stage = t(`backup.stage.${progress.stage}`);

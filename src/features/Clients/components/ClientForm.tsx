@@ -57,7 +57,7 @@ export function ClientForm({ client, onSaved, onClose }: ClientFormProps): React
         inputRef={address}
         onNext={() => note.current?.focus()}
       />
-      <FormText name="contactNote" label={t('clients.contactNote')} inputRef={note} />
+      <FormText name="contactNote" label={t('clients.contactNote')} isProse inputRef={note} />
     </FormSheet>
   );
 }

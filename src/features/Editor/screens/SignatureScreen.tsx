@@ -111,7 +111,7 @@ export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>)
   const { t } = useTranslation();
   const open = useHeldRecord(params.id);
   return (
-    <Page>
+    <Page isDrawnOn>
       <TopBar title={t('media.signTitle')} />
       {open && <SigningForm record={withoutEmptyRows(open.record)} />}
     </Page>

@@ -16,6 +16,7 @@ function ReasonField({ stock }: { stock: string }): ReactElement {
     <FormText
       name="reason"
       label={t('editor.reason')}
+      isProse
       showOffers
       offers={<Offers offers={offers} />}
     />

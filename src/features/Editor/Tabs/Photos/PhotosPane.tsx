@@ -39,6 +39,7 @@ function CaptionField({ photoId }: { photoId: string }): ReactElement {
   return (
     <Field
       label={t('field.caption')}
+      isProse
       value={byId(useRecord().attachments, photoId)?.caption ?? ''}
       onChangeText={(caption) =>
         void edit((record) => patchRow(record, 'attachments', photoId, { caption }))

@@ -35,8 +35,8 @@ function SegmentList({ context, actions }: TripProps): ReactElement {
       data={segments}
       keyExtractor={({ id }) => id}
       containerStyle={{ flex: 1 }}
-      // Below this, a move of the finger is a scroll.
-      activationDistance={8}
+      // Phones begin to scroll at about 10 points. A drag that begins sooner takes every swipe.
+      activationDistance={20}
       onDragEnd={({ from, to }) => void edit((draft) => moveRow(draft, 'segments', from, to))}
       renderItem={({ item, drag, isActive }) => (
         <SegmentCard
