@@ -8,6 +8,7 @@ import { palette } from '@/theme/tokens';
 
 import { Glyph } from '../atoms/Glyph';
 import { GlyphButton } from '../atoms/GlyphButton';
+import { useHeldText } from './useHeldText';
 
 interface SearchBoxProps {
   value: string;
@@ -18,6 +19,10 @@ interface SearchBoxProps {
 export function SearchBox({ value, onChangeText, className = '' }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const text = useHeldText({
+    value,
+    onChangeText: (typed) => onChangeText(withoutControls(typed)),
+  });
   return (
     <View
       className={`min-h-target flex-row items-center rounded-pill border bg-white pl-3.5 ${isFocused ? 'border-navy' : 'border-divider'} ${className}`}
@@ -32,8 +37,7 @@ export function SearchBox({ value, onChangeText, className = '' }: SearchBoxProp
         autoComplete="off"
         autoCorrect={false}
         maxLength={LIMITS.nameLength}
-        value={value}
-        onChangeText={(text) => onChangeText(withoutControls(text))}
+        {...text}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

@@ -81,7 +81,7 @@ test("the key above an iPhone's number pad speaks the app's language", async () 
   await press('Settings');
   await press('Language');
   await press('Deutsch');
-  await press(/MwSt/);
+  await press(/^Standard/);
   const input = screen.UNSAFE_getAllByType('TextInput' as never).at(-1)!;
   expect(input.props).toMatchObject({
     inputMode: 'decimal',
