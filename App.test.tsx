@@ -67,7 +67,7 @@ async function shownImage(label: string) {
 
 test('a trip is stored', async () => {
   await newRecord('Trip');
-  await press('Private / no client');
+  await press('No client');
   await addSegment('12,5');
   expect(await finalRow()).toHaveTextContent(/12\.5 mi.*Final/);
 });
@@ -88,7 +88,7 @@ test('the back button closes a sheet, then a correction, then the record', async
   };
   await restartApp();
   await newRecord('Trip');
-  await press('Private / no client');
+  await press('No client');
   await addSegment('12');
   await press('Add segment');
   await find('Done');

@@ -21,7 +21,7 @@ import type { Workspace } from '@/services/workspace';
 import { restore } from './backups';
 import { aMaterial } from './builders';
 import { laterVersions, releaseVersion } from './laterVersions';
-import { bareContents, installVersion1, V1_FOLDER, V1_KEY } from './version1';
+import { bareContents, installVersion1, V1_FOLDER, V1_KEY, withBareDatabase } from './version1';
 import { addDraft, closeWorkspace, freshWorkspace, reopenWorkspace } from './workspace';
 
 const PASSWORD = 'Sample für v1';
@@ -44,7 +44,7 @@ const schemaOf = ({ db }: Workspace) =>
   db.read((sql) => sql.values(raw`SELECT name, sql FROM sqlite_master ORDER BY name`));
 
 /** Worked out afresh or replaced by a migration, or not carried by a backup. */
-const MAY_DIFFER = /^(search_text|\w+_key|paused_ms|path|pro_active|last_backup_at)$/;
+const MAY_DIFFER = /^(search_text|\w+_key|paused_ms|default_vat|path|pro_active|last_backup_at)$/;
 
 const CASES = (['today', 'an added column', 'a rebuild of every table'] as const).flatMap(
   (change) => [
@@ -151,4 +151,15 @@ it('keeps a correction that version 1 had not saved yet', async () => {
   await files.write('corrections/1', await seal(V1_KEY, 'unfinished-corrections', plain));
 
   expect(await loadUnfinished(workspace)).toEqual([{ uncorrected: stored, record }]);
+});
+
+it.each([
+  [0, null],
+  [190_000, 190_000],
+])("takes version 1's default rate of %i as %s", async (stored, defaultVat) => {
+  await freshWorkspace();
+  await closeWorkspace();
+  await installVersion1();
+  await withBareDatabase((bare) => bare.execute(`UPDATE settings SET default_vat = ${stored}`));
+  expect(await loadSettings(await reopenWorkspace())).toMatchObject({ defaultVat });
 });

@@ -87,8 +87,9 @@ export function archivedLast<Entry extends { archived: boolean }>(
   ];
 }
 
-export function clientSearchText({ name }: Pick<Client, 'name'>): string {
-  return withUnmarkedWords(fold(name));
+/** Clients are sorted by this too, and a line break sorts before whatever continues a name. */
+export function clientSearchText({ name, address }: Pick<Client, 'name' | 'address'>): string {
+  return [name, address].map((text) => withUnmarkedWords(fold(text))).join('\n');
 }
 
 export function projectSearchText({

@@ -6,8 +6,8 @@ export type Language = (typeof LANGUAGES)[number];
 export interface Settings {
   currency: string;
   unit: DistanceUnit;
-  /** In millionths. */
-  defaultVat: number;
+  /** In millionths. Null leaves a new expense the rate that was last used. */
+  defaultVat: number | null;
   companyName: string;
   /** This and the next may have several lines. */
   companyAddress: string;

@@ -3,6 +3,31 @@ CREATE TABLE `report_counters` (
 	`last` integer NOT NULL
 );
 --> statement-breakpoint
+PRAGMA foreign_keys=OFF;--> statement-breakpoint
+CREATE TABLE `__new_settings` (
+	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	`currency` text NOT NULL,
+	`unit` text NOT NULL,
+	`default_vat` integer,
+	`company_name` text DEFAULT '' NOT NULL,
+	`company_address` text DEFAULT '' NOT NULL,
+	`company_contact` text DEFAULT '' NOT NULL,
+	`logo_attachment_id` text,
+	`app_lock` integer DEFAULT false NOT NULL,
+	`locale` text,
+	`pro_active` integer DEFAULT false NOT NULL,
+	`home_base` text DEFAULT '' NOT NULL,
+	`default_vehicle_id` text,
+	`last_backup_at` integer,
+	FOREIGN KEY (`logo_attachment_id`) REFERENCES `attachments`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`default_vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "one_settings_row" CHECK(id = 1)
+);
+--> statement-breakpoint
+INSERT INTO `__new_settings`("id", "currency", "unit", "default_vat", "company_name", "company_address", "company_contact", "logo_attachment_id", "app_lock", "locale", "pro_active", "home_base", "default_vehicle_id", "last_backup_at") SELECT "id", "currency", "unit", "default_vat", "company_name", "company_address", "company_contact", "logo_attachment_id", "app_lock", "locale", "pro_active", "home_base", "default_vehicle_id", "last_backup_at" FROM `settings`;--> statement-breakpoint
+DROP TABLE `settings`;--> statement-breakpoint
+ALTER TABLE `__new_settings` RENAME TO `settings`;--> statement-breakpoint
+PRAGMA foreign_keys=ON;--> statement-breakpoint
 ALTER TABLE `clients` ADD `hides_prices` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `clients` ADD `counts_travel` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `site` text DEFAULT '' NOT NULL;--> statement-breakpoint
@@ -22,6 +47,4 @@ ALTER TABLE `time_entries` DROP COLUMN `paused_ms`;--> statement-breakpoint
 ALTER TABLE `trip_segments` ADD `departure_at` integer;--> statement-breakpoint
 ALTER TABLE `trip_segments` ADD `departure_offset` integer;--> statement-breakpoint
 ALTER TABLE `trip_segments` ADD `arrival_at` integer;--> statement-breakpoint
-ALTER TABLE `trip_segments` ADD `arrival_offset` integer;--> statement-breakpoint
-ALTER TABLE `settings` ADD `company_address` text DEFAULT '' NOT NULL;--> statement-breakpoint
-ALTER TABLE `settings` ADD `company_contact` text DEFAULT '' NOT NULL;
+ALTER TABLE `trip_segments` ADD `arrival_offset` integer;

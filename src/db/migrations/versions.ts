@@ -10,6 +10,9 @@ const BUILT_IN_CLIENT = `INSERT INTO clients (id, name, built_in, created_at)
 const PAUSES_INTO_BREAK = `UPDATE time_entries
   SET break_min = coalesce(break_min, 0) + (paused_ms + 30000) / 60000 WHERE paused_ms >= 30000`;
 
+/** In version 1, a default rate of 0% meant that there was none. */
+const UNSET_DEFAULT_RATE = 'UPDATE settings SET default_vat = NULL WHERE default_vat = 0';
+
 export type FormatSteps = readonly (readonly MigrationStep[])[];
 
 /**
@@ -23,6 +26,7 @@ export const FORMAT_STEPS: FormatSteps = [
     sqlStep(version2),
     sqlStep(NUMBER_FINAL_RECORDS),
     sqlStep(KEEP_SIGNED_NAMES),
+    sqlStep(UNSET_DEFAULT_RATE),
   ],
 ];
 

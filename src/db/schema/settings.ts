@@ -14,7 +14,7 @@ export const settings = sqliteTable(
     id: integer().primaryKey().default(1),
     currency: text().notNull(),
     unit: text({ enum: DISTANCE_UNITS }).notNull(),
-    defaultVat: integer().notNull().default(0),
+    defaultVat: integer(),
     companyName: textColumn(),
     companyAddress: textColumn(),
     companyContact: textColumn(),

@@ -42,6 +42,8 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
 
   const accept = async (): Promise<void> => {
     const bytes = await pad.current?.read();
+    // Stray dots go, so that the box can ask for a signature.
+    if (!bytes) clear();
     setLacks({ name: isBlank(signerName), ink: !bytes });
     if (!bytes || isBlank(signerName) || !navigation.isFocused()) return;
     const drawing = await dispatch(sealImage('signature', { mime: 'image/png', bytes }));

@@ -38,13 +38,13 @@ export function RecordingSettings(): ReactElement {
       <SheetRow
         icon="percent-outline"
         title={t('settings.defaultVat')}
-        hint={format.rate(defaultVat)}
+        hint={defaultVat === null ? t('settings.lastRateUsed') : format.rate(defaultVat)}
         sheet={(close) => (
           <FormSheet
             title={t('settings.defaultVat')}
             initialValues={{ rate: { value: defaultVat, unread: null } }}
             rules={{ rate: readableValue() }}
-            onSave={({ rate }) => save({ defaultVat: rate.value ?? 0 })}
+            onSave={({ rate }) => save({ defaultVat: rate.value })}
             onClose={close}
           >
             <FormValue name="rate" label={t('field.vatRate')} kind={rateKind} unit="%" autoFocus />

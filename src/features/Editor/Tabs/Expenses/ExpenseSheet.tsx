@@ -28,7 +28,7 @@ function ExpenseFields({ place }: { place: RowPlace }): ReactElement | null {
   const { edit, goTo } = useEditor();
   const { categories } = useHabits();
   // A default that the user has set outranks what earlier expenses had.
-  const hasDefault = useSettings().defaultVat > 0;
+  const hasDefault = useSettings().defaultVat !== null;
   const expense = byId(expenses, place.rowId);
   // A removed row is gone a moment before its sheet.
   if (!expense) return null;

@@ -43,7 +43,7 @@ function ExpenseRows(): ReactElement {
   const { defaultVat } = useSettings();
   const add = useAddRow('expenses');
   const { lastVatRate } = useHabits();
-  const vatRate = defaultVat || (expenses.at(-1)?.vatRate ?? lastVatRate ?? 0);
+  const vatRate = defaultVat ?? expenses.at(-1)?.vatRate ?? lastVatRate ?? 0;
 
   return (
     <>
