@@ -6,7 +6,7 @@ import i18next from 'i18next';
 import { parse } from 'papaparse';
 
 import { createFormatter } from '@/domain/display/formatter';
-import type { ExportScope } from '@/domain/exports/request';
+import type { ExportRequest } from '@/domain/exports/request';
 import type { Region } from '@/domain/region';
 import type { Language } from '@/domain/settings';
 import { startTranslations } from '@/i18n';
@@ -30,7 +30,7 @@ export const GERMAN = wording('de', {
   groupMark: '.',
 });
 
-type Scope = Pick<ExportScope, 'kind'> & Partial<ExportScope>;
+type Scope = Pick<ExportRequest, 'kind'> & Partial<ExportRequest>;
 
 export async function exportCsv(workspace: Workspace, scope: Scope, words = BRITISH) {
   const file = await makeExport(workspace, { filter: {}, ...scope, fileFormat: 'csv' }, words);

@@ -1,7 +1,7 @@
 import { minorDigits } from '../currencies';
 import type { Day } from '../days';
 import type { Formatter } from '../display/formatter';
-import { hundredthsOfHours, showClock, showScaled } from '../display/numbers';
+import { hundredthsOfHours, showClock, showLength, showScaled } from '../display/numbers';
 import type { Distance } from '../distance';
 import { clockOf, dayOf, type Moment } from '../moments';
 import type { Region } from '../region';
@@ -51,6 +51,9 @@ export const hoursCell = figure<number>(
   (minutes, region) => showScaled(hundredthsOfHours(minutes), 2, region, 2),
 );
 
+/** Hours and minutes, such as 0:50, which a spreadsheet reads as a length of time. */
+export const lengthCell = figure<number>((minutes, format) => format.length(minutes), showLength);
+
 export const distanceCell = figure<Distance>(
   (distance, format) => format.distance(distance),
   ({ milli }, region) => showScaled(milli, 3, region),
@@ -72,4 +75,9 @@ export function moneyCell(minor: number | null | undefined, currency: string): C
     (value, format) => format.money(value, currency),
     (value, region) => showScaled(value, digits, region, digits),
   )(minor);
+}
+
+/** Such as "0.83 h (0:50)". */
+export function hoursBothWays(minutes: number, format: Formatter): string {
+  return `${format.hours(minutes)} (${format.length(minutes)})`;
 }

@@ -1,44 +1,138 @@
-/** What may reach a customer: nothing about other clients, commutes or private drives. */
-import type { ChangedEntity, Correction } from '../record/history';
+/**
+ * The list of what a customer may see. Their documents and the signing screen are drawn from it
+ * alone. Each field is copied by name, so a record's new field stays out until it is listed here.
+ */
+
+import type { Day } from '../days';
+import { type DistanceSum, sumSegments } from '../distance';
+import { dayOf } from '../moments';
+import { containedVat, lineTotal } from '../money';
+import type { Correction } from '../record/history';
 import { tidied } from '../record/lifecycle';
-import type { JobRecord } from '../record/types';
+import { photosOf } from '../record/rows';
+import { clientsSignature, signState } from '../record/signing';
+import { netMinutes } from '../record/time';
+import type {
+  Attachment,
+  Expense,
+  JobRecord,
+  Material,
+  Party,
+  Reference,
+  Signature,
+  TimeEntry,
+} from '../record/types';
 
-/** With a vehicle, only the trips made in it stay. */
-export function customerCopy(record: JobRecord, vehicleId?: string): JobRecord {
-  const segments = record.segments.filter(
-    (row) => row.tripClass === 'business' && (!vehicleId || row.vehicleId === vehicleId),
-  );
-  return tidied({ ...record, segments });
+export interface CopiedTime extends Pick<TimeEntry, 'kind' | 'start' | 'end' | 'breakMin'> {
+  /** Null while the entry counts for nothing. */
+  minutes: number | null;
 }
 
-const NAMING_NOBODY: readonly ChangedEntity[] = ['time', 'material', 'expense'];
-
-/** Until a correction moved the record to this client, its names and places were another's. */
-function sinceTheirs(history: readonly Correction[]): Correction[] {
-  const move = history.filter(({ field }) => field === 'clientId').at(-1);
-  const last = history.map(({ groupId }) => groupId).lastIndexOf(move?.groupId ?? '');
-  return history.filter(({ entity }, index) => index > last || NAMING_NOBODY.includes(entity));
+export interface CopiedMaterial extends Pick<Material, 'name' | 'quantity' | 'unit' | 'unitPrice'> {
+  amount: number | null;
 }
 
-/** The history of `copy`, with only those segments that were business throughout. */
-export function customerHistory(copy: JobRecord, history: readonly Correction[]): Correction[] {
-  const onceOther = new Set(
-    history
-      .filter(({ oldValue, newValue }) =>
-        [...oldValue, ...newValue].some(
-          (part) => part.kind === 'tripClass' && part.tripClass !== 'business',
-        ),
-      )
-      .map(({ entityId }) => entityId),
-  );
-  // A change of order names every segment. It is filed under the record's id, so it stays out.
-  const segmentIds = new Set([
-    ...copy.segments.map(({ id }) => id),
-    ...history.filter(({ kind }) => kind === 'remove').map(({ entityId }) => entityId),
-  ]);
-  return sinceTheirs(history).filter(({ entity, entityId }) =>
-    entity === 'segment'
-      ? segmentIds.has(entityId) && !onceOther.has(entityId)
-      : entity !== 'vehicle',
-  );
+export interface CopiedExpense extends Pick<Expense, 'category' | 'amount' | 'receiptId'> {
+  vatRate: number;
+  vat: number | null;
+}
+
+export interface CopiedSignature extends Pick<
+  Signature,
+  'signerName' | 'signedAt' | 'attachmentId' | 'hidPrices'
+> {
+  /** What it covers has changed since. */
+  isOutdated: boolean;
+}
+
+export interface CustomerCopy extends Pick<
+  JobRecord,
+  'date' | Reference | 'workText' | 'currency'
+> {
+  /** Empty in a draft. */
+  number: string;
+  isDraft: boolean;
+  isTrip: boolean;
+  party: Party;
+  times: CopiedTime[];
+  materials: CopiedMaterial[];
+  signature: CopiedSignature | null;
+  /** Those that are passed on. */
+  expenses: CopiedExpense[];
+  /** Of the business segments. */
+  distance: DistanceSum;
+  photos: Pick<Attachment, 'id' | 'caption'>[];
+  correctedOn: Day | null;
+}
+
+export interface CopyTerms {
+  party: Party;
+  hidesPrices?: boolean;
+  history?: readonly Correction[];
+}
+
+export function copiedExpense(expense: Expense): CopiedExpense {
+  const { category, amount, receiptId, vatRate } = expense;
+  return { category, amount, receiptId, vatRate: vatRate ?? 0, vat: containedVat(expense) };
+}
+
+export function copiedSignature(record: JobRecord): CopiedSignature | null {
+  if (!record.signature) return null;
+  const { signerName, signedAt, attachmentId, hidPrices } = record.signature;
+  return {
+    signerName,
+    signedAt,
+    attachmentId,
+    hidPrices,
+    isOutdated: signState(record) === 'changed',
+  };
+}
+
+/** Neither a signature nor a renamed client corrects a report. */
+function lastCorrectedOn(history: readonly Correction[]): Day | null {
+  const last = history.filter(({ recordId, entity }) => recordId && entity !== 'signature').at(-1);
+  return last ? dayOf(last.at) : null;
+}
+
+export function customerCopy(
+  stored: JobRecord,
+  { party, hidesPrices, history = [] }: CopyTerms,
+): CustomerCopy {
+  const record = tidied(stored);
+  const { date, quoteRef, orderRef, claimRef, workText, currency } = record;
+  return {
+    number: record.reportNumber ?? '',
+    isDraft: record.status === 'draft',
+    isTrip: record.type === 'trip',
+    date,
+    party,
+    quoteRef,
+    orderRef,
+    claimRef,
+    workText,
+    currency,
+    times: record.times.map((entry) => {
+      const { kind, start, end, breakMin } = entry;
+      return { kind, start, end, breakMin, minutes: netMinutes(record, entry) };
+    }),
+    materials: record.materials.map(({ name, quantity, unit, unitPrice: price }) => {
+      const unitPrice = hidesPrices ? null : price;
+      return {
+        name,
+        quantity,
+        unit,
+        unitPrice,
+        amount: lineTotal({ quantity, unitPrice }, currency),
+      };
+    }),
+    signature: clientsSignature(record) && copiedSignature(record),
+    expenses: record.expenses.filter(({ ownCost }) => !ownCost).map(copiedExpense),
+    distance: sumSegments(record.segments.filter(({ tripClass }) => tripClass === 'business')),
+    photos: photosOf(record).map(({ id, caption }) => ({ id, caption })),
+    correctedOn: lastCorrectedOn(history),
+  };
+}
+
+export function hasPrices({ materials }: CustomerCopy): boolean {
+  return materials.some(({ unitPrice }) => unitPrice !== null);
 }

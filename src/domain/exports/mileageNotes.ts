@@ -7,9 +7,10 @@ import type { Column } from './cells';
 import type { ExportContext, Wording } from './context';
 import {
   mileageCsvColumns,
-  mileageLines,
   type MileageLine,
+  mileageLines,
   type MileageSources,
+  reportNumberOf,
 } from './mileageTable';
 import { groupBy } from './sums';
 
@@ -49,5 +50,6 @@ export function notedColumns(context: ExportContext): Column<NotedLine>[] {
   return [
     ...mileageCsvColumns(context),
     { title: context.t('exports.column.note'), cell: ({ note }) => note },
+    { title: context.t('exports.column.number'), cell: reportNumberOf },
   ];
 }

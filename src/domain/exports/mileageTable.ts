@@ -86,6 +86,11 @@ export function mileageColumns(
   };
 }
 
+/** Left off a private segment, which shows only its date, readings and distance. */
+export function reportNumberOf({ record, segment }: MileageLine): string {
+  return segment.tripClass === 'private' ? '' : (record.reportNumber ?? '');
+}
+
 export function mileageCsvColumns(context: ExportContext): Column<MileageLine>[] {
   const { t, vehicle } = context;
   const { date, status } = recordColumns(context);

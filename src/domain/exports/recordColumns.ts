@@ -1,20 +1,17 @@
-import { headlineOf } from '../record/lifecycle';
 import { signState } from '../record/signing';
-import { REFERENCES, type JobRecord } from '../record/types';
+import type { JobRecord } from '../record/types';
 import { joined } from '../text';
-import { dayCell, type Column } from './cells';
+import { type Column, dayCell } from './cells';
 import type { ExportContext } from './context';
 
 interface OfRecord {
   record: JobRecord;
 }
 
-type RecordColumns = Record<'date' | 'client' | 'project' | 'status', Column<OfRecord>> & {
-  references: Column<OfRecord>[];
-};
+type RecordColumns = Record<'date' | 'client' | 'status', Column<OfRecord>>;
 
-/** The columns that every table takes from a line's record. */
-export function recordColumns({ t, client, project }: ExportContext): RecordColumns {
+/** The columns that the mileage summary takes from a segment's record. */
+export function recordColumns({ t, client }: ExportContext): RecordColumns {
   // Looked up once, since a CSV may ask for them 100,000 times.
   const badges = t('common.badge', { returnObjects: true });
   return {
@@ -23,14 +20,6 @@ export function recordColumns({ t, client, project }: ExportContext): RecordColu
       title: t('field.clientId'),
       cell: ({ record }) => client(record.clientId)?.name ?? '',
     },
-    project: {
-      title: t('field.projectId'),
-      cell: ({ record }) => project(record.projectId)?.name ?? '',
-    },
-    references: REFERENCES.map((name) => ({
-      title: t(`field.${name}`),
-      cell: ({ record }) => record[name],
-    })),
     status: {
       title: t('exports.column.status'),
       cell: ({ record }) =>
@@ -39,10 +28,4 @@ export function recordColumns({ t, client, project }: ExportContext): RecordColu
           : badges.voided,
     },
   };
-}
-
-/** The start of the work text, marked where more follows. Without one, the route. */
-export function shortDescription(record: JobRecord): string {
-  const headline = headlineOf(record);
-  return headline.length < record.workText.length ? `${headline.trimEnd()} …` : headline;
 }

@@ -1,3 +1,4 @@
+import { PRIVATE_CLIENT_ID } from '../directory';
 import type { RecordFilter } from '../listing';
 
 export const EXPORT_KINDS = ['report', 'project', 'billing', 'mileage'] as const;
@@ -18,6 +19,14 @@ export interface ExportScope {
 
 export interface ExportRequest extends ExportScope {
   fileFormat: ExportFormat;
+  /** Asks for everything, where the document would otherwise be the customer's. */
+  ownCopy?: boolean;
+}
+
+/** Whether the document concerns one customer, and so is made for them unless the user says otherwise. */
+export function hasCustomerCopy({ kind, filter: { clientId, projectId } }: ExportScope): boolean {
+  if (kind !== 'project') return kind === 'report';
+  return !!(clientId ?? projectId) && clientId !== PRIVATE_CLIENT_ID;
 }
 
 /** Why a request that matches this many records makes no file. */

@@ -1,13 +1,14 @@
 import { scaleRounded, sumOf } from '../arithmetic';
-import { addDistances, inUnit, sumSegments, type DistanceSum } from '../distance';
-import { containedVat, WHOLE_RATE } from '../money';
-import { recordTotals } from '../record/totals';
-import type { JobRecord, Segment } from '../record/types';
+import { addDistances, type DistanceSum, inUnit, sumSegments } from '../distance';
+import { WHOLE_RATE } from '../money';
+import { addKindSums, type KindSum, WORK } from '../record/hoursKinds';
+import type { Segment } from '../record/types';
+import { type CopiedTime, type CustomerCopy, hasPrices } from './customerCopy';
 
 /** In minor units. */
 export interface MoneySum {
   currency: string;
-  /** Null where there is no material, which is not the same as material that costs nothing. */
+  /** Null where no material has a price, which is not the same as material that costs nothing. */
   materials: number | null;
   expenses: number;
   /** The expenses by VAT rate, lowest first. */
@@ -16,6 +17,7 @@ export interface MoneySum {
 
 export interface RecordsSum {
   minutes: number;
+  kinds: KindSum[];
   distance: DistanceSum;
   /** One for each currency in which anything was spent. */
   money: MoneySum[];
@@ -34,31 +36,49 @@ export function groupBy<Item, Key>(
   return [...groups];
 }
 
-function moneySum([currency, records]: [string, JobRecord[]]): MoneySum {
-  const expenses = records.flatMap((record) => record.expenses);
-  const rates = groupBy(expenses, ({ vatRate }) => vatRate ?? 0)
-    .map(([rate, rows]) => ({
-      rate,
-      gross: sumOf(rows, ({ amount }) => amount),
-      vat: sumOf(rows, containedVat),
-    }))
+function moneySum([currency, copies]: [string, CustomerCopy[]]): MoneySum {
+  const rates = groupBy(
+    copies.flatMap((copy) => copy.expenses),
+    ({ vatRate }) => vatRate,
+  )
+    .map(([rate, rows]) => ({ rate, gross: sumAmounts(rows), vat: sumOf(rows, ({ vat }) => vat) }))
     .sort((a, b) => a.rate - b.rate);
   return {
     currency,
-    materials: records.some(({ materials }) => materials.length > 0)
-      ? sumOf(records, (record) => recordTotals(record).materials)
-      : null,
+    materials: copies.some(hasPrices) ? sumAmounts(copies.flatMap((copy) => copy.materials)) : null,
     expenses: sumOf(rates, ({ gross }) => gross),
     rates,
   };
 }
 
-export function sumRecords(records: readonly JobRecord[]): RecordsSum {
-  const totals = records.map(recordTotals);
-  const spending = records.filter((record) => record.materials.length + record.expenses.length > 0);
+export function sumAmounts(rows: readonly { amount: number | null }[]): number {
+  return sumOf(rows, ({ amount }) => amount);
+}
+
+export function sumMinutes(times: readonly CopiedTime[]): number {
+  return sumOf(times, ({ minutes }) => minutes);
+}
+
+export function sumKinds(times: readonly CopiedTime[]): KindSum[] {
+  return addKindSums(times.map(({ kind, minutes }) => ({ kind, minutes: minutes ?? 0 })));
+}
+
+/** Whoever never picks a kind of hours reads nothing about kinds. */
+export function namesKinds(times: readonly { kind: string }[]): boolean {
+  return times.some(({ kind }) => kind !== WORK);
+}
+
+export function wasDriven({ km, mi }: DistanceSum): boolean {
+  return km + mi > 0;
+}
+
+export function sumCopies(copies: readonly CustomerCopy[]): RecordsSum {
+  const times = copies.flatMap((copy) => copy.times);
+  const spending = copies.filter((copy) => hasPrices(copy) || copy.expenses.length > 0);
   return {
-    minutes: sumOf(totals, ({ minutes }) => minutes),
-    distance: addDistances(totals.map(({ distance }) => distance)),
+    minutes: sumMinutes(times),
+    kinds: sumKinds(times),
+    distance: addDistances(copies.map(({ distance }) => distance)),
     money: groupBy(spending, ({ currency }) => currency).map(moneySum),
   };
 }

@@ -21,6 +21,15 @@ export function signState(record: JobRecord): SignState {
   return inTodaysTerms(content) === contentShown(record, hidPrices) ? 'signed' : 'changed';
 }
 
+export function signedUnder({ content }: Signature): Pick<JobRecord, 'clientId' | 'projectId'> {
+  return JSON.parse(content);
+}
+
+/** Null also for a signature that was given while the record was another client's. */
+export function clientsSignature({ signature, clientId }: JobRecord): Signature | null {
+  return signature && signedUnder(signature).clientId === clientId ? signature : null;
+}
+
 export function withoutSignature(record: JobRecord): JobRecord {
   if (!record.signature) return record;
   return { ...removeRow(record, 'attachments', record.signature.attachmentId), signature: null };

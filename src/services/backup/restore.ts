@@ -20,6 +20,7 @@ import { databaseOf, liveGeneration, makeLive } from '../generations';
 import { pacer } from '../pace';
 import type { Workspace } from '../workspace';
 import { frameReader } from './frames';
+import { raiseCounters, readCounters, readGivenNumbers, renumber } from './givenNumbers';
 import { readHeader } from './header';
 import { passwordKey } from './passwordKey';
 import { countContents } from './tables';
@@ -65,7 +66,7 @@ async function newStaging(): Promise<Staging> {
 async function withStaged<Result>(
   { generation, key }: Staging,
   job: (db: Database) => Promise<Result>,
-  filling?: Omit<MigrationPlan, 'derive'>,
+  filling?: Partial<MigrationPlan>,
 ): Promise<Result> {
   const plan = {
     derive: renewDerived,
@@ -85,12 +86,22 @@ async function removeStaged({ generation, pathPrefix }: Staging): Promise<void> 
   }
 }
 
+/** Null when the live data cannot be opened or is damaged. */
+async function readLive<Result>(
+  current: Workspace | null,
+  read: (sql: Sql) => Promise<Result>,
+): Promise<Result | null> {
+  return current && current.db.read(read).catch(() => null);
+}
+
 async function switchOver(
+  current: Workspace | null,
   staging: Staging,
   kept: KeptSettings,
   lastBackupAt: number,
 ): Promise<void> {
   const { appLock = false, proActive = false } = kept ?? {};
+  const counters = await readLive(current, readCounters);
   await withStaged(staging, (db) =>
     db.write(async (sql) => {
       const changed = await sql
@@ -99,6 +110,7 @@ async function switchOver(
         .returning({ id: settings.id });
       // Had it been deleted meanwhile, opening it would have made an empty one.
       if (changed.length === 0) throw new AppFault('The unpacked backup is gone.');
+      await raiseCounters(sql, counters ?? []);
     }),
   );
   if (staging.isNewKey) await keyStore.save(staging.key);
@@ -130,19 +142,26 @@ export function stageRestore(
       await databases.remove(databaseOf(staging.generation));
       const { key: deviceKey, pathPrefix } = staging;
       let unreadableImages = 0;
+      // Version 1 had no report numbers, and the migration would give them out from 001 again.
+      const given = manifest.schemaVersion === 1 ? await readLive(current, readGivenNumbers) : null;
+      const derive: MigrationPlan['derive'] = async (sql, advance) => {
+        if (given?.counters.length) await renumber(sql, given);
+        await renewDerived(sql, advance);
+      };
       const fill = async (sql: Sql): Promise<void> => {
         unreadableImages = await unpack(sql, { reader, manifest, deviceKey, pathPrefix, pace });
       };
       const counts = await withStaged(staging, (db) => db.read(countContents), {
         seed: { version: manifest.schemaVersion, fill },
+        derive,
         advance: (share) => pace('upgrade', share),
       });
       return {
         counts,
         unreadableImages,
         createdAt: manifest.createdAt,
-        currentCounts: current && (await current.db.read(countContents).catch(() => null)),
-        switchOver: (kept) => switchOver(staging, kept, manifest.createdAt),
+        currentCounts: await readLive(current, countContents),
+        switchOver: (kept) => switchOver(current, staging, kept, manifest.createdAt),
         discard,
       };
     } catch (error) {

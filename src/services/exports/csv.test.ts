@@ -1,6 +1,7 @@
 import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { csvWriter } from '@/domain/exports/csv';
 import { fileStem } from '@/domain/exports/fileName';
+import { guardedText } from '@/domain/exports/guardedText';
 
 import { BRITISH, exportCsv, GERMAN } from '../../../test/exporting';
 import { fc } from '../../../test/properties';
@@ -12,11 +13,11 @@ import {
   addVehicle,
   aMaterial,
   anExpense,
+  aRecord,
   aSegment,
   aTimeEntry,
   freshWorkspace,
   signedBy,
-  aRecord,
 } from '../../../test/workspace';
 import { voidRecord } from '../records/commands';
 import { countMatches } from './selection';
@@ -99,8 +100,8 @@ it('writes a single report with its line breaks and quotes, and no formula', asy
   expect(pick(rows, 'Item', 'Description', 'End', 'Hours', 'VAT included', 'Order no.')).toEqual([
     ['Work done', `'${workText}`, '', '', '', "'+49-7"],
     ['Time', '', '2026-03-11 01:30', '3.50', '', "'+49-7"],
-    ['Expense', 'Parking', '', '', '19.00', "'+49-7"],
     ['Signature', "'@Anna", '', '', '', "'+49-7"],
+    ['Expense', 'Parking', '', '', '19.00', "'+49-7"],
   ]);
 });
 
@@ -164,4 +165,50 @@ it('names files with letters, digits and dashes only, and short enough', () => {
       expect(Buffer.byteLength(`${stem}-99.csv`)).toBeLessThan(255);
     }),
   );
+});
+
+describe('text in a spreadsheet', () => {
+  it.each([
+    '004120',
+    '3-12',
+    '1E5',
+    '1234567890123456',
+    '1.50',
+    '1/2',
+    '12:30',
+    'MAR-12',
+    '5%',
+    '(7)',
+    'TRUE',
+    '2027-011',
+  ])('%s is guarded', (text) => {
+    expect(guardedText(text)).toBe(`'${text}`);
+  });
+
+  it.each(['4120', '-5', 'PO-412', '3 sockets', 'May', 'Иванов 2', ''])('"%s" is not', (text) => {
+    expect(guardedText(text)).toBe(text);
+  });
+});
+
+it('keeps the columns of version 1 in their places', async () => {
+  const { workspace, filter } = await threeJobs();
+  const { id } = await addDraft(workspace, { orderRef: '004120' });
+  const head = 'Date,Client,Project,Quote no.,Order no.,Claim no.,Item,Description';
+  const tail =
+    'Minutes,Hours,Distance,Quantity,Unit,Unit price,Amount,VAT rate,VAT included,Currency,Status';
+  for (const ownCopy of [false, true]) {
+    for (const [kind, titles] of [
+      ['report', `${head},Start,End,Break (min),${tail}`],
+      ['billing', `${head},${tail}`],
+      [
+        'project',
+        'Date,Client,Project,Description,Minutes,Hours,Distance,Unit,Materials,Expenses,Currency,Status',
+      ],
+    ] as const) {
+      const { text } = await exportCsv(workspace, { kind, filter, recordId: id, ownCopy });
+      expect(text).toContain(`\uFEFF${titles},Report no.,`);
+    }
+  }
+  const { rows } = await exportCsv(workspace, { kind: 'report', recordId: id });
+  expect(pick(rows, 'Order no.')).toEqual([["'004120"]]);
 });

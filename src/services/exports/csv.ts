@@ -2,10 +2,19 @@ import { sql as raw, type SQL } from 'drizzle-orm';
 
 import { records, tripSegments } from '@/db/schema';
 import type { Column } from '@/domain/exports/cells';
+import { customerCopies, ownCopies } from '@/domain/exports/copies';
 import { csvWriter } from '@/domain/exports/csv';
-import { billingLines, inPartyOrder, jobCsvColumns, reportLines } from '@/domain/exports/jobTable';
+import { billingLines, customerLines, inPartyOrder, ownLines } from '@/domain/exports/jobLines';
+import { billingCsvColumns, jobColumns, reportCsvColumns } from '@/domain/exports/jobTable';
 import { notedColumns, notedLines } from '@/domain/exports/mileageNotes';
-import { projectCsvColumns, projectLines } from '@/domain/exports/projectTable';
+import { isOwnCopy, type OwnCopy } from '@/domain/exports/ownCopy';
+import {
+  kindsCsvColumns,
+  ownProjectCsvColumns,
+  projectCsvColumns,
+  type ProjectLine,
+  projectLines,
+} from '@/domain/exports/projectTable';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import type { Append } from '@/platform/sharing/outboxContract';
@@ -13,8 +22,7 @@ import type { Append } from '@/platform/sharing/outboxContract';
 import type { Workspace } from '../workspace';
 import { readMileage } from './mileage';
 import type { ExportPlan } from './plan';
-import { readReport } from './report';
-import { forEachPage, hasRow, inScope } from './selection';
+import { forEachPage, hasRow, inScope, readKindsIn } from './selection';
 
 /** Is told how much is done, and may throw to end the export. */
 export type Step = (done: number, total: number) => Promise<void>;
@@ -31,7 +39,7 @@ export async function writeCsv(
   append: Append,
   step: Step,
 ): Promise<void> {
-  const { request, context, count } = plan;
+  const { request, context, count, report } = plan;
   const { db } = workspace;
 
   const write = async <Line>(columns: Column<Line>[], parts: Part<Line>[]): Promise<void> => {
@@ -52,27 +60,40 @@ export async function writeCsv(
     if (written === 0) throw new Refusal('nothingToExport');
   };
 
+  if (report) {
+    const [columns, lines] = isOwnCopy(report)
+      ? [[...reportCsvColumns(context), jobColumns(context).ownCost], ownLines(report, context)]
+      : [reportCsvColumns(context), customerLines(report, context.unit)];
+    const writer = csvWriter(columns, context.format.region);
+    return append(writer.head + writer.rows(lines));
+  }
+
   switch (request.kind) {
-    case 'report': {
-      const { record, history } = await db.read((sql) => readReport(sql, plan));
-      const writer = csvWriter(jobCsvColumns('report', context), context.format.region);
-      return append(writer.head + writer.rows(reportLines(record, history, context)));
+    case 'project': {
+      const kinds = kindsCsvColumns(await db.read((sql) => readKindsIn(sql, request)), context);
+      if (plan.isForCustomer)
+        return write(
+          [...projectCsvColumns(context), ...kinds],
+          [{ lines: (page) => projectLines(customerCopies(page, context), context.unit) }],
+        );
+      return write<ProjectLine<OwnCopy>>(
+        [...ownProjectCsvColumns(context), ...kinds],
+        [{ lines: (page) => projectLines(ownCopies(page, context), context.unit) }],
+      );
     }
-    case 'project':
-      return write(projectCsvColumns(context), [{ lines: (page) => projectLines(page, context) }]);
     case 'billing': {
       const { clientId, projectId } = records;
       const parties = await db.read((sql) =>
         sql.selectDistinct({ clientId, projectId }).from(records).where(inScope(request)),
       );
       return write(
-        jobCsvColumns('billing', context),
+        billingCsvColumns(context),
         inPartyOrder(parties, context).map((party) => ({
           // The plus keeps SQLite among the client's records, not all those without a project.
           where: party.projectId
             ? raw`${projectId} = ${party.projectId}`
             : raw`${clientId} IS ${party.clientId} AND +${projectId} IS NULL`,
-          lines: (page) => billingLines(page, context),
+          lines: (page) => billingLines(ownCopies(page, context), context),
         })),
       );
     }

@@ -4,17 +4,22 @@ import { records } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { DayRange } from '@/domain/days';
 import { exportContext, type ExportContext, type Wording } from '@/domain/exports/context';
+import { filteredParty } from '@/domain/exports/copies';
+import type { CustomerCopy } from '@/domain/exports/customerCopy';
 import { fileStem } from '@/domain/exports/fileName';
 import {
   exportObstacle,
   type ExportRequest,
+  hasCustomerCopy,
   MOST_RECORDS_IN_A_PDF,
 } from '@/domain/exports/request';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
+import { joined } from '@/domain/text';
 
 import { readDirectory } from '../directory';
 import { readSettings } from '../settings';
+import { readReport } from './report';
 import { inScope } from './selection';
 
 /** What is known of an export before its records are read. */
@@ -22,6 +27,9 @@ export interface ExportPlan {
   request: ExportRequest;
   context: ExportContext;
   settings: Settings;
+  isForCustomer: boolean;
+  /** What a single report is drawn from. Null for a summary. */
+  report: CustomerCopy | null;
   count: number;
   /** As asked for. An open end is that of the records. */
   span: DayRange;
@@ -44,9 +52,9 @@ export async function readPlan(
     : { ...asked, recordId: undefined };
   const { kind, filter, fileFormat } = request;
 
-  const { clientId, projectId, date } = records;
+  const { date } = records;
   const [found] = await sql
-    .select({ count: count(), from: min(date), to: max(date), clientId, projectId })
+    .select({ count: count(), from: min(date), to: max(date) })
     .from(records)
     .where(inScope(request));
   if (!found?.from || !found.to) throw new Refusal('nothingToExport');
@@ -57,21 +65,30 @@ export async function readPlan(
   const directory = await readDirectory(sql);
   const context = exportContext({ ...wording, filter, unit: settings.unit }, directory);
   const span = { from: filter.from ?? found.from, to: filter.to ?? found.to };
-  const party = isSingle ? found : filter;
+  const report = isSingle ? await readReport(sql, request, context) : null;
+  const isForCustomer = hasCustomerCopy(request) && !request.ownCopy;
+  const party = report?.party ?? filteredParty(context);
   const subjects = [
-    context.client(party.clientId),
-    context.project(party.projectId),
-    context.vehicle(filter.vehicleId),
-  ].map((subject) => subject?.name);
+    party.client,
+    party.project,
+    isForCustomer ? '' : context.vehicle(filter.vehicleId)?.name,
+  ];
+  const title = joined(
+    hasCustomerCopy(request) && request.ownCopy && wording.t('exports.fileName.internal'),
+    wording.t(`exports.fileName.${kind}`),
+    report?.number,
+  );
   return {
     request,
     context,
     settings,
+    isForCustomer,
+    report,
     count: found.count,
     span,
     vehicleIds: filter.vehicleId
       ? [filter.vehicleId]
       : [...directory.vehicles.map(({ id }) => id), null],
-    stem: fileStem(wording.t(`exports.fileName.${kind}`), subjects, [span.from, span.to]),
+    stem: fileStem(title, subjects, [span.from, span.to]),
   };
 }

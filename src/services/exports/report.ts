@@ -1,18 +1,20 @@
 import type { Sql } from '@/db/typedSql';
-import { customerCopy, customerHistory } from '@/domain/exports/customerCopy';
-import type { Correction } from '@/domain/record/history';
-import type { JobRecord } from '@/domain/record/types';
+import type { ExportContext } from '@/domain/exports/context';
+import { reportTerms } from '@/domain/exports/copies';
+import { type CustomerCopy, customerCopy } from '@/domain/exports/customerCopy';
+import { ownCopy } from '@/domain/exports/ownCopy';
+import type { ExportRequest } from '@/domain/exports/request';
 
 import { readHistory } from '../records/history';
 import { readRecord } from '../records/read';
-import type { ExportPlan } from './plan';
 
-/** A single report's record and history, as its customer may see them. */
+/** A single report's record, as its customer may see it or as the own copy. */
 export async function readReport(
   sql: Sql,
-  { request }: ExportPlan,
-): Promise<{ record: JobRecord; history: Correction[] }> {
-  const stored = await readRecord(sql, request.recordId ?? '');
-  const record = customerCopy(stored);
-  return { record, history: customerHistory(record, await readHistory(sql, stored)) };
+  request: ExportRequest,
+  context: ExportContext,
+): Promise<CustomerCopy> {
+  const record = await readRecord(sql, request.recordId ?? '');
+  const terms = reportTerms(record, await readHistory(sql, record), context);
+  return (request.ownCopy ? ownCopy : customerCopy)(record, terms);
 }

@@ -1,6 +1,6 @@
 import { and, eq, gt, isNull, lte, sql as raw, type SQL } from 'drizzle-orm';
 
-import { expenses, materials, records, tripSegments } from '@/db/schema';
+import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import type { ExportScope } from '@/domain/exports/request';
@@ -49,6 +49,16 @@ export function listReportChoices({ db }: Workspace, scope: ExportScope): Promis
       .orderBy(...NEWEST_FIRST)
       .limit(MOST_CHOICES),
   );
+}
+
+/** The kinds of hours that a document's records use. */
+export function readKindsIn(sql: Sql, scope: ExportScope): Promise<{ kind: string }[]> {
+  return sql
+    .selectDistinct({ kind: timeEntries.kind })
+    .from(records)
+    .crossJoin(timeEntries)
+    .where(and(inScope(scope), eq(timeEntries.recordId, records.id)))
+    .orderBy(timeEntries.kind);
 }
 
 /** Oldest first. */

@@ -1,11 +1,12 @@
 import { referencesText } from '../../display/referencesText';
-import type { JobRecord } from '../../record/types';
-import { Refusal } from '../../refusal';
 import { joined } from '../../text';
-import type { ExportContext } from '../context';
-import { billingLines, inPartyOrder, jobColumns, type JobItem, type JobLine } from '../jobTable';
-import { recordColumns, shortDescription } from '../recordColumns';
-import { groupBy, sumRecords } from '../sums';
+import { shownText } from '../cells';
+import type { ExportContext, Wording } from '../context';
+import { copyColumns } from '../copyColumns';
+import { billingLines, inPartyOrder, type JobLine } from '../jobLines';
+import { jobColumns } from '../jobTable';
+import { type OwnCopy, shortDescription } from '../ownCopy';
+import { groupBy, namesKinds } from '../sums';
 import type { Content, Markup } from './markup';
 import {
   figure,
@@ -13,101 +14,92 @@ import {
   heading,
   mark,
   note,
+  type PrintedColumn,
   row,
   sums,
   table,
   tight,
-  type PrintedColumn,
-  type SumLine,
 } from './parts';
 import { quantityColumn } from './quantityColumn';
+import { ownCostLines, totalLines } from './summaryTotals';
 
-function totals(lines: readonly JobLine[], { t, format }: ExportContext): Markup {
-  const { minutes, distance, money } = sumRecords([...new Set(lines.map(({ record }) => record))]);
-  const has = (kind: JobItem): boolean => lines.some(({ item }) => item === kind);
-  return sums([
-    has('time') && { label: t('common.hours'), value: format.hours(minutes) },
-    has('trip') && { label: t('field.distance'), value: format.distanceSum(distance) },
-    ...money.flatMap(({ currency, materials, expenses, rates }): (SumLine | false)[] => {
-      const shown = (minor: number): string => format.money(minor, currency);
-      const sum = (label: string, minor: number): SumLine => ({
-        label: money.length > 1 ? t('exports.inCurrency', { label, currency }) : label,
-        value: shown(minor),
-      });
-      return [
-        materials !== null && sum(t('editor.section.materials'), materials),
-        rates.length > 0 && sum(t('editor.section.expenses'), expenses),
-        ...rates.map(({ rate, gross, vat }) => ({
-          label: t('exports.atRate', {
-            rate: format.rate(rate),
-            net: shown(gross - vat),
-            vat: shown(vat),
-          }),
-          value: shown(gross),
-          isPart: true,
-        })),
-      ];
-    }),
-  ]);
+type BillingLine = JobLine<OwnCopy>;
+
+function totals(copies: readonly OwnCopy[], wording: Wording): Content {
+  return [sums(totalLines(copies, wording)), sums(ownCostLines(copies, wording))];
 }
 
-/** A record's date, status and references stand on its first line only. */
-function lineRows(lines: readonly JobLine[], context: ExportContext): Markup {
-  const { t, format } = context;
-  const { date } = recordColumns(context);
-  const { item, text, unitPrice, amount } = jobColumns(context);
-  const firsts = new Set(lines.filter(({ record }, index) => record !== lines[index - 1]?.record));
-  const details = (line: JobLine): string =>
+const billedLines = (copies: readonly OwnCopy[], wording: Wording): BillingLine[] =>
+  billingLines(copies, wording).filter(({ item }) => item !== 'ownCost');
+
+/** A record's date, number, status, work text and references stand on its first line only. */
+function lineRows(lines: readonly BillingLine[], wording: Wording): Markup {
+  const { t, format } = wording;
+  const { date } = copyColumns(wording);
+  const { item, kind, text, length, unitPrice, amount } = jobColumns(wording);
+  const quantity = quantityColumn(wording);
+  const firsts = new Set(lines.filter(({ copy }, index) => copy !== lines[index - 1]?.copy));
+  const details = (line: BillingLine): string =>
     joined(
-      firsts.has(line) && referencesText(line.record, context.t),
+      firsts.has(line) && referencesText(line.copy, t),
       !!line.vatRate &&
         typeof line.vat === 'number' &&
         t('money.vatLine', {
-          amount: format.money(line.vat, line.record.currency),
+          amount: format.money(line.vat, line.copy.currency),
           rate: format.rate(line.vatRate),
         }),
     );
-  const columns: PrintedColumn<JobLine>[] = [
+  const workText = (line: BillingLine): string =>
+    line.text && firsts.has(line) ? shortDescription(line.copy) : '';
+  const columns: PrintedColumn<BillingLine>[] = [
     {
       ...tight(date),
       cell: (line) => (firsts.has(line) ? date.cell(line) : ''),
       below: (line) =>
-        mark(firsts.has(line) && line.record.status === 'draft' && t('common.badge.draft')),
+        firsts.has(line) && [
+          note(line.copy.number),
+          mark(line.copy.isDraft && t('common.badge.draft')),
+        ],
     },
-    tight(item),
+    {
+      title: item.title,
+      look: 'status',
+      cell: (line) => (line.kind && namesKinds(line.copy.times) ? kind : item).cell(line),
+    },
     {
       ...text,
-      cell: (line) =>
-        line.item === 'time' ? shortDescription({ ...line.record, segments: [] }) : line.text,
+      cell: (line) => (line.item === 'time' ? workText(line) : line.text),
       below: (line) => note(details(line)),
     },
-    quantityColumn(context),
+    {
+      ...quantity,
+      below: (line) => [quantity.below?.(line), note(shownText(length.cell(line), format))],
+    },
     figure(unitPrice),
     figure(amount),
   ];
   return table(
     columns,
-    lines.map((line) => row(columns, line, context, firsts.has(line) ? '' : 'aside')),
+    lines.map((line) => row(columns, line, wording, firsts.has(line) ? '' : 'aside')),
   );
 }
 
-export function billingBody(records: readonly JobRecord[], context: ExportContext): Content {
+export function billingBody(copies: readonly OwnCopy[], context: ExportContext): Content {
   const { t } = context;
-  const lines = billingLines(inPartyOrder(records, context), context);
-  if (lines.length === 0) throw new Refusal('nothingToExport');
-  const parties = groupBy(lines, ({ record }) => `${record.clientId} ${record.projectId}`);
+  const parties = groupBy(
+    inPartyOrder(copies, context),
+    (copy) => `${copy.clientId} ${copy.projectId}`,
+  );
   return [
     flag(t('exports.notAnInvoice')),
     parties.map(([, own]) => {
-      const [{ record }] = own;
-      const project = context.project(record.projectId);
-      const client = context.client(record.clientId)?.name ?? t('common.noClient');
+      const [{ party }] = own;
       return [
-        heading(joined(client, project?.name), project?.code),
-        lineRows(own, context),
+        heading(joined(party.client || t('common.noClient'), party.project), party.projectCode),
+        lineRows(billedLines(own, context), context),
         totals(own, context),
       ];
     }),
-    parties.length > 1 && [heading(t('exports.allTogether')), totals(lines, context)],
+    parties.length > 1 && [heading(t('exports.allTogether')), totals(copies, context)],
   ];
 }

@@ -15,24 +15,25 @@ import type { ExportContext } from '../context';
 import {
   discreetHistory,
   mileageColumns,
-  mileageLines,
   type MileageLine,
+  mileageLines,
   type MileageSources,
+  reportNumberOf,
 } from '../mileageTable';
 import { recordColumns } from '../recordColumns';
 import { businessShare, groupBy } from '../sums';
-import { markup, type Content, type Markup } from './markup';
+import { type Content, markup, type Markup } from './markup';
 import {
   changes,
   figure,
   heading,
   mark,
   note,
+  type PrintedColumn,
   row,
   sums,
   table,
   tight,
-  type PrintedColumn,
 } from './parts';
 
 function printedColumns(context: ExportContext): PrintedColumn<MileageLine>[] {
@@ -43,7 +44,10 @@ function printedColumns(context: ExportContext): PrintedColumn<MileageLine>[] {
       ? record.status === 'draft' && t('common.badge.draft')
       : t('common.badge.voided');
   return [
-    { ...tight(recordColumns(context).date), below: (line) => mark(state(line)) },
+    {
+      ...tight(recordColumns(context).date),
+      below: (line) => [note(reportNumberOf(line)), mark(state(line))],
+    },
     { title: t('exports.column.route'), look: 'route', cell: ({ segment }) => routeLabel(segment) },
     {
       ...purpose,
@@ -78,8 +82,7 @@ function totals(
   lines: readonly MileageLine[],
   gaps: readonly LoggedGap[],
   { t, format }: ExportContext,
-): Markup {
-  const missing = gaps
+): Content { const missing = gaps
     .filter((gap) => !isOverlap(gap))
     .map((gap) => ({ ...NO_DISTANCE, [gap.after.segment.unit]: gapSize(gap) * MILLI }));
   const segments = lines.flatMap(({ record, segment }) =>

@@ -9,7 +9,7 @@ import { markup, type Content, type Markup } from './markup';
 
 export interface PrintedColumn<Line> extends Column<Line> {
   /** Dates and figures stay on one line. Without a look, a column takes the room that is left. */
-  look?: 'tight' | 'figure' | 'status' | 'route';
+  look?: 'tight' | 'figure' | 'status' | 'route' | 'length';
   /** Stands beneath the value. */
   below?(line: Line): Content;
 }
@@ -49,10 +49,16 @@ export function totalRow(columnCount: number, label: string, values: string[]): 
   return markup`<tr class="total"><td colspan="${span}">${label}</td>${cells}</tr>`;
 }
 
-export function table<Line>(columns: PrintedColumn<Line>[], rows: Content): Markup {
-  const heads = columns.map(({ title, look }) => markup`<th class="${look}">${title}</th>`);
-  return markup`<table><thead><tr>${heads}</tr></thead><tbody>${rows}</tbody></table>`;
+export function headCells<Line>(columns: PrintedColumn<Line>[]): Markup[] {
+  return columns.map(({ title, look }) => markup`<th class="${look}">${title}</th>`);
 }
+
+export function table<Line>(columns: PrintedColumn<Line>[], rows: Content): Markup {
+  return markup`<table><thead><tr>${headCells(columns)}</tr></thead><tbody>${rows}</tbody></table>`;
+}
+
+/** Kept on one page. */
+export const whole = (content: Content): Markup => markup`<div class="whole">${content}</div>`;
 
 export function heading(title: string, detail = ''): Markup {
   return markup`<h2>${title} <small>${detail}</small></h2>`;
@@ -65,14 +71,14 @@ export interface SumLine {
   isPart?: boolean;
 }
 
-export function sums(lines: (SumLine | false)[]): Markup {
+export function sums(lines: (SumLine | false)[]): Content {
   const rows = lines
     .filter((line) => line !== false)
     .map(
       ({ label, value, isPart }) =>
         markup`<tr class="${isPart ? 'part' : 'main'}"><td>${label}</td><td class="figure">${value}</td></tr>`,
     );
-  return markup`<table class="sums">${rows}</table>`;
+  return rows.length > 0 && markup`<table class="sums">${rows}</table>`;
 }
 
 /** Corrections by the reason that covers them, with each old value struck out. */

@@ -1,138 +1,88 @@
-import { endText } from '../../display/endText';
-import type { Correction } from '../../record/history';
-import { signState } from '../../record/signing';
-import { recordTotals } from '../../record/totals';
-import { REFERENCES, type JobRecord } from '../../record/types';
-import { joined } from '../../text';
-import type { ExportContext } from '../context';
-import { jobColumns, reportLines, type JobItem, type JobLine } from '../jobTable';
-import { markup, type Content, type Markup } from './markup';
-import { quantityColumn } from './quantityColumn';
-import { factList, partyFacts, type Sheet } from './page';
-import {
-  changes,
-  figure,
-  flag,
-  heading,
-  note,
-  row,
-  table,
-  totalRow,
-  type PrintedColumn,
-} from './parts';
+/** The single report as its customer gets it. */
 
-/** Data URIs by attachment id. An image that could not be read is missing. */
-export type Images = ReadonlyMap<string, string>;
+import { REFERENCES } from '../../record/types';
+import type { Wording } from '../context';
+import { type CopiedSignature, type CustomerCopy, hasPrices } from '../customerCopy';
+import { wasDriven } from '../sums';
+import { expensesTable, hoursTable, materialsTable } from './itemTables';
+import { type Content, type Markup, markup } from './markup';
+import { partyFacts, type Sheet } from './page';
+import { flag, heading, mark, whole } from './parts';
+import { photoGallery, picture, type Printing, receiptGallery } from './pictures';
 
-function itemTables(record: JobRecord, lines: JobLine[], context: ExportContext): Content {
-  const { t, format } = context;
-  const column = jobColumns(context);
-  const totals = recordTotals(record);
-  const money = (minor: number): string => format.money(minor, record.currency);
-  const section = (
-    item: JobItem,
-    title: string,
-    columns: PrintedColumn<JobLine>[],
-    total: string[],
-  ): Content => {
-    const rows = lines.filter((line) => line.item === item).map((l) => row(columns, l, context));
-    const sum = totalRow(columns.length, t('common.total'), total);
-    return rows.length > 0 && [heading(title), table(columns, [rows, sum])];
-  };
-  const endNote = ({ start, end }: JobLine): Content =>
-    end && note(endText(record.date, { start, end }, format, t));
-  const clock = [column.start, { ...column.end, below: endNote }];
+/** A piece for each line, so that a signature can keep the last of a long text with it. */
+function workDone({ workText }: CustomerCopy, { t }: Wording): Markup[] {
+  if (workText === '') return [];
+  const lines = workText.split('\n').map((line) => markup`<p class="prose">${line || ' '}</p>`);
+  return [markup`<div class="lead">${heading(t('field.workText'))}</div>`, ...lines];
+}
 
-  return [
-    section(
-      'time',
-      t('exports.item.time'),
-      [...clock, column.breakMin, figure(column.hours)],
-      [format.hours(totals.minutes)],
-    ),
-    section(
-      'material',
+function signatureBlock(signature: CopiedSignature, printing: Printing): Markup {
+  const { t, format } = printing;
+  const when = t('exports.signedAt', { moment: format.moment(signature.signedAt) });
+  const drawing = picture(
+    signature.attachmentId,
+    markup`<b>${signature.signerName}</b> · ${when}`,
+    printing,
+  );
+  return markup`<div class="signature">${drawing}${mark(signature.isOutdated && t('common.badge.changed'))}</div>`;
+}
+
+function distanceLine({ distance }: CustomerCopy, { t, format }: Wording): Markup[] {
+  const line = markup`<div class="line whole">${heading(t('exports.distanceDriven'))}<b>${format.distanceSum(distance)}</b></div>`;
+  return wasDriven(distance) ? [line] : [];
+}
+
+function sections(copy: CustomerCopy, printing: Printing): Content {
+  const { t } = printing;
+  const { signature, expenses } = copy;
+  // Prices that the signer did not see must not stand above the signature.
+  const pricesFollow = hasPrices(copy) && !!signature?.hidPrices;
+  const signed = [
+    ...workDone(copy, printing),
+    ...hoursTable(copy, printing),
+    ...materialsTable(
       t('editor.section.materials'),
-      [column.text, quantityColumn(context), figure(column.unitPrice), figure(column.amount)],
-      [money(totals.materials)],
+      hasPrices(copy) && !pricesFollow,
+      copy,
+      printing,
     ),
-    section(
-      'expense',
-      t('editor.section.expenses'),
-      [column.text, figure(column.vatRate), figure(column.vat), figure(column.amount)],
-      [money(totals.vat), money(totals.expenses)],
-    ),
-    section(
-      'trip',
-      t('exports.trips'),
-      [column.text, figure(column.distance)],
-      [format.distanceSum(totals.distance)],
-    ),
+  ];
+  const others = [
+    ...distanceLine(copy, printing),
+    ...(pricesFollow ? materialsTable(t('exports.prices'), true, copy, printing) : []),
+    ...expensesTable(t('editor.section.expenses'), expenses, copy, printing),
+    ...photoGallery(copy, printing),
+    ...receiptGallery(expenses, copy.currency, printing),
+  ];
+  if (!signature) return [signed, others];
+  return [
+    signed.slice(0, -1),
+    whole([signed.at(-1), signatureBlock(signature, printing)]),
+    others.length > 0 &&
+      whole([markup`<h2 class="beyond">${t('exports.beyondSignature')}</h2>`, others[0]]),
+    others.slice(1),
   ];
 }
 
-function picture({ imageId }: JobLine, images: Images, { t }: ExportContext): Markup {
-  const uri = images.get(imageId ?? '');
-  return uri
-    ? markup`<img src="${uri}" alt="">`
-    : markup`<p class="alarm">${t('media.damaged')}</p>`;
-}
-
-/** Two to a row. A row is never split, and the first one keeps the heading with it. */
-function gallery(title: string, figures: Markup[]): Content {
-  return figures.map(
-    (first, index) =>
-      index % 2 === 0 &&
-      markup`<div class="whole">${index === 0 && heading(title)}<div class="pair">${first}${figures[index + 1]}</div></div>`,
-  );
-}
-
-/** `record` and `history` are the customer's copies. */
-export function reportSheet(
-  record: JobRecord,
-  history: readonly Correction[],
-  images: Images,
-  context: ExportContext,
-): Sheet {
-  const { t, format } = context;
-  const lines = reportLines(record, [], context);
-  const pictured = (item: JobItem, caption: (line: JobLine, index: number) => Content): Markup[] =>
-    lines
-      .filter((line) => line.item === item && line.imageId)
-      .map(
-        (line, index) =>
-          markup`<figure>${picture(line, images, context)}<figcaption>${caption(line, index)}</figcaption></figure>`,
-      );
-  const photos = pictured('photo', ({ text }, at) => text || t('media.photo', { number: at + 1 }));
-  const receipts = pictured('expense', ({ text, amount }) =>
-    joined(text, typeof amount === 'number' && format.money(amount, record.currency)),
-  );
-  const signatures = pictured(
-    'signature',
-    ({ text, start }) => markup`<b>${text}</b>${start && note(format.moment(start))}`,
-  );
-  const changedFlag = flag(signState(record) === 'changed' && t('common.badge.changed'));
-
+export function reportSheet(copy: CustomerCopy, printing: Printing): Sheet {
+  const { t, format } = printing;
   return {
-    title: t(`exports.reportTitle.${record.type}`),
+    title: t(copy.isTrip ? 'exports.reportTitle.trip' : 'exports.reportTitle.work'),
+    number: copy.number,
+    dates: format.day(copy.date),
     facts: [
-      ...partyFacts(record, context),
-      { label: t('field.date'), value: format.day(record.date) },
+      ...partyFacts(copy.party, printing),
+      ...REFERENCES.map((name) => ({ label: t(`field.${name}`), value: copy[name] })),
+      {
+        label: t('exports.column.corrected'),
+        value: !!copy.correctedOn && format.day(copy.correctedOn, 'numeric'),
+      },
     ],
     body: [
-      factList(REFERENCES.map((name) => ({ label: t(`field.${name}`), value: record[name] }))),
-      flag(record.status === 'draft' && t('exports.draftFlag')),
-      changedFlag,
-      record.workText && [
-        heading(t('field.workText')),
-        markup`<p class="prose">${record.workText}</p>`,
-      ],
-      markup`<div class="roomy">${itemTables(record, lines, context)}</div>`,
-      signatures.length > 0 &&
-        markup`<div class="whole signature">${heading(t('editor.section.signature'))}${signatures}${changedFlag}</div>`,
-      history.length > 0 && [heading(t('exports.corrections')), changes(history, context)],
-      gallery(t('editor.section.photos'), photos),
-      markup`<div class="receipts">${gallery(t('exports.receipts'), receipts)}</div>`,
+      flag(copy.isDraft && t('exports.draftFlag')),
+      flag(!!copy.signature?.isOutdated && t('common.badge.changed')),
+      sections(copy, printing),
     ],
   };
 }

@@ -96,7 +96,7 @@ export function RecordTopBar({ id, type, phase, isEarlier }: RecordTopBarProps):
         )
       }
     >
-      {phase === 'draft' && <ExportReportButton id={id} compact />}
+      {(phase === 'draft' || phase === 'final') && <ExportReportButton id={id} />}
       {isEarlier && phase !== 'correcting' && (
         <GlyphButton
           icon="repeat"

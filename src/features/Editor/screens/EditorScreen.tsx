@@ -6,7 +6,7 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Page } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
-import { ExportReportButton } from '@/features/Exports/components/ExportReportButton';
+import { SendReportButton } from '@/features/Exports/components/SendReportButton';
 import { useAppDispatch } from '@/store/hooks';
 import { beginCorrection } from '@/store/recordCommands';
 
@@ -59,7 +59,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
             label={t('editor.correct')}
             onPress={startCorrecting}
           />
-          <ExportReportButton id={id} />
+          <SendReportButton id={id} />
         </ActionBar>
       )}
     </Page>

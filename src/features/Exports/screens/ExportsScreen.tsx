@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -7,13 +7,20 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { useHomeView } from '@/context/useHomeView';
-import { EXPORT_KINDS, type ExportFormat, type ExportKind } from '@/domain/exports/request';
+import {
+  EXPORT_KINDS,
+  type ExportFormat,
+  type ExportKind,
+  hasCustomerCopy,
+} from '@/domain/exports/request';
 import type { ChosenFilter } from '@/domain/homeView';
 import { useExportCountQuery } from '@/store/api/exports';
 
+import { CopyChoices } from '../components/CopyChoices';
 import { ExportBar } from '../components/ExportBar';
 import { ExportFilters } from '../components/ExportFilters';
 import { FormatChoice } from '../components/FormatChoice';
+import { useOwnCopy } from '../hooks/useOwnCopy';
 import { useReportChoices } from '../hooks/useReportChoices';
 
 export function ExportsScreen(): ReactElement {
@@ -21,6 +28,7 @@ export function ExportsScreen(): ReactElement {
   const home = useHomeView();
   const [kind, setKind] = useState<ExportKind>('project');
   const [fileFormat, setFileFormat] = useState<ExportFormat>('pdf');
+  const [ownCopy, setOwnCopy] = useOwnCopy();
   // It starts from what Home shows, less the two filters that have no field here.
   const [filter, setFilter] = useState<ChosenFilter>({
     ...home.filter,
@@ -32,7 +40,8 @@ export function ExportsScreen(): ReactElement {
   const scope = { kind, filter: home.resolve(filter) };
   const matches = useExportCountQuery(scope).data;
   const choices = useReportChoices(scope);
-  const recordId = (choices.find(({ value }) => value === pickedId) ?? choices[0])?.value;
+  const picked = choices.find(({ value }) => value === pickedId) ?? choices[0];
+  const recordId = picked?.value;
 
   return (
     <Page>
@@ -60,10 +69,17 @@ export function ExportsScreen(): ReactElement {
           <Txt variant="detail">{t('exports.newestOnly', { count: choices.length })}</Txt>
         )}
         <FormatChoice chosen={fileFormat} onChoose={setFileFormat} />
+        {hasCustomerCopy(scope) && (
+          <CopyChoices
+            clientId={picked ? picked.clientId : filter.clientId}
+            ownCopy={ownCopy}
+            onOwnCopyChange={setOwnCopy}
+          />
+        )}
         <Txt variant="section">{t('home.filter')}</Txt>
         <ExportFilters filter={filter} onChange={setFilter} />
       </FormScroll>
-      <ExportBar request={{ ...scope, fileFormat, recordId }} matches={matches} />
+      <ExportBar request={{ ...scope, fileFormat, recordId, ownCopy }} matches={matches} />
     </Page>
   );
 }

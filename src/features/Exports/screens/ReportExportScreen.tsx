@@ -1,15 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import type { ExportFormat } from '@/domain/exports/request';
 import { JobHeading } from '@/features/Records/components/ReportSections';
 import { useAppSelector } from '@/store/hooks';
 
+import { CopyChoices } from '../components/CopyChoices';
 import { ExportBar } from '../components/ExportBar';
 import { FormatChoice } from '../components/FormatChoice';
+import { useOwnCopy } from '../hooks/useOwnCopy';
 
 /** Exports the record that the editor beneath it holds open. */
 export function ReportExportScreen({ route }: ScreenProps<'ReportExport'>): ReactElement {
@@ -17,15 +18,16 @@ export function ReportExportScreen({ route }: ScreenProps<'ReportExport'>): Reac
   const { id } = route.params;
   const record = useAppSelector((state) => state.openRecords[id]?.record);
   const [fileFormat, setFileFormat] = useState<ExportFormat>('pdf');
+  const [ownCopy, setOwnCopy] = useOwnCopy();
   return (
     <Page>
       <TopBar title={t('exports.kind.report')} />
       <FormScroll>
         {record && <JobHeading record={record} />}
         <FormatChoice chosen={fileFormat} onChoose={setFileFormat} />
-        <Txt variant="detail">{t('exports.businessOnly')}</Txt>
+        <CopyChoices clientId={record?.clientId} ownCopy={ownCopy} onOwnCopyChange={setOwnCopy} />
       </FormScroll>
-      <ExportBar request={{ kind: 'report', filter: {}, recordId: id, fileFormat }} />
+      <ExportBar request={{ kind: 'report', filter: {}, recordId: id, fileFormat, ownCopy }} />
     </Page>
   );
 }

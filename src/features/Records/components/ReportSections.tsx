@@ -52,7 +52,10 @@ export function JobHeading({ record, children }: PropsWithChildren<SectionProps>
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
-  const references = useRowText().references(record);
+  const references = joined(
+    record.reportNumber && `${t('exports.column.number')} ${record.reportNumber}`,
+    useRowText().references(record),
+  );
   return (
     <Card className="gap-0.5 p-4">
       <Txt role="heading" variant="title" className={record.voidedAt ? 'line-through' : ''}>

@@ -1,0 +1,57 @@
+/** Turns stored records into the copies that each document is drawn from. */
+
+import type { Correction } from '../record/history';
+import type { JobRecord, Party } from '../record/types';
+import type { ExportContext } from './context';
+import { type CopyTerms, type CustomerCopy, customerCopy } from './customerCopy';
+import { type OwnCopy, ownCopy } from './ownCopy';
+import { partyAsSigned, partyOf } from './party';
+import { wasDriven } from './sums';
+
+function termsToday({ clientId, projectId }: JobRecord, context: ExportContext): CopyTerms {
+  const client = context.client(clientId);
+  return { party: partyOf(client, context.project(projectId)), hidesPrices: client?.hidesPrices };
+}
+
+export function reportTerms(
+  record: JobRecord,
+  history: readonly Correction[],
+  context: ExportContext,
+): CopyTerms {
+  const terms = termsToday(record, context);
+  return { ...terms, party: partyAsSigned(record, terms.party), history };
+}
+
+/** A summary counts business trips, and with a vehicle filter only those made in that vehicle. */
+function withCountedTrips(record: JobRecord, { filter: { vehicleId } }: ExportContext): JobRecord {
+  const segments = record.segments.filter(
+    (row) => row.tripClass === 'business' && (!vehicleId || row.vehicleId === vehicleId),
+  );
+  return { ...record, segments };
+}
+
+export function ownCopies(records: readonly JobRecord[], context: ExportContext): OwnCopy[] {
+  return records.map((record) =>
+    ownCopy(withCountedTrips(record, context), termsToday(record, context)),
+  );
+}
+
+/** A record with nothing for the customer, such as a commute, gives away not even its date. */
+export function customerCopies(
+  records: readonly JobRecord[],
+  context: ExportContext,
+): CustomerCopy[] {
+  return records
+    .map((record) => customerCopy(withCountedTrips(record, context), termsToday(record, context)))
+    .filter(
+      ({ workText, times, materials, expenses, distance }) =>
+        wasDriven(distance) ||
+        [workText, times, materials, expenses].some(({ length }) => length > 0),
+    );
+}
+
+/** The client and project that a summary is limited to. */
+export function filteredParty({ filter, client, project }: ExportContext): Party {
+  const chosen = project(filter.projectId);
+  return partyOf(client(filter.clientId ?? chosen?.clientId), chosen);
+}
