@@ -3,6 +3,7 @@
 import { sumOf } from '../../arithmetic';
 import { kindText } from '../../display/timeText';
 import { joined } from '../../text';
+import { hoursBothWays } from '../cells';
 import type { Wording } from '../context';
 import type { CopiedExpense, CustomerCopy } from '../customerCopy';
 import { expenseLine, type ItemLine, type JobLine, materialLine } from '../jobLines';
