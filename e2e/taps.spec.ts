@@ -148,3 +148,29 @@ test('combined: a whole day takes 5 taps, and 2 by Repeat', async ({ page }) => 
   expect(usual).toBe(5);
   await expectWholeDay();
 });
+
+test('a forgotten week of five days takes at most 25 taps', async ({ page }) => {
+  await page.clock.setFixedTime(new Date('2026-06-13T10:00:00+02:00'));
+  await page.reload();
+  const taps = await tapsFor(page, async () => {
+    await newRecord(page, 'Work report');
+    await button(page, 'Novak').tap();
+    await button(page, 'Today').tap();
+    await offer(page, /^Monday,? 8 June/).tap();
+    await button(page, 'Add time entry').tap();
+    for (const day of [1, 2, 3, 4, 5]) {
+      if (day > 1) {
+        await offer(page, /^Go on with/).tap();
+        await field(page, 'Start').tap();
+      }
+      await typeInto(field(page, 'Start'), '8');
+      await typeInto(field(page, 'End'), String(day));
+      await typeInto(field(page, 'Break (min)'), '');
+      await typeInto(field(page, 'Work done'), `Day ${day}`);
+      await finalize(page);
+    }
+  });
+  expect(taps).toBe(19);
+  await button(page, 'Back').tap();
+  await expect(page.getByTestId('tally-hours')).toHaveText('35.00 h');
+});

@@ -6,7 +6,7 @@ export type Routes = {
   Home: undefined;
   Backup: undefined;
   /** `correct` opens a final record for correction straight away. */
-  Editor: { id: string; target?: EditorTarget; correct?: boolean; isRepeat?: boolean };
+  Editor: { id: string; target?: EditorTarget; correct?: boolean };
   Signature: { id: string };
   Exports: undefined;
   ReportExport: { id: string };

@@ -1,10 +1,12 @@
 /** SQLite plans without statistics here, so a small database shows the plans of a large one. */
-import { moveToDate } from '@/domain/record/time';
 import type { RecordFilter } from '@/domain/listing';
+import { moveToDate } from '@/domain/record/time';
+import { withSuggestedPrice } from '@/domain/suggestions/marking';
 
-import { watchedWorkspace, type Statement } from '../../test/sqlLog';
+import { type Statement, watchedWorkspace } from '../../test/sqlLog';
 import {
   addClient,
+  addDraft,
   addFinal,
   addProject,
   addVehicle,
@@ -22,13 +24,14 @@ import { loadUseCount, saveClient, saveProject, saveVehicle } from './directory'
 import { explainGap, lockMonth } from './logbook/commands';
 import { loadDrivenMonths } from './logbook/read';
 import { loadIsLogbookFixed } from './logbook/strictMode';
-import { loadClientHabits, loadNearbyEntries } from './memory/clientHabits';
-import { findWay, loadTripContext } from './memory/driving';
 import { loadHabits } from './memory/habits';
+import { findLastSigner } from './memory/job';
 import { findMaterials, findPlaces } from './memory/olderPhrases';
+import { loadMemory } from './memory/recall';
 import { correctRecord, deleteRecord } from './records/commands';
 import { loadHistory } from './records/history';
 import { countDrafts, listRecords, markDays, tallyMatches, tallyRecords } from './records/lists';
+import { loadNearbyEntries } from './records/nearby';
 import { loadTimedRecord } from './records/read';
 import { repeatRecord } from './records/repeat';
 import { sumSpending } from './records/spending';
@@ -57,10 +60,17 @@ beforeAll(async () => {
   await loadHistory(workspace, final.id);
   await loadTimedRecord(workspace);
   await loadHabits(workspace, 'new');
-  await loadClientHabits(workspace, { ...open, clientId, projectId });
+  const material = aMaterial();
+  const asked = aRecord({
+    clientId,
+    projectId,
+    segments: [aSegment({ from: 'a' })],
+    materials: [material],
+  });
+  await loadMemory(workspace, withSuggestedPrice(asked, material.id));
+  await findLastSigner(workspace, clientId);
   await loadNearbyEntries(workspace, open);
-  await loadTripContext(workspace, open);
-  await findWay(workspace, { ...open, from: 'a', to: 'b' });
+
   await findPlaces(workspace, { ...open, typed: 's' });
   await findMaterials(workspace, { ...open, typed: 'c' });
   await saveClient(workspace, { id: clientId, name: 'New', address: '', contactNote: '' });
@@ -74,7 +84,8 @@ beforeAll(async () => {
     isDefault: true,
   });
   await loadUseCount(workspace, { kind: 'vehicle', id: vehicleId });
-  await deleteRecord(workspace, (await repeatRecord(workspace, final.id)).id);
+  await repeatRecord(workspace, final.id);
+  await deleteRecord(workspace, (await addDraft(workspace, asked)).id);
   const strictId = await addVehicle(workspace, { mode: 'strict', startOdo: 0 });
   await explainGap(workspace, {
     vehicleId: strictId,

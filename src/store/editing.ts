@@ -11,6 +11,7 @@ import { breaksLock } from '@/domain/record/protection';
 import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
+import { bearsOnSuggestions } from '@/domain/suggestions/suggest';
 import { newId } from '@/platform/crypto/ids';
 import { noting } from '@/services/errorLog';
 import { deleteRecord } from '@/services/records/commands';
@@ -22,6 +23,7 @@ import { directoryApi } from './api/directory';
 import { settingsApi } from './api/settings';
 import { changed, closed, held, isBeingCorrected, opened } from './openRecords';
 import type { AppThunk } from './state';
+import { followEdit, suggestionsSettled } from './suggesting';
 
 export type RecordEdit = (record: JobRecord, clock: Clock) => JobRecord;
 export type NewRecord = Pick<RecordSeed, 'type' | 'clientId' | 'projectId'> &
@@ -35,6 +37,7 @@ export const refreshLists = (): AppThunk => (dispatch) => {
 export const showInLists =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { drafts }) => {
+    await dispatch(suggestionsSettled(id));
     await drafts.flush(id);
     if (drafts.takeUnlisted(id)) dispatch(refreshLists());
   };
@@ -86,6 +89,7 @@ export const releaseRecord =
 export const closeUnlessHeld =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { workspace, drafts }) => {
+    await dispatch(suggestionsSettled(id));
     const failure = await drafts.flush(id);
     const open = getState().openRecords[id];
     if (!open || open.holders > 0 || isBeingCorrected(open)) return;
@@ -131,15 +135,19 @@ export const applyEdit =
   (dispatch, getState, { drafts }) => {
     const before = getState().openRecords[record.id]?.record;
     // A timer that was stopped at once leaves its record as good as never begun.
-    const isVoid = before && timedEntry(before) && holdsNothing(record);
-    dispatch(changed({ id: record.id, record, ...(isVoid && { blank: record }) }));
+    if (before && timedEntry(before) && holdsNothing(record))
+      dispatch(changed({ id: record.id, blank: record }));
+
+    if (before && bearsOnSuggestions(before, record)) return dispatch(followEdit(record));
+    dispatch(changed({ id: record.id, record }));
     drafts.submit(record);
   };
 
 /** Resolves when every change to an open draft is stored, and throws if that fails. */
 export const ensureSaved =
   (id: string): AppThunk<Promise<void>> =>
-  async (_dispatch, _getState, { drafts }) => {
+  async (dispatch, _getState, { drafts }) => {
+    await dispatch(suggestionsSettled(id));
     const failure = await drafts.flush(id);
     if (failure) throw new Refusal(failure.code, failure.params);
   };

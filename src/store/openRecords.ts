@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { JobRecord } from '@/domain/record/types';
 import type { Failure } from '@/domain/refusal';
+import type { Memory } from '@/domain/suggestions/memory';
 
 export interface OpenRecord {
   record: JobRecord;
@@ -11,6 +12,8 @@ export interface OpenRecord {
   uncorrected: JobRecord | null;
   /** Why the latest changes are not saved. */
   failure: Failure | null;
+  /** What the history knows for it, once that is read. */
+  memory?: Memory;
   /** How many screens show it. */
   holders: number;
 }
@@ -28,7 +31,7 @@ const slice = createSlice({
   name: 'openRecords',
   initialState: {} as OpenRecords,
   reducers: {
-    opened(state, { payload }: PayloadAction<Pick<OpenRecord, 'record' | 'blank'>>) {
+    opened(state, { payload }: PayloadAction<Pick<OpenRecord, 'record' | 'blank' | 'memory'>>) {
       state[payload.record.id] = { ...payload, uncorrected: null, failure: null, holders: 0 };
     },
     changed(

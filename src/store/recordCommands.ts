@@ -8,6 +8,7 @@ import { sign, type Signing } from '@/domain/record/signing';
 import { stopTimer, timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { asRefusal, Refusal, toFailure } from '@/domain/refusal';
+import { withLegsLinked } from '@/domain/suggestions/marking';
 import { newId } from '@/platform/crypto/ids';
 import { loadDirectory } from '@/services/directory';
 import {
@@ -37,6 +38,7 @@ import {
 import { imagesArrived } from './images';
 import { changed, held, opened } from './openRecords';
 import type { AppThunk } from './state';
+import { suggestionsSettled } from './suggesting';
 
 const showStored =
   (record: JobRecord): AppThunk =>
@@ -52,6 +54,7 @@ const finalizeAsItStands =
     // An untouched record is not stored yet, so its problems are found here.
     const obvious = findProblems(dispatch(currentRecord(id)), directory?.vehicles);
     if (obvious.length > 0) return obvious;
+    drafts.submit(dispatch(currentRecord(id)));
     await dispatch(ensureSaved(id));
     const { record, problems } = await finalizeRecord(workspace, id);
     if (problems.length > 0) return problems;
@@ -67,6 +70,7 @@ export const finalize =
     dispatch(held({ id, by: 1 }));
     try {
       await dispatch(imagesArrived(id));
+      await dispatch(suggestionsSettled(id));
       return await dispatch(finalizeAsItStands(id));
     } finally {
       await dispatch(releaseRecord(id));
@@ -77,7 +81,10 @@ export const beginCorrection =
   (id: string): AppThunk =>
   (dispatch, getState) => {
     const open = getState().openRecords[id];
-    if (open && !open.uncorrected) dispatch(changed({ id, uncorrected: open.record }));
+    if (!open || open.uncorrected) return;
+    const locks = directoryApi.endpoints.directory.select()(getState()).data?.locks ?? [];
+    const record = withLegsLinked(open.record, locks);
+    dispatch(changed({ id, record, uncorrected: record }));
   };
 
 export const cancelCorrection =
@@ -183,15 +190,14 @@ export const undoRemoval =
     });
   };
 
-/** Makes today's draft from an earlier record and returns its id. */
+/** Begins a draft from an earlier record and returns its id. It is stored with its first change. */
 export const repeat =
   (earlierId: string, date?: Day): AppThunk<Promise<string>> =>
   async (dispatch, _getState, { workspace, drafts }) => {
     await dispatch(ensureSaved(earlierId));
-    const record = await repeatRecord(workspace, earlierId, date);
-    drafts.track(record.id, record);
-    dispatch(opened({ record, blank: null }));
-    dispatch(refreshLists());
+    const { record, memory } = await repeatRecord(workspace, earlierId, date);
+    drafts.track(record.id, null);
+    dispatch(opened({ record, blank: record, memory }));
     return record.id;
   };
 

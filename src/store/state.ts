@@ -24,6 +24,8 @@ export const appReducer = combineReducers({
 export interface StoreTools {
   workspace: Workspace;
   drafts: DraftQueue;
+  /** By record: the reading of the history that its suggestions still wait for. */
+  recalls: Map<string, Promise<void>>;
   /** The picks whose images are still on their way, and where those belong. */
   arrivals: Map<Promise<unknown>, Pick<RecordPick, 'recordId' | 'expenseId'>>;
 }

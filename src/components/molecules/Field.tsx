@@ -29,6 +29,8 @@ export interface FieldProps extends InputProps {
   error?: string;
   /** Sentences, which the keyboard may correct. It leaves names, plates and references alone. */
   isProse?: boolean;
+  /** The app filled it in. It looks so, and the first key replaces it. */
+  isSuggested?: boolean;
   /** Longer text is refused whole, with a message, and never cut short. */
   limit?: number;
   /** A unit, or a small button, at the field's right end. */
@@ -68,6 +70,7 @@ export function Field(props: FieldProps): ReactElement {
     onChangeText,
     error,
     isProse = false,
+    isSuggested = false,
     limit = LIMITS.nameLength,
     trailing,
     offers,
@@ -86,6 +89,7 @@ export function Field(props: FieldProps): ReactElement {
   const form = useFormFocus();
   const [wasTooLong, setWasTooLong] = useState(false);
   const isActive = form?.activeId === id;
+  const isTinted = isSuggested && input.value !== '' && !input.readOnly;
   const message = wasTooLong ? t('refusal.tooLong', { limit: format.whole(limit) }) : error;
 
   return (
@@ -101,6 +105,9 @@ export function Field(props: FieldProps): ReactElement {
           label={label}
           hasError={!!message}
           hasTrailing={!!trailing}
+          isTinted={isTinted}
+          accessibilityHint={isTinted ? t('editor.suggested') : undefined}
+          selectTextOnFocus={isTinted}
           // Nothing typed here belongs in the system's autofill store.
           autoComplete="off"
           autoCorrect={isProse}

@@ -40,6 +40,7 @@ interface LookProps extends Pick<TextInputProps, 'multiline' | 'placeholder' | '
   label: string;
   hasError: boolean;
   hasTrailing: boolean;
+  isTinted: boolean;
   inputRef?: Ref<NativeInput>;
 }
 
@@ -48,6 +49,7 @@ const Outline = memo(function Outline({
   hasText,
   hasError,
   hasTrailing,
+  isTinted,
   inputRef,
   multiline,
   placeholder,
@@ -60,8 +62,11 @@ const Outline = memo(function Outline({
       mode="outlined"
       activeOutlineColor={palette.navy}
       outlineColor={readOnly ? palette.divider : undefined}
-      textColor={readOnly ? palette.muted : undefined}
-      outlineStyle={{ borderRadius: radii.field }}
+      textColor={readOnly ? palette.muted : isTinted ? palette.action : undefined}
+      outlineStyle={[
+        { borderRadius: radii.field },
+        isTinted && { borderStyle: 'dashed', backgroundColor: palette.tint },
+      ]}
       style={{ fontSize: textSize(16), height: multiline ? undefined : height }}
       contentStyle={[hasTrailing && { paddingRight: 48 }, multiline && { minHeight: 132 }]}
       ref={inputRef as Ref<never>}
@@ -85,6 +90,7 @@ export function OutlinedInput({
   label,
   hasError,
   hasTrailing,
+  isTinted,
   inputRef,
   multiline,
   placeholder,
@@ -98,6 +104,7 @@ export function OutlinedInput({
         hasText={!!input.value}
         hasError={hasError}
         hasTrailing={hasTrailing}
+        isTinted={isTinted}
         inputRef={inputRef}
         multiline={multiline}
         placeholder={placeholder}

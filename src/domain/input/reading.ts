@@ -9,6 +9,7 @@ export type InputFaultCode =
   | 'aboveZero'
   | 'notNegative'
   | 'tooLarge'
+  | 'lastDigitsTooFar'
   | 'notATime'
   | 'hoursOrMinutes'
   | 'lengthAsEnd'

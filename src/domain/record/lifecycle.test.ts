@@ -9,8 +9,9 @@ import {
 } from '../../../test/builders';
 import { BERLIN } from '../../../test/zones';
 import { type Client, PRIVATE_CLIENT_ID, soleClientId } from '../directory';
+import { withClient } from '../suggestions/marking';
 import { blankTimeEntry } from './blankRows';
-import { assertWithinLimits, headlineOf, sameContent, tidied, withClient } from './lifecycle';
+import { assertWithinLimits, headlineOf, sameContent, tidied } from './lifecycle';
 import { findProblems } from './problems';
 import { patchRow, removeRow, restoreRow, withUnread } from './rows';
 import { signState } from './signing';

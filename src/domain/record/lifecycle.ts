@@ -43,20 +43,11 @@ export function blankRecord({ clientId = null, projectId = null, ...seed }: Reco
   };
 }
 
-/** A project belongs to one client, so changing the client clears it. */
-export function withClient(record: JobRecord, clientId: string): JobRecord {
-  return clientId === record.clientId ? record : { ...record, clientId, projectId: null };
-}
-
 /** Whether a client or project that the record had was taken away. */
 export function leavesJob(before: JobRecord, after: JobRecord): boolean {
   return (['clientId', 'projectId'] as const).some(
     (link) => before[link] !== null && before[link] !== after[link],
   );
-}
-
-export function withoutReferences(record: JobRecord): JobRecord {
-  return { ...record, quoteRef: '', orderRef: '', claimRef: '' };
 }
 
 /** The record as it is stored when final: without empty rows, stray spaces or overruled distances. */

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits';
 import type { ChainBreak } from '../logbook/chain';
 import { isLineTooLarge } from '../money';
 import { isBlank } from '../text';
-import { unreadFields, unreadKey, withoutEmptyRows } from './rows';
+import { markOf, unreadFields, unreadKey, withoutEmptyRows } from './rows';
 import { hasSection, type Section, SECTIONS } from './sections';
 import { spanMinutes } from './time';
 import type { Expense, JobRecord, Material, Segment, TimeEntry } from './types';
@@ -15,6 +15,7 @@ export type ProblemCode =
   | 'timeMissing'
   | 'segmentMissing'
   | 'fieldMissing'
+  | 'classMissing'
   | 'unreadable'
   | 'timerRunning'
   | 'endBeforeStart'
@@ -43,6 +44,7 @@ export type FieldName =
   | 'from'
   | 'to'
   | 'purpose'
+  | 'tripClass'
   | 'distance'
   | 'odoStart'
   | 'odoEnd';
@@ -75,11 +77,12 @@ function timeFindings(entry: TimeEntry): Finding[] {
   );
 }
 
-function segmentFindings(segment: Segment, isStrict: boolean): Finding[] {
+function segmentFindings(segment: Segment, isStrict: boolean, lacksClass: boolean): Finding[] {
   const distance = segmentDistance(segment);
   const byReadings = hasBothReadings(segment);
   const needsPlaces = segment.tripClass !== 'private';
   return failed(
+    [lacksClass, 'classMissing', 'tripClass'],
     [needsPlaces && isBlank(segment.from), 'fieldMissing', 'from'],
     [needsPlaces && isBlank(segment.to), 'fieldMissing', 'to'],
     [isStrict && segment.odoStart === null, 'readingMissing', 'odoStart'],
@@ -136,7 +139,11 @@ export function findProblems(draft: JobRecord, vehicles: readonly Vehicle[] = []
 
   const problems = [
     ...inRows('trip', record.segments, (row) =>
-      segmentFindings(row, isStrictOn(byId(vehicles, row.vehicleId), record.date)),
+      segmentFindings(
+        row,
+        isStrictOn(byId(vehicles, row.vehicleId), record.date),
+        markOf(record, row.id, 'tripClass') === 'open',
+      ),
     ),
     ...inRows('work', record.times, (row) =>
       unreadKey(row.id, 'length') in record.unread ? [] : timeFindings(row),

@@ -1,4 +1,3 @@
-import { unreadKey } from './rows';
 import type { JobRecord, Segment } from './types';
 
 export interface LastReading {
@@ -7,72 +6,37 @@ export interface LastReading {
   isCurrent: boolean;
 }
 
-/** Each vehicle's last reading on or before a record's date, apart from the record itself. */
-export interface KnownReadings {
-  lastReadings: Record<string, LastReading>;
-}
-
-export const NO_READINGS: KnownReadings = { lastReadings: {} };
-
-/** The vehicle's last reading before a segment, with the record's own earlier segments counted in. */
+/** The vehicle's reading after a record's `earlier` segments, or else the one `outside` it. */
 export function readingBefore(
   earlier: readonly Segment[],
   vehicleId: string | null,
-  context: KnownReadings,
+  outside?: LastReading,
 ): LastReading | undefined {
   return earlier
     .filter((segment) => segment.vehicleId === vehicleId)
-    .reduce<LastReading | undefined>(
-      (last, { odoStart, odoEnd }) => {
-        const reading = odoEnd ?? odoStart ?? last?.reading;
-        return reading === undefined ? undefined : { reading, isCurrent: odoEnd !== null };
-      },
-      context.lastReadings[vehicleId ?? ''],
-    );
+    .reduce<LastReading | undefined>((last, { odoStart, odoEnd }) => {
+      const reading = odoEnd ?? odoStart ?? last?.reading;
+      return reading === undefined ? undefined : { reading, isCurrent: odoEnd !== null };
+    }, outside);
 }
 
 export function startReading(
   earlier: readonly Segment[],
   vehicleId: string | null,
-  context: KnownReadings,
+  outside?: LastReading,
 ): number | null {
-  const last = readingBefore(earlier, vehicleId, context);
+  const last = readingBefore(earlier, vehicleId, outside);
   return last?.isCurrent ? last.reading : null;
-}
-
-/** Once it has an end reading, or half-typed text, a segment's start is the user's own. */
-export function isOpenToSuggestion(record: JobRecord, { id, odoEnd }: Segment): boolean {
-  return odoEnd === null && !(unreadKey(id, 'odoStart') in record.unread);
-}
-
-/** After a change of date or of an earlier reading, start readings that were suggested follow. */
-export function withFreshSuggestions(
-  [before, knownBefore]: [JobRecord, KnownReadings],
-  [after, known]: [JobRecord, KnownReadings],
-): JobRecord {
-  const segments: Segment[] = [];
-  for (const [index, segment] of after.segments.entries()) {
-    const { vehicleId, odoStart } = segment;
-    const wasSuggested =
-      segment === before.segments[index] &&
-      isOpenToSuggestion(after, segment) &&
-      odoStart === startReading(before.segments.slice(0, index), vehicleId, knownBefore);
-    const fresh = wasSuggested ? startReading(segments, vehicleId, known) : odoStart;
-    segments.push(fresh === odoStart ? segment : { ...segment, odoStart: fresh });
-  }
-  return { ...after, segments };
 }
 
 /** The vehicle's last reading, if a segment starts below it. That is usually a slip. */
 export function passedReading(
-  { segments, status }: JobRecord,
+  { segments }: JobRecord,
   segment: Segment,
-  known: KnownReadings,
+  outside?: LastReading,
 ): number | undefined {
   const { vehicleId, odoStart } = segment;
   if (!vehicleId || odoStart === null) return undefined;
-  // For a final record, the known readings may come from later that day.
-  const outside = status === 'draft' ? known : NO_READINGS;
   const last = readingBefore(segments.slice(0, segments.indexOf(segment)), vehicleId, outside);
   return last && odoStart < last.reading ? last.reading : undefined;
 }
@@ -80,6 +44,6 @@ export function passedReading(
 /** The end of the vehicle's leg before, if a segment starts above it and so leaves a gap. */
 export function skippedReading({ segments }: JobRecord, segment: Segment): number | undefined {
   const { vehicleId, odoStart } = segment;
-  const end = startReading(segments.slice(0, segments.indexOf(segment)), vehicleId, NO_READINGS);
+  const end = startReading(segments.slice(0, segments.indexOf(segment)), vehicleId);
   return vehicleId && end !== null && odoStart !== null && odoStart > end ? end : undefined;
 }

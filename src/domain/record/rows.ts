@@ -1,6 +1,6 @@
 import { MILLI } from '../arithmetic';
 import { isBlank } from '../text';
-import type { Attachment, JobRecord, Mark, RowList, RowOf } from './types';
+import type { Attachment, JobRecord, Mark, RowList, RowOf, Segment } from './types';
 
 export function rowsOf<List extends RowList>(record: JobRecord, list: List): RowOf<List>[] {
   return record[list];
@@ -76,17 +76,39 @@ export function patchRow<List extends RowList>(
   });
 }
 
+/** Takes the values that these legs show for the user's own, so that a new order changes none. */
+function withLegsAccepted(record: JobRecord, legs: readonly Segment[]): JobRecord {
+  return legs.reduce((next, leg) => {
+    const shown = Object.entries(leg).flatMap(([field, value]) =>
+      value === '' || markOf(record, leg.id, field) === 'open' ? [] : field,
+    );
+    return withMarks(next, leg.id, shown, null);
+  }, record);
+}
+
+/** Once the user has arranged a list, a quick way adds no more rows to it. */
+function withListArranged(record: JobRecord, list: RowList, fromIndex: number): JobRecord {
+  const closed = withMarks(record, record.id, [list], null);
+  return list === 'segments' ? withLegsAccepted(closed, record.segments.slice(fromIndex)) : closed;
+}
+
 export function moveRow(record: JobRecord, list: RowList, from: number, to: number): JobRecord {
   const rows = [...record[list]];
   if (from === to || !rows[from] || !rows[to]) return record;
   rows.splice(to, 0, ...rows.splice(from, 1));
-  return { ...record, [list]: rows };
+  return { ...withListArranged(record, list, Math.min(from, to)), [list]: rows };
 }
 
 /** Removes a row together with its unreadable text and its receipt. */
 export function removeRow(record: JobRecord, list: RowList, rowId: string): JobRecord {
   const receiptId = record.expenses.find((expense) => expense.id === rowId)?.receiptId;
-  const without = { ...record, [list]: rowsOf(record, list).filter((row) => row.id !== rowId) };
+  const rows = rowsOf(record, list);
+  const arranged = withListArranged(
+    record,
+    list,
+    rows.findIndex((row) => row.id === rowId),
+  );
+  const without = { ...arranged, [list]: rows.filter((row) => row.id !== rowId) };
   return unreadFields(record, rowId).reduce(
     (next, field) => withUnread(next, rowId, field, null),
     receiptId ? removeRow(without, 'attachments', receiptId) : without,

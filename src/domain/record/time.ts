@@ -6,8 +6,7 @@ import { type Day, daysFrom } from '../days';
 import { byId } from '../directory';
 import { readClock } from '../input/clock';
 import { clockOf, dayOf, type Moment, momentOn, type Zone, zoneOf } from '../moments';
-import { blankTimeEntry } from './blankRows';
-import { addRow, patchRow, unreadKey, withUnread } from './rows';
+import { patchRow, unreadKey, withUnread } from './rows';
 import type { JobRecord, Pause, TimeEntry } from './types';
 
 export type TimeEnd = 'start' | 'end';
@@ -143,26 +142,6 @@ export function shiftsOf(record: JobRecord): Shift[] {
       breakMin,
       length,
     }));
-}
-
-export function addShifts(
-  record: JobRecord,
-  shifts: readonly Shift[],
-  zone: Zone,
-  newId: () => string,
-): JobRecord {
-  const moment = (minutes: number | null): Moment | null =>
-    minutes === null ? null : momentOn(record.date, minutes, zone);
-  return shifts.reduce(
-    (next, shift) =>
-      addRow(next, 'times', {
-        ...blankTimeEntry(newId()),
-        ...shift,
-        start: moment(shift.start),
-        end: moment(shift.end),
-      }),
-    record,
-  );
 }
 
 export function overlaps(a: Pick<TimeEntry, TimeEnd>, b: Pick<TimeEntry, TimeEnd>): boolean {

@@ -122,10 +122,10 @@ export type RowOf<List extends RowList> = RowLists[List][number];
 
 /**
  * Why a value is not simply the user's own. `suggested` follows what it was drawn from, and `back`
- * the place where the record began. `open` awaits an answer, `bare` was typed without its half of
- * the day, and `removed` stands for a suggested row that the user took out.
+ * the place where the record began. `open` awaits an answer. `bare` was typed in part: an hour
+ * without its half of the day, or a reading by its last digits.
  */
-export type Mark = 'suggested' | 'back' | 'open' | 'bare' | 'removed';
+export type Mark = 'suggested' | 'back' | 'open' | 'bare';
 
 /** How a draft's rows were brought in one tap. */
 export type QuickWay = { name: 'usual' | 'last' } | { name: 'repeat'; recordId: string };

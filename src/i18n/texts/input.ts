@@ -13,6 +13,7 @@ export const input = bilingual(
     aboveZero: 'Must be more than 0.',
     notNegative: 'Cannot be negative.',
     tooLarge: 'At most {{limit}}.',
+    lastDigitsTooFar: 'As last digits, this makes over {{limit}} {{unit}}. Type the whole reading.',
     notATime: 'Not a time of day. Type it like 730 or 1600.',
     hoursOrMinutes: 'Minutes or a decimal? Type two and a half hours as {{example}}.',
     lengthAsEnd:
@@ -33,6 +34,8 @@ export const input = bilingual(
     aboveZero: 'Muss größer als 0 sein.',
     notNegative: 'Darf nicht negativ sein.',
     tooLarge: 'Höchstens {{limit}}.',
+    lastDigitsTooFar:
+      'Als letzte Ziffern ergibt das über {{limit}} {{unit}}. Bitte den ganzen Stand eingeben.',
     notATime: 'Keine Uhrzeit. So eingeben: 730 oder 1600.',
     hoursOrMinutes: 'Minuten oder Dezimalzahl? Zweieinhalb Stunden bitte als {{example}} eingeben.',
     lengthAsEnd:

@@ -3,6 +3,7 @@ import { bilingual } from '../bilingual';
 export const problem = bilingual(
   {
     clientMissing: 'Choose a client.',
+    classMissing: 'Choose Business, Commute or Private.',
     timeMissing: 'Add a time entry.',
     segmentMissing: 'Add a trip segment.',
     fieldMissing: '“{{field}}” is missing.',
@@ -19,6 +20,7 @@ export const problem = bilingual(
   },
   {
     clientMissing: 'Bitte einen Kunden wählen.',
+    classMissing: 'Bitte die Art der Fahrt wählen.',
     timeMissing: 'Bitte eine Arbeitszeit eintragen.',
     segmentMissing: 'Bitte eine Teilstrecke eintragen.',
     fieldMissing: '„{{field}}“ fehlt.',

@@ -111,7 +111,11 @@ function writesOf(workspace: TestWorkspace, seen: JobRecord[], given: Values, ed
     },
     void: () => voidRecord(workspace, first.id, 'Twice'),
     delete: () => deleteRecord(workspace, first.id),
-    repeat: async () => seen.push(await repeatRecord(workspace, first.id)),
+    repeat: async () => {
+      const { record } = await repeatRecord(workspace, first.id);
+      await saveDraft(workspace, null, record);
+      seen.push(record);
+    },
     lock: () => lockMonth(workspace, { vehicleId, month: monthOf(date) }),
     saveVehicle: () =>
       saveVehicle(workspace, {

@@ -4,7 +4,6 @@ import {
   eq,
   gte,
   isNotNull,
-  isNull,
   max,
   ne,
   notInArray,
@@ -24,15 +23,11 @@ import { fold, tidyLine, uniqueBy } from '@/domain/text';
 import { dateOfNth, NEWEST_FIRST } from '../records/filters';
 import { toSegment } from '../records/mapping';
 import type { Workspace } from '../workspace';
+import { otherRecords, TAUGHT_PRICE, TEACHES_PRICE, teaching } from './teaching';
 
 /** Habits come from this many of the newest records, so they cost the same in any history. */
 const RECENT_RECORDS = 300;
 const LONGEST_LIST = 300;
-
-/** The records that habits may be learnt from: not voided, and not the one being edited. */
-export function otherRecords(recordId: string): SQL | undefined {
-  return and(ne(records.id, recordId), isNull(records.voidedAt));
-}
 
 interface Scope {
   where: SQL | undefined;
@@ -42,11 +37,6 @@ interface Scope {
 
 // Beside max(), SQLite fills a group's other columns from that same row: here, the latest use.
 const latest = max(raw`${records.date} || ${records.createdAt}`);
-// A draft that has no distance yet must not hide the route.
-const latestMeasured = max(
-  raw`(${tripSegments.distanceMilli} IS NOT NULL OR (${tripSegments.odoEnd} > ${tripSegments.odoStart}) IS TRUE) || ${records.date} || ${records.createdAt}`,
-);
-
 type Measure = Pick<Segment, 'odoStart' | 'odoEnd' | 'distance' | 'confirmedDistance' | 'unit'>;
 
 /** How far each of a group's segments went, and when. */
@@ -69,7 +59,7 @@ async function readDriving(
   const ways = await sql
     .select({
       segment: tripSegments,
-      latestMeasured,
+      latest,
       drives,
       score,
       clientIds: raw<string | null>`group_concat(DISTINCT ${records.clientId})`,
@@ -77,7 +67,7 @@ async function readDriving(
     .from(records)
     .crossJoin(tripSegments)
     .where(and(where, eq(tripSegments.recordId, records.id)))
-    .groupBy(tripSegments.fromKey, tripSegments.toKey)
+    .groupBy(tripSegments.fromKey, tripSegments.toKey, eq(tripSegments.tripClass, 'private'))
     .orderBy(desc(score), tripSegments.seq)
     .limit(LONGEST_LIST);
   const purposes = await sql
@@ -126,15 +116,17 @@ async function readWork(
     .from(records)
     .where(and(where, ne(records.workText, '')))
     .groupBy(records.workText)
+    // One customer's notes are no offer in front of another.
+    .having(raw`count(DISTINCT ${records.clientId}) > 1`)
     .orderBy(desc(score))
     .limit(100);
   const used = await sql
     .select({
       text: materials.name,
       unit: materials.unit,
-      unitPrice: materials.unitPrice,
+      unitPrice: TAUGHT_PRICE,
       currency: records.currency,
-      latest,
+      latest: max(raw`${TEACHES_PRICE} || ${records.date} || ${records.createdAt}`),
     })
     .from(records)
     .crossJoin(materials)
@@ -185,13 +177,15 @@ export function loadHabits({ db, clock }: Workspace, recordId: string): Promise<
     const since = (await dateOfNth(sql, undefined, RECENT_RECORDS)) ?? '';
     const age = raw`abs(julianday(${dayOf(clock.now())}) - julianday(${records.date}))`;
     const scope = {
-      where: and(gte(records.date, since), otherRecords(recordId)),
+      where: and(gte(records.date, since), teaching(recordId)),
       score: raw<number>`sum(1.0 / (7 + ${age}))`,
     };
     const clients = await sql
       .select({ id: records.clientId })
       .from(records)
-      .where(and(scope.where, isNotNull(raw`+${records.clientId}`)))
+      .where(
+        and(gte(records.date, since), otherRecords(recordId), isNotNull(raw`+${records.clientId}`)),
+      )
       .groupBy(raw`+${records.clientId}`)
       .orderBy(desc(latest));
     return {

@@ -1,11 +1,11 @@
 import { and, asc, between, eq } from 'drizzle-orm';
 
 import { records, tripSegments } from '@/db/schema';
-import { shiftDay, type Day } from '@/domain/days';
+import { type Day, shiftDay } from '@/domain/days';
 import { byId } from '@/domain/directory';
 import type { JobRecord } from '@/domain/record/types';
 
-import { otherRecords } from '../memory/habits';
+import { otherRecords } from '../memory/teaching';
 import type { Workspace } from '../workspace';
 
 /** Another record's segment, which still has a reading that a correction replaces. */

@@ -1,32 +1,40 @@
+import { eq } from 'drizzle-orm';
+
+import { records, settings } from '@/db/schema';
 import type { Day } from '@/domain/days';
 import { dayOf } from '@/domain/moments';
-import { repeated } from '@/domain/record/repeat';
-import type { JobRecord } from '@/domain/record/types';
+import { Refusal } from '@/domain/refusal';
+import { repeatOf } from '@/domain/suggestions/marking';
 import { newId } from '@/platform/crypto/ids';
 
-import { readTripContext } from '../memory/driving';
-import { readSettings } from '../settings';
+import { readSuggested, type Recalled } from '../memory/recall';
 import type { Workspace } from '../workspace';
-import { commitRecord } from './guard';
-import { readRecord } from './read';
 
-/** Stores today's draft, made from an earlier record. */
+/** A draft made from an earlier record, for today unless a date is given. It is not stored yet. */
 export function repeatRecord(
   { db, clock }: Workspace,
   earlierId: string,
   date?: Day,
-): Promise<JobRecord> {
-  return db.write(async (sql) => {
+): Promise<Recalled> {
+  return db.read(async (sql) => {
     const now = clock.now();
-    const { currency } = await readSettings(sql);
-    const seed = { id: newId(), date: date ?? dayOf(now), currency, createdAt: now.at };
-    const context = await readTripContext(sql, { recordId: seed.id, date: seed.date });
-    const after = repeated(await readRecord(sql, earlierId), seed, {
-      context,
-      zone: clock.zone,
-      newId,
-    });
-    await commitRecord(sql, { intent: 'draft', before: null, after }, now.at);
-    return after;
+    const [earlier] = await sql
+      .select({
+        id: records.id,
+        type: records.type,
+        clientId: records.clientId,
+        currency: settings.currency,
+      })
+      .from(records)
+      .crossJoin(settings)
+      .where(eq(records.id, earlierId));
+    if (!earlier) throw new Refusal('notFound');
+    const seed = {
+      id: newId(),
+      date: date ?? dayOf(now),
+      currency: earlier.currency,
+      createdAt: now.at,
+    };
+    return readSuggested(sql, repeatOf(earlier, seed), clock.zone);
   });
 }

@@ -1,34 +1,22 @@
-import type { ClientHabits, Habits, KnownMaterial, NearbyEntry, Phrase } from '@/domain/habits';
-import type { Route, TripContext } from '@/domain/record/routes';
-import {
-  loadClientHabits,
-  loadNearbyEntries,
-  type ClientQuery,
-} from '@/services/memory/clientHabits';
-import { findWay, loadTripContext, type RecordDay, type WayQuery } from '@/services/memory/driving';
+import type { Habits, KnownMaterial, NearbyEntry, Phrase } from '@/domain/habits';
 import { loadHabits } from '@/services/memory/habits';
+import { findLastSigner } from '@/services/memory/job';
 import { findMaterials, findPlaces, type PhraseQuery } from '@/services/memory/olderPhrases';
+import { loadNearbyEntries, type RecordDay } from '@/services/records/nearby';
 
 import { serviceApi } from './base';
 
 /** What the app remembers from the other records while one is open. */
-export const memoryApi = serviceApi.injectEndpoints({
+const memoryApi = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     habits: build.query<Habits, string>({
       query: (recordId) => (workspace) => loadHabits(workspace, recordId),
     }),
-    clientHabits: build.query<ClientHabits, ClientQuery>({
-      query: (query) => (workspace) => loadClientHabits(workspace, query),
-    }),
-    tripContext: build.query<TripContext, RecordDay>({
-      query: (day) => (workspace) => loadTripContext(workspace, day),
-      providesTags: ['Directory', 'Settings'],
+    lastSigner: build.query<string, string>({
+      query: (clientId) => (workspace) => findLastSigner(workspace, clientId),
     }),
     nearbyEntries: build.query<NearbyEntry[], RecordDay>({
       query: (day) => (workspace) => loadNearbyEntries(workspace, day),
-    }),
-    way: build.query<Route | null, WayQuery>({
-      query: (query) => (workspace) => findWay(workspace, query),
     }),
     olderPlaces: build.query<Phrase[], PhraseQuery>({
       query: (query) => (workspace) => findPlaces(workspace, query),
@@ -41,8 +29,7 @@ export const memoryApi = serviceApi.injectEndpoints({
 
 export const {
   useHabitsQuery,
-  useClientHabitsQuery,
-  useTripContextQuery,
+  useLastSignerQuery,
   useNearbyEntriesQuery,
   useOlderPlacesQuery,
   useOlderMaterialsQuery,

@@ -24,11 +24,16 @@ export function ProjectForm({ project, onSaved, onClose }: ProjectFormProps): Re
   const [saveProject] = useSaveProjectMutation();
   const [id] = useState(() => project.id ?? newId());
   const code = useRef<TextInput>(null);
+  const site = useRef<TextInput>(null);
 
   return (
     <FormSheet
       title={t(project.id ? 'clients.editProject' : 'clients.newProject')}
-      initialValues={{ name: project.name ?? '', code: project.code ?? '' }}
+      initialValues={{
+        name: project.name ?? '',
+        code: project.code ?? '',
+        site: project.site ?? '',
+      }}
       rules={{ name: nameRule(siblings, id, t) }}
       onSave={async (values) => {
         await saveProject({ id, clientId, ...values }).unwrap();
@@ -50,7 +55,9 @@ export function ProjectForm({ project, onSaved, onClose }: ProjectFormProps): Re
         label={t('clients.projectCode')}
         autoCapitalize="characters"
         inputRef={code}
+        onNext={() => site.current?.focus()}
       />
+      <FormText name="site" label={t('field.site')} autoCapitalize="words" inputRef={site} />
     </FormSheet>
   );
 }

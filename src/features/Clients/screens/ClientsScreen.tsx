@@ -13,7 +13,7 @@ import { Page, TopBar } from '@/components/molecules/Page';
 import { FEW_CHOICES } from '@/components/molecules/PickerSheet';
 import { SearchBox } from '@/components/molecules/SearchBox';
 import { archivedLast } from '@/domain/directory';
-import { withClient } from '@/domain/record/lifecycle';
+import { withClient } from '@/domain/suggestions/marking';
 import { fold, matching, tidyLine } from '@/domain/text';
 import { useDirectory } from '@/store/api/directory';
 import { editInBackground } from '@/store/editing';

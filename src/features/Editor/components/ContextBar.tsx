@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,17 +12,17 @@ import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import { useToday } from '@/context/useToday';
 import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
-import { withClient } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
+import { patchHeader, withClient } from '@/domain/suggestions/marking';
 import { joined } from '@/domain/text';
 import { useDirectory } from '@/store/api/directory';
 
 import { useEditor } from '../hooks/editorContext';
 import {
+  type PickerName,
   RecordPicker,
   useActiveProjects,
   useClientChoices,
-  type PickerName,
 } from './RecordPickers';
 
 const CLIENT_CHIPS = 5;
@@ -101,7 +101,7 @@ export function ContextBar({ type, date, clientId, projectId }: ContextBarProps)
                   key={id}
                   icon="plus"
                   label={name}
-                  onPress={() => edit((record) => ({ ...record, projectId: id }))}
+                  onPress={() => edit((record) => patchHeader(record, { projectId: id }))}
                 />
               ))}
             </PillRow>

@@ -24,6 +24,7 @@ import {
   checkNeighbours,
   saveCorrection,
 } from '@/store/recordCommands';
+import { suggestionsSettled } from '@/store/suggesting';
 
 import { useLegWarnings } from '../hooks/useLegWarnings';
 import { useProblemGate } from '../hooks/useProblemGate';
@@ -63,6 +64,7 @@ export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): 
 
   const check = async (): Promise<void> => {
     await dispatch(imagesArrived(id));
+    await dispatch(suggestionsSettled(id));
     const record = dispatch(currentRecord(id));
     const problems = await dispatch(checkCorrection(record));
     const found = changesBetween(uncorrected, tidied(record), directory);

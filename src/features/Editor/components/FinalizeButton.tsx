@@ -7,6 +7,7 @@ import { useFeedback } from '@/context/feedback';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { finalize } from '@/store/recordCommands';
+import { suggestionsSettled } from '@/store/suggesting';
 
 import { useEditor } from '../hooks/editorContext';
 import { useLegWarnings } from '../hooks/useLegWarnings';
@@ -26,6 +27,7 @@ export function FinalizeButton(): ReactElement {
   };
   const check = async (): Promise<void> => {
     Keyboard.dismiss();
+    await dispatch(suggestionsSettled(recordId));
     const doubts = warnings.ofRecord(dispatch(currentRecord(recordId)));
     const question = {
       title: t('editor.doubtsTitle'),

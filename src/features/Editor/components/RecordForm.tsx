@@ -44,15 +44,12 @@ const FIRST_SECTION: Record<RecordType, Section> = {
 interface RecordFormProps {
   open: OpenRecord;
   firstTarget?: EditorTarget;
-  /** Whether Repeat has just made this draft. */
-  isRepeat?: boolean;
 }
 
 /** The tabbed form, for a draft and for a correction alike. */
 export function RecordForm({
   open: { record, blank, uncorrected, failure },
   firstTarget,
-  isRepeat = false,
 }: RecordFormProps): ReactElement {
   const { id, type, date, clientId, projectId } = record;
   const [target, goTo] = useState(firstTarget ?? { section: FIRST_SECTION[type] });
@@ -67,7 +64,7 @@ export function RecordForm({
   return (
     <RecordScope record={record} target={target} goTo={goTo}>
       <Page>
-        <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank && !isRepeat} />
+        <RecordTopBar id={id} type={type} phase={phase} isEarlier={!blank} />
         <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
         {failure && <UnsavedNote failure={failure} />}
         <SectionTabs />

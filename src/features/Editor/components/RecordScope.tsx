@@ -1,6 +1,8 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
 import type { JobRecord } from '@/domain/record/types';
+import { useAppDispatch } from '@/store/hooks';
+import { recall } from '@/store/suggesting';
 
 import {
   ActionsContext,
@@ -26,6 +28,8 @@ export function RecordScope({ record, target, goTo, children }: RecordScopeProps
   const problems = useShownProblems(record, wasChecked);
   const { id: recordId } = record;
   const { edit, askIfSigned } = useRecordEdit(recordId);
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(recall(recordId)), [dispatch, recordId]);
   const showOmissions = (): void => setWasChecked(true);
 
   return (

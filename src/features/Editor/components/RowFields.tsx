@@ -7,6 +7,7 @@ import { type Typed, ValueField, type ValueFieldProps } from '@/components/molec
 import type { FieldName } from '@/domain/record/problems';
 import { patchRow, unreadKey, withUnread } from '@/domain/record/rows';
 import type { JobRecord } from '@/domain/record/types';
+import { isSuggested } from '@/domain/suggestions/marking';
 import type { Clock } from '@/services/workspace';
 
 import { useEditor, useProblems, useRecord } from '../hooks/editorContext';
@@ -25,7 +26,7 @@ interface RowFieldProps {
   next?: FieldName;
 }
 
-type Wiring = Pick<FieldProps, 'label' | 'error' | 'onNext' | 'askFirst'> & {
+type Wiring = Pick<FieldProps, 'label' | 'error' | 'onNext' | 'askFirst' | 'isSuggested'> & {
   inputRef: RefObject<TextInput | null>;
 };
 
@@ -34,7 +35,8 @@ function useWiring({ place, field, next }: RowFieldProps): Wiring {
   const { t } = useTranslation();
   const { goTo, askIfSigned } = useEditor();
 
-  const text = useProblemText(useRecord());
+  const record = useRecord();
+  const text = useProblemText(record);
   const problem = useProblems().find(
     (found) => found.rowId === place.rowId && found.field === field,
   );
@@ -44,6 +46,7 @@ function useWiring({ place, field, next }: RowFieldProps): Wiring {
     inputRef,
     label: t(`field.${field}`),
     error: problem && text.what(problem),
+    isSuggested: isSuggested(record, place.rowId, field),
     askFirst: ['work', 'materials'].includes(place.section) ? askIfSigned : undefined,
     onNext: next && (() => goTo({ ...place, field: next })),
   };
@@ -72,11 +75,7 @@ interface RowValueProps
   /** Takes the place of the plain write. The value is null for empty or unreadable text. */
   write?: (record: JobRecord, value: number | null, text: string, clock: Clock) => JobRecord;
   onTyped?: () => void;
-  /** Carries the plain write over to other rows. */
-  follow?: (before: JobRecord, after: JobRecord) => JobRecord;
 }
-
-const leaveOthers = (_before: JobRecord, after: JobRecord): JobRecord => after;
 
 export function RowValue({
   place,
@@ -85,7 +84,7 @@ export function RowValue({
   write = (record, value) =>
     patchRow(record, listOf(place.section), place.rowId, { [field]: value }),
   onTyped,
-  follow = leaveOthers,
+
   ...props
 }: RowValueProps): ReactElement {
   const { edit } = useEditor();
@@ -94,12 +93,9 @@ export function RowValue({
   const change = (typed: Typed, text: string): unknown => {
     onTyped?.();
     return edit((record, clock) =>
-      follow(
-        record,
-        typed.unread === null
-          ? write(record, typed.value, text, clock)
-          : withUnread(write(record, null, text, clock), rowId, field, typed.unread),
-      ),
+      typed.unread === null
+        ? write(record, typed.value, text, clock)
+        : withUnread(write(record, null, text, clock), rowId, field, typed.unread),
     );
   };
 

@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/context/feedback';
 import type { Day } from '@/domain/days';
-import { leavesJob, withClient, withoutReferences } from '@/domain/record/lifecycle';
-import { withFreshSuggestions } from '@/domain/record/readings';
+import { leavesJob } from '@/domain/record/lifecycle';
 import { moveToDate } from '@/domain/record/time';
 import { timedEntry } from '@/domain/record/timer';
-import type { JobRecord } from '@/domain/record/types';
+import { type JobRecord, REFERENCES } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
+import { isSuggested, patchHeader, withClient } from '@/domain/suggestions/marking';
 import { useRowText } from '@/features/Records/hooks/useRowText';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useEditor } from './editorContext';
-import { useTripContextLookUp } from './useMemory';
 
 interface HeaderChanges {
   setClient(clientId: string): Promise<boolean>;
@@ -28,37 +27,29 @@ export function useHeaderChanges(): HeaderChanges {
   const { ask } = useFeedback();
   const { recordId, edit } = useEditor();
   const text = useRowText();
-  const lookUp = useTripContextLookUp();
 
-  // The references are out of sight on most tabs, and would end up on another customer's report.
+  // Typed references are out of sight on most tabs, and would end up on another customer's report.
   const reassign = async (change: (record: JobRecord) => JobRecord): Promise<boolean> => {
     const before = dispatch(currentRecord(recordId));
-    const references = text.references(before);
-    const isToClear =
-      references !== '' &&
-      leavesJob(before, change(before)) &&
-      (await ask({
-        title: t('editor.referencesTitle'),
-        message: t('editor.referencesMessage', { references }),
-        confirmLabel: t('common.remove'),
-        cancelLabel: t('editor.keepReferences'),
-      }));
-    return edit((record) => change(isToClear ? withoutReferences(record) : record));
+    const typed = REFERENCES.filter((name) => before[name] && !isSuggested(before, recordId, name));
+    if (typed.length === 0 || !leavesJob(before, change(before))) return edit(change);
+    const isToClear = await ask({
+      title: t('editor.referencesTitle'),
+      message: t('editor.referencesMessage', { references: text.references(before) }),
+      confirmLabel: t('common.remove'),
+      alternative: { label: t('editor.keepReferences'), run: () => edit(change) },
+    });
+    const cleared = Object.fromEntries(typed.map((name) => [name, '']));
+    return isToClear && edit((record) => change(patchHeader(record, cleared)));
   };
 
   return {
     setClient: (clientId) => reassign((record) => withClient(record, clientId)),
-    setProject: (projectId) => reassign((record) => ({ ...record, projectId })),
-    setDate: async (day) => {
-      const { date } = dispatch(currentRecord(recordId));
-      const [knownBefore, known] = [await lookUp(date), await lookUp(day)];
-      return edit((record, { zone }) => {
+    setProject: (projectId) => reassign((record) => patchHeader(record, { projectId })),
+    setDate: (day) =>
+      edit((record, { zone }) => {
         if (timedEntry(record) && day !== record.date) throw new Refusal('timerRunning');
-        const moved = moveToDate(record, day, zone);
-        return knownBefore && known && record.status === 'draft' && moved !== record
-          ? withFreshSuggestions([record, knownBefore], [moved, known])
-          : moved;
-      });
-    },
+        return moveToDate(record, day, zone);
+      }),
   };
 }

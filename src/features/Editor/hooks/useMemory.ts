@@ -1,17 +1,9 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import type { Habits } from '@/domain/habits';
+import type { Memory } from '@/domain/suggestions/memory';
+import { useHabitsQuery } from '@/store/api/memory';
+import { useAppSelector } from '@/store/hooks';
 
-import type { Day } from '@/domain/days';
-import type { ClientHabits, Habits } from '@/domain/habits';
-import type { TripContext } from '@/domain/record/routes';
-import {
-  memoryApi,
-  useClientHabitsQuery,
-  useHabitsQuery,
-  useTripContextQuery,
-} from '@/store/api/memory';
-import { useAppDispatch } from '@/store/hooks';
-
-import { useEditor, useRecord } from './editorContext';
+import { useEditor } from './editorContext';
 
 const NO_HABITS: Habits = {
   clientIds: [],
@@ -29,24 +21,8 @@ export function useHabits(): Habits {
   return useHabitsQuery(useEditor().recordId).data ?? NO_HABITS;
 }
 
-/** Undefined until a client is chosen and its records are read. */
-export function useClientHabits(): ClientHabits | undefined {
-  const { id: recordId, clientId, projectId } = useRecord();
-  return useClientHabitsQuery(clientId ? { recordId, clientId, projectId } : skipToken).currentData;
-}
-
-export function useTripContext(): TripContext | undefined {
-  const { id: recordId, date } = useRecord();
-  return useTripContextQuery({ recordId, date }).currentData;
-}
-
-/** Reads the context for any date afresh, since a vehicle may have been made a moment ago. */
-export function useTripContextLookUp(): (date: Day) => Promise<TripContext | undefined> {
-  const dispatch = useAppDispatch();
+/** Undefined until the history is first read. After an edit it may be a moment behind. */
+export function useMemory(): Memory | undefined {
   const { recordId } = useEditor();
-  return async (date) => {
-    const options = { subscribe: false, forceRefetch: true };
-    return (await dispatch(memoryApi.endpoints.tripContext.initiate({ recordId, date }, options)))
-      .data;
-  };
+  return useAppSelector((state) => state.openRecords[recordId]?.memory);
 }

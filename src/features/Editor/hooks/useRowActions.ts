@@ -27,22 +27,18 @@ export function useAddRow(section: RowSection): (add: AddRow, field?: FieldName)
 type Restore = (record: JobRecord, earlier: JobRecord) => JobRecord;
 
 /** Removes something and offers Undo, which also works after the editor was left. */
-export function useRemoval(): (
-  remove: RecordEdit,
-  restore: Restore,
-  prepare?: () => Promise<void>,
-) => Promise<boolean> {
+export function useRemoval(): (remove: RecordEdit, restore: Restore) => Promise<boolean> {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const { attempt, notify } = useFeedback();
   const dispatch = useAppDispatch();
 
-  return async (remove, restore, prepare) => {
+  return async (remove, restore) => {
     const states: JobRecord[] = [];
     const isRemoved = await edit((record, clock) => {
       states.push(record);
       return remove(record, clock);
-    }, prepare);
+    });
     const earlier = states.at(-1);
     if (!isRemoved || !earlier) return false;
     const undo = (): unknown =>

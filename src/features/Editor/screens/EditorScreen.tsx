@@ -22,7 +22,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { dismissNotice } = useFeedback();
-  const { id, target, correct, isRepeat } = params;
+  const { id, target, correct } = params;
   const open = useHeldRecord(id);
   const isCorrectable = open?.record.status === 'final' && open.record.voidedAt === null;
 
@@ -33,7 +33,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
   if (!open) return <Page />;
   const { record } = open;
   if (record.status === 'draft' || open.uncorrected)
-    return <RecordForm open={open} firstTarget={target} isRepeat={isRepeat} />;
+    return <RecordForm open={open} firstTarget={target} />;
 
   const startCorrecting = (): void => {
     dismissNotice();

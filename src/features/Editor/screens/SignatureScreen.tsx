@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import type { JobRecord } from '@/domain/record/types';
 import { isBlank } from '@/domain/text';
 import type { SignaturePadHandle } from '@/platform/signature/contract';
 import { SignaturePad } from '@/platform/signature/SignaturePad';
-import { useClientHabitsQuery } from '@/store/api/memory';
+import { useLastSignerQuery } from '@/store/api/memory';
 import { useAppDispatch } from '@/store/hooks';
 import { sealImage } from '@/store/images';
 import { addSignature } from '@/store/recordCommands';
@@ -32,9 +32,8 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
   const { attempt } = useFeedback();
   const padHeight = useWindowDimensions().height * PAD_SHARE_OF_WINDOW;
   const pad = useRef<SignaturePadHandle>(null);
-  const { id: recordId, clientId, projectId } = record;
-  const lastSigner = useClientHabitsQuery(clientId ? { recordId, clientId, projectId } : skipToken)
-    .data?.signerName;
+  const { id: recordId, clientId } = record;
+  const lastSigner = useLastSignerQuery(clientId ?? skipToken).data;
   const [typedName, setTypedName] = useState<string | null>(null);
   const [lacks, setLacks] = useState({ name: false, ink: false });
   const [hasInk, setHasInk] = useState(false);

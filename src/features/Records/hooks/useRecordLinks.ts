@@ -29,7 +29,7 @@ export function useRecordLinks(): RecordLinks {
       attempt(async () => {
         if (!navigation.isFocused()) return;
         const id = await dispatch(repeat(earlierId, date));
-        navigation.dispatch(StackActions[how]('Editor', { id, isRepeat: true }));
+        navigation.dispatch(StackActions[how]('Editor', { id }));
       }),
   };
 }

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useFormikContext } from 'formik';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -11,6 +11,7 @@ import { ToggleRow } from '@/components/molecules/ListRow';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { useUnitChoices } from '@/components/molecules/useChoices';
 import { byId } from '@/domain/directory';
+import type { DistanceUnit } from '@/domain/distanceUnits';
 import { odometerKind } from '@/domain/input/kinds';
 import { EntryActions } from '@/features/Clients/components/EntryActions';
 import { nameRule } from '@/features/Clients/components/nameRule';
@@ -79,7 +80,7 @@ interface VehicleFormProps {
   /** Without an id, the form makes a new vehicle. */
   vehicleId?: string;
   suggestedName?: string;
-  onSaved?: (vehicleId: string) => unknown;
+  onSaved?: (vehicleId: string, unit: DistanceUnit) => unknown;
   onClose: () => void;
 }
 
@@ -118,7 +119,7 @@ export function VehicleForm({
           strictFromOdo: strictFromOdo.value,
         } as const;
         await saveVehicle({ ...values, id, startOdo: values.startOdo.value, strictMode }).unwrap();
-        await onSaved?.(id);
+        await onSaved?.(id, values.unit);
       }}
       onClose={onClose}
       otherActions={vehicle && <EntryActions kind="vehicle" entry={vehicle} onDeleted={onClose} />}

@@ -12,13 +12,13 @@ import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { otherTypeFor } from '@/domain/record/retyping';
 import { useDirectory } from '@/store/api/directory';
 
+import { QuickWayCard } from '../../components/QuickWayCard';
 import { type PickerName, RecordPicker } from '../../components/RecordPickers';
 import { TypeChangeRow } from '../../components/TypeChangeRow';
 import { useEditor, useProblems, useRecord, useTarget } from '../../hooks/editorContext';
 import { EntryWarnings } from '../Work/EntryNotes';
 import { DaySummary } from './DaySummary';
 import { ReferenceFields } from './ReferenceFields';
-import { UsualDay } from './UsualDay';
 
 export function HeaderPane(): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function HeaderPane(): ReactElement {
           }}
         />
       )}
-      <UsualDay />
+      <QuickWayCard name="usual" />
       {/* A repeated or usual day is finalized from here, without a look at its Work tab. */}
       {record.times.map((entry) => (
         <EntryWarnings key={entry.id} record={record} entry={entry} />

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -6,20 +6,21 @@ import { Txt } from '@/components/atoms/Txt';
 import { Field } from '@/components/molecules/Field';
 import { phraseOffers } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
-import { REFERENCES, type Reference } from '@/domain/record/types';
-import { fold } from '@/domain/text';
+import { type Reference, REFERENCES } from '@/domain/record/types';
+import { isSuggested, patchHeader } from '@/domain/suggestions/marking';
+import { referenceOffers } from '@/domain/suggestions/offers';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
-import { useClientHabits } from '../../hooks/useMemory';
+import { useMemory } from '../../hooks/useMemory';
 
 export function ReferenceFields(): ReactElement {
   const { t } = useTranslation();
   const record = useRecord();
   const { edit, askIfSigned } = useEditor();
-  const earlier = useClientHabits()?.references;
+  const job = useMemory()?.job;
   const inputs = useRef<(TextInput | null)[]>([]);
   const set = (name: Reference, text: string): Promise<boolean> =>
-    edit((draft) => ({ ...draft, [name]: text }));
+    edit((draft) => patchHeader(draft, { [name]: text }));
 
   return (
     <>
@@ -27,13 +28,14 @@ export function ReferenceFields(): ReactElement {
         {t('editor.references')}
       </Txt>
       {REFERENCES.map((name, index) => {
-        const phrases = (earlier?.[name] ?? []).map((text) => ({ text, key: fold(text) }));
+        const phrases = job ? referenceOffers(record, name, job) : [];
         return (
           <Field
             askFirst={askIfSigned}
             key={name}
             label={t(`field.${name}`)}
             value={record[name]}
+            isSuggested={isSuggested(record, record.id, name)}
             autoCapitalize="characters"
             onChangeText={(text) => void set(name, text)}
             inputRef={(input) => void (inputs.current[index] = input)}

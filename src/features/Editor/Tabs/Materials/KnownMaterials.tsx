@@ -9,10 +9,12 @@ import { PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import type { KnownMaterial } from '@/domain/habits';
 import { rowFinder, withOneMore } from '@/domain/record/materials';
+import { withSuggestedPrice } from '@/domain/suggestions/marking';
+import { materialOffers } from '@/domain/suggestions/offers';
 import { newId } from '@/platform/crypto/ids';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
-import { useHabits } from '../../hooks/useMemory';
+import { useHabits, useMemory } from '../../hooks/useMemory';
 import { materialFrom, materialLabel } from './knownMaterial';
 
 const MOST_PILLS = 12;
@@ -44,7 +46,12 @@ const KnownPill = memo(function KnownPill({
           )}
         </View>
       }
-      onPress={() => edit((record) => withOneMore(record, newId(), materialFrom(known, currency)))}
+      onPress={() => {
+        const id = newId();
+        return edit((record) =>
+          withSuggestedPrice(withOneMore(record, id, materialFrom(known, currency)), id),
+        );
+      }}
     />
   );
 });
@@ -53,7 +60,7 @@ const KnownPill = memo(function KnownPill({
 export function KnownMaterials(): ReactElement | null {
   const { t } = useTranslation();
   const { materials, currency } = useRecord();
-  const offered = useHabits().materials.slice(0, MOST_PILLS);
+  const offered = materialOffers(useMemory()?.job, useHabits()).slice(0, MOST_PILLS);
   if (offered.length === 0) return null;
   const rowOf = rowFinder(materials);
   const lines = offered.length > FIT_ONE_LINE ? [0, 1] : [0];

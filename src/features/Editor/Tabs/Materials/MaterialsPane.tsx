@@ -7,6 +7,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { byId } from '@/domain/directory';
 import { blankMaterial } from '@/domain/record/blankRows';
 import { addRow } from '@/domain/record/rows';
+import { withSuggestedPrice } from '@/domain/suggestions/marking';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { useRecord, useTarget } from '../../hooks/editorContext';
@@ -36,7 +37,12 @@ export function AddMaterialButton(): ReactElement {
       kind="soft"
       icon="plus"
       label={t('money.addMaterial')}
-      onPress={() => add((record, id) => addRow(record, 'materials', blankMaterial(id)), 'name')}
+      onPress={() =>
+        add(
+          (record, id) => withSuggestedPrice(addRow(record, 'materials', blankMaterial(id)), id),
+          'name',
+        )
+      }
     />
   );
 }

@@ -8,40 +8,26 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { OfferCard } from '@/components/molecules/OfferCard';
 import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
-import { routesToOffer } from '@/domain/habits';
-import {
-  homewardRoute,
-  onwardRoute,
-  returnRoute,
-  routeLabel,
-  type TripContext,
-} from '@/domain/record/routes';
+import { routeLabel } from '@/domain/record/routes';
+import type { RoadMemory } from '@/domain/suggestions/memory';
+import { placesBack, routeOffers } from '@/domain/suggestions/offers';
 import { joined } from '@/domain/text';
 
 import { useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
-import type { TripActions } from './useTripActions';
+import { useTripActions } from './useTripActions';
 
 const MOST_ROUTES = 12;
 
 /** The ways to add a segment: by hand, as the way back, or from a usual route. */
-export function NextSegment({
-  context,
-  actions,
-}: {
-  context: TripContext;
-  actions: TripActions;
-}): ReactElement {
+export function NextSegment({ road }: { road: RoadMemory }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
   const record = useRecord();
-  const back = returnRoute(record);
-  const homeward = homewardRoute(record, context);
-  const routes = routesToOffer(useHabits().routes, record, onwardRoute(record, context).from).slice(
-    0,
-    MOST_ROUTES,
-  );
+  const actions = useTripActions();
+  const { start, home } = placesBack(record, road);
+  const routes = routeOffers(record, road, useHabits().routes).slice(0, MOST_ROUTES);
   const isBare = record.segments.length + routes.length === 0;
 
   return (
@@ -61,22 +47,22 @@ export function NextSegment({
           label={t('trip.add')}
           onPress={actions.addOnward}
         />
-        {back && (
+        {!!start && (
           <PillButton
             kind="soft"
             className="grow"
             icon="arrow-u-left-top"
             label={t('trip.returnTrip')}
-            onPress={() => actions.addReturn(back)}
+            onPress={() => actions.addReturn()}
           />
         )}
-        {homeward && (
+        {!!home && (
           <PillButton
             kind="soft"
             className="grow"
             icon="home-outline"
-            label={t('trip.driveTo', { place: homeward.to })}
-            onPress={() => actions.addReturn(homeward)}
+            label={t('trip.driveTo', { place: home })}
+            onPress={() => actions.addReturn(home)}
           />
         )}
       </View>
@@ -91,13 +77,15 @@ export function NextSegment({
           title={routeLabel(route)}
           detail={joined(
             format.distance({ milli: route.distance ?? 0, unit: route.unit }),
-            actions.clientOf(route) !== record.clientId && nameOf(actions.clientOf(route)),
+            !route.clientIds.includes(record.clientId ?? '') &&
+              route.clientIds.slice(0, 2).map(nameOf).join(', '),
+            // Each client has a purpose of its own for a way that several share.
             route.tripClass === 'business'
-              ? route.purpose
+              ? route.clientIds.length === 1 && route.purpose
               : t(`common.tripClass.${route.tripClass}`),
-            context.vehicles.length > 1 && nameOf(route.vehicleId),
+            road.vehicles.length > 1 && nameOf(route.vehicleId),
           )}
-          onPress={() => actions.addUsual(route)}
+          onPress={() => actions.addUsual(route, road)}
         />
       ))}
     </View>

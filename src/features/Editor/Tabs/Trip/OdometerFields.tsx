@@ -6,17 +6,17 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { odometerKind } from '@/domain/input/kinds';
-import { withFreshSuggestions } from '@/domain/record/readings';
-import type { TripContext } from '@/domain/record/routes';
 import { patchRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
+import { withMeasure } from '@/domain/suggestions/marking';
 
-import { RowValue, type RowPlace } from '../../components/RowFields';
+import { type RowPlace, RowValue } from '../../components/RowFields';
 import { useEditor } from '../../hooks/editorContext';
+import { EndReadingField } from './MeasureFields';
 
 interface OdometerFieldsProps extends Pick<Segment, 'unit' | 'odoStart' | 'odoEnd'> {
   place: RowPlace;
-  context: TripContext;
+
   /** The vehicle's reading before this segment. */
   lastReading?: number;
   /** False once the vehicle has been driven since that reading. */
@@ -26,7 +26,6 @@ interface OdometerFieldsProps extends Pick<Segment, 'unit' | 'odoStart' | 'odoEn
 
 export function OdometerFields({
   place,
-  context,
   unit,
   odoStart,
   odoEnd,
@@ -37,14 +36,16 @@ export function OdometerFields({
   const { t } = useTranslation();
   const format = useFormat();
   const { edit } = useEditor();
-  const shared = { place, readOnly, kind: odometerKind(unit) };
+  const shared = { place, readOnly };
   return (
     <FieldPair>
       <RowValue
         {...shared}
         field="odoStart"
         next="odoEnd"
+        kind={odometerKind(unit)}
         value={odoStart}
+        write={(draft, reading) => withMeasure(draft, place.rowId, { odoStart: reading })}
         showOffers={odoStart === null && isLastCurrent}
         offers={
           lastReading !== undefined &&
@@ -70,13 +71,7 @@ export function OdometerFields({
           ))
         }
       />
-      <RowValue
-        {...shared}
-        field="odoEnd"
-        next="purpose"
-        value={odoEnd}
-        follow={(before, after) => withFreshSuggestions([before, context], [after, context])}
-      />
+      <EndReadingField {...shared} next="purpose" unit={unit} odoStart={odoStart} odoEnd={odoEnd} />
     </FieldPair>
   );
 }

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import type { FieldName } from '@/domain/record/problems';
 import { patchRow } from '@/domain/record/rows';
 import { fold } from '@/domain/text';
+import { useAppDispatch } from '@/store/hooks';
+import { suggestionsSettled } from '@/store/suggesting';
 
 import { AfterPaint } from '../../components/AfterPaint';
-import { RowText, type RowPlace } from '../../components/RowFields';
+import { type RowPlace, RowText } from '../../components/RowFields';
 import { useEditor } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 import { PlaceOffers } from './PlaceOffers';
-import type { TripActions } from './useTripActions';
 
 interface PlaceFieldProps {
   place: RowPlace;
@@ -17,24 +18,21 @@ interface PlaceFieldProps {
   next: FieldName;
   typed: string;
   readOnly: boolean;
-  actions: TripActions;
 }
 
 /** One end of a segment. */
-export function PlaceField({
-  place,
-  end,
-  next,
-  typed,
-  readOnly,
-  actions,
-}: PlaceFieldProps): ReactElement {
-  const { edit, goTo } = useEditor();
+export function PlaceField({ place, end, next, typed, readOnly }: PlaceFieldProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { recordId, edit, goTo } = useEditor();
   const { places } = useHabits();
   const { rowId } = place;
-  const take = (text: string): Promise<void> => {
+  // What follows from a place must be in the next field before the first key gets there.
+  const goOn = async (): Promise<void> => {
+    await dispatch(suggestionsSettled(recordId));
     goTo({ ...place, field: next });
-    return actions.setPlace(rowId, end, text);
+  };
+  const take = async (text: string): Promise<void> => {
+    if (await edit((record) => patchRow(record, 'segments', rowId, { [end]: text }))) await goOn();
   };
   // Typed in a hurry, a known place must not rename its route for good.
   const respell = (): void => {
@@ -52,7 +50,7 @@ export function PlaceField({
       readOnly={readOnly}
       autoCapitalize="words"
       onFocusChange={(isFocused) => isFocused || respell()}
-      onChangeText={(text) => void actions.setPlace(rowId, end, text)}
+
       offers={
         <AfterPaint>
           <PlaceOffers rowId={rowId} end={end} onTake={take} />

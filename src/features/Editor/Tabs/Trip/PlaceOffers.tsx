@@ -6,6 +6,7 @@ import { Offers } from '@/components/molecules/PillRow';
 import { activeClients, byId } from '@/domain/directory';
 import type { Phrase } from '@/domain/habits';
 import { samePlace } from '@/domain/record/routes';
+import { isSuggested } from '@/domain/suggestions/marking';
 import { fold, isBlank } from '@/domain/text';
 import { useDirectory } from '@/store/api/directory';
 import { useOlderPlacesQuery } from '@/store/api/memory';
@@ -24,9 +25,13 @@ type Place = Phrase & { clientId?: string; label?: string };
 
 /** An address is also found by its client's name, and a client without one is a place by name. */
 function useAddresses(): Place[] {
-  const { clients } = useDirectory();
-  return activeClients(clients).map(({ id, name, address }): Place => ({
-    clientId: id,
+  const { clients, projects } = useDirectory();
+  const sites = projects.filter(({ site, archived }) => site && !archived);
+  return [
+    ...sites.map(({ clientId, name, site }) => ({ clientId, name, address: site })),
+    ...activeClients(clients).map(({ id, name, address }) => ({ clientId: id, name, address })),
+  ].map(({ clientId, name, address }): Place => ({
+    clientId,
     text: address || name,
     key: fold(`${address} ${name}`),
     label: address ? `${name} · ${address}` : name,
@@ -34,12 +39,13 @@ function useAddresses(): Place[] {
 }
 
 export function PlaceOffers({ rowId, end, onTake }: PlaceOffersProps): ReactElement {
-  const { id: recordId, clientId, segments } = useRecord();
+  const record = useRecord();
+  const { id: recordId, clientId, segments } = record;
   const { homeBase } = useSettings();
   const { places } = useHabits();
   const addresses = useAddresses();
   const segment = byId(segments, rowId);
-  const typed = segment?.[end] ?? '';
+  const typed = isSuggested(record, rowId, end) ? '' : (segment?.[end] ?? '');
   const older =
     useOlderPlacesQuery(typed.trim().length > 1 ? { recordId, typed } : skipToken).data ?? [];
 

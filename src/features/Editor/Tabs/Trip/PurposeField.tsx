@@ -5,10 +5,11 @@ import { phraseOffers, stockPhrases } from '@/components/molecules/phraseOffers'
 import { Offers } from '@/components/molecules/PillRow';
 import { byId } from '@/domain/directory';
 import { patchRow } from '@/domain/record/rows';
+import { isSuggested } from '@/domain/suggestions/marking';
 import { fold, isBlank } from '@/domain/text';
 
 import { AfterPaint } from '../../components/AfterPaint';
-import { RowText, type RowPlace } from '../../components/RowFields';
+import { type RowPlace, RowText } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';
 
@@ -20,14 +21,15 @@ function PurposeOffers({
   onTake: (purpose: string) => unknown;
 }): ReactElement {
   const { t } = useTranslation();
-  const { segments } = useRecord();
+  const record = useRecord();
+  const { segments } = record;
   const { purposes } = useHabits();
   const own = segments
     .filter(({ id, purpose }) => id !== rowId && !isBlank(purpose))
     .map(({ purpose }) => ({ text: purpose.trim(), key: fold(purpose) }));
   const offers = phraseOffers(
     [...own, ...purposes, ...stockPhrases(t('trip.commonPurposes'))],
-    byId(segments, rowId)?.purpose ?? '',
+    isSuggested(record, rowId, 'purpose') ? '' : (byId(segments, rowId)?.purpose ?? ''),
     ({ text }) => onTake(text),
   );
   return <Offers offers={offers} />;

@@ -8,18 +8,24 @@ import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import type { Day } from '@/domain/days';
+import type { Distance } from '@/domain/distance';
 import { moveRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 import { useRowText } from '@/features/Records/hooks/useRowText';
 
 import { LockedBadge } from '../../components/LockedBadge';
 import { RowProblem } from '../../components/RowProblem';
+import { SuggestedBadge } from '../../components/SuggestedBadge';
 import { useEditor } from '../../hooks/editorContext';
+import { UsualDistance } from './UsualDistance';
 
 interface SegmentCardProps {
   segment: Segment;
   date: Day;
   warnings: readonly string[];
+  /** The known route's distance, where this one is far from it. */
+  usual: Distance | null;
+  isFilledIn: boolean;
   isFixed: boolean;
   index: number;
   count: number;
@@ -31,6 +37,8 @@ export function SegmentCard({
   segment,
   date,
   warnings,
+  usual,
+  isFilledIn,
   isFixed,
   index,
   count,
@@ -70,7 +78,11 @@ export function SegmentCard({
           <Txt variant="strong" numberOfLines={3}>
             {title}
           </Txt>
-          {amount !== '' && <Txt variant="figure">{amount}</Txt>}
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {amount !== '' && <Txt variant="figure">{amount}</Txt>}
+            {isFilledIn && <SuggestedBadge />}
+            <UsualDistance usual={usual} />
+          </View>
           <Txt variant="detail" numberOfLines={3}>
             {detail}
           </Txt>

@@ -6,18 +6,22 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { hasBothReadings, segmentDistance } from '@/domain/distance';
-import { distanceKind } from '@/domain/input/kinds';
+import { isLockedOn } from '@/domain/record/protection';
 import { readingBefore } from '@/domain/record/readings';
-import type { TripContext } from '@/domain/record/routes';
-import { patchRow, unreadFields } from '@/domain/record/rows';
-import { TRIP_CLASSES, type Segment } from '@/domain/record/types';
+import { markOf, patchRow, unreadFields } from '@/domain/record/rows';
+import { TRIP_CLASSES, type TripClass } from '@/domain/record/types';
+import { departureOf, usualVehicle } from '@/domain/suggestions/departure';
+import { isSuggested } from '@/domain/suggestions/marking';
+import { usualDistanceIfFar } from '@/domain/suggestions/offers';
 
-import { RowValue, type RowPlace } from '../../components/RowFields';
+import type { RowPlace } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useMemory } from '../../hooks/useMemory';
+import { DistanceField } from './MeasureFields';
 import { OdometerFields } from './OdometerFields';
 import { PlaceField } from './PlaceField';
 import { PurposeField } from './PurposeField';
-import type { TripActions } from './useTripActions';
+import { UsualDistance } from './UsualDistance';
 import { VehicleField } from './VehicleField';
 
 interface PartProps {
@@ -25,43 +29,11 @@ interface PartProps {
   readOnly: boolean;
 }
 
-interface DistanceProps extends PartProps, Pick<Segment, 'unit' | 'vehicleId'> {
-  milli: number | null;
-  isFromReadings: boolean;
-  actions: TripActions;
-}
-
-function DistanceAndVehicle({
-  place,
-  readOnly,
-  unit,
-  vehicleId,
-  milli,
-  isFromReadings,
-  actions,
-}: DistanceProps): ReactElement {
-  return (
-    <FieldPair>
-      <RowValue
-        place={place}
-        field="distance"
-        next="purpose"
-        kind={distanceKind(unit)}
-        unit={unit}
-        value={milli}
-        readOnly={readOnly || isFromReadings}
-        onTyped={() => actions.ownDistance(place.rowId)}
-      />
-      <VehicleField rowId={place.rowId} chosen={vehicleId} disabled={readOnly} />
-    </FieldPair>
-  );
-}
-
-function ClassChoice({
+export function ClassChoice({
   place,
   readOnly,
   chosen,
-}: PartProps & { chosen: Segment['tripClass'] }): ReactElement {
+}: PartProps & { chosen: TripClass | undefined }): ReactElement {
   const { t } = useTranslation();
   const { edit } = useEditor();
   return (
@@ -78,12 +50,8 @@ function ClassChoice({
 }
 
 /** Each part gets only the values that it shows, so a keystroke redraws only its own. */
-export function SegmentFields({
-  place,
-  readOnly,
-  context,
-  actions,
-}: PartProps & { context: TripContext; actions: TripActions }): ReactElement | null {
+export function SegmentFields({ place, readOnly }: PartProps): ReactElement | null {
+  const memory = useMemory();
   const { t } = useTranslation();
   const record = useRecord();
   const segment = byId(record.segments, place.rowId);
@@ -95,28 +63,40 @@ export function SegmentFields({
   // A vehicle that is logged by its readings goes from the places straight to the end reading.
   const measure = odoStart === null ? 'distance' : 'odoEnd';
   const earlier = record.segments.slice(0, record.segments.indexOf(segment));
-  const last = readingBefore(earlier, vehicleId, context);
-  const classChoice = <ClassChoice {...shared} chosen={tripClass} />;
+  const last = readingBefore(earlier, vehicleId, memory && departureOf(segment, memory.road).last);
+  const isClassOpen = markOf(record, id, 'tripClass') === 'open';
+  const classChoice = <ClassChoice {...shared} chosen={isClassOpen ? undefined : tripClass} />;
+  const isVehicleLocked =
+    !!memory &&
+    isSuggested(record, id, 'vehicleId') &&
+    !vehicleId &&
+    isLockedOn(memory.road.locks, usualVehicle(memory.road), record.date);
   // Without a customer, the class is the first thing to settle.
   const isClassFirst = record.clientId === PRIVATE_CLIENT_ID;
 
   return (
     <>
       {readOnly && <Callout tone="warning" text={t('refusal.periodLocked')} />}
+      {isVehicleLocked && <Callout tone="warning" text={t('logbook.lock.withoutVehicle')} />}
       {isClassFirst && classChoice}
-      <PlaceField {...shared} end="from" next="to" typed={from} actions={actions} />
-      <PlaceField {...shared} end="to" next={measure} typed={to} actions={actions} />
-      <DistanceAndVehicle
-        {...shared}
-        unit={unit}
-        vehicleId={vehicleId}
-        milli={segmentDistance(segment)}
-        isFromReadings={hasBothReadings(segment) && !unreadFields(record, id).includes('distance')}
-        actions={actions}
-      />
+      <PlaceField {...shared} end="from" next="to" typed={from} />
+      <PlaceField {...shared} end="to" next={measure} typed={to} />
+      <FieldPair>
+        <DistanceField
+          place={place}
+          unit={unit}
+          milli={segmentDistance(segment)}
+          next="purpose"
+          readOnly={
+            readOnly || (hasBothReadings(segment) && !unreadFields(record, id).includes('distance'))
+          }
+        />
+        <VehicleField rowId={id} chosen={vehicleId} disabled={readOnly} />
+      </FieldPair>
+      <UsualDistance usual={memory && usualDistanceIfFar(record, segment, memory)} />
       <OdometerFields
         {...shared}
-        context={context}
+
         unit={unit}
         odoStart={odoStart}
         odoEnd={odoEnd}

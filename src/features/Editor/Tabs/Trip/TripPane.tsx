@@ -4,31 +4,34 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { byId } from '@/domain/directory';
 import { lockedSegments } from '@/domain/record/protection';
-import type { TripContext } from '@/domain/record/routes';
-import { moveRow, unreadFields } from '@/domain/record/rows';
+import type { LastReading } from '@/domain/record/readings';
+import { moveRow } from '@/domain/record/rows';
+import type { Segment } from '@/domain/record/types';
+import { departureOf } from '@/domain/suggestions/departure';
+import { isSuggested, isUntouched } from '@/domain/suggestions/marking';
+import type { Memory } from '@/domain/suggestions/memory';
+import { usualDistanceIfFar } from '@/domain/suggestions/offers';
+import { isBlank } from '@/domain/text';
 import { useDirectory } from '@/store/api/directory';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { ClassParts } from '../../components/ClassParts';
 import { useEditor, useRecord, useTarget } from '../../hooks/editorContext';
 import { useLegWarnings } from '../../hooks/useLegWarnings';
-import { useTripContext } from '../../hooks/useMemory';
+import { useMemory } from '../../hooks/useMemory';
 import { NextSegment } from './NextSegment';
 import { SegmentCard } from './SegmentCard';
 import { SegmentSheet } from './SegmentSheet';
-import { useTripActions, type TripActions } from './useTripActions';
 
-interface TripProps {
-  context: TripContext;
-  actions: TripActions;
-}
-
-function SegmentList({ context, actions }: TripProps): ReactElement {
+function SegmentList({ memory }: { memory: Memory }): ReactElement {
   const record = useRecord();
   const { segments, date } = record;
   const locked = lockedSegments(record, useDirectory().locks);
   const { edit } = useEditor();
   const warnings = useLegWarnings();
+  // For a final record, the known readings may come from later that day.
+  const outsideOf = (leg: Segment): LastReading | undefined =>
+    record.status === 'draft' ? departureOf(leg, memory.road).last : undefined;
 
   return (
     <DraggableFlatList
@@ -42,7 +45,13 @@ function SegmentList({ context, actions }: TripProps): ReactElement {
         <SegmentCard
           segment={item}
           date={date}
-          warnings={warnings.ofSegment(record, item, context)}
+          warnings={warnings.ofSegment(record, item, outsideOf(item))}
+          usual={usualDistanceIfFar(record, item, memory)}
+          isFilledIn={
+            isSuggested(record, item.id, 'distance') &&
+            item.distance !== null &&
+            item.odoEnd === null
+          }
           isFixed={locked.includes(item)}
           index={segments.indexOf(item)}
           count={segments.length}
@@ -55,41 +64,37 @@ function SegmentList({ context, actions }: TripProps): ReactElement {
           <ClassParts segments={segments} />
         </View>
       }
-      ListFooterComponent={<NextSegment context={context} actions={actions} />}
+      ListFooterComponent={<NextSegment road={memory.road} />}
     />
   );
 }
 
-function OpenSegment({ context, actions }: TripProps): ReactElement | null {
+/** The sheet of the segment that the scope's target names. */
+export function OpenSegment(): ReactElement | null {
   const record = useRecord();
   const { locks } = useDirectory();
   const open = byId(record.segments, useTarget().rowId);
   if (!open) return null;
+
   return (
     <SegmentSheet
       key={open.id}
       id={open.id}
       isLocked={lockedSegments(record, locks).includes(open)}
-      isUntouched={actions.isUntouched(open) && unreadFields(record, open.id).length === 0}
-      context={context}
-      actions={actions}
+      isUntouched={isBlank(open.to) && isUntouched(record, open)}
     />
   );
 }
 
-function Segments({ context }: { context: TripContext }): ReactElement {
-  const actions = useTripActions(context);
+export function TripPane(): ReactElement {
+  const memory = useMemory();
+  if (!memory) return <View className="flex-1" />;
   return (
     <View testID="segment-list" className="flex-1">
       <AfterPaint>
-        <SegmentList context={context} actions={actions} />
+        <SegmentList memory={memory} />
       </AfterPaint>
-      <OpenSegment context={context} actions={actions} />
+      <OpenSegment />
     </View>
   );
-}
-
-export function TripPane(): ReactElement {
-  const context = useTripContext();
-  return context ? <Segments context={context} /> : <View className="flex-1" />;
 }

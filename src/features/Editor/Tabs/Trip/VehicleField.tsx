@@ -1,16 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '@/components/molecules/PickerField';
 import { PickerSheet } from '@/components/molecules/PickerSheet';
+import { useFeedback } from '@/context/feedback';
+import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
-import { vehicleChange } from '@/domain/record/routes';
+import { drivenIn, hasBothReadings } from '@/domain/distance';
 import { patchRow } from '@/domain/record/rows';
+import { isSuggested } from '@/domain/suggestions/marking';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
 import { useDirectory } from '@/store/api/directory';
+import { currentRecord } from '@/store/editing';
+import { useAppDispatch } from '@/store/hooks';
 
-import { useEditor, useRecord } from '../../hooks/editorContext';
-import { useTripContextLookUp } from '../../hooks/useMemory';
+import { useEditor } from '../../hooks/editorContext';
 
 export function VehicleField({
   rowId,
@@ -22,21 +26,34 @@ export function VehicleField({
   disabled: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const lookUp = useTripContextLookUp();
-  const { edit } = useEditor();
-  const { date } = useRecord();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const { ask } = useFeedback();
+  const { recordId, edit } = useEditor();
   const { vehicles } = useDirectory();
   const [sheet, setSheet] = useState<'list' | { newName: string } | null>(null);
   const close = (): void => setSheet(null);
 
-  const choose = async (vehicleId: string | null): Promise<void> => {
-    const context = await lookUp(date);
-    await edit((record) => {
-      const current = byId(record.segments, rowId);
-      return current && context
-        ? patchRow(record, 'segments', rowId, vehicleChange(record, current, vehicleId, context))
-        : record;
-    });
+  const choose = async (
+    vehicleId: string | null,
+    unit = byId(vehicles, vehicleId)?.unit,
+  ): Promise<void> => {
+    const record = dispatch(currentRecord(recordId));
+    const leg = byId(record.segments, rowId);
+    // Typed readings stay as they are, so another unit makes them another distance.
+    const driven =
+      leg && hasBothReadings(leg) && !isSuggested(record, rowId, 'odoStart') && drivenIn(leg);
+    if (driven && unit && unit !== driven.unit) {
+      const distances = { was: format.distance(driven), now: format.distance({ ...driven, unit }) };
+      if (
+        !(await ask({
+          title: t('trip.otherUnitTitle', distances),
+          message: t('trip.otherUnitMessage', distances),
+        }))
+      )
+        return;
+    }
+    await edit((draft) => patchRow(draft, 'segments', rowId, { vehicleId }));
   };
   const choices = [
     ...vehicles

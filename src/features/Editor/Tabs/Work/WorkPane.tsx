@@ -4,19 +4,15 @@ import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { FormScroll } from '@/components/molecules/FormScroll';
-import { OfferCard } from '@/components/molecules/OfferCard';
 import { blankTimeEntry } from '@/domain/record/blankRows';
 import { hoursByKind } from '@/domain/record/hoursKinds';
 import { addRow } from '@/domain/record/rows';
-import { addShifts } from '@/domain/record/time';
 import { timedEntry } from '@/domain/record/timer';
 import { KindSums } from '@/features/Records/components/HoursFigure';
 import { TimerCard } from '@/features/Records/components/TimerCard';
-import { useRowText } from '@/features/Records/hooks/useRowText';
-import { newId } from '@/platform/crypto/ids';
 
+import { QuickWayCard } from '../../components/QuickWayCard';
 import { useEditor, useRecord } from '../../hooks/editorContext';
-import { useClientHabits } from '../../hooks/useMemory';
 import { useAddRow } from '../../hooks/useRowActions';
 import { ChangeStartButton } from './ChangeStartButton';
 import { StartTimerButton } from './StartTimerButton';
@@ -25,22 +21,16 @@ import { WorkTextField } from './WorkTextField';
 
 function TimeEntries(): ReactElement {
   const { t } = useTranslation();
-  const text = useRowText();
+
   const record = useRecord();
   const { edit, goTo } = useEditor();
   const add = useAddRow('work');
-  const shifts = useClientHabits()?.lastShifts ?? [];
+
   const running = timedEntry(record);
 
   return (
     <>
-      {record.times.length === 0 && shifts.length > 0 && (
-        <OfferCard
-          title={t('work.sameAsLast')}
-          detail={text.shifts(shifts)}
-          onPress={() => edit((draft, { zone }) => addShifts(draft, shifts, zone, newId))}
-        />
-      )}
+      <QuickWayCard name="last" />
       {record.times.map((entry, index) =>
         entry === running ? (
           <TimerCard

@@ -6,10 +6,11 @@ import { phraseOffers } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import type { Phrase } from '@/domain/habits';
 import { LIMITS } from '@/domain/limits';
+import { workTextOffers } from '@/domain/suggestions/offers';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useFocusWhen } from '../../hooks/useFocusWhen';
-import { useClientHabits, useHabits } from '../../hooks/useMemory';
+import { useHabits, useMemory } from '../../hooks/useMemory';
 
 const lastLineStart = (text: string): number => text.lastIndexOf('\n') + 1;
 
@@ -38,14 +39,10 @@ function LineOffers({ line, phrases }: LineOffersProps): ReactElement {
 
 export function WorkTextField(): ReactElement {
   const { t } = useTranslation();
-  const { workText } = useRecord();
+  const { workText, projectId } = useRecord();
   const { edit, askIfSigned } = useEditor();
-  const { descriptions } = useHabits();
-  const own = useClientHabits()?.descriptions ?? [];
+  const phrases = workTextOffers(projectId, useMemory()?.job, useHabits());
   const line = workText.slice(lastLineStart(workText)).slice(0, LIMITS.nameLength);
-  // The customer may be looking, so other clients' texts wait until something is typed.
-  const isOwnEnough = line === '' && own.length > 0;
-
   return (
     <Field
       askFirst={askIfSigned}
@@ -56,7 +53,7 @@ export function WorkTextField(): ReactElement {
       value={workText}
       onChangeText={(text) => void edit((record) => ({ ...record, workText: text }))}
       showOffers={workText === ''}
-      offers={<LineOffers line={line} phrases={isOwnEnough ? own : [...own, ...descriptions]} />}
+      offers={<LineOffers line={line} phrases={phrases} />}
     />
   );
 }

@@ -1,6 +1,9 @@
 import { patchRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
+import { departureOf, usualVehicle } from '@/domain/suggestions/departure';
+import { usualWay } from '@/domain/suggestions/legs';
 
+import { aRecord } from '../../../test/builders';
 import {
   addClient,
   addDraft,
@@ -8,14 +11,14 @@ import {
   addVehicle,
   aSegment,
   freshWorkspace,
-  TODAY,
   type TestWorkspace,
+  TODAY,
 } from '../../../test/workspace';
 import { setArchived } from '../directory';
 import { correctRecord, voidRecord } from '../records/commands';
 import { changeSettings } from '../settings';
-import { findWay, loadTripContext } from './driving';
 import { loadHabits } from './habits';
+import { loadMemory } from './recall';
 
 let workspace: TestWorkspace;
 let clientId: string;
@@ -27,9 +30,25 @@ const drive = (date: string, ...segments: Partial<Segment>[]) =>
     date,
     segments: segments.map((row) => aSegment({ vehicleId, ...row })),
   });
-const context = (date = TODAY, recordId = 'new') => loadTripContext(workspace, { recordId, date });
-const reading = async (date?: string, recordId?: string) =>
-  (await context(date, recordId)).lastReadings[vehicleId];
+const context = async (date = TODAY, id = 'new', leg: Partial<Segment> = {}) => {
+  const { road } = await loadMemory(
+    workspace,
+    aRecord({ id, date, createdAt: workspace.clock.now().at }),
+  );
+  const usualVehicleId = usualVehicle(road);
+  const startPlace = departureOf(aSegment({ vehicleId: usualVehicleId }), road).place;
+  return {
+    ...road,
+    usualVehicleId,
+    startPlace,
+    ...departureOf(aSegment({ vehicleId, ...leg }), road),
+  };
+};
+const reading = async (date?: string, recordId?: string) => (await context(date, recordId)).last;
+const distance = async (from: string, to: string) => {
+  const draft = aRecord({ clientId, segments: [aSegment({ from, to })] });
+  return usualWay(draft, draft.segments[0], await loadMemory(workspace, draft))?.distance;
+};
 
 beforeEach(async () => {
   workspace = await freshWorkspace();
@@ -39,12 +58,23 @@ beforeEach(async () => {
 
 describe('the suggested start odometer', () => {
   it("is the last reading on or before the record's date, in any order of entry", async () => {
-    await drive('2026-03-11', { odoStart: 2_040, odoEnd: 2_075 });
+    await drive('2026-03-11', { odoStart: 2_045, odoEnd: 2_075 });
     await drive('2026-03-10', { odoStart: 2_020, odoEnd: 2_040 });
     await drive('2026-03-10', { odoStart: 2_000, odoEnd: 2_020 });
     expect(await reading('2026-03-09')).toEqual({ reading: 1_000, isCurrent: true });
     expect(await reading('2026-03-10')).toEqual({ reading: 2_040, isCurrent: true });
     expect(await reading('2026-12-31')).toEqual({ reading: 2_075, isCurrent: true });
+  });
+
+  it("is the start of the day's gap, for a drive that is entered late", async () => {
+    await drive(TODAY, { from: 'Yard', to: 'A', odoStart: 1_020, odoEnd: 1_030 });
+    expect((await reading()).reading).toBe(1_030);
+    expect((await context(TODAY, 'new', { odoEnd: 1_020 })).last.reading).toBe(1_000);
+    await drive(TODAY, { from: 'B', to: 'Yard', odoStart: 1_050, odoEnd: 1_060 });
+    expect(await context()).toMatchObject({ place: 'A', last: { reading: 1_030 } });
+    await drive(TODAY, { from: 'A', to: 'B', odoStart: 1_030, odoEnd: 1_050 });
+    await drive('2026-03-11', { odoStart: 1_060, odoEnd: 1_070 });
+    expect((await reading()).reading).toBe(1_000);
   });
 
   it('is as corrected, and not the highest ever typed', async () => {
@@ -111,9 +141,6 @@ it("takes today's vehicle, else the default, else the last one, and never an arc
 });
 
 describe('a known way', () => {
-  const distance = async (from: string, to: string) =>
-    (await findWay(workspace, { recordId: 'new', from, to }))?.distance;
-
   it('is found in either direction, however it is spelt and however long ago', async () => {
     await drive('2019-01-01', { from: 'Köln', to: 'Bonn', odoStart: 1_000, odoEnd: 1_030 });
     await addDraft(workspace, {
@@ -150,7 +177,7 @@ it("keeps the day's other vehicle only until it is back where it began", async (
 
 it('takes one longer drive for a detour, and a second for the new way', async () => {
   const offered = async () => [
-    (await findWay(workspace, { recordId: 'new', from: 'Shop', to: 'Site' }))?.distance,
+    await distance('Shop', 'Site'),
     (await loadHabits(workspace, 'new')).routes[0]?.distance,
   ];
   const way = (distance: number) => ({ from: 'Shop', to: 'Site', distance });

@@ -1,20 +1,17 @@
 import { minutesInDay } from 'date-fns/constants';
 
-import { MILLI, sumOf } from './arithmetic';
-import { routeOf, type Route } from './record/routes';
-import { withoutEmptyRows } from './record/rows';
-import { shiftsOf, type Shift } from './record/time';
-import { REFERENCES, type JobRecord, type Reference } from './record/types';
-import { fold, tidyLine, uniqueBy } from './text';
+import { MILLI, sumOf } from '../arithmetic';
+import { type Route, routeOf } from '../record/routes';
+import { withoutEmptyRows } from '../record/rows';
+import { type Shift, shiftsOf } from '../record/time';
+import type { JobRecord } from '../record/types';
+import { fold, uniqueBy } from '../text';
 
 /** One day that really happened. */
 export interface UsualDay {
   routes: Route[];
   shifts: Shift[];
 }
-
-/** What all of a client's recent jobs have in common. */
-export type Standing = Partial<Pick<JobRecord, 'projectId' | Reference>>;
 
 /** It has one vote, so that a night call does not win a tie with an ordinary day. */
 const ORDINARY_HOURS = { start: 8 * 60, end: 16 * 60 };
@@ -54,7 +51,7 @@ function mostTypical(days: readonly UsualDay[]): UsualDay | undefined {
   return pool[scores.indexOf(Math.min(...scores))];
 }
 
-const dayOfRecord = (record: JobRecord): UsualDay => ({
+export const dayOfRecord = (record: JobRecord): UsualDay => ({
   routes: withoutEmptyRows(record).segments.map(routeOf),
   shifts: shiftsOf(record),
 });
@@ -63,6 +60,8 @@ const dayOfRecord = (record: JobRecord): UsualDay => ({
 export function usualVisits(records: readonly JobRecord[]): UsualDay[] {
   const driven = records
     .map(dayOfRecord)
+    // A day with a private leg shows no route that belongs to the job.
+    .filter(({ routes }) => routes.every(({ tripClass }) => tripClass !== 'private'))
     .filter(({ routes }) => routes.length > 0 && routes.every(({ distance }) => distance));
   return uniqueBy(driven, wayOf)
     .map((first) => driven.filter((day) => wayOf(day) === wayOf(first)))
@@ -75,27 +74,4 @@ export function usualHours(records: readonly JobRecord[]): Shift[] {
   const worked = records.map(dayOfRecord).filter(({ shifts }) => shifts.length > 0);
   const undriven = worked.filter(({ routes }) => routes.length === 0);
   return mostTypical(undriven.length > 0 ? undriven : worked)?.shifts ?? [];
-}
-
-/** A reference that was used only once may have been for that job alone. */
-export function standingIn(records: readonly JobRecord[]): Standing {
-  const [newest] = records;
-  if (!newest || records.some(({ projectId }) => projectId !== newest.projectId)) return {};
-  const isStanding = (name: Reference): boolean =>
-    records.length > 1 && records.every((record) => fold(record[name]) === fold(newest[name]));
-  return {
-    projectId: newest.projectId,
-    ...Object.fromEntries(
-      REFERENCES.filter(isStanding).map((name) => [name, tidyLine(newest[name])]),
-    ),
-  };
-}
-
-/** Fills in what the record still lacks. */
-export function withStanding(record: JobRecord, standing: Standing): JobRecord {
-  return {
-    ...record,
-    projectId: record.projectId ?? standing.projectId ?? null,
-    ...Object.fromEntries(REFERENCES.map((name) => [name, record[name] || (standing[name] ?? '')])),
-  };
 }
