@@ -13,6 +13,8 @@ import { startTranslations } from '@/i18n';
 import { makeExport } from '@/services/exports/makeExport';
 import type { Workspace } from '@/services/workspace';
 
+import { printedOptions } from './fakes/expo-print';
+
 startTranslations('en');
 
 function wording(language: Language, region: Omit<Region, 'weekStartsOn' | 'hour12'>) {
@@ -48,9 +50,7 @@ export async function exportCsv(workspace: Workspace, scope: Scope, words = BRIT
 /** What the phone's printer was given. `text` is what a reader would see, on one line. */
 export async function exportPdf(workspace: Workspace, scope: Scope, words = BRITISH) {
   const file = await makeExport(workspace, { filter: {}, ...scope, fileFormat: 'pdf' }, words);
-  const printed: { html: string; width: number; height: number } = JSON.parse(
-    readFileSync(fileURLToPath(file.uri), 'utf8'),
-  );
+  const printed = printedOptions(file.uri);
   const text = printed.html
     .slice(printed.html.indexOf('<body>'))
     .replace(/<s>([^<]+)<\/s>/g, '~$1~')

@@ -1,7 +1,11 @@
-/** It draws nothing: its "PDF" holds the options that it was given, as JSON. */
+/** It draws nothing: its PDF has two blank pages, and carries the options that it was given. */
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
 import { File, Paths } from './expo-file-system';
+
+import { PDFDocument } from 'pdf-lib';
 
 let isPrinting = false;
 
@@ -12,6 +16,21 @@ export async function printToFileAsync(options: object) {
   isPrinting = false;
   const file = new File(Paths.cache, 'Print', `${randomUUID()}.pdf`);
   file.create({ intermediates: true });
-  file.write(JSON.stringify(options));
-  return { uri: file.uri, numberOfPages: 1 };
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  pdf.addPage();
+  pdf.context.register(
+    pdf.context.stream(Uint8Array.from(Buffer.from(`OPTIONS ${JSON.stringify(options)}\n`))),
+  );
+  file.write(await pdf.save({ useObjectStreams: false }));
+  return { uri: file.uri, numberOfPages: 2 };
+}
+
+export function printedOptions(uri: string): {
+  html: string;
+  width: number;
+  height: number;
+  margins: { left: number };
+} {
+  return JSON.parse(/OPTIONS ([^\n]+)/.exec(readFileSync(fileURLToPath(uri), 'utf8'))![1]);
 }

@@ -5,8 +5,11 @@ import type { Paper } from '@/domain/exports/pdf/paper';
 import type { OutgoingFile } from '../sharing/outboxContract';
 
 export interface Printer {
-  /** Puts a PDF of the HTML into the outbox. A browser keeps the HTML, to print it on request. */
-  toPdf(html: string, paper: Paper, name: string): Promise<OutgoingFile>;
+  /**
+   * Puts a PDF of the HTML into the outbox, with `foot` and the page's number under each page. A
+   * browser keeps the HTML, to print it on request.
+   */
+  toPdf(html: string, paper: Paper, name: string, foot: string): Promise<OutgoingFile>;
 }
 
 export interface PdfPreviewHandle {

@@ -47,5 +47,6 @@ export async function makeExport(
     return outbox.write(label, (append) => writeCsv(workspace, plan, append, step));
   }
   const paper = paperFor(wording.format.region);
-  return printer.toPdf(await composeHtml(workspace, plan, paper, step), paper, name);
+  const { html, foot } = await composeHtml(workspace, plan, paper, step);
+  return printer.toPdf(html, paper, name, foot);
 }

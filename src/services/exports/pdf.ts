@@ -10,7 +10,7 @@ import { billingBody } from '@/domain/exports/pdf/billing';
 import type { Content } from '@/domain/exports/pdf/markup';
 import { mileageBody } from '@/domain/exports/pdf/mileage';
 import { ownReportSheet } from '@/domain/exports/pdf/ownReport';
-import { printedPage, type Sheet, type Stationery } from '@/domain/exports/pdf/page';
+import { printedPage, runningFoot, type Sheet, type Stationery } from '@/domain/exports/pdf/page';
 import type { Paper } from '@/domain/exports/pdf/paper';
 import type { Images } from '@/domain/exports/pdf/pictures';
 import { overviewBody, ownTimesheetBody } from '@/domain/exports/pdf/project';
@@ -103,7 +103,7 @@ export async function composeHtml(
   plan: ExportPlan,
   paper: Paper,
   step: Step,
-): Promise<string> {
+): Promise<{ html: string; foot: string }> {
   const { db, clock } = workspace;
   const { request, context, settings, stem, report, isForCustomer } = plan;
   const storedLogo = await loadLogo(workspace);
@@ -129,5 +129,8 @@ export async function composeHtml(
     isInternal: !isForCustomer && request.kind !== 'mileage',
     madeAt: report && isForCustomer ? null : clock.now(),
   };
-  return printedPage(sheet, stationery, context);
+  return {
+    html: printedPage(sheet, stationery, context),
+    foot: runningFoot(sheet, stationery, context),
+  };
 }

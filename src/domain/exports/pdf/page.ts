@@ -94,7 +94,7 @@ export function printedPage(sheet: Sheet, stationery: Stationery, wording: Wordi
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <title>${name}</title>
-<style>${{ html: stylesFor(paper, runningFoot(sheet, stationery, wording)) }}</style>
+<style>${{ html: stylesFor(paper) }}</style>
 </head>
 <body>
 ${letterhead(stationery)}

@@ -4,16 +4,11 @@ import type { Paper } from './paper';
 
 const FONT = `'Helvetica Neue', Roboto, Arial, sans-serif`;
 
-const cssText = (text: string): string =>
-  `'${text.replace(/[^\p{L}\p{N} ]/gu, (mark) => `\\${mark.codePointAt(0)?.toString(16)} `)}'`;
-
 /** Structure is drawn with rules and type alone, since iOS prints no backgrounds. */
-export function stylesFor({ width, height, margin }: Paper, foot: string): string {
+export function stylesFor({ width, height, margin }: Paper): string {
   return `
 @page {
   size: ${width}pt ${height}pt; margin: ${margin}pt;
-  @bottom-left { content: ${cssText(foot)}; font: 8pt ${FONT}; color: ${palette.muted}; }
-  @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt ${FONT}; color: ${palette.muted}; }
 }
 @media screen { body { padding: ${margin}pt; } }
 * { box-sizing: border-box; }
