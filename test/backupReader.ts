@@ -1,9 +1,10 @@
-/** A reader and a writer of docs/backup-format.md, on @noble alone. They share no code with the app. */
+/** A reader and a writer of docs/backup-format.md, without SQLCipher. They share no code with the app. */
+import { createDecipheriv, pbkdf2Sync } from 'node:crypto';
+
 import { gcm } from '@noble/ciphers/aes.js';
-import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 
 export const HEADER_BYTES = 52;
+export const FIRST_FRAME = HEADER_BYTES + 4096;
 
 export interface Part {
   frame: ReturnType<typeof JSON.parse>;
@@ -13,15 +14,22 @@ export interface Part {
   stored: Buffer;
 }
 
-function keyFrom(header: Buffer, password: string) {
-  const secret = new Uint8Array(Buffer.from(password.normalize('NFKC')));
-  const salt = new Uint8Array(header.subarray(20));
-  return pbkdf2(sha256, secret, salt, { c: header.readUInt32BE(12), dkLen: 32 });
+export function archiveKey(file: Buffer, password: string) {
+  const box = file.subarray(HEADER_BYTES, FIRST_FRAME);
+  const passphrase = Buffer.concat([
+    file.subarray(20, 52),
+    Buffer.from(password.normalize('NFKC')),
+  ]).toString('hex');
+  const boxKey = pbkdf2Sync(passphrase, box.subarray(0, 16), file.readUInt32BE(12), 32, 'sha512');
+  const page = createDecipheriv('aes-256-cbc', boxKey, box.subarray(4016, 4032))
+    .setAutoPadding(false)
+    .update(box.subarray(16, 4016));
+  const [, key] = /SELECT '([\da-f]{64})' AS key/.exec(page.toString('latin1'))!;
+  return new Uint8Array(Buffer.from(key, 'hex'));
 }
 
-/** A test may bring the key itself, since 600,000 rounds are slow under Jest. */
-function frameCipher(header: Buffer, secret: string | Uint8Array) {
-  const key = typeof secret === 'string' ? keyFrom(header, secret) : secret;
+function frameCipher(file: Buffer, password: string) {
+  const [header, key] = [file.subarray(0, HEADER_BYTES), archiveKey(file, password)];
   return (position: number) => {
     const nonce = Buffer.alloc(12);
     nonce.writeUInt32BE(position, 8);
@@ -29,10 +37,10 @@ function frameCipher(header: Buffer, secret: string | Uint8Array) {
   };
 }
 
-export function readParts(file: Buffer, secret: string | Uint8Array) {
-  const cipherAt = frameCipher(file.subarray(0, HEADER_BYTES), secret);
+export function readParts(file: Buffer, password: string) {
+  const cipherAt = frameCipher(file, password);
   const parts: Part[] = [];
-  for (let start = HEADER_BYTES; start < file.length;) {
+  for (let start = FIRST_FRAME; start < file.length;) {
     const frameEnd = start + 4 + file.readUInt32BE(start);
     const plain = cipherAt(parts.length).decrypt(
       new Uint8Array(file.subarray(start + 4, frameEnd)),
@@ -58,13 +66,12 @@ export function openImage({ frame, image }: Part, attachmentKey: string) {
 
 /** The same backup with other parts, properly encrypted. */
 export function rewritten(file: Buffer, password: string, change: (parts: Part[]) => Part[]) {
-  const header = file.subarray(0, HEADER_BYTES);
-  const cipherAt = frameCipher(header, password);
+  const cipherAt = frameCipher(file, password);
   const body = change(readParts(file, password)).flatMap(({ frame, image }, position) => {
     const sealed = cipherAt(position).encrypt(new Uint8Array(Buffer.from(JSON.stringify(frame))));
     const length = Buffer.alloc(4);
     length.writeUInt32BE(sealed.length);
     return [length, sealed, image];
   });
-  return Buffer.concat([header, ...body]);
+  return Buffer.concat([file.subarray(0, FIRST_FRAME), ...body]);
 }

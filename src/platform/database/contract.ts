@@ -15,3 +15,33 @@ export interface EncryptedDatabases {
   /** Removes a closed database and its side files. */
   remove(name: string): Promise<void>;
 }
+
+/** What opens a key box. SQLCipher stretches it with that many rounds of PBKDF2-HMAC-SHA512. */
+export interface Passphrase {
+  bytes: Uint8Array;
+  rounds: number;
+}
+
+/**
+ * A key box is a SQLCipher database of one page that holds one key, as hex. It is the only way to a
+ * native PBKDF2 on a phone, where the same work in JavaScript takes minutes.
+ */
+export interface KeyBoxes {
+  lock(key: string, passphrase: Passphrase): Promise<Uint8Array>;
+  /** Null when the passphrase is wrong or the box is damaged. */
+  unlock(box: Uint8Array, passphrase: Passphrase): Promise<string | null>;
+}
+
+export interface ScratchRequest {
+  /** A small encrypted database, or no bytes for a new one. */
+  file: Uint8Array;
+  /** Two pragmas. Their order differs between SQLCipher and the browser's cipher. */
+  giveKey: string;
+  giveRounds: string;
+  sql: string;
+}
+
+/** Runs one statement on a database that is not kept. Gives its rows, and the file as it then is. */
+export type RunOnScratch = (
+  request: ScratchRequest,
+) => Promise<{ rows: SqlValue[][]; file: Uint8Array }>;

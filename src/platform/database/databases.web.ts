@@ -2,7 +2,8 @@ import { deleteDB } from 'idb';
 
 import type { EncryptedDatabases, SqlConnection } from './contract';
 import { keyedConnection, keyPragma } from './keyedConnection';
-import { openWasmConnection, STORAGE_FAULT } from './wasmConnection';
+import { openBlockStorage } from './wasmBlockStorage';
+import { AS_SQLCIPHER, openWasmConnection, STORAGE_FAULT } from './wasmConnection';
 
 /** Each SQLite file has an IndexedDB database to itself. */
 function storageName(name: string): string {
@@ -11,10 +12,9 @@ function storageName(name: string): string {
 
 async function openKeyed(name: string, key: string): Promise<SqlConnection | null> {
   const giveKey = keyPragma(key);
-  const connection = await openWasmConnection(storageName(name));
+  const connection = await openWasmConnection(storageName(name), openBlockStorage);
   return keyedConnection(connection, async () => {
-    // SQLCipher 4's format, the same as on a phone. Without the cipher layer the key is refused.
-    await connection.execute(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; ${giveKey}`);
+    await connection.execute(`${AS_SQLCIPHER}; ${giveKey}`);
     // Keeping the lock saves each statement a trip to IndexedDB. The block storage undoes an
     // interrupted transaction by itself, so the journal need not be stored.
     await connection.execute('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY');

@@ -9,6 +9,9 @@ export function keyPragma(key: string): string {
   return `PRAGMA key = "x'${key}'"`;
 }
 
+export const isWrongKey = (error: unknown): boolean =>
+  String(error).includes('file is not a database');
+
 /** Runs `unlock` on a new connection, and closes it again unless the key turns out to fit. */
 export async function keyedConnection(
   connection: SqlConnection,
@@ -23,7 +26,7 @@ export async function keyedConnection(
     return connection;
   } catch (error) {
     await connection.close();
-    if (String(error).includes('file is not a database')) return null;
+    if (isWrongKey(error)) return null;
     throw error;
   }
 }

@@ -3,10 +3,13 @@ import loadSqlite from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.mjs';
 import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.wasm';
 
 import type { SqlConnection, SqlValue } from './contract';
-import { openBlockStorage, whyRefused } from './wasmBlockStorage';
+import { whyRefused } from './wasmBlockStorage';
 
 /** SQLite's own words for storage that fails. */
 export const STORAGE_FAULT = 'disk I/O error';
+
+/** SQLCipher 4's format, the same as on a phone. Without the cipher layer a key is refused. */
+export const AS_SQLCIPHER = "PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4";
 
 // wa-sqlite's own decoder drops a leading byte-order mark.
 const utf8 = new TextDecoder('utf-8', { ignoreBOM: true });
@@ -26,14 +29,19 @@ function readRow(sqlite: SQLiteAPI, statement: number): SqlValue[] {
   });
 }
 
+type OpenStorage = (name: string, wasm: unknown) => Promise<SQLiteVFS & { lastError?: unknown }>;
+
 /**
- * Opens the SQLite file kept in the IndexedDB database `storageName`, not yet keyed. Each
- * connection has its own WebAssembly instance, since one instance cannot await two calls at once.
+ * Opens the SQLite file `storageName`, not yet keyed. Each connection has its own WebAssembly
+ * instance, since one instance cannot await two calls at once.
  */
-export async function openWasmConnection(storageName: string): Promise<SqlConnection> {
+export async function openWasmConnection(
+  storageName: string,
+  openStorage: OpenStorage,
+): Promise<SqlConnection> {
   const wasm = await loadSqlite({ locateFile: () => wasmUrl });
   const sqlite = Factory(wasm);
-  const storage = await openBlockStorage(storageName, wasm);
+  const storage = await openStorage(storageName, wasm);
   sqlite.vfs_register(storage, true);
   wasm.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [storageName, 1]);
   const handle = await sqlite.open_v2(storageName);

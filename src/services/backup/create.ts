@@ -14,9 +14,9 @@ import { files } from '@/platform/storage/files';
 import { type ImageSize, sealedFile } from '../attachments';
 import { pacer } from '../pace';
 import type { Workspace } from '../workspace';
+import { newArchiveKey } from './archiveKey';
 import { frameWriter, type Table, type WriteFrame } from './frames';
 import { newHeader, ROUNDS } from './header';
-import { passwordKey } from './passwordKey';
 import { describeTables, eachPage } from './tables';
 
 /** Characters in a frame of rows. A phone encrypts this many in about a fortieth of a second. */
@@ -93,7 +93,7 @@ export async function createBackup(
   if (!isLongEnough(password)) throw new Refusal('passwordShort', { limit: MIN_PASSWORD_LENGTH });
   const pace = pacer(watcher);
   const header = await newHeader(rounds);
-  const frameKey = await passwordKey(password, header, pace);
+  const { key: frameKey, box } = await newArchiveKey(password, header, pace);
   const keys = { device: key, backup: await randomKey() };
   const now = clock.now();
   const name = `mileage-backup-${dayOf(now)}.mwbackup`;
@@ -107,6 +107,7 @@ export async function createBackup(
       advance: (work) => pace('data', (progress.done += work) / progress.total),
     };
     await append(header.bytes);
+    await append(box);
 
     // One job on the queue, so that no write lands between two tables.
     const images = await db.read(async (sql) => {

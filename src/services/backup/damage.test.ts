@@ -1,6 +1,12 @@
 import { SCHEMA_VERSION } from '@/db/migrations/versions';
 
-import { HEADER_BYTES, type Part, readParts, rewritten } from '../../../test/backupReader';
+import {
+  FIRST_FRAME,
+  HEADER_BYTES,
+  type Part,
+  readParts,
+  rewritten,
+} from '../../../test/backupReader';
 import { backupOf, contentsOf, PASSWORD, picked, stage, storedFiles } from '../../../test/backups';
 import { fc } from '../../../test/properties';
 import { addSampleData } from '../../../test/sampleData';
@@ -28,7 +34,7 @@ function withBitFlipped(offset: number, bit: number) {
 }
 
 const joined = (parts: Part[]) =>
-  Buffer.concat([backup.subarray(0, HEADER_BYTES), ...parts.map(({ stored }) => stored)]);
+  Buffer.concat([backup.subarray(0, FIRST_FRAME), ...parts.map(({ stored }) => stored)]);
 const anywhereInBody = () => fc.integer({ min: HEADER_BYTES, max: backup.length - 1 });
 
 beforeAll(async () => {
@@ -65,6 +71,13 @@ it('refuses a change to any byte of the header', async () => {
   }
 });
 
+it('refuses a change to any part of the key box, and one passed off as version 1', async () => {
+  for (const offset of [0, 15, 16, 21, 2000, 4016, 4032, 4095]) {
+    await expectRefused(withBitFlipped(HEADER_BYTES + offset, 0));
+  }
+  await expectRefused(withNumberAt(8, 1));
+});
+
 it('refuses a missing, repeated or swapped part, and a cut between two', async () => {
   const parts = readParts(backup, PASSWORD);
   for (const [index, part] of parts.entries()) {
@@ -80,7 +93,7 @@ it('refuses a damaged image, a byte too many and an absurd frame length', async 
   const { image } = readParts(backup, PASSWORD).findLast(({ frame }) => frame.kind === 'image')!;
   await expectRefused(withBitFlipped(backup.indexOf(image) + 30, 0));
   await expectRefused(Buffer.concat([backup, Buffer.of(0)]));
-  await expectRefused(withNumberAt(HEADER_BYTES, 0xffffffff));
+  await expectRefused(withNumberAt(FIRST_FRAME, 0xffffffff));
 });
 
 it.each([
@@ -90,7 +103,7 @@ it.each([
   ['no rounds', () => withNumberAt(12, 0), 'notABackup'],
   ['four billion rounds', () => withNumberAt(12, 0xffffffff), 'notABackup'],
   ['parts of a gigabyte', () => withNumberAt(16, 2 ** 30), 'notABackup'],
-  ['a newer format', () => withNumberAt(8, 2), 'backupNewer'],
+  ['a newer format', () => withNumberAt(8, 3), 'backupNewer'],
 ])('refuses %s before asking for a password', async (_, bytes, code) => {
   await expect(checkBackup(await picked(bytes()))).rejects.toThrow(code);
 });

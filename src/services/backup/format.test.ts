@@ -1,21 +1,21 @@
 import { pbkdf2Sync } from 'node:crypto';
 
-import { openImage, readParts } from '../../../test/backupReader';
-import { backupOf, contentsOf, PASSWORD, UNWATCHED } from '../../../test/backups';
+import { archiveKey, openImage, readParts } from '../../../test/backupReader';
+import { backupOf, contentsOf, PASSWORD, stage, UNWATCHED } from '../../../test/backups';
 import { fc } from '../../../test/properties';
 import { addSampleData, SAMPLE_IMAGES } from '../../../test/sampleData';
 import { freshWorkspace } from '../../../test/workspace';
 import { pacer } from '../pace';
-import { passwordKey } from './passwordKey';
+import { version1Key } from './version1Key';
 
-it('derives the same key as PBKDF2 in OpenSSL', () =>
+it('derives the same version 1 key as PBKDF2 in OpenSSL', () =>
   fc.assert(
     fc.asyncProperty(
       fc.string({ unit: 'grapheme', maxLength: 80, size: 'max' }),
       fc.uint8Array({ minLength: 32, maxLength: 32 }),
       fc.constantFrom(1, 2, 200, 201, 202, 777),
       async (password, salt, rounds) => {
-        const key = await passwordKey(password, { salt, rounds }, pacer(UNWATCHED));
+        const key = await version1Key(password, { salt, rounds }, pacer(UNWATCHED));
         const expected = pbkdf2Sync(password.normalize('NFKC'), salt, rounds, 32, 'sha256');
         expect(Buffer.from(key)).toEqual(expected);
       },
@@ -23,7 +23,7 @@ it('derives the same key as PBKDF2 in OpenSSL', () =>
     { numRuns: 25 },
   ));
 
-it('can be read whole with @noble alone', async () => {
+it('can be read whole by a reader that follows the documentation', async () => {
   const workspace = await freshWorkspace();
   await addSampleData(workspace);
   const stored = await contentsOf(workspace);
@@ -53,11 +53,22 @@ it('can be read whole with @noble alone', async () => {
   ]);
 });
 
+it.each(['it\'s; --"quoted"', `x'${'ab'.repeat(32)}'`, 'before\0after', '🔑'.repeat(100)])(
+  'takes all of the password %j as text',
+  async (password) => {
+    const workspace = await freshWorkspace();
+    const backup = await backupOf(workspace, password);
+    expect(readParts(backup, password)[0].frame.kind).toBe('manifest');
+    await (await stage(workspace, backup, password)).discard();
+    await expect(stage(workspace, backup, password.slice(0, -2))).rejects.toThrow('backupDamaged');
+  },
+);
+
 it('shows nothing without the password, and the device key not even with it', async () => {
   const workspace = await freshWorkspace();
   await addSampleData(workspace);
   const [first, second] = [await backupOf(workspace), await backupOf(workspace)];
-  for (const secret of ['Sample', 'records', 'IHDR', Buffer.from(workspace.key, 'hex')]) {
+  for (const secret of ['Sample', 'records', 'IHDR', 'SELECT', Buffer.from(workspace.key, 'hex')]) {
     expect(first.includes(secret)).toBe(false);
   }
   const [frames, otherFrames] = [first, second].map((file) =>
@@ -65,5 +76,6 @@ it('shows nothing without the password, and the device key not even with it', as
   );
   expect(JSON.stringify(frames)).not.toContain(workspace.key);
   expect(frames[0].attachmentKey).not.toBe(otherFrames[0].attachmentKey);
+  expect(archiveKey(first, PASSWORD)).not.toEqual(archiveKey(second, PASSWORD));
   expect(first.subarray(20, 52)).not.toEqual(second.subarray(20, 52));
 });

@@ -1,4 +1,4 @@
-/** What follows a backup's header. docs/backup-format.md describes it. */
+/** The body of a backup. docs/backup-format.md describes it. */
 import { gcm } from '@noble/ciphers/aes.js';
 
 import { Refusal } from '@/domain/refusal';
@@ -31,6 +31,12 @@ export type Frame =
   | { kind: 'image'; id: string; size: ImageSize; length: number }
   | { kind: 'end'; unreadableImages: number };
 
+export interface ArchiveKey {
+  key: Uint8Array;
+  /** What lies between the header and the first frame. */
+  box: Uint8Array;
+}
+
 const LENGTH_BYTES = 4;
 const NONCE_BYTES = 12;
 
@@ -43,7 +49,7 @@ function numberIn(length: number, value: number): Uint8Array {
   return bytes;
 }
 
-/** A frame's nonce is its position, so it opens nowhere else. The salt makes each key unique. */
+/** A frame's nonce is its position, so it opens nowhere else. No two backups share a key. */
 function cipherSequence(key: Uint8Array, header: Header): () => ReturnType<typeof gcm> {
   let position = 0;
   return () => gcm(key, numberIn(NONCE_BYTES, position++), header.bytes);
@@ -68,13 +74,13 @@ export interface FrameReader {
 }
 
 export function frameReader(
-  key: Uint8Array,
+  { key, box }: ArchiveKey,
   header: Header,
   next: ReadNext,
   fileSize: number,
 ): FrameReader {
   const nextCipher = cipherSequence(key, header);
-  let position = header.bytes.length;
+  let position = header.bytes.length + box.length;
 
   async function bytes(length: number): Promise<Uint8Array> {
     const isPossible = length > 0 && length <= Math.min(header.partLimit, fileSize - position);

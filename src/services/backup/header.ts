@@ -6,17 +6,18 @@ import { randomKey } from '@/platform/crypto/randomKey';
 import type { ReadNext } from '@/platform/sharing/inboxContract';
 
 const MAGIC = new TextEncoder().encode('MWBACKUP');
-const VERSION = 1;
+const VERSION = 2;
 const AT = { version: 8, rounds: 12, partLimit: 16, salt: 20, end: 52 };
 
 export const ROUNDS = 600_000;
-/** Five million rounds keep a phone busy for about five minutes. */
+/** In version 1, five million rounds keep a phone busy for about five minutes. */
 const SANE_ROUNDS = { least: 1_000, most: 5_000_000 };
 /** Several times the largest image or row that the app can store. */
 const PART_LIMIT = 64 * 1024 * 1024;
 
 export interface Header {
   bytes: Uint8Array;
+  version: number;
   rounds: number;
   /** No frame or image of this backup has more bytes. */
   partLimit: number;
@@ -33,7 +34,7 @@ function parsed(bytes: Uint8Array): Header {
   const partLimit = view.getUint32(AT.partLimit);
   const hasSaneRounds = rounds >= SANE_ROUNDS.least && rounds <= SANE_ROUNDS.most;
   if (version < 1 || !hasSaneRounds || partLimit > PART_LIMIT) throw new Refusal('notABackup');
-  return { bytes, rounds, partLimit, salt: bytes.subarray(AT.salt) };
+  return { bytes, version, rounds, partLimit, salt: bytes.subarray(AT.salt) };
 }
 
 export async function newHeader(rounds: number): Promise<Header> {

@@ -19,10 +19,10 @@ import { noting } from '../errorLog';
 import { databaseOf, liveGeneration, makeLive } from '../generations';
 import { pacer } from '../pace';
 import type { Workspace } from '../workspace';
+import { readArchiveKey } from './archiveKey';
 import { frameReader } from './frames';
 import { raiseCounters, readCounters, readGivenNumbers, renumber } from './givenNumbers';
 import { readHeader } from './header';
-import { passwordKey } from './passwordKey';
 import { countContents } from './tables';
 import { readManifest, unpack } from './unpack';
 
@@ -132,7 +132,8 @@ export function stageRestore(
   return file.read(async (next) => {
     const pace = pacer(watcher);
     const header = await readHeader(next);
-    const reader = frameReader(await passwordKey(password, header, pace), header, next, file.size);
+    const archiveKey = await readArchiveKey(password, header, next, pace);
+    const reader = frameReader(archiveKey, header, next, file.size);
     const manifest = await readManifest(reader);
 
     const staging = await newStaging();

@@ -10,10 +10,10 @@ const FIRST_BLOCK = Uint8Array.of(0, 0, 0, 1);
 const ROUNDS_PER_STEP = 200;
 
 /**
- * PBKDF2-HMAC-SHA256 for a key of one block. The loop is spelled out because @noble's own
- * `pbkdf2Async` neither reports progress nor stops, and on a phone it takes half a minute.
+ * The key of a version 1 backup: one block of PBKDF2-HMAC-SHA256. The loop is spelled out because
+ * @noble's `pbkdf2Async` neither reports progress nor stops, and on a phone it takes half a minute.
  */
-export async function passwordKey(
+export async function version1Key(
   password: string,
   { salt, rounds }: Pick<Header, 'salt' | 'rounds'>,
   pace: Pace,
