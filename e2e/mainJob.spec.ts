@@ -155,8 +155,10 @@ test('materials and expenses add up, and a change after signing is marked', asyn
   await expect(button(page, 'Sign again')).toBeVisible();
 
   await tab(page, 'Work').tap();
-  await field(page, 'Work done').fill('One more socket');
+  await field(page, 'Work done').tap();
   await button(page, 'Confirm').tap();
+  await expect(field(page, 'Work done')).toBeFocused();
+  await page.keyboard.type('One more socket');
   await button(page, 'Back').tap();
   await expect(page.getByTestId('record-row')).toContainText('Changed after signing');
 });

@@ -1,8 +1,8 @@
 /** The tour's way through the core job: a client, a combined record and Home. */
 import { chooseFile } from './backupSteps';
 import { sampleImage } from './sampleImages';
-import { button, drawSignature } from './steps';
-import { TYPED, type Tour } from './tour';
+import { button, drawSignature, field } from './steps';
+import { type Tour, TYPED } from './tour';
 
 export async function tourFirstSteps({ page, words, tap, fill, look }: Tour) {
   const { launch, clients, common } = words;
@@ -118,9 +118,10 @@ export async function tourFinalRecord({ page, words, tap, fill, look }: Tour) {
   await button(page, editor.correct).waitFor();
   await look('report');
   await tap(editor.correct, editor.section.header);
-  await fill({ [label.orderRef]: 'PO-1042' });
+  await field(page, label.orderRef).tap();
   await look('question');
   await tap(common.confirm);
+  await fill({ [label.orderRef]: 'PO-1042' });
   await look('correcting');
   await tap(common.save);
   await fill({ [editor.reason]: 'Added later' });

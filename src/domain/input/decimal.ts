@@ -6,17 +6,19 @@ import { plainInput, unreadable, type InputFaultCode, type Reading } from './rea
 export interface DecimalRules {
   /** The value is returned as an integer, scaled by this many decimals. */
   decimals: number;
-  sign: 'positive' | 'notNegative' | 'any';
+  sign: 'positive' | 'notNegative' | 'notZero' | 'any';
   /** In whole units. */
   largest: number;
   /** What one mark before exactly three digits means. By default the region decides. */
   loneMark?: 'decimal' | 'grouping';
   /** Lower-case words that may stand beside the number. The first is the field's own unit. */
   units?: readonly string[];
-  /** Words that name another unit, which get their own message. */
   /** What the message about another unit calls this field's own. */
   unitName?: string;
+  /** Words that name another unit, which get their own message. */
   isOtherUnit?: (word: string) => boolean;
+  /** Turns a spelling that only this kind has into a decimal, or says why it cannot. */
+  respell?: (plain: string) => string | Reading;
 }
 
 const NUMBER_WITH_UNIT =
@@ -65,8 +67,11 @@ function withoutAbbreviationDots(text: string): string {
 /** The one parser behind every numeric field. */
 export function readDecimal(text: string, rules: DecimalRules, region: Region): Reading {
   if (text.length > LIMITS.nameLength) return unreadable('notANumber');
+  const typed = plainInput(text);
+  const spelled = rules.respell?.(typed) ?? typed;
+  if (typeof spelled !== 'string') return spelled;
   // "12,-" is how a round price is written in much of Europe.
-  const plain = withoutAbbreviationDots(plainInput(text)).replace(/(\d)[.,]--?(?=\D*$)/, '$1');
+  const plain = withoutAbbreviationDots(spelled).replace(/(\d)[.,]--?(?=\D*$)/, '$1');
   if (plain === '') return { value: null };
   if (plain === '-') return unreadable('unfinished');
   const [, outerSign = '', before, innerSign = '', number, after] =
@@ -93,6 +98,7 @@ export function readDecimal(text: string, rules: DecimalRules, region: Region): 
   const size = Number(digits.whole + fraction.padEnd(rules.decimals, '0'));
   const value = size > 0 && outerSign + innerSign === '-' ? -size : size;
   if (rules.sign === 'positive' && value <= 0) return unreadable('aboveZero');
+  if (rules.sign === 'notZero' && value === 0) return unreadable('notZero');
   if (rules.sign === 'notNegative' && value < 0) return unreadable('notNegative');
   if (size > rules.largest * 10 ** rules.decimals) {
     return unreadable('tooLarge', { limit: showScaled(rules.largest, 0, region) });

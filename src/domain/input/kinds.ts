@@ -4,7 +4,9 @@ import type { DistanceUnit } from '../distanceUnits';
 import { LIMITS } from '../limits';
 import type { Region } from '../region';
 import { type DecimalRules, readDecimal } from './decimal';
-import { plainInput, type Reading } from './reading';
+import { respellFraction } from './fraction';
+import { respellMoney } from './moneySpellings';
+import { plainInput, type Reading, unreadable } from './reading';
 
 /** A kind of typed value: how it is read, how it is shown again, and which keys it needs. */
 export interface ValueKind {
@@ -68,6 +70,8 @@ export function moneyKind(currency: string): ValueKind {
       decimals,
       sign: 'any',
       largest: LIMITS.amount,
+      loneMark: decimals === 0 ? 'grouping' : undefined,
+      respell: (plain) => respellMoney(plain, currency, region),
       // "US$" is also typed as "$".
       units: [
         currency.toLowerCase(),
@@ -86,12 +90,31 @@ export function moneyKind(currency: string): ValueKind {
   };
 }
 
-export const quantityKind = decimalKind({
-  decimals: 3,
-  sign: 'positive',
-  largest: LIMITS.quantity,
-  units: ['x', '×'],
-});
+/** Money for one unit of a material, which can be priced by the hundred instead. */
+export function priceKind(currency: string): ValueKind {
+  const money = moneyKind(currency);
+  return {
+    ...money,
+    read: (text, region) => {
+      const reading = money.read(text, region);
+      return reading.fault?.code === 'tooManyDecimals'
+        ? unreadable('priceTooFine', reading.fault.params)
+        : reading;
+    },
+  };
+}
+
+/** A negative quantity is a return. */
+export const quantityKind: ValueKind = {
+  ...decimalKind({
+    decimals: 3,
+    sign: 'notZero',
+    largest: LIMITS.quantity,
+    units: ['x', '×'],
+    respell: respellFraction,
+  }),
+  keys: 'signed',
+};
 
 /** Typed as a percentage; four decimals of a percent are the stored millionths. */
 export const rateKind = decimalKind({

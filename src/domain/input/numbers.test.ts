@@ -9,6 +9,7 @@ import {
   distanceKind,
   moneyKind,
   odometerKind,
+  priceKind,
   quantityKind,
   rateKind,
   type ValueKind,
@@ -68,11 +69,28 @@ describe('in every region', () => {
     ['euros', ['0', '-0'], 0],
     ['euros', ['99999999', '99.999.999,00'], 9_999_999_900],
     ['euros', ['100000000', '-100000000'], 'tooLarge'],
-    ['euros', ['$12', '12 CHF'], 'wrongUnit'],
-    ['euros', ['(5.00)', '5-', '12€50', '€5€'], 'notANumber'],
+    ['euros', ['$12', '12 CHF', '12$50'], 'wrongUnit'],
+    [
+      'euros',
+      ['(5.00)', '5-', '12€5', '12€500', '12,5€50', '1e30', '12/50', '12:50', '€5€'],
+      'notANumber',
+    ],
+    ['euros', ['12€50', '12 € 50', '12 Euro 50', '12\u0000.50'], 1_250],
+    ['euros', ['1.200€50', '1 200€50', '1,200€50'], 120_050],
+    ['euros', ['500/-', '500/=', '€ 500 /-', '500:-', '500:– €'], 50_000],
+    ['euros', ['120:-'], 12_000],
+    ['euros', ['-0.80', '-0,80', '-0€80'], -80],
     ['dollars', ['$.50', '0.5', 'USD 0,50'], 50],
     ['quantity', ['2,3', '2.3x', '2.3 ×'], 2_300],
-    ['quantity', ['0', '-1'], 'aboveZero'],
+    ['quantity', ['1/2', '½', '1 / 2', '2/4', '½x'], 500],
+    ['quantity', ['1 1/2', '1½', '1 ½', '1-1/2'], 1_500],
+    ['quantity', ['1 3/8', '1⅜'], 1_375],
+    ['quantity', ['-1', '−1'], -1_000],
+    ['quantity', ['-½', '-1/2'], -500],
+    ['quantity', ['1/3', '⅓', '2 1/16'], 'inexactFraction'],
+    ['quantity', ['11/2', '1/0'], 'topHeavyFraction'],
+    ['quantity', ['1/', '1/2/3', '1.5/2'], 'notANumber'],
+    ['quantity', ['0', '-0', '0/2'], 'notZero'],
     ['quantity', ['0.0005'], 'tooManyDecimals'],
     ['rate', ['8.875', '8,875', '8.875 %'], 88_750],
     ['rate', ['101'], 'tooLarge'],
@@ -120,6 +138,7 @@ describe('money', () => {
       code: 'tooManyDecimals',
       params: { count: 2 },
     });
+    expect(read(priceKind('USD'), '4.999', US)).toBe('priceTooFine');
     expect(read(moneyKind('KWD'), '4.999', US)).toBe(4_999);
     expect(read(moneyKind('JPY'), '4,999', US)).toBe(4_999);
     expect(read(moneyKind('JPY'), '4.5', US)).toBe('wholeNumbersOnly');
@@ -132,6 +151,17 @@ describe('money', () => {
     ['CHF', 'de-CH', 'Fr. 1’250.–', 125_000],
     ['DKK', 'da-DK', 'kr. 12,50', 1_250],
     ['CAD', 'en-US', '$12', 1_200],
+    ['INR', 'en-IN', 'Rs. 500/-', 50_000],
+    ['CHF', 'de-CH', '-.80', 80],
+    ['CHF', 'de-CH', 'Fr. -.80', 80],
+    ['CHF', 'fr-CH', 'Fr.–.80', 80],
+    ['CHF', 'en-US', 'Fr. -.80', 'ambiguousDash'],
+    ['USD', 'en-US', '-.80', -80],
+    ['EUR', 'de-DE', '-,50', 'ambiguousDash'],
+    ['JPY', 'ja-JP', '12,000', 12_000],
+    ['JPY', 'ja-JP', '12.000', 12_000],
+    ['CLP', 'es-CL', '12,000', 12_000],
+    ['CLP', 'es-CL', '12.000', 12_000],
   ])('reads %s in %s typed as %s', (currency, locale, text, minor) => {
     expect(read(moneyKind(currency), text, namedRegion(locale))).toBe(minor);
   });

@@ -23,7 +23,7 @@ const KNOWN_UNITS = [
   'h std hr hrs',
 ].map((spellings) => spellings.split(' '));
 
-const NUMBER_THEN_WORD = /^([-+\d., ']*\d) ?([^\d., '^-].*)$/;
+const NUMBER_THEN_WORD = /^([-+\d., '/]*\d) ?([^\d., '/^-].*)$/;
 
 const spelling = (unit: string): string => fold(unit).replace(/[.^]/g, '');
 

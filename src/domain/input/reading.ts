@@ -1,7 +1,14 @@
+import { withoutControls } from '../text';
+
 export type InputFaultCode =
   | 'notANumber'
   | 'unfinished'
   | 'ambiguous'
+  | 'ambiguousDash'
+  | 'inexactFraction'
+  | 'topHeavyFraction'
+  | 'priceTooFine'
+  | 'notZero'
   | 'wrongUnit'
   | 'unitMissing'
   | 'wholeNumbersOnly'
@@ -40,13 +47,15 @@ function latinDigit(character: string): string {
 
 /** Evens out what keyboards and pasted text vary: digit shapes, spaces, dashes and case. */
 export function plainInput(text: string): string {
-  // Normalising would turn "12²", a long press on the 2, into 122.
-  return text
+  // Normalising would turn "12²", a long press on the 2, into 122, and "1½" into 11/2.
+  return withoutControls(text)
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
     .replace(/[¹²³⁰⁴-⁹]/g, '^$&')
     .replace(/[’ʼ´`٬]/g, "'")
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u202a-\u202e\u061c]/g, '')
     .replace(/[\u0660-\u1049]/g, latinDigit)
+    .replace(/⁄/g, '/')
     .replace(/٫/g, '.')
     .replace(/،/g, ',')
     .replace(/[−–—]/g, '-')

@@ -6,6 +6,12 @@ export const input = bilingual(
     unfinished: 'Digits are missing after the decimal mark.',
     ambiguous:
       'This mark could mean thousands or decimals. Leave it out, or use your usual decimal mark.',
+    ambiguousDash: 'This dash could mean minus or zero. Type a 0 before the decimal mark.',
+    inexactFraction: 'This fraction needs more than three decimals. Type a rounded number.',
+    topHeavyFraction: 'Put the whole number first, with a space: 1 1/2.',
+    priceTooFine:
+      'At most {{count}} decimals. Give a smaller price per 100, and say so under “Unit”.',
+    notZero: 'Cannot be 0. A return has a minus.',
     wrongUnit: 'That is another unit. Enter this in {{unit}}.',
     unitMissing: 'Choose the unit under “Unit”.',
     wholeNumbersOnly: 'Whole numbers only.',
@@ -27,6 +33,12 @@ export const input = bilingual(
     unfinished: 'Nach dem Komma fehlen Ziffern.',
     ambiguous:
       'Das Zeichen kann Tausender oder Nachkommastellen meinen. Weglassen oder das übliche Dezimalzeichen nutzen.',
+    ambiguousDash: 'Der Strich kann Minus oder Null meinen. Bitte eine 0 vor das Komma setzen.',
+    inexactFraction: 'Dieser Bruch hat mehr als drei Nachkommastellen. Bitte gerundet eingeben.',
+    topHeavyFraction: 'Bitte die ganze Zahl mit Leerzeichen voranstellen: 1 1/2.',
+    priceTooFine:
+      'Höchstens {{count}} Nachkommastellen. Kleinere Preise je 100 angeben und das unter „Einheit“ vermerken.',
+    notZero: 'Darf nicht 0 sein. Eine Rückgabe hat ein Minus.',
     wrongUnit: 'Dieses Feld erwartet {{unit}}, keine andere Einheit.',
     unitMissing: 'Bitte die Einheit unter „Einheit“ wählen.',
     wholeNumbersOnly: 'Nur ganze Zahlen.',

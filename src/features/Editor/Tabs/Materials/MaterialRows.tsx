@@ -16,6 +16,12 @@ import { QuantityStepper } from './QuantityStepper';
 
 /** At the usual text size. With less room, the stepper moves to a line of its own. */
 const NARROWEST_TEXT = 140;
+const LETTER_WIDTH = 9;
+
+/** Enough that no word of the name has to break. */
+function roomFor(name: string): number {
+  return Math.max(NARROWEST_TEXT, ...name.split(/[\s-]/).map((word) => word.length * LETTER_WIDTH));
+}
 
 const MaterialCard = memo(function MaterialCard({
   material,
@@ -35,7 +41,7 @@ const MaterialCard = memo(function MaterialCard({
     <Card className="flex-row flex-wrap items-center justify-end pr-2">
       <Tappable
         className="min-h-field shrink grow justify-center py-2 pl-4 pr-2"
-        style={{ flexBasis: NARROWEST_TEXT * useTextScale() }}
+        style={{ flexBasis: roomFor(title) * useTextScale() }}
         onPress={() => goTo({ section: 'materials', rowId })}
       >
         <Txt>{title}</Txt>

@@ -11,7 +11,7 @@ import { Offers, PillRow } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
 import type { KnownMaterial } from '@/domain/habits';
-import { moneyKind } from '@/domain/input/kinds';
+import { priceKind } from '@/domain/input/kinds';
 import { withUnit } from '@/domain/input/quantity';
 import { lineTotal } from '@/domain/money';
 import type { Material } from '@/domain/record/types';
@@ -138,7 +138,7 @@ function MaterialFields({ place }: { place: RowPlace }): ReactElement | null {
       <RowValue
         place={place}
         field="unitPrice"
-        kind={moneyKind(currency)}
+        kind={priceKind(currency)}
         unit={currency}
         value={unitPrice}
       />

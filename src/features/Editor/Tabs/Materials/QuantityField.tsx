@@ -22,10 +22,10 @@ export function QuantityField({
   // The 1 that a new row starts with is replaced, as typing would replace it.
   const given = quantity === MILLI && !wasTyped ? 0 : (quantity ?? 0);
   const whole = Math.floor(Math.abs(given) / MILLI);
-  const offers = Object.entries(FRACTIONS).map(([fraction, part]) => {
+  const offers = Object.entries(FRACTIONS).map(([label, part]) => {
     const values = { quantity: (given < 0 ? -1 : 1) * (whole * MILLI + part) };
     return {
-      label: `${given < 0 ? '-' : ''}${whole || ''}${fraction}`,
+      label,
       take: () => edit((record) => patchRow(record, 'materials', place.rowId, values)),
     };
   });
