@@ -31,9 +31,15 @@ const storedFiles = (page: Page) =>
 const shown = (page: Page, text: string) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
+async function takeBack(page: Page) {
+  await page.getByText('Thank you').waitFor();
+  await button(page, 'Back').tap();
+}
+
 test('a final record is signed from its report, which corrects nothing', async ({ page }) => {
   await finalReport(page);
   await sign(page, 'Site manager');
+  await takeBack(page);
   await expect(page.getByText(/Reason: Signed after finalizing/)).toBeVisible();
   await expect(shown(page, 'Signed')).toBeVisible();
   await expect(shown(page, 'Corrected')).toHaveCount(0);
@@ -47,6 +53,7 @@ test('a final record is signed from its report, which corrects nothing', async (
   await button(page, 'Sign again').tap();
   await drawSignature(page);
   await button(page, 'Accept').tap();
+  await takeBack(page);
   await expect(shown(page, 'Signed')).toBeVisible();
   await button(page, 'Back').tap();
   await expect(page.getByTestId('record-row')).toContainText(/3\.75 h.*Final.*Signed.*Corrected/);

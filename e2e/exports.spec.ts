@@ -16,6 +16,7 @@ import {
   getStarted,
   newRecord,
   sign,
+  startReport,
   tab,
 } from './support/steps';
 
@@ -23,6 +24,8 @@ const CLIENT = '=1+1 Müller <b>&';
 const PROJECT = 'Łódź; "Иванов"';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
+
+const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
 
 async function startWithProject(page: Page) {
   await getStarted(page);
@@ -210,6 +213,64 @@ test('three records of a project become a CSV of three rows, offline', async ({
     await button(page, kind === 'Single report' ? 'Done' : 'Back').tap();
   }
   await expect(button(page, 'New record')).toBeVisible();
+});
+
+test('the customer signs and receives their own copy, and nothing else', async ({ page }) => {
+  await startReport(page);
+  await finalize(page);
+  await button(page, 'Back').tap();
+  await newRecord(page, 'Work report');
+  await addTimeEntry(page, '9', '950');
+  await tab(page, 'Header').tap();
+  await button(page, 'Client').tap();
+  await button(page, 'Add client').tap();
+  await field(page, 'Client name').fill('Nowak');
+  await button(page, 'Save').tap();
+  await tab(page, 'Materials').tap();
+  await button(page, 'Add material').tap();
+  await field(page, 'Material').fill('Cable');
+  await field(page, 'Unit price').fill('43.21');
+  await button(page, 'Done').tap();
+  await tab(page, 'Expenses').tap();
+  await button(page, 'Add expense').tap();
+  await button(page, 'Meals').tap();
+  await field(page, 'Amount').fill('9');
+  await expect(toggle(page, 'Own cost')).toBeChecked();
+  await button(page, 'Done').tap();
+  await tab(page, 'Signature').tap();
+  await toggle(page, 'Material prices').tap();
+  await finalize(page);
+
+  const secrets = page.getByText(/Müller|Meals|43\.21/).filter({ visible: true });
+  await expect(secrets.filter({ hasText: 'Müller' })).toBeVisible();
+  await button(page, 'Get signature').tap();
+  await expect(page.getByText('0.83 h (0:50)')).toBeVisible();
+  await expect(secrets).toHaveCount(0);
+  await button(page, 'Back').tap();
+  await sign(page, 'Anna Weber');
+  await expect(page.getByText('Thank you')).toBeVisible();
+  await expect(secrets).toHaveCount(0);
+  await button(page, 'Back').tap();
+
+  await button(page, 'Send report').tap();
+  await field(page, 'Company name').fill('Berg');
+  await field(page, 'Company address').fill('14 Mill Lane, Leeds');
+  await field(page, 'Email').fill('berg@example.com');
+  await button(page, 'Confirm').tap();
+  const { text } = await printPreview(page, 'customer');
+  expect(text).toMatch(/Berg 14 Mill Lane Leeds berg@example.com Work report \d{4}-002.*Cable/);
+  expect(text).not.toMatch(/Müller|Meals|43\.21|Internal/);
+  await button(page, 'Done').tap();
+
+  await button(page, 'Export this report').tap();
+  await expect(toggle(page, 'Material prices')).not.toBeChecked();
+  await toggle(page, 'Own copy').tap();
+  await button(page, 'Export').tap();
+  const own = await printPreview(page, 'own');
+  for (const part of ['Meals', '43.21', 'Internal, not for the customer · Work report', '1 / 1'])
+    expect(own.text).toContain(part);
+  await button(page, 'Back').tap();
+  await expect(toggle(page, 'Own copy')).not.toBeChecked();
 });
 
 test('slow work shows its progress, and can be cancelled and started again', async ({ page }) => {

@@ -13,7 +13,7 @@ import { startTranslations } from '@/i18n';
 import { makeExport } from '@/services/exports/makeExport';
 import type { Workspace } from '@/services/workspace';
 
-import { printedOptions } from './fakes/expo-print';
+import { printedFeet, printedOptions } from './fakes/expo-print';
 
 startTranslations('en');
 
@@ -57,5 +57,5 @@ export async function exportPdf(workspace: Workspace, scope: Scope, words = BRIT
     .replace(/<[^>]*>/g, ' ')
     .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(Number(code)))
     .replace(/\s+/g, ' ');
-  return { name: file.name, text, ...printed };
+  return { name: file.name, text, feet: await printedFeet(file.uri), ...printed };
 }

@@ -129,7 +129,12 @@ export async function tourFinalRecord({ page, words, tap, fill, look }: Tour) {
   await tap(editor.saveCorrection);
   await page.getByText(`${editor.reason}: Added later`).scrollIntoViewIfNeeded();
   await look('history');
-  await tap(exports.thisReport);
+  await tap(words.media.signAgain);
+  await drawSignature(page);
+  await tap(words.media.accept);
+  await page.getByText(exports.thanks).waitFor();
+  await look('hand-back');
+  await tap(common.back, exports.thisReport);
   await look('report-export');
   await tap(common.back, common.back);
 }

@@ -18,6 +18,8 @@ export interface KnownMaterial extends Phrase {
 
 export interface KnownCategory extends Phrase {
   vatRate: number | null;
+  /** Null where nobody has chosen yet. */
+  ownCost: boolean | null;
 }
 
 export interface UsualRoute extends Route {

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { File, Paths } from './expo-file-system';
 
-import { PDFDocument } from 'pdf-lib';
+import { decodePDFRawStream, type PDFArray, PDFDocument, type PDFRawStream } from 'pdf-lib';
 
 let isPrinting = false;
 
@@ -33,4 +33,21 @@ export function printedOptions(uri: string): {
   margins: { left: number };
 } {
   return JSON.parse(/OPTIONS ([^\n]+)/.exec(readFileSync(fileURLToPath(uri), 'utf8'))![1]);
+}
+
+/** What was written onto each blank page afterwards. */
+export async function printedFeet(uri: string) {
+  const pdf = await PDFDocument.load(await new File(uri).bytes());
+  const textsIn = (stream: PDFRawStream) => {
+    const drawing = Buffer.from(decodePDFRawStream(stream).decode()).toString();
+    return Array.from(drawing.matchAll(/<(\w+)> Tj/g), ([, hex]) =>
+      Buffer.from(hex, 'hex').toString('latin1'),
+    );
+  };
+  return pdf.getPages().map(({ node }) =>
+    (node.Contents() as PDFArray)
+      .asArray()
+      .flatMap((part) => textsIn(pdf.context.lookup(part) as PDFRawStream))
+      .join(' '),
+  );
 }

@@ -30,6 +30,8 @@ function partText(part: HistoryPart, format: Formatter, t: TFunction): string {
       return format.money(part.minor, part.currency);
     case 'rate':
       return format.rate(part.millionths);
+    case 'ownCost':
+      return t(part.isOwn ? 'field.ownCost' : 'exports.passedOn');
     case 'reading':
       return format.whole(part.reading);
     case 'distance':

@@ -1,5 +1,6 @@
 /** Turns stored records into the copies that each document is drawn from. */
 
+import { byId, type Directory } from '../directory';
 import type { Correction } from '../record/history';
 import type { JobRecord, Party } from '../record/types';
 import type { ExportContext } from './context';
@@ -8,7 +9,10 @@ import { type OwnCopy, ownCopy } from './ownCopy';
 import { partyAsSigned, partyOf } from './party';
 import { wasDriven } from './sums';
 
-function termsToday({ clientId, projectId }: JobRecord, context: ExportContext): CopyTerms {
+function termsToday(
+  { clientId, projectId }: JobRecord,
+  context: Pick<ExportContext, 'client' | 'project'>,
+): CopyTerms {
   const client = context.client(clientId);
   return { party: partyOf(client, context.project(projectId)), hidesPrices: client?.hidesPrices };
 }
@@ -54,4 +58,11 @@ export function customerCopies(
 export function filteredParty({ filter, client, project }: ExportContext): Party {
   const chosen = project(filter.projectId);
   return partyOf(client(filter.clientId ?? chosen?.clientId), chosen);
+}
+
+export function copyToSign(record: JobRecord, { clients, projects }: Directory): CustomerCopy {
+  return customerCopy(
+    record,
+    termsToday(record, { client: (id) => byId(clients, id), project: (id) => byId(projects, id) }),
+  );
 }

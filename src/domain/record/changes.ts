@@ -103,6 +103,7 @@ function entriesOf(record: JobRecord, directory: Names): [ChangedEntity, Entry[]
       category: textValue(row.category),
       amount: money(row.amount),
       vatRate: [{ kind: 'rate', millionths: row.vatRate ?? 0 }],
+      ownCost: [{ kind: 'ownCost', isOwn: row.ownCost }],
       receipt: part(row.receiptId, (attachmentId) => ({ kind: 'image', attachmentId })),
     },
   }));

@@ -16,6 +16,7 @@ export type HistoryPart =
   | { kind: 'quantity'; milli: number }
   | { kind: 'money'; minor: number; currency: string }
   | { kind: 'rate'; millionths: number }
+  | { kind: 'ownCost'; isOwn: boolean }
   | { kind: 'reading'; reading: number }
   | { kind: 'distance'; distance: Distance }
   | { kind: 'tripClass'; tripClass: TripClass }

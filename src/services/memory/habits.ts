@@ -135,7 +135,12 @@ async function readWork(
     .orderBy(desc(score))
     .limit(LONGEST_LIST);
   const spent = await sql
-    .select({ text: expenses.category, vatRate: expenses.vatRate, latest })
+    .select({
+      text: expenses.category,
+      vatRate: expenses.vatRate,
+      ownCost: expenses.ownCost,
+      latest,
+    })
     .from(records)
     .crossJoin(expenses)
     .where(and(where, eq(expenses.recordId, records.id)))

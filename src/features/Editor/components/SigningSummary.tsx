@@ -1,15 +1,24 @@
-import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
-import { useNames } from '@/context/useNames';
-import { recordTotals } from '@/domain/record/totals';
-import type { JobRecord } from '@/domain/record/types';
-import { isBlank, joined } from '@/domain/text';
-import { useRowText, type RowLine } from '@/features/Records/hooks/useRowText';
+import { endText } from '@/domain/display/endText';
+import { referencesText } from '@/domain/display/referencesText';
+import { entryTimesText, kindText } from '@/domain/display/timeText';
+import { hoursBothWays } from '@/domain/exports/cells';
+import {
+  type CopiedMaterial,
+  type CopiedTime,
+  type CustomerCopy,
+  hasPrices,
+} from '@/domain/exports/customerCopy';
+import { namesKinds, sumAmounts, sumKinds, sumMinutes } from '@/domain/exports/sums';
+import { joined } from '@/domain/text';
+import { KindSums } from '@/features/Records/components/HoursFigure';
+import type { RowLine } from '@/features/Records/hooks/useRowText';
 
 /** The padding under the last line, which may stay out of view. */
 const END_PADDING = 8;
@@ -65,43 +74,74 @@ function Line({ title, detail, amount }: RowLine): ReactElement {
 }
 
 /** All that a signature covers, set tightly enough for a usual job to fit above the pad. */
-export function SigningSummary({ record }: { record: JobRecord }): ReactElement {
+export function SigningSummary({ copy }: { copy: CustomerCopy }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const nameOf = useNames();
-  const text = useRowText();
-  const { currency, materials, times, workText } = record;
-  const totals = recordTotals(record);
+  const { party, currency, materials, times, workText } = copy;
+  const minutes = sumMinutes(times);
+  const money = (minor: number): string => format.money(minor, currency);
   const figures = joined(
-    times.length > 0 && format.hours(totals.minutes),
-    materials.length > 0 &&
-      `${t('editor.section.materials')} ${format.money(totals.materials, currency)}`,
+    times.length > 0 &&
+      (minutes % 60 === 0 ? format.hours(minutes) : hoursBothWays(minutes, format)),
+    hasPrices(copy) && `${t('editor.section.materials')} ${money(sumAmounts(materials))}`,
   );
+
+  const timeLine = ({ kind, start, end, breakMin, minutes: net }: CopiedTime): RowLine => ({
+    title: joined(
+      entryTimesText({ start, end }, format),
+      (namesKinds(times) || !end) && kindText(kind, t),
+    ),
+    detail: joined(
+      !!breakMin && t('work.breakOf', { minutes: breakMin }),
+      end && endText(copy.date, { start, end }, format, t),
+    ),
+    amount: times.length > 1 || !end ? format.hours(net ?? 0) : '',
+  });
+  const materialLine = ({ name, quantity, unit, unitPrice, amount }: CopiedMaterial): RowLine => ({
+    title: name,
+    detail: [
+      quantity !== null && format.quantity(quantity),
+      unit,
+      unitPrice !== null && `× ${money(unitPrice)}`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+    amount: amount === null ? '' : money(amount),
+  });
+
   return (
     <CuedScroll>
       <View className="border-b border-divider pb-1">
         <Txt role="heading" variant="strong" className="leading-5">
-          {nameOf(record.clientId) ?? t('common.noClient')}
+          {party.client || t('common.noClient')}
         </Txt>
         <Txt variant="detail">
-          {joined(nameOf(record.projectId), format.day(record.date), text.references(record))}
+          {joined(
+            party.address,
+            party.project,
+            party.projectCode,
+            party.site,
+            format.day(copy.date),
+            referencesText(copy, t),
+          )}
         </Txt>
         {figures !== '' && <Txt variant="figure">{figures}</Txt>}
+        <KindSums sums={sumKinds(times)} />
       </View>
       <View>
-        {text.times(record).map(({ id, ...line }) => (
-          <Line key={id} {...line} />
+        {times.map((time, index) => (
+          <Line key={index} {...timeLine(time)} />
         ))}
-        {!isBlank(workText) && (
+        {workText !== '' && (
           <Txt variant="detail" color="ink">
-            {workText.trim()}
+            {workText}
           </Txt>
         )}
       </View>
       {materials.length > 0 && (
         <View className="border-t border-divider pt-1">
-          {materials.map((material) => (
-            <Line key={material.id} {...text.material(material, currency)} />
+          {materials.map((material, index) => (
+            <Line key={index} {...materialLine(material)} />
           ))}
         </View>
       )}

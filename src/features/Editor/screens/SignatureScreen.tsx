@@ -10,34 +10,43 @@ import { ActionBar } from '@/components/molecules/ActionBar';
 import { Field, FieldError } from '@/components/molecules/Field';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
-import { withoutEmptyRows } from '@/domain/record/rows';
-import type { JobRecord } from '@/domain/record/types';
+import { byId } from '@/domain/directory';
+import { copyToSign } from '@/domain/exports/copies';
+import type { CustomerCopy } from '@/domain/exports/customerCopy';
+import { clientsSignature } from '@/domain/record/signing';
+import type { Attachment, JobRecord } from '@/domain/record/types';
 import { isBlank } from '@/domain/text';
 import type { SignaturePadHandle } from '@/platform/signature/contract';
 import { SignaturePad } from '@/platform/signature/SignaturePad';
+import { useDirectory } from '@/store/api/directory';
 import { useLastSignerQuery } from '@/store/api/memory';
 import { useAppDispatch } from '@/store/hooks';
 import { sealImage } from '@/store/images';
 import { addSignature } from '@/store/recordCommands';
 
+import { HandBack } from '../components/HandBack';
 import { SigningSummary } from '../components/SigningSummary';
 import { useHeldRecord } from '../hooks/useHeldRecord';
 
 const PAD_SHARE_OF_WINDOW = 0.26;
 
-function SigningForm({ record }: { record: JobRecord }): ReactElement {
+interface SigningFormProps {
+  copy: CustomerCopy;
+  usualSigner: string;
+  onAccept: (signerName: string, drawing: Attachment) => Promise<void>;
+}
+
+function SigningForm({ copy, usualSigner, onAccept }: SigningFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { attempt } = useFeedback();
   const padHeight = useWindowDimensions().height * PAD_SHARE_OF_WINDOW;
   const pad = useRef<SignaturePadHandle>(null);
-  const { id: recordId, clientId } = record;
-  const lastSigner = useLastSignerQuery(clientId ?? skipToken).data;
   const [typedName, setTypedName] = useState<string | null>(null);
   const [lacks, setLacks] = useState({ name: false, ink: false });
   const [hasInk, setHasInk] = useState(false);
-  const signerName = typedName ?? record.signature?.signerName ?? lastSigner ?? '';
+  const signerName = typedName ?? usualSigner;
 
   const accept = async (): Promise<void> => {
     const bytes = await pad.current?.read();
@@ -46,14 +55,7 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
     setLacks({ name: isBlank(signerName), ink: !bytes });
     if (!bytes || isBlank(signerName) || !navigation.isFocused()) return;
     const drawing = await dispatch(sealImage('signature', { mime: 'image/png', bytes }));
-    await dispatch(
-      addSignature(
-        recordId,
-        { signerName, drawing, party: null, hidPrices: false },
-        t('media.signedLater'),
-      ),
-    );
-    navigation.goBack();
+    await onAccept(signerName, drawing);
   };
   const clear = (): void => {
     pad.current?.clear();
@@ -63,7 +65,7 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
 
   return (
     <>
-      <SigningSummary record={record} />
+      <SigningSummary copy={copy} />
       <View className="shrink gap-2 border-t border-divider bg-white px-4 pb-2 pt-2">
         <Field
           label={t('field.signerName')}
@@ -107,14 +109,54 @@ function SigningForm({ record }: { record: JobRecord }): ReactElement {
   );
 }
 
+/** Gives the form the customer's copy and nothing else, and stores with the signature what it showed. */
+function RecordSigning({
+  record,
+  onSigned,
+}: {
+  record: JobRecord;
+  onSigned: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const directory = useDirectory();
+  const { id: recordId, clientId } = record;
+  const lastSigner = useLastSignerQuery(clientId ?? skipToken).data;
+  const copy = copyToSign(record, directory);
+  const hidPrices = !!byId(directory.clients, clientId)?.hidesPrices;
+
+  return (
+    <SigningForm
+      copy={copy}
+      usualSigner={clientsSignature(record)?.signerName ?? lastSigner ?? ''}
+      onAccept={async (signerName, drawing) => {
+        const signing = { signerName, drawing, party: copy.party, hidPrices };
+        await dispatch(addSignature(recordId, signing, t('media.signedLater')));
+        onSigned();
+      }}
+    />
+  );
+}
+
 /** Made to be handed to the customer: it shows this job, and nothing else. */
 export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const open = useHeldRecord(params.id);
+  const [isSigned, setIsSigned] = useState(false);
+  if (isSigned) return <HandBack />;
+
+  // A form goes on at its signature. A final record's report holds trips, costs and other clients' names.
+  const leadsToReport = open?.record.status === 'final' && !open.uncorrected;
   return (
-    <Page isDrawnOn>
+    <Page>
       <TopBar title={t('media.signTitle')} />
-      {open && <SigningForm record={withoutEmptyRows(open.record)} />}
+      {open && (
+        <RecordSigning
+          record={open.record}
+          onSigned={() => (leadsToReport ? setIsSigned(true) : navigation.goBack())}
+        />
+      )}
     </Page>
   );
 }

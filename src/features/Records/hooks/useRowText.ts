@@ -71,13 +71,15 @@ export function useRowText(): RowText {
     },
     expense: (expense, currency) => ({
       title: expense.category || t('history.entity.expense'),
-      detail:
-        expense.vatRate && expense.amount !== null
-          ? t('money.vatLine', {
-              amount: money(containedVat(expense), currency),
-              rate: format.rate(expense.vatRate),
-            })
-          : '',
+      detail: joined(
+        expense.ownCost && t('field.ownCost'),
+        !!expense.vatRate &&
+          expense.amount !== null &&
+          t('money.vatLine', {
+            amount: money(containedVat(expense), currency),
+            rate: format.rate(expense.vatRate),
+          }),
+      ),
       amount: money(expense.amount, currency),
     }),
     times: (record) =>

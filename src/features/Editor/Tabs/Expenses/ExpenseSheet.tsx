@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { LabelledFigure } from '@/components/molecules/LabelledFigure';
+import { ToggleRow } from '@/components/molecules/ListRow';
 import { phraseOffers, stockPhrases } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
@@ -10,6 +11,7 @@ import { byId } from '@/domain/directory';
 import { type Phrase, withUsualRate } from '@/domain/habits';
 import { moneyKind, rateKind } from '@/domain/input/kinds';
 import { containedVat } from '@/domain/money';
+import { withCategory } from '@/domain/record/ownCost';
 import { patchRow } from '@/domain/record/rows';
 import { useSettings } from '@/store/api/settings';
 import { useAppDispatch } from '@/store/hooks';
@@ -35,7 +37,7 @@ function ExpenseFields({ place }: { place: RowPlace }): ReactElement | null {
 
   const setCategory = (category: string): Promise<boolean> =>
     edit((record) => {
-      const named = patchRow(record, 'expenses', place.rowId, { category });
+      const named = withCategory(record, place.rowId, category, categories);
       return hasDefault ? named : withUsualRate(named, place.rowId, categories);
     });
   const take = async ({ text }: Phrase): Promise<void> => {
@@ -92,6 +94,15 @@ function ExpenseFields({ place }: { place: RowPlace }): ReactElement | null {
           }
         />
       </FieldPair>
+      <ToggleRow
+        className="-mx-3"
+        title={t('field.ownCost')}
+        hint={t('exports.ownCostHint')}
+        isOn={expense.ownCost}
+        onChange={(ownCost) =>
+          edit((record) => patchRow(record, 'expenses', place.rowId, { ownCost }))
+        }
+      />
       <ReceiptField expense={expense} />
     </>
   );

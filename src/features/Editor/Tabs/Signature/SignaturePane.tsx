@@ -10,6 +10,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { useFeedback } from '@/context/feedback';
 import { byId } from '@/domain/directory';
 import { problemsBeforeSigning, withoutSignature, withSignature } from '@/domain/record/signing';
+import { PricesRow } from '@/features/Exports/components/PricesRow';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useProblemText } from '../../hooks/useProblemText';
@@ -44,6 +45,7 @@ export function SignaturePane(): ReactElement {
           label={t('media.getSignature')}
           onPress={getSignature}
         />
+        {record.materials.length > 0 && <PricesRow clientId={record.clientId} />}
       </FormScroll>
     );
   }
