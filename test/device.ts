@@ -66,6 +66,12 @@ export function chooseDocumentNext(bytes: Uint8Array, name = 'chosen.mwbackup') 
   device.nextDocument = { name, content: bytes };
 }
 
+/** Android drops the app's activity and its window, and keeps the process. Restart the app next. */
+export function destroyActivity() {
+  device.activity += 1;
+  device.isHiddenInSwitcher = false;
+}
+
 /** What Android holds for the app after ending it behind the picker. */
 export function leavePendingPick(...chosen: GalleryFile[]) {
   device.pendingPick = chosen;

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { freshDevice } from './device';
+import { device } from './fakes/deviceState';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -36,5 +37,8 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
     default: dismissedDialog,
   }));
 }
+
+// A reload makes the native modules anew.
+globalThis.expo.reloadAppAsync = async () => void (device.isPickerOpen = false);
 
 afterAll(freshDevice);

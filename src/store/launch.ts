@@ -1,3 +1,5 @@
+import { imageSource } from '@/platform/images/imageSource';
+import { forgetSystemScreens } from '@/platform/lock/systemScreens';
 import { outbox } from '@/platform/sharing/outbox';
 import { noting, readErrorLog } from '@/services/errorLog';
 import { type Obstacle, type OnUpgrade, openWorkspace, startEmpty } from '@/services/startup';
@@ -10,10 +12,32 @@ import { createAppStore } from './createStore';
 import { recallHomeView } from './homeView';
 import { tidyImages } from './images';
 import { refreshPro } from './pro';
-import type { AppStore } from './state';
+import type { AppStore, AppThunk, StoreTools } from './state';
 import { resumeCorrections } from './unfinishedCorrections';
 
 export type { Obstacle };
+
+export const readTools: AppThunk<StoreTools> = (_dispatch, _getState, tools) => tools;
+
+let lastLaunch: Promise<AppStore | Obstacle> | undefined;
+
+async function close(store: AppStore): Promise<void> {
+  const { drafts, workspace } = store.dispatch(readTools);
+  await drafts.flushAll();
+  await drafts.forgetAll();
+  await workspace.db.close();
+}
+
+/** Android may mount the app again in a living process, even while it is still launching. */
+function afterLastLaunch(open: () => Promise<Workspace | Obstacle>): Promise<AppStore | Obstacle> {
+  forgetSystemScreens();
+  lastLaunch = Promise.resolve(lastLaunch)
+    .then((last) => (typeof last === 'object' ? close(last) : undefined))
+    // A connection that will not close is no reason to stay shut.
+    .then(open, open)
+    .then(storeFor);
+  return lastLaunch;
+}
 
 async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obstacle> {
   if (typeof workspace === 'string') return workspace;
@@ -30,7 +54,12 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
     resumeCorrections(store, workspace),
   ]);
   if (settings.isSuccess && directory.isSuccess) {
-    void store.dispatch(tidyImages());
+    const tidying = store.dispatch(tidyImages());
+    if (imageSource.isPickerOpen()) {
+      await tidying;
+      await store.dispatch(readTools).drafts.flushAll();
+      await imageSource.resetPicker().catch(noting('images'));
+    }
     void store.dispatch(refreshPro());
     // Seals what was logged while there was no key.
     void readErrorLog();
@@ -43,9 +72,9 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
 export async function launch(onUpgrade?: OnUpgrade): Promise<AppStore | Obstacle> {
   // Exports are plaintext, so they go even if the data will not open. The next launch tries again.
   await outbox.sweep().catch(noting('launch'));
-  return storeFor(await openWorkspace(deviceClock, onUpgrade));
+  return afterLastLaunch(() => openWorkspace(deviceClock, onUpgrade));
 }
 
-export async function launchEmpty(): Promise<AppStore | Obstacle> {
-  return storeFor(await startEmpty());
+export function launchEmpty(): Promise<AppStore | Obstacle> {
+  return afterLastLaunch(() => startEmpty());
 }

@@ -7,12 +7,10 @@ import { noting } from '@/services/errorLog';
 
 import { settingsApi } from './api/settings';
 import { forgetHomeView } from './homeView';
-import { launch, type Obstacle } from './launch';
-import type { AppStore, AppThunk, StoreTools } from './state';
+import { launch, type Obstacle, readTools } from './launch';
+import type { AppStore } from './state';
 
 export type { StagedRestore };
-
-const readTools: AppThunk<StoreTools> = (_dispatch, _getState, tools) => tools;
 
 /** Deletes the app's copy of the picked file. If this fails, the next pick does it. */
 export const releaseBackup = (): Promise<void> => inbox.sweep().catch(noting('backup'));
@@ -51,8 +49,5 @@ export async function launchRestored(
   // From memory, since a damaged database answers nothing more.
   const settings = store && settingsApi.endpoints.settings.select()(store.getState()).data;
   await staged.switchOver(settings ?? null);
-  const old = store?.dispatch(readTools);
-  await old?.drafts.forgetAll();
-  await old?.workspace.db.close().catch(noting('backup'));
   return launch();
 }

@@ -31,6 +31,13 @@ export function blankDevice() {
     isHiddenInSwitcher: false,
     /** What happens while the camera or the gallery is open. */
     duringPick: null as (() => Promise<void>) | null,
+    /** Goes up when Android destroys the app's activity and leaves its process alive. */
+    activity: 0,
+    isPickerOpen: false,
+    /** The keys that expo-screen-capture takes to be in force. */
+    captureKeys: new Set<string>(),
+    openDatabases: new Set<object>(),
+    bytesCopiedOnMainThread: 0,
     cameraDenied: false,
     /** Texts that the app wrote over in their input, which moves the caret. */
     undoneTexts: [] as string[],

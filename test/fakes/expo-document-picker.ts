@@ -1,15 +1,28 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
-import { device } from './deviceState';
+import { device, deviceFolder } from './deviceState';
+import { File, Paths } from './expo-file-system';
 
-/** Like the native picker, it copies the chosen file into the cache. */
-export async function getDocumentAsync() {
+function outsideTheApp(bytes: Uint8Array) {
+  const path = join(deviceFolder(), 'chosen-document');
+  writeFileSync(path, bytes);
+  return pathToFileURL(path).href;
+}
+
+/** Like the native picker, it makes its copy on the main thread unless it is told not to. */
+export async function getDocumentAsync({ copyToCacheDirectory = true } = {}) {
   const chosen = device.nextDocument;
   device.nextDocument = null;
   if (!chosen) return { canceled: true, assets: null };
-  const copy = new File(new Directory(Paths.cache, 'DocumentPicker'), 'copy');
+  const { name, content } = chosen;
+  const uri = typeof content === 'string' ? content : outsideTheApp(content);
+  if (!copyToCacheDirectory) return { canceled: false, assets: [{ name, uri }] };
+
+  const copy = new File(Paths.cache, 'DocumentPicker', 'copy');
   copy.create({ intermediates: true });
-  if (typeof chosen.content !== 'string') copy.write(chosen.content);
-  else await new File(chosen.content).copy(copy, { overwrite: true });
-  return { canceled: false, assets: [{ name: chosen.name, uri: copy.uri }] };
+  await new File(uri).copy(copy, { overwrite: true });
+  device.bytesCopiedOnMainThread += copy.size;
+  return { canceled: false, assets: [{ name, uri: copy.uri }] };
 }

@@ -16,6 +16,14 @@ export const FileMode = { ReadOnly: 'r', Append: 'wa' } as const;
 
 const coded = (code: string) => Object.assign(new Error(code), { code });
 
+/** iOS gives no error number, only a sentence in the user's language. */
+const noSpace = () =>
+  new Error(
+    process.env.EXPO_OS === 'ios'
+      ? 'Die Datei kann nicht gesichert werden, da das Volume voll ist.'
+      : 'write failed: ENOSPC (No space left on device)',
+  );
+
 abstract class Entry {
   protected path: string;
 
@@ -59,6 +67,7 @@ abstract class Entry {
   }
 
   async copy(destination: Entry, { overwrite = false } = {}) {
+    if (device.diskFull) throw noSpace();
     fs.cpSync(this.path, this.freePathAt(destination, overwrite), { recursive: true });
   }
 }
@@ -77,7 +86,7 @@ export class File extends Entry {
     // A full disk takes the beginning of a file before it refuses the rest.
     const written = device.diskFull ? content.slice(0, content.length / 2) : content;
     fs.writeFileSync(this.path, written, options.encoding);
-    if (device.diskFull) throw new Error('ENOSPC: no space left on device');
+    if (device.diskFull) throw noSpace();
   }
 
   open(mode: 'r' | 'wa') {
@@ -88,7 +97,7 @@ export class File extends Entry {
         return bytes.slice(0, fs.readSync(descriptor, bytes));
       },
       writeBytes(bytes: Uint8Array) {
-        if (device.diskFull) throw new Error('ENOSPC: no space left on device');
+        if (device.diskFull) throw noSpace();
         fs.writeSync(descriptor, bytes);
       },
       close: () => fs.closeSync(descriptor),
@@ -135,6 +144,9 @@ function appFolder(name: string) {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return device.diskFull ? 4096 : 2 ** 34;
+  },
   get document() {
     return appFolder('documents');
   },

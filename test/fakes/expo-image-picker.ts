@@ -26,14 +26,40 @@ export async function requestCameraPermissionsAsync() {
   return { granted: !device.cameraDenied };
 }
 
-export async function launchImageLibraryAsync({ allowsMultipleSelection = false } = {}) {
+/** The answer goes to the activity that asked. If that is gone, the module waits for ever. */
+async function pickWith(
+  choose: () => GalleryFile[],
+  leaveBehind?: (chosen: GalleryFile[]) => void,
+) {
+  if (device.isPickerOpen) return resultOf([]);
+  device.isPickerOpen = true;
+  const { activity } = device;
   await device.duringPick?.();
-  return resultOf(device.nextPick.splice(0).slice(0, allowsMultipleSelection ? undefined : 1));
+  const chosen = choose();
+  if (device.activity !== activity) {
+    leaveBehind?.(chosen);
+    await new Promise(() => {});
+  }
+  device.isPickerOpen = false;
+  return resultOf(chosen);
 }
 
+export function launchImageLibraryAsync({ allowsMultipleSelection = false } = {}) {
+  return pickWith(() =>
+    device.nextPick.splice(0).slice(0, allowsMultipleSelection ? undefined : 1),
+  );
+}
+
+/** The camera app itself writes into a file of the cache, which stays empty if it is cancelled. */
 export async function launchCameraAsync() {
   if (device.cameraDenied) throw new Error('Missing camera or camera roll permission');
-  return launchImageLibraryAsync();
+  return pickWith(
+    () => device.nextPick.splice(0).slice(0, 1),
+    ([photo]) =>
+      photo
+        ? copyToCache(photo)
+        : new File(Paths.cache, 'ImagePicker', 'empty.jpg').create({ intermediates: true }),
+  );
 }
 
 export async function getPendingResultAsync() {

@@ -2,12 +2,21 @@ import { Platform } from 'react-native';
 
 import { device } from './deviceState';
 
-const hiding = (onlyOn: string, isHidden: boolean) => async () => {
+function hide(onlyOn: string, isHidden: boolean) {
   if (Platform.OS !== onlyOn) throw new Error(`This hides the app only on ${onlyOn}.`);
   device.isHiddenInSwitcher = isHidden;
-};
+}
 
-export const preventScreenCaptureAsync = hiding('android', true);
-export const allowScreenCaptureAsync = hiding('android', false);
-export const enableAppSwitcherProtectionAsync = hiding('ios', true);
-export const disableAppSwitcherProtectionAsync = hiding('ios', false);
+/** It skips a key that it knows, even if the window that it secured is gone. */
+export async function preventScreenCaptureAsync(key = 'default') {
+  if (!device.captureKeys.has(key)) hide('android', true);
+  device.captureKeys.add(key);
+}
+
+export async function allowScreenCaptureAsync(key = 'default') {
+  device.captureKeys.delete(key);
+  if (device.captureKeys.size === 0) hide('android', false);
+}
+
+export const enableAppSwitcherProtectionAsync = async () => hide('ios', true);
+export const disableAppSwitcherProtectionAsync = async () => hide('ios', false);

@@ -1,5 +1,5 @@
 /** The part of expo-sqlite that the app uses, on real SQLCipher. */
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -40,6 +40,7 @@ class FakeDatabase {
   }
 
   closeAsync() {
+    device.openDatabases.delete(this.native);
     return settled<void>((done) => this.native.close(done));
   }
 
@@ -88,9 +89,13 @@ class FakeDatabase {
 
 export async function openDatabaseAsync(name: string, _options: object, directory: string) {
   const folder = fileURLToPath(directory);
+  // SQLite does not say why it could not create a file.
+  if (device.diskFull && !existsSync(join(folder, name)))
+    throw new Error('unable to open database file');
   mkdirSync(folder, { recursive: true });
   const native = await settled<Database>((done) => {
     const opened: Database = new Database(join(folder, name), (error) => done(error, opened));
   });
+  device.openDatabases.add(native);
   return new FakeDatabase(native);
 }

@@ -3,24 +3,29 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { AppFault } from '@/domain/faults';
 
+import { namingFullDisk } from '../storage/fullDisk';
 import type { SqlConnection, SqlValue } from './contract';
 
-function connectionTo(database: SQLiteDatabase): SqlConnection {
-  return {
-    async query(sql, params): Promise<SqlValue[][]> {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([
-          ...params,
-        ]);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
-    },
-    execute: (script) => database.execAsync(script),
-    close: () => database.closeAsync(),
-  };
+/** SQLite says these two when there is no room for a new file, or for the index of its log. */
+function explained(error: unknown): Promise<never> {
+  const fail = (): Promise<never> => Promise.reject(error);
+  return /disk I\/O error|unable to open database/.test(String(error))
+    ? namingFullDisk(fail)
+    : fail();
+}
+
+async function rowsOf(
+  database: SQLiteDatabase,
+  sql: string,
+  params: SqlValue[],
+): Promise<SqlValue[][]> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+    return await result.getAllAsync();
+  } finally {
+    await statement.finalizeAsync();
+  }
 }
 
 /** Opens or creates a database, not yet keyed. */
@@ -29,7 +34,13 @@ export async function openNativeConnection(
   name: string,
 ): Promise<SqlConnection> {
   // A shared connection could already be unlocked, and would then accept any key.
-  return connectionTo(await openDatabaseAsync(name, { useNewConnection: true }, folder.uri));
+  const options = { useNewConnection: true };
+  const database = await namingFullDisk(() => openDatabaseAsync(name, options, folder.uri));
+  return {
+    query: (sql, params) => rowsOf(database, sql, [...params]).catch(explained),
+    execute: (script) => database.execAsync(script).catch(explained),
+    close: () => database.closeAsync(),
+  };
 }
 
 export async function startCipher(connection: SqlConnection, pragmas: string): Promise<void> {

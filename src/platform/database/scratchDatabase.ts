@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
 import { newId } from '../crypto/ids';
+import { namingFullDisk } from '../storage/fullDisk';
 import type { RunOnScratch } from './contract';
 import { openNativeConnection, startCipher } from './nativeConnection';
 
@@ -8,8 +9,10 @@ import { openNativeConnection, startCipher } from './nativeConnection';
 export const runOnScratch: RunOnScratch = async ({ file, giveKey, giveRounds, sql }) => {
   const scratch = new File(Paths.cache, `${newId()}.db`);
   try {
-    scratch.create();
-    if (file.length > 0) scratch.write(file);
+    await namingFullDisk(() => {
+      scratch.create();
+      if (file.length > 0) scratch.write(file);
+    });
     const connection = await openNativeConnection(Paths.cache, scratch.name);
     const rows = await startCipher(connection, `${giveKey}; ${giveRounds}`)
       .then(() => connection.query(sql, []))

@@ -37,6 +37,10 @@ export interface ImageSource {
   pick(request: PickRequest, receive: (picked: PickedImage) => Promise<void>): Promise<PickStatus>;
   /** Delivers a pick that Android interrupted by ending the app. Call it once the data is open. */
   recoverPick(receive: (picked: PickedImage, target: string) => Promise<void>): Promise<void>;
+  /** True at a launch when Android has destroyed the activity that the picker would answer. */
+  isPickerOpen(): boolean;
+  /** Gives up on that answer, and reloads the app. Call it after `recoverPick`, with all saved. */
+  resetPicker(): Promise<void>;
   /** Deletes the unencrypted copies that a killed app left. Call it after `recoverPick`. */
   sweepPlaintext(): Promise<void>;
   /** Null in a browser, which lets no page open its settings. */

@@ -3,11 +3,12 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import {
   chooseNext,
   denyCamera,
+  destroyActivity,
   deviceFolder,
   freshDevice,
   leavePendingPick,
 } from '../../../test/device';
-import type { GalleryFile } from '../../../test/fakes/deviceState';
+import { device, type GalleryFile } from '../../../test/fakes/deviceState';
 import { scanForBytes } from '../../../test/scanForBytes';
 import type { PickedImage, PickRequest } from './contract';
 import { imageSource } from './imageSource';
@@ -105,4 +106,37 @@ it('delivers an interrupted pick to its target, once', async () => {
   await imageSource.recoverPick(receive);
   expect(receive.mock.calls).toMatchObject([[{ image: { width: 1200 } }, 'record-7']]);
   expect(plaintextCopies()).toEqual([]);
+});
+
+describe('after the app was killed', () => {
+  const untilStuck = () => new Promise((resolve) => setTimeout(resolve, 20));
+
+  async function recovered() {
+    let restarted = imageSource;
+    jest.isolateModules(() => (restarted = jest.requireActual('./imageSource').imageSource));
+    const found: unknown[] = [];
+    await restarted.recoverPick(
+      async ({ image }, target) => void found.push([image?.width, target]),
+    );
+    expect(plaintextCopies()).toEqual([]);
+    return found;
+  }
+
+  it.each([
+    ['delivers the photo that the camera took', [boiler], [[1200, 'record-1']]],
+    ['delivers nothing from a cancelled camera', [], []],
+  ])('%s', async (_, taken, expected) => {
+    chooseNext(...taken);
+    device.duringPick = async () => destroyActivity();
+    void pick({ ...gallery, from: 'camera' });
+    await untilStuck();
+    expect(await recovered()).toEqual(expected);
+  });
+
+  it('delivers the rest of a pick, and no photo twice', async () => {
+    chooseNext(boiler, { ...boiler, pixels: [800, 600] });
+    void imageSource.pick(gallery, ({ index }) => new Promise((done) => index === 0 && done()));
+    await untilStuck();
+    expect(await recovered()).toEqual([[800, 'record-1']]);
+  });
 });

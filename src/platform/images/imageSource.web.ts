@@ -71,6 +71,8 @@ export const imageSource: ImageSource = {
 
   // A page stays alive behind its file dialog, and reads the chosen files in place.
   recoverPick: async () => {},
+  isPickerOpen: () => false,
+  resetPicker: async () => {},
   sweepPlaintext: async () => {},
   openSystemSettings: null,
 };

@@ -1,13 +1,14 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
+import { namingFullDisk } from '../storage/fullDisk';
 import type { PreparedImage } from './contract';
 import {
   fittedInto,
   JPEG_QUALITY,
   PHOTO_EDGE,
-  THUMBNAIL_EDGE,
   type PixelSize,
+  THUMBNAIL_EDGE,
 } from './imagePreparation';
 
 /** Decoding turns the pixels upright and leaves all metadata behind. */
@@ -24,7 +25,7 @@ async function rendered(source: string | ImageRef, size?: PixelSize): Promise<Im
 async function encoded(source: ImageRef, size: PixelSize, format: SaveFormat): Promise<Uint8Array> {
   const image = await rendered(source, size);
   try {
-    const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+    const { uri } = await namingFullDisk(() => image.saveAsync({ format, compress: JPEG_QUALITY }));
     const file = new File(uri);
     const bytes = await file.bytes();
     file.delete();

@@ -24,13 +24,15 @@ async function checkOwner(promptMessage: string): Promise<OwnerCheck> {
 export const screenLock: ScreenLock = {
   isSupported: true,
   checkOwner: (prompt) => checkOwner(prompt).catch(() => 'refused'),
-  hideInAppSwitcher(isHidden): Promise<void> {
+  async hideInAppSwitcher(isHidden): Promise<void> {
     if (Platform.OS === 'ios') {
       return isHidden
         ? enableAppSwitcherProtectionAsync(FULL_BLUR)
         : disableAppSwitcherProtectionAsync();
     }
+    // The library would take a new window for one that it has already secured.
+    await allowScreenCaptureAsync();
     // Android takes its picture before JavaScript could draw a cover, unless the window is secure.
-    return isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    if (isHidden) await preventScreenCaptureAsync();
   },
 };

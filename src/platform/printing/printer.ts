@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 
 import { outbox } from '../sharing/outbox';
 import type { OutgoingFile } from '../sharing/outboxContract';
+import { namingFullDisk } from '../storage/fullDisk';
 import type { Printer } from './contract';
 import { withPageFeet } from './pageFeet';
 
@@ -18,7 +19,7 @@ export const printer: Printer = {
     // Android would otherwise scale the text by the phone's font size.
     const options = { html: html + ONE_MARGIN, width, height, margins, textZoom: 100 };
     // Two calls at once hang, and a cancelled export may still be printing.
-    const job = lastJob.then(() => printToFileAsync(options));
+    const job = lastJob.then(() => namingFullDisk(() => printToFileAsync(options)));
     lastJob = job.catch(() => undefined);
     const printed = new File((await job).uri);
     const pdf = await printed.bytes();

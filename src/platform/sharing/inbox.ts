@@ -2,9 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { withSystemScreen } from '../lock/systemScreens';
+import { namingFullDisk } from '../storage/fullDisk';
 import type { Inbox, IncomingFile, ReadNext } from './inboxContract';
 
-/** Where the picker leaves its copy. */
 const COPY_FOLDER = 'DocumentPicker';
 
 async function sweep(): Promise<void> {
@@ -15,12 +15,18 @@ async function sweep(): Promise<void> {
 export const inbox: Inbox = {
   async pick(): Promise<IncomingFile | null> {
     await sweep();
-    // Copied, because a cloud drive may hand over a stream that has no size and reads only once.
+    // The picker would make its copy on the main thread.
     const { assets } = await withSystemScreen(() =>
-      getDocumentAsync({ copyToCacheDirectory: true }),
+      getDocumentAsync({ copyToCacheDirectory: false }),
     );
     if (!assets?.[0]) return null;
-    const copy = new File(assets[0].uri);
+    const chosen = new File(assets[0].uri);
+    // Copied, because a cloud drive may hand over a stream that has no size and reads only once.
+    const copy = new File(Paths.cache, COPY_FOLDER, 'copy');
+    await namingFullDisk(() => {
+      copy.parentDirectory.create();
+      return chosen.copy(copy);
+    });
     return {
       name: assets[0].name,
       size: copy.size,

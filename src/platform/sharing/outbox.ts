@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { withSystemScreen } from '../lock/systemScreens';
+import { namingFullDisk } from '../storage/fullDisk';
 import type { Outbox, OutgoingFile } from './outboxContract';
 import { OUTBOX_FOLDER, outboxPlaceFor } from './outboxFolder';
 
@@ -42,13 +43,17 @@ function removeFolder(folder: Directory): void {
 
 export const outbox: Outbox = {
   async write(label, fill): Promise<OutgoingFile> {
-    const file = outboxPlaceFor(label.name);
+    const file = await outboxPlaceFor(label.name);
     try {
-      file.create();
       // On a full disk a handle throws an error, where iOS's `write` with `append` would crash.
-      const handle = file.open(FileMode.Append);
-      await fill(async (chunk) =>
-        handle.writeBytes(typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk),
+      const handle = await namingFullDisk(() => {
+        file.create();
+        return file.open(FileMode.Append);
+      });
+      await fill((chunk) =>
+        namingFullDisk(() =>
+          handle.writeBytes(typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk),
+        ),
       ).finally(() => handle.close());
     } catch (error) {
       removeFolder(file.parentDirectory);

@@ -2,19 +2,22 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { newId } from '../crypto/ids';
 import type { FileStore } from './contract';
+import { namingFullDisk } from './fullDisk';
 
 export const files: FileStore = {
   async write(path, bytes): Promise<void> {
     const partial = new File(Paths.document, `${path}.${newId()}.part`);
-    partial.create({ intermediates: true });
     try {
-      partial.write(bytes);
+      await namingFullDisk(() => {
+        partial.create({ intermediates: true });
+        partial.write(bytes);
+      });
     } catch (error) {
       // On a full disk, the half-written file holds the very space that a retry needs.
-      partial.delete();
+      if (partial.exists) partial.delete();
       throw error;
     }
-    await partial.move(new File(Paths.document, path), { overwrite: true });
+    await namingFullDisk(() => partial.move(new File(Paths.document, path), { overwrite: true }));
   },
 
   async read(path): Promise<Uint8Array | null> {
