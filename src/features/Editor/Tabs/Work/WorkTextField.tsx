@@ -47,6 +47,7 @@ export function WorkTextField(): ReactElement {
     <Field
       askFirst={askIfSigned}
       multiline
+      isProse
       inputRef={useFocusWhen('workText')}
       label={t('field.workText')}
       limit={LIMITS.workTextLength}
