@@ -4,8 +4,6 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import type { Language } from '@/domain/settings';
-
 import { withTaxName } from './taxName';
 import * as texts from './texts';
 
@@ -20,7 +18,7 @@ declare module 'i18next' {
 /** Spreadsheets find a column by its name, so these texts are the same in every region. */
 const FIXED_GROUP = 'csvColumn';
 
-function textsIn(language: Language, country: string | null): { translation: object } {
+function textsIn(language: 'en' | 'de', country: string | null): { translation: object } {
   const regional = (value: string | object): string | object =>
     typeof value === 'string'
       ? withTaxName(value, language, country)

@@ -1,6 +1,4 @@
-import type { Language } from '@/domain/settings';
-
-type TaxNames = Record<Language, string>;
+type TaxNames = Record<'en' | 'de', string>;
 
 /** What the texts are written with. */
 const WRITTEN: TaxNames = { en: 'VAT', de: 'MwSt.' };
@@ -13,7 +11,11 @@ const REGIONAL: [countries: string, names: TaxNames][] = [
 ];
 
 /** One of the app's own texts, with the tax called what the country calls it. */
-export function withTaxName(text: string, language: Language, country: string | null): string {
+export function withTaxName(
+  text: string,
+  language: keyof TaxNames,
+  country: string | null,
+): string {
   const name = REGIONAL.find(([countries]) => country && countries.includes(country))?.[1][
     language
   ];

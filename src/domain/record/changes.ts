@@ -1,6 +1,7 @@
 import { byId, type Directory, PRIVATE_CLIENT_ID } from '../directory';
 import { segmentDistance } from '../distance';
 import { dayOf, type Moment } from '../moments';
+import { distinctNames } from '../namesakes';
 import {
   type Change,
   type ChangedEntity,
@@ -47,7 +48,7 @@ function entriesOf(record: JobRecord, directory: Names): [ChangedEntity, Entry[]
       clientId:
         clientId === PRIVATE_CLIENT_ID
           ? [{ kind: 'privateClient' }]
-          : textValue(byId(directory.clients, clientId)?.name),
+          : textValue(distinctNames(directory.clients).get(clientId ?? '')),
       projectId: textValue(byId(directory.projects, projectId)?.name),
       quoteRef: textValue(record.quoteRef),
       orderRef: textValue(record.orderRef),
