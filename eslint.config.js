@@ -23,6 +23,7 @@ const LAYERS = [
 /** A feature may import only from the rows below its own, so no two import each other. */
 const FEATURES = [
   ['Home', 'Settings'],
+  ['Tour'],
   ['Editor', 'Unlock'],
   ['Backup', 'Exports', 'Logbook'],
   ['Vehicles'],

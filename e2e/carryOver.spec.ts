@@ -153,7 +153,9 @@ test('Finalize and a correction point out legs that disagree', async ({ page }) 
 });
 
 test('a category brings the rate that it last had', async ({ page }) => {
-  await newRecord(page, 'Trip');
+  await newRecord(page, 'Work report');
+  await addClientInRecord(page, 'Müller');
+  await addTimeEntry(page, '8', '12');
   await tab(page, 'Expenses').tap();
   for (const [category, rate] of [
     ['Parking', '19'],
@@ -165,6 +167,7 @@ test('a category brings the rate that it last had', async ({ page }) => {
     await field(page, 'VAT rate').fill(rate);
     await button(page, 'Done').tap();
   }
+  await finalize(page);
   await button(page, 'Back').tap();
   await newRecord(page, 'Trip');
   await tab(page, 'Expenses').tap();

@@ -118,9 +118,11 @@ test('a correction keeps the old value and its reason', async ({ page }) => {
 });
 
 test('the timer starts in one tap, survives a restart and stops in one', async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-10T08:00:00+02:00') });
   await getStarted(page);
   await button(page, 'Start timer').tap();
   await expect(button(page, 'Stop timer')).toBeVisible();
+  await page.clock.fastForward('10:00');
   await page.reload();
   await button(page, 'Stop timer').tap();
   await expect(button(page, 'Start timer')).toBeVisible();

@@ -1,5 +1,3 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
 import {
   addClientInRecord,
@@ -12,26 +10,7 @@ import {
   newRecord,
   tab,
 } from './support/steps';
-
-/** Counts the taps that reach the page during a job. Typing is free, but not the tap into a field. */
-async function tapsFor(page: Page, job: () => Promise<unknown>) {
-  const counter = await page.evaluateHandle(() => {
-    const taps = { count: 0 };
-    addEventListener('touchstart', () => (taps.count += 1), { capture: true });
-    return taps;
-  });
-  await job();
-  return counter.evaluate(({ count }) => count);
-}
-
-/** Types where the app has put the cursor, and presses the keyboard's "next". */
-async function typeInto(input: Locator, text: string) {
-  await expect(input).toBeFocused();
-  await input.pressSequentially(text);
-  await input.press('Enter');
-}
-
-const offer = (page: Page, name: RegExp) => page.getByRole('button', { name });
+import { offer, tapsFor, typeInto } from './support/tapCount';
 
 /** Leaves two clients, so that none is prefilled, and one finished day for Miller. */
 test.beforeEach(async ({ page }) => {

@@ -79,6 +79,7 @@ test('a suggested start reading follows the leg before it, and the date', async 
   await button(page, 'Save').tap();
   await expect(field(page, 'Start odometer')).toHaveValue('1000');
   await field(page, 'Distance').fill('20');
+  await button(page, 'Customer visit').tap();
   await button(page, 'Done').tap();
   await button(page, 'Return trip').tap();
   const segments = page.getByTestId('segment-row');

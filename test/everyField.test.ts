@@ -36,7 +36,16 @@ import {
 const LEFT_OUT = {
   corrections: [
     // `correctRecord` keeps these as they were. Another type shows in the rows that it needs.
-    ...['status', 'createdAt', 'finalizedAt', 'voidedAt', 'stopRank', 'reportNumber', 'type'],
+    ...[
+      'status',
+      'createdAt',
+      'finalizedAt',
+      'voidedAt',
+      'stopRank',
+      'isRetold',
+      'reportNumber',
+      'type',
+    ],
     // Only a draft has these.
     ...['unread', 'suggested', 'times.timer'],
     // These change only together with a field that the history has.
@@ -57,6 +66,7 @@ const LEFT_OUT = {
       'finalizedAt',
       'voidedAt',
       'stopRank',
+      'isRetold',
       'unread',
       'times.timer',
     ],

@@ -30,6 +30,7 @@ export async function draftByReadings(page: Page, to: string, end: string, start
   await button(page, 'Choose client').tap();
   await page.getByRole('button', { name: 'No client' }).tap();
   await button(page, 'Add segment').tap();
+  await page.getByRole('radio', { name: 'Business' }).tap();
   await field(page, 'From').fill('Workshop');
   await field(page, 'To').fill(to);
   if (start) await field(page, 'Start odometer').fill(start);

@@ -19,7 +19,7 @@ export async function addSegment(page: Page, from: string, to: string, distance:
   await field(page, 'From').fill(from);
   await field(page, 'To').fill(to);
   await field(page, 'Distance').fill(distance);
-  await button(page, 'Customer visit').tap();
+  await field(page, 'Purpose').fill('Customer visit');
   await button(page, 'Done').tap();
 }
 
@@ -60,9 +60,9 @@ export async function drawSignature(page: Page) {
 }
 
 /** Starts on the Signature tab. */
-export async function sign(page: Page, signer: string) {
+export async function sign(page: Page, signer?: string) {
   await button(page, 'Get signature').tap();
-  await field(page, "Signer's name").fill(signer);
+  if (signer) await field(page, "Signer's name").fill(signer);
   await drawSignature(page);
   await button(page, 'Accept').tap();
 }

@@ -40,6 +40,8 @@ export interface Habits {
   hoursKinds: Phrase[];
 }
 
+export type Whereabouts = Pick<Habits, 'clientIds' | 'places' | 'routes'>;
+
 /** A time entry of another record, which an entry in the editor may overlap. */
 export interface NearbyEntry extends Pick<TimeEntry, 'kind' | 'start' | 'end'> {
   clientId: string | null;

@@ -2,8 +2,9 @@ import { sumOf } from './arithmetic';
 import type { Day, DayRange } from './days';
 import { addDistances, type DistanceSum } from './distance';
 import type { Moment } from './moments';
+import type { ClockedEntry } from './record/hoursKinds';
 import type { SignState } from './record/signing';
-import type { RecordType, TripClass } from './record/types';
+import type { RecordType, Segment } from './record/types';
 
 export interface RecordFilter extends Partial<DayRange> {
   clientId?: string;
@@ -26,6 +27,8 @@ export interface Spending {
   expenses: number;
 }
 
+export type LegSummary = Omit<Segment, 'id' | 'from' | 'to' | 'purpose' | 'confirmedDistance'>;
+
 /** A record as a list shows it. */
 export interface RecordSummary {
   id: string;
@@ -36,12 +39,9 @@ export interface RecordSummary {
   /** The route, or the first line of the work text. */
   headline: string;
   minutes: number;
-  /** When work first began and last ended. Null without work time. */
-  start: Moment | null;
-  end: Moment | null;
+  entries: ClockedEntry[];
+  legs: LegSummary[];
   distance: DistanceSum;
-  /** The class that all of its segments share, if they do. */
-  soleClass: TripClass | null;
   status: 'draft' | 'final';
   signState: SignState;
   isCorrected: boolean;
@@ -67,4 +67,18 @@ export function addTallies(parts: readonly Tally[]): Tally {
 export function tally(summaries: readonly RecordSummary[]): Tally {
   const counted = summaries.filter((summary) => !summary.isVoided);
   return addTallies(counted.map(({ minutes, distance }) => ({ count: 1, minutes, distance })));
+}
+
+/** The first and the last time that a record's drives and hours name. */
+export function clockSpan({
+  entries,
+  legs,
+}: Pick<RecordSummary, 'entries' | 'legs'>): Record<'start' | 'end', Moment | null> {
+  const moments = [
+    ...legs.flatMap((leg) => [leg.departure, leg.arrival]),
+    ...entries.flatMap(({ start, end }) => [start, end]),
+  ]
+    .filter((moment) => moment !== null)
+    .sort((a, b) => a.at - b.at);
+  return { start: moments[0] ?? null, end: moments.at(-1) ?? null };
 }

@@ -22,6 +22,8 @@ const REFUSAL_CODES = [
   'tooManyRows',
   'tooManyPhotos',
   'timerRunning',
+  'driveOpen',
+  'changedSince',
   'startNotPast',
   'inUse',
   'builtInClient',

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useRef, type ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { useFeedback } from '@/context/feedback';
@@ -15,6 +15,7 @@ import { ReportExportScreen } from '@/features/Exports/screens/ReportExportScree
 import { HomeScreen } from '@/features/Home/screens/HomeScreen';
 import { LogbookScreen } from '@/features/Logbook/screens/LogbookScreen';
 import { SettingsScreen } from '@/features/Settings/screens/SettingsScreen';
+import { FinishJobScreen } from '@/features/Tour/screens/FinishJobScreen';
 import { VehiclesScreen } from '@/features/Vehicles/screens/VehiclesScreen';
 import { palette } from '@/theme/tokens';
 
@@ -42,6 +43,7 @@ export function ScreenStack(): ReactElement {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Signature" component={SignatureScreen} />
+        <Stack.Screen name="FinishJob" component={FinishJobScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Exports" component={ExportsScreen} />
         <Stack.Screen name="ReportExport" component={ReportExportScreen} />

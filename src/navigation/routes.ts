@@ -7,6 +7,7 @@ export type Routes = {
   Backup: undefined;
   /** `correct` opens a final record for correction straight away. */
   Editor: { id: string; target?: EditorTarget; correct?: boolean };
+  FinishJob: { id: string };
   Signature: { id: string };
   Exports: undefined;
   ReportExport: { id: string };

@@ -210,6 +210,13 @@ export async function saveVehicle(
   });
 }
 
+export async function setCountsTravel(
+  { db }: Workspace,
+  { id, countsTravel }: Pick<Client, 'id' | 'countsTravel'>,
+): Promise<void> {
+  await db.write((sql) => sql.update(clients).set({ countsTravel }).where(eq(clients.id, id)));
+}
+
 export async function setArchived(
   { db }: Workspace,
   { kind, id, archived }: DirectoryEntry & { archived: boolean },

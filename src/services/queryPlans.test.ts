@@ -32,9 +32,9 @@ import { correctRecord, deleteRecord } from './records/commands';
 import { loadHistory } from './records/history';
 import { countDrafts, listRecords, markDays, tallyMatches, tallyRecords } from './records/lists';
 import { loadNearbyEntries } from './records/nearby';
-import { loadTimedRecord } from './records/read';
 import { repeatRecord } from './records/repeat';
 import { sumSpending } from './records/spending';
+import { loadTourFacts } from './tour/facts';
 
 const plans: [Statement, string[]][] = [];
 
@@ -58,7 +58,7 @@ beforeAll(async () => {
   const open = { recordId: 'new', date: TODAY };
   await correctRecord(workspace, moveToDate(final, '2026-03-09', BERLIN), 'Typo');
   await loadHistory(workspace, final.id);
-  await loadTimedRecord(workspace);
+  await loadTourFacts(workspace);
   await loadHabits(workspace, 'new');
   const material = aMaterial();
   const asked = aRecord({

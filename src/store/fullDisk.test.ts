@@ -5,7 +5,8 @@ import { toFailure } from '@/domain/refusal';
 import { files } from '@/platform/storage/files';
 import { loadImage, sweepOrphans } from '@/services/attachments';
 import { listRecords } from '@/services/records/lists';
-import { loadRecord, loadTimedRecord } from '@/services/records/read';
+import { loadRecord } from '@/services/records/read';
+import { loadTourFacts } from '@/services/tour/facts';
 
 import { allRows } from '../../test/allRows';
 import { device } from '../../test/fakes/deviceState';
@@ -219,7 +220,7 @@ describe('a record that no screen shows', () => {
     disk.workspace.clock.advanceMinutes(30);
 
     await makeRoomAndWait();
-    expect((await loadTimedRecord(disk.workspace))?.times).toMatchObject([{ start }]);
+    expect((await loadTourFacts(disk.workspace)).timed?.times).toMatchObject([{ start }]);
   });
 
   it('comes back from Undo, though the disk was full at the time', async () => {

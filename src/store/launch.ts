@@ -49,7 +49,7 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
     // With these, Home is drawn once and nothing on it jumps.
     store.dispatch(recordsApi.endpoints.hasRecords.initiate()),
     store.dispatch(recordsApi.endpoints.draftCount.initiate({ filter: {}, search: '' })),
-    store.dispatch(recordsApi.endpoints.timedRecord.initiate()),
+    store.dispatch(recordsApi.endpoints.tour.initiate()),
     store.dispatch(recallHomeView()),
     resumeCorrections(store, workspace),
   ]);

@@ -1,6 +1,7 @@
 import { startTimer } from '@/domain/record/timer';
 import { recordTotals } from '@/domain/record/totals';
-import { loadRecord, loadTimedRecord } from '@/services/records/read';
+import { loadRecord } from '@/services/records/read';
+import { loadTourFacts } from '@/services/tour/facts';
 
 import { addDraft, aRecord, freshWorkspace } from '../../test/workspace';
 import { createAppStore } from './createStore';
@@ -15,5 +16,5 @@ it('brings back a deleted draft with its timer stopped, if another has started s
   await createAppStore(workspace).dispatch(restoreDraft(deleted));
   const restored = await loadRecord(workspace, deleted.id);
   expect([restored.workText, recordTotals(restored).minutes]).toEqual(['Boiler', 30]);
-  expect((await loadTimedRecord(workspace))?.id).toBe(running.id);
+  expect((await loadTourFacts(workspace)).timed?.id).toBe(running.id);
 });

@@ -13,11 +13,13 @@ import { DraftQueue } from './draftQueue';
 import { homeViewReducer } from './homeView';
 import { imagePicksReducer, type RecordPick } from './imagePicks';
 import { openRecordsReducer } from './openRecords';
+import { tourUndoReducer } from './tourUndo';
 
 export const appReducer = combineReducers({
   [serviceApi.reducerPath]: serviceApi.reducer,
   openRecords: openRecordsReducer,
   homeView: homeViewReducer,
+  tourUndo: tourUndoReducer,
   imagePicks: imagePicksReducer,
 });
 

@@ -11,7 +11,6 @@ const VARIANTS = {
   detail: ['font-regular text-sm', 'muted'],
   caption: ['font-medium text-xs', 'muted'],
   section: ['font-bold text-xs uppercase tracking-wider', 'heading'],
-  hero: ['font-figure text-3xl web:text-hero', 'navy'],
   total: ['font-figure text-xl web:text-large', 'navy'],
   figure: ['font-figure text-base', 'navy'],
   smallFigure: ['font-figure text-sm', 'navy'],
@@ -21,7 +20,6 @@ const VARIANTS = {
 const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
   title: largeTextGrowth,
   total: largeTextGrowth,
-  hero: largeTextGrowth,
 };
 
 interface TxtProps extends TextProps {

@@ -1,12 +1,13 @@
 import {
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  useState,
   type Dispatch,
   type PropsWithChildren,
   type ReactElement,
   type SetStateAction,
+  use,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
 } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -14,6 +15,8 @@ import { Portal } from 'react-native-paper';
 import { useFeedback } from '@/context/feedback';
 import { requiredContext } from '@/context/requiredContext';
 import { takeKeys } from '@/platform/screen/overlay';
+
+import { LayerWrap } from './layerWrap';
 
 interface LayerStack {
   ids: string[];
@@ -50,10 +53,11 @@ interface LayerProps extends PropsWithChildren {
   onDismiss: () => unknown;
 }
 
-/** Shows its children over a scrim. Context from between it and its host does not reach them. */
+/** Shows its children over a scrim. Context from between it and its host needs `LayerWrap`. */
 export function Layer({ label, onDismiss, children }: LayerProps): ReactElement {
   const id = useId();
   const { ids, setIds } = useLayerStack();
+  const wrap = use(LayerWrap);
   const dismiss = useEffectEvent(onDismiss);
   const { dismissNotice } = useFeedback();
 
@@ -79,7 +83,7 @@ export function Layer({ label, onDismiss, children }: LayerProps): ReactElement 
           className="absolute inset-0 bg-scrim"
           onPress={() => void onDismiss()}
         />
-        {children}
+        {wrap(children)}
       </Covered>
     </Portal>
   );

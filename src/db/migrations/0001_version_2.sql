@@ -32,6 +32,7 @@ ALTER TABLE `clients` ADD `hides_prices` integer DEFAULT false NOT NULL;--> stat
 ALTER TABLE `clients` ADD `counts_travel` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `site` text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE `records` ADD `stop_rank` integer;--> statement-breakpoint
+ALTER TABLE `records` ADD `is_retold` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `records` ADD `report_number` text;--> statement-breakpoint
 ALTER TABLE `records` ADD `billable` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `records` ADD `suggested` text DEFAULT '{"marks":{}}' NOT NULL;--> statement-breakpoint

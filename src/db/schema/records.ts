@@ -34,6 +34,7 @@ export const records = sqliteTable(
     finalizedAt: integer(),
     voidedAt: integer(),
     stopRank: integer(),
+    isRetold: flagColumn(),
     reportNumber: text(),
     // Derived by the domain's rules at every write, so that lists and sums read this table alone.
     netMinutes: integer().notNull(),

@@ -3,7 +3,7 @@
 import type { TFunction } from 'i18next';
 
 import { isBuiltInKind, type KindSum, WORK } from '../record/hoursKinds';
-import type { TimeEntry } from '../record/types';
+import type { Segment, TimeEntry } from '../record/types';
 import { joined } from '../text';
 import type { Formatter } from './formatter';
 
@@ -25,4 +25,14 @@ export function entryTimesText(
   format: Formatter,
 ): string {
   return start && end ? `${format.time(start)}–${format.time(end)}` : '';
+}
+
+/** Such as "07:40–08:05", with "…" for a missing end. Empty for a drive without times. */
+export function driveTimesText(
+  { departure, arrival }: Pick<Segment, 'departure' | 'arrival'>,
+  format: Formatter,
+): string {
+  return departure || arrival
+    ? [departure, arrival].map((moment) => (moment ? format.time(moment) : '…')).join('–')
+    : '';
 }

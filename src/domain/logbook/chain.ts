@@ -38,7 +38,9 @@ function compare<Value extends string | number>(a: Value, b: Value): number {
 }
 
 /** By date, then by reading. Segments without readings keep their order, at the end of their day. */
-export function inChainOrder<Item extends Drive>(drives: readonly Item[]): Item[] {
+export function inChainOrder<
+  Item extends { date: Day; segment: Pick<Segment, 'odoStart' | 'odoEnd'> },
+>(drives: readonly Item[]): Item[] {
   return [...drives].sort(
     (a, b) =>
       compare(a.date, b.date) ||

@@ -1,6 +1,6 @@
 import { fold } from '../text';
-import { netMinutes } from './time';
-import type { JobRecord } from './types';
+import { netMinutes, overlaps } from './time';
+import type { JobRecord, TimeEntry } from './types';
 
 /** An entry's kind of hours is one of these two, or the name that the user gave it. */
 export const WORK = 'work';
@@ -18,6 +18,12 @@ export function isBuiltInKind(kind: string): kind is typeof WORK | typeof TRAVEL
 /** Nobody works and travels at once, but a helper works alongside. */
 export function excludeEachOther(a: string, b: string): boolean {
   return (isBuiltInKind(a) && isBuiltInKind(b)) || fold(a) === fold(b);
+}
+
+export type ClockedEntry = Pick<TimeEntry, 'kind' | 'start' | 'end'>;
+
+export function clashes(a: ClockedEntry, b: ClockedEntry): boolean {
+  return overlaps(a, b) && excludeEachOther(a.kind, b.kind);
 }
 
 /** Work, Travel, and then the named kinds. Those without a minute are left out. */

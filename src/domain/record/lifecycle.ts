@@ -31,6 +31,7 @@ export function blankRecord({ clientId = null, projectId = null, ...seed }: Reco
     finalizedAt: null,
     voidedAt: null,
     stopRank: null,
+    isRetold: false,
     reportNumber: null,
     times: [],
     materials: [],
@@ -83,7 +84,7 @@ export function sameContent(a: JobRecord, b: JobRecord): boolean {
 
 /** Whether it has no more than a date, a client and a project. */
 export function holdsNothing(record: JobRecord): boolean {
-  return sameContent({ ...record, stopRank: null }, blankRecord(record));
+  return sameContent({ ...record, stopRank: null, isRetold: false }, blankRecord(record));
 }
 
 function typedLines(record: JobRecord): string[] {

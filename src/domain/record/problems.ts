@@ -19,6 +19,7 @@ export type ProblemCode =
   | 'unreadable'
   | 'timerRunning'
   | 'endBeforeStart'
+  | 'arrivalBeforeDeparture'
   | 'breakTooLong'
   | 'readingsReversed'
   | 'distanceTooLong'
@@ -45,6 +46,8 @@ export type FieldName =
   | 'to'
   | 'purpose'
   | 'tripClass'
+  | 'departure'
+  | 'arrival'
   | 'distance'
   | 'odoStart'
   | 'odoEnd';
@@ -99,6 +102,11 @@ function segmentFindings(segment: Segment, isStrict: boolean, lacksClass: boolea
     ],
     [byReadings && distance === null, 'readingsReversed', 'odoEnd'],
     [needsLongConfirmation(segment), 'longUnconfirmed', 'odoEnd'],
+    [
+      (spanMinutes({ start: segment.departure, end: segment.arrival }) ?? 0) < 0,
+      'arrivalBeforeDeparture',
+      'arrival',
+    ],
     [segment.tripClass === 'business' && isBlank(segment.purpose), 'fieldMissing', 'purpose'],
   );
 }

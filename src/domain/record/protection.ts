@@ -1,5 +1,7 @@
-import { monthOf, type Day } from '../days';
-import { byId, isStrictOn, type Directory, type PeriodLock } from '../directory';
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { type Day, monthOf } from '../days';
+import { byId, type Directory, isStrictOn, type PeriodLock } from '../directory';
 import { sameData } from '../equality';
 import type { JobRecord, Segment } from './types';
 
@@ -41,4 +43,16 @@ export function removalOf(
     isStrictOn(byId(vehicles, vehicleId), record.date),
   );
   return isStrict ? 'void' : 'delete';
+}
+
+const RETRACT_MINUTES = 10;
+
+/** A trip that a tour made final by itself can be taken back for a moment. After that it stands. */
+export function mayBeRetracted({ finalizedAt, stopRank }: JobRecord, now: number): boolean {
+  if (finalizedAt === null) return true;
+  return (
+    stopRank !== null &&
+    now >= finalizedAt &&
+    now - finalizedAt <= RETRACT_MINUTES * millisecondsInMinute
+  );
 }

@@ -160,7 +160,19 @@ export function withoutEmptyRows(record: JobRecord): JobRecord {
       keep(row.id, allEmpty(row.category, row.amount, row.receiptId)),
     ),
     segments: record.segments.filter((row) =>
-      keep(row.id, allEmpty(row.from, row.to, row.purpose, row.distance, row.odoStart, row.odoEnd)),
+      keep(
+        row.id,
+        allEmpty(
+          row.from,
+          row.to,
+          row.purpose,
+          row.distance,
+          row.odoStart,
+          row.odoEnd,
+          row.departure,
+          row.arrival,
+        ),
+      ),
     ),
   };
 }

@@ -127,7 +127,14 @@ export function moveToDate(record: JobRecord, date: Day, zone: Zone): JobRecord 
       moved = setClock(moved, entry.id, which, minutes, own);
     }
   }
-  return { ...moved, suggested: record.suggested };
+  const along = (moment: Moment | null): Moment | null =>
+    moment && momentOn(date, minutesInto(record.date, moment), zoneOf(moment, zone));
+  const segments = record.segments.map((leg) => ({
+    ...leg,
+    departure: along(leg.departure),
+    arrival: along(leg.arrival),
+  }));
+  return { ...moved, segments, suggested: record.suggested };
 }
 
 export function shiftsOf(record: JobRecord): Shift[] {

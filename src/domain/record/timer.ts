@@ -1,5 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import type { Day } from '../days';
 import { dayOf, type Moment, momentAt, momentOn, wholeMinute, type Zone } from '../moments';
 import { Refusal } from '../refusal';
 import { blankTimeEntry } from './blankRows';
@@ -7,8 +8,13 @@ import { addRow, patchRow, removeRow } from './rows';
 import { breakOf, entryZone, pausedBetween, spanMinutes } from './time';
 import type { JobRecord, TimeEntry, Timer } from './types';
 
-/** A shorter pause that reaches past midnight is a night shift's break. */
+/** A shorter while that reaches past midnight is part of a night shift. */
 const SHORTEST_NIGHT_MS = 4 * millisecondsInHour;
+
+/** Whether a night has passed since an instant that belongs to `day`. */
+export function isNightOver(day: Day, since: number, now: Moment): boolean {
+  return dayOf(now) > day && now.at - since >= SHORTEST_NIGHT_MS;
+}
 
 export interface TimedEntry extends TimeEntry {
   start: Moment;
@@ -31,7 +37,7 @@ export function startTimer(record: JobRecord, id: string, now: Moment): JobRecor
   return addRow(record, 'times', { ...blankTimeEntry(id), start: now, timer });
 }
 
-/** Sets a running timer's start to `minutes` into the record's day. */
+/** Sets a running timer's start to `minutes` into the day on which it began. */
 export function moveTimerStart(
   record: JobRecord,
   minutes: number,
@@ -40,7 +46,7 @@ export function moveTimerStart(
 ): JobRecord {
   const entry = timedEntry(record);
   if (!entry) return record;
-  const start = momentOn(record.date, minutes, entryZone(entry, zone));
+  const start = momentOn(dayOf(entry.start), minutes, entryZone(entry, zone));
   if (!start || start.at > (entry.timer.pausedAt ?? now.at)) throw new Refusal('startNotPast');
   return patchRow(record, 'times', entry.id, { start });
 }
@@ -62,7 +68,7 @@ export function resumeTimer(record: JobRecord, now: Moment): JobRecord {
 /** Whether resuming now would be another day's work. */
 export function wasPausedOvernight(record: JobRecord, now: Moment): boolean {
   const pausedAt = timedEntry(record)?.timer.pausedAt ?? now.at;
-  return dayOf(now) > record.date && now.at - pausedAt >= SHORTEST_NIGHT_MS;
+  return isNightOver(record.date, pausedAt, now);
 }
 
 export function pausedSince(entry: TimedEntry, zone: Zone): Moment | null {
@@ -100,12 +106,21 @@ export function stopTimerWithoutEnd(record: JobRecord): JobRecord {
   return entry ? stoppedAt(record, entry, null) : record;
 }
 
-/** Leaves an ordinary entry in whole minutes, or none after less than a minute. */
-export function stopTimer(record: JobRecord, now: Moment, zone: Zone): JobRecord {
+/** Leaves an ordinary entry in whole minutes. */
+export function endTimer(record: JobRecord, now: Moment, zone: Zone): JobRecord {
   const entry = timedEntry(record);
   if (!entry) return record;
   if (doubtAboutEnd(record, now, zone) === 'clockSetBack') return stoppedAt(record, entry, null);
-  if (workedMs(entry, now.at) < millisecondsInMinute) return removeRow(record, 'times', entry.id);
   // Work that was never resumed ended when it was paused.
   return stoppedAt(record, entry, wholeMinute(pausedSince(entry, zone) ?? now));
+}
+
+/** Like `endTimer`, but less than a minute was a slip of the thumb and leaves no entry. */
+export function stopTimer(record: JobRecord, now: Moment, zone: Zone): JobRecord {
+  const entry = timedEntry(record);
+  const isSlip =
+    entry &&
+    doubtAboutEnd(record, now, zone) !== 'clockSetBack' &&
+    workedMs(entry, now.at) < millisecondsInMinute;
+  return isSlip ? removeRow(record, 'times', entry.id) : endTimer(record, now, zone);
 }

@@ -74,6 +74,7 @@ it.each([
 
 it('starts at or after the end of the entry before, of the same kind', () => {
   expect(workTab(US).add('8', '12').add('1', '430').hours()).toEqual([13, 16.5, 7.5]);
+  expect(workTab(GERMANY).add('8', '12').add('1', '430').hours()).toEqual([13, 16.5, 7.5]);
   expect(workTab(US).add('8', '5').add('7', '9').hours()).toEqual([19, 21, 11]);
   const helper = workTab(US)
     .add('8', '5')

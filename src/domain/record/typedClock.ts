@@ -41,7 +41,11 @@ export function bareEnd(typed: number, start: number, hour12: boolean): number {
 
 /** A bare start is the first such time from `after` on, if that day or its night has one. */
 export function bareStart(typed: number, after: number | null, hour12: boolean): number {
-  if (!hour12) return typed;
+  // On a 24-hour clock only the small hours are in doubt, and only after an entry of that day.
+  if (!hour12)
+    return after !== null && typed < Math.min(after, DAWN) && typed + HALF_DAY >= after
+      ? typed + HALF_DAY
+      : typed;
   const morning = typed % HALF_DAY;
   const night = morning < DAWN && (after ?? 0) >= EVENING ? [morning + minutesInDay] : [];
   const next = [morning, morning + HALF_DAY, ...night].find((time) => time >= (after ?? Infinity));
@@ -168,7 +172,8 @@ export function withKind(
 ): JobRecord {
   const named = patchRow(record, 'times', entry.id, { kind });
   if (!entry.start || markOf(record, entry.id, 'start') !== 'bare') return named;
-  const clock = meantClock(named, { ...entry, kind }, 'start', clockOf(entry.start), hour12);
+  const asTyped = ((clockOf(entry.start) + HALF_DAY - 60) % HALF_DAY) + 60;
+  const clock = meantClock(named, { ...entry, kind }, 'start', asTyped, hour12);
   return clock === clockOf(entry.start)
     ? named
     : withMarks(withFlipped(named, entry, 'start', hour12, zone), entry.id, ['start'], 'bare');

@@ -153,6 +153,8 @@ export interface JobRecord extends RowLists, Record<Reference, string> {
   voidedAt: number | null;
   /** Counts up through the stops of all tours. The record with the highest is the present stop. */
   stopRank: number | null;
+  /** A stop that is entered after the event, so that no step takes the present time. */
+  isRetold: boolean;
   /** Such as 2027-014. Given at Finalize, and never changed or used again. */
   reportNumber: string | null;
   signature: Signature | null;

@@ -26,14 +26,14 @@ export function usualWay(draft: JobRecord, leg: Segment, { ways }: Memory): Rout
   return usualDrive(there) ?? usualDrive(back);
 }
 
-/** The last drive to this place for this client and project. */
+/** The last drive to this place for this client and project. "No client" may learn from any. */
 function ownDrive(draft: JobRecord, leg: Segment, { job, ways }: Memory): Segment | undefined {
   const { clientId, projectId } = draft;
   const recent = job.recent.filter((record) => !projectId || record.projectId === projectId);
   const older = projectId ? [] : (ways[wayKey(draft, leg)]?.there ?? []);
   return [
     ...recent.flatMap(({ segments }) => segments),
-    ...older.filter((drive) => drive.clientId === clientId),
+    ...older.filter((drive) => [drive.clientId, PRIVATE_CLIENT_ID].includes(clientId)),
   ].find(
     ({ to, tripClass }) =>
       !isBlank(to) &&
@@ -101,6 +101,8 @@ function destinationFor({ draft, memory: { job }, day, leg, earlier, model }: Sc
 }
 
 function distanceFor({ draft, memory, leg, earlier, model, modelBefore }: Scene): number | null {
+  // A drive that is still under way counts for nothing yet.
+  if (markOf(draft, leg.id, 'arrival') === 'open') return null;
   const isAsModel = model && samePlace(model.from, leg.from) && samePlace(model.to, leg.to);
   const mirrors =
     model &&

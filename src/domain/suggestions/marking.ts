@@ -73,6 +73,12 @@ export function withQuickWay(record: JobRecord, way: QuickWay): JobRecord {
   );
 }
 
+/** The usual day's project and references, without its rows. */
+export function withUsualHeader(draft: JobRecord, projectId?: string): JobRecord {
+  const usual = withQuickWay({ ...draft, projectId: projectId ?? null }, { name: 'usual' });
+  return withMarks({ ...usual, segments: draft.segments }, draft.id, ['times', 'segments'], null);
+}
+
 export function repeatOf(
   { id: recordId, type, clientId }: Pick<JobRecord, 'id' | 'type' | 'clientId'>,
   seed: Omit<RecordSeed, 'type'>,

@@ -17,6 +17,7 @@ export { pro } from './pro';
 export { problem } from './problem';
 export { refusal } from './refusal';
 export { settings } from './settings';
+export { tour } from './tour';
 export { trip } from './trip';
 export { vehicles } from './vehicles';
 export { work } from './work';

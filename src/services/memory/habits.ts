@@ -13,7 +13,7 @@ import {
 
 import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import type { Habits, Phrase, UsualRoute } from '@/domain/habits';
+import type { Habits, Phrase, UsualRoute, Whereabouts } from '@/domain/habits';
 import { dayOf } from '@/domain/moments';
 import { TRAVEL, WORK } from '@/domain/record/hoursKinds';
 import { usualDrive } from '@/domain/record/routes';
@@ -176,27 +176,38 @@ async function readWork(
   };
 }
 
+async function readScope(
+  sql: Sql,
+  { clock }: Workspace,
+  recordId: string,
+): Promise<Scope & Pick<Habits, 'clientIds'>> {
+  const lately = gte(records.date, (await dateOfNth(sql, undefined, RECENT_RECORDS)) ?? '');
+  const age = raw`abs(julianday(${dayOf(clock.now())}) - julianday(${records.date}))`;
+  const clients = await sql
+    .select({ id: records.clientId })
+    .from(records)
+    .where(and(lately, otherRecords(recordId), isNotNull(raw`+${records.clientId}`)))
+    .groupBy(raw`+${records.clientId}`)
+    .orderBy(desc(latest));
+  return {
+    where: and(lately, teaching(recordId)),
+    score: raw<number>`sum(1.0 / (7 + ${age}))`,
+    clientIds: clients.flatMap(({ id }) => id ?? []),
+  };
+}
+
 /** What the editor offers while the record with this id is open. */
-export function loadHabits({ db, clock }: Workspace, recordId: string): Promise<Habits> {
-  return db.read(async (sql) => {
-    const since = (await dateOfNth(sql, undefined, RECENT_RECORDS)) ?? '';
-    const age = raw`abs(julianday(${dayOf(clock.now())}) - julianday(${records.date}))`;
-    const scope = {
-      where: and(gte(records.date, since), teaching(recordId)),
-      score: raw<number>`sum(1.0 / (7 + ${age}))`,
-    };
-    const clients = await sql
-      .select({ id: records.clientId })
-      .from(records)
-      .where(
-        and(gte(records.date, since), otherRecords(recordId), isNotNull(raw`+${records.clientId}`)),
-      )
-      .groupBy(raw`+${records.clientId}`)
-      .orderBy(desc(latest));
-    return {
-      clientIds: clients.flatMap(({ id }) => id ?? []),
-      ...(await readDriving(sql, scope)),
-      ...(await readWork(sql, scope)),
-    };
+export function loadHabits(workspace: Workspace, recordId: string): Promise<Habits> {
+  return workspace.db.read(async (sql) => {
+    const { clientIds, ...scope } = await readScope(sql, workspace, recordId);
+    return { clientIds, ...(await readDriving(sql, scope)), ...(await readWork(sql, scope)) };
+  });
+}
+
+/** The part of the habits that Arrive needs. */
+export function loadWhereabouts(workspace: Workspace): Promise<Whereabouts> {
+  return workspace.db.read(async (sql) => {
+    const { clientIds, ...scope } = await readScope(sql, workspace, '');
+    return { clientIds, ...(await readDriving(sql, scope)) };
   });
 }

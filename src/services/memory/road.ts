@@ -89,17 +89,17 @@ async function readOdometer(
   };
 }
 
-async function isCustomersPlace(sql: Sql, place: string): Promise<boolean> {
+/** Where a day began, unless that is a customer's place. */
+async function likelyHome(sql: Sql, day: readonly Segment[]): Promise<string> {
+  const place = day[0]?.from ?? '';
   const found = await sql.values(raw`
     SELECT 1 FROM ${clients} WHERE ${place} COLLATE NOCASE IN (${clients.address}, ${clients.name})
     UNION ALL SELECT 1 FROM ${projects} WHERE ${place} COLLATE NOCASE = ${projects.site} LIMIT 1`);
-  return found.length > 0;
+  return found.length > 0 ? '' : place;
 }
 
-export async function readRoad(sql: Sql, draft: JobRecord): Promise<RoadMemory> {
-  const { id, date, createdAt } = draft;
-  const { homeBase, defaultVehicleId, unit } = await readSettings(sql);
-  const fleet = await sql.select().from(vehicles);
+/** The segments of the last day of driving up to a date, as they were entered. */
+function readLastDay(sql: Sql, id: string, date: Day): Promise<StoredDrive[]> {
   const lastDate = sql
     .select({ date: records.date })
     .from(records)
@@ -113,13 +113,24 @@ export async function readRoad(sql: Sql, draft: JobRecord): Promise<RoadMemory> 
     )
     .orderBy(desc(records.date))
     .limit(1);
-  const lastDay = await readSegments(
+  return readSegments(
     sql,
     and(eq(records.date, lastDate), otherRecords(id)),
     [raw`${records.createdAt}, ${records.stopRank}, ${tripSegments.seq}`],
     Number.MAX_SAFE_INTEGER,
   );
-  const began = lastDay[0]?.from ?? '';
+}
+
+export async function readHomePlace(sql: Sql, homeBase: string, date: Day): Promise<string> {
+  return homeBase || likelyHome(sql, await readLastDay(sql, '', date));
+}
+
+export async function readRoad(sql: Sql, draft: JobRecord): Promise<RoadMemory> {
+  const { id, date, createdAt } = draft;
+  const { homeBase, defaultVehicleId, unit } = await readSettings(sql);
+  const fleet = await sql.select().from(vehicles);
+  const lastDay = await readLastDay(sql, id, date);
+
   const drives = lastDay.filter((drive) => drive.date === date);
 
   const odometers: RoadMemory['odometers'] = {};
@@ -141,7 +152,7 @@ export async function readRoad(sql: Sql, draft: JobRecord): Promise<RoadMemory> 
     defaultVehicleId,
     lastVehicleId: lastDay.at(-1)?.vehicleId ?? null,
     unit,
-    homePlace: homeBase || ((await isCustomersPlace(sql, began)) ? '' : began),
+    homePlace: homeBase || (await likelyHome(sql, lastDay)),
     drives,
     earlierDrives: drives.filter((drive) => drive.createdAt <= createdAt),
     odometers,

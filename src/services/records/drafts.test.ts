@@ -22,10 +22,11 @@ import {
 } from '../../../test/workspace';
 import { AUCKLAND, BERLIN, LOS_ANGELES } from '../../../test/zones';
 import { changeSettings } from '../settings';
+import { loadTourFacts } from '../tour/facts';
 import { correctRecord, deleteRecord, finalizeRecord, saveDraft } from './commands';
 import { loadHistory } from './history';
 import { hasRecords } from './lists';
-import { loadRecord, loadTimedRecord } from './read';
+import { loadRecord } from './read';
 
 let workspace: TestWorkspace;
 let draft: JobRecord;
@@ -162,7 +163,7 @@ describe('the timer', () => {
     workspace.clock.advanceMinutes(90);
     const paused = pauseTimer(running, workspace.clock.now());
     await saveDraft(workspace, null, paused);
-    expect(await loadTimedRecord(await reopenWorkspace())).toEqual(paused);
+    expect(await loadTourFacts(await reopenWorkspace())).toEqual(paused);
   });
 
   it('runs in one record at a time', async () => {
@@ -175,7 +176,7 @@ describe('the timer', () => {
       first,
       stopTimer(first, workspace.clock.now(), workspace.clock.zone),
     );
-    expect(await loadTimedRecord(workspace)).toBeNull();
+    expect((await loadTourFacts(workspace)).timed).toBeNull();
     await saveDraft(workspace, null, started());
   });
 
@@ -188,6 +189,6 @@ describe('the timer', () => {
       now,
     );
     await saveDraft(workspace, first, again);
-    expect(await loadTimedRecord(workspace)).toEqual(again);
+    expect((await loadTourFacts(workspace)).timed).toEqual(again);
   });
 });

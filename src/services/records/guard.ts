@@ -5,7 +5,7 @@ import type { Sql } from '@/db/typedSql';
 import { monthOf } from '@/domain/days';
 import type { PeriodLock } from '@/domain/directory';
 import { assertWithinLimits } from '@/domain/record/lifecycle';
-import { breaksLock, type Removal, removalOf } from '@/domain/record/protection';
+import { breaksLock, mayBeRetracted, type Removal, removalOf } from '@/domain/record/protection';
 import { signState } from '@/domain/record/signing';
 import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
@@ -19,7 +19,8 @@ import { writeDifference } from './write';
 export type RecordWrite =
   | { intent: 'draft'; before: JobRecord | null; after: JobRecord }
   | { intent: 'finalize' | 'correct' | 'void'; before: JobRecord; after: JobRecord }
-  | { intent: 'delete'; before: JobRecord; after: null };
+  /** `retract` takes back a tour's step, even one that made a trip final. */
+  | { intent: 'delete' | 'retract'; before: JobRecord; after: null };
 
 async function assertStatusAllows(
   sql: Sql,
@@ -97,14 +98,20 @@ async function assertTimerAllows(
   if (others.length > 0) throw new Refusal('timerRunning');
 }
 
+async function assertRetractable(sql: Sql, record: JobRecord, now: number): Promise<void> {
+  const hasHistory = (await sql.$count(corrections, eq(corrections.recordId, record.id))) > 0;
+  if (hasHistory || !mayBeRetracted(record, now)) throw new Refusal('recordFinal');
+}
+
 /** The one way into a record's tables. It knows final, locked and signed. */
 export async function commitRecord(sql: Sql, write: RecordWrite, now: number): Promise<void> {
-  const { id } = write.intent === 'delete' ? write.before : write.after;
+  const { id } = write.after === null ? write.before : write.after;
   await assertStatusAllows(sql, id, write);
   await assertLocksAllow(sql, write.before, write.after);
   noteChange(sql, [write.before, write.after]);
-  if (write.intent === 'delete') {
-    if ((await readRemoval(sql, write.before)) === 'void') throw new Refusal('mustVoid');
+  if (write.after === null) {
+    if (write.intent === 'retract') await assertRetractable(sql, write.before, now);
+    else if ((await readRemoval(sql, write.before)) === 'void') throw new Refusal('mustVoid');
     await sql.delete(records).where(eq(records.id, id));
     return;
   }

@@ -5,13 +5,14 @@ import type { Sql } from '@/db/typedSql';
 import { type Day, shiftDay } from '@/domain/days';
 import {
   addTallies,
+  type LegSummary,
   type RecordFilter,
   type RecordPage,
   type RecordSummary,
   type Tally,
 } from '@/domain/listing';
-import { dayOf, type Moment } from '@/domain/moments';
-import type { TripClass } from '@/domain/record/types';
+import { dayOf } from '@/domain/moments';
+import type { ClockedEntry } from '@/domain/record/hoursKinds';
 
 import type { Workspace } from '../workspace';
 import { dateOfNth, matchesFilter, matchesSearch, NEWEST_FIRST } from './filters';
@@ -25,16 +26,27 @@ export interface ListQuery {
 
 const PAGE_SIZE = 30;
 
-/** Beside min() or max(), SQLite takes the offset from that same row. */
-function outermost(pick: 'min' | 'max', end: 'start' | 'end'): SQL<Moment | null> {
+const moment = (name: string): string =>
+  `'${name}', iif(${name}_at IS NULL, NULL, json_object('at', ${name}_at, 'offset', ${name}_offset))`;
+
+/** A record's rows as one JSON value, so that a page takes one query. */
+function rowsAsJson<Row>(table: string, fields: string): SQL<Row[]> {
   return raw
     .raw(
-      `CASE WHEN records.net_minutes > 0 THEN (
-        SELECT json_object('at', ${pick}(${end}_at), 'offset', ${end}_offset) FROM time_entries
-        WHERE time_entries.record_id = records.id AND end_at > start_at) END`,
+      `(SELECT json_group_array(json_object(${fields})) FROM ${table} WHERE record_id = records.id)`,
     )
-    .mapWith((json: string): Moment | null => JSON.parse(json) as Moment);
+    .mapWith((json: string) => JSON.parse(json) as Row[]);
 }
+
+const ENTRIES = rowsAsJson<ClockedEntry>(
+  'time_entries',
+  `'kind', kind, ${moment('start')}, ${moment('end')}`,
+);
+const LEGS = rowsAsJson<LegSummary>(
+  'trip_segments',
+  `'vehicleId', vehicle_id, 'tripClass', trip_class, 'odoStart', odo_start, 'odoEnd', odo_end,
+    'distance', distance_milli, 'unit', unit, ${moment('departure')}, ${moment('arrival')}`,
+);
 
 async function readSummaries(
   sql: Sql,
@@ -51,16 +63,13 @@ async function readSummaries(
       projectId: records.projectId,
       headline: records.headline,
       minutes: records.netMinutes,
-      start: outermost('min', 'start'),
-      end: outermost('max', 'end'),
+      entries: ENTRIES,
+      legs: LEGS,
       distance: { km: records.kmMilli, mi: records.miMilli },
       status: records.status,
       signState: records.signState,
       isVoided: raw`${records.voidedAt} IS NOT NULL`.mapWith(Boolean),
       isCorrected: raw`${IS_CORRECTED}`.mapWith(Boolean),
-      soleClass: raw<TripClass | null>`(
-        SELECT CASE WHEN min(trip_class) = max(trip_class) THEN min(trip_class) END
-        FROM trip_segments WHERE trip_segments.record_id = records.id)`,
     })
     .from(records)
     .where(where)

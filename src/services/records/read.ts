@@ -1,4 +1,4 @@
-import { getTableColumns, inArray, isNotNull } from 'drizzle-orm';
+import { getTableColumns, inArray } from 'drizzle-orm';
 
 import {
   attachments,
@@ -79,15 +79,4 @@ export async function readRecord(sql: Sql, id: string): Promise<JobRecord> {
 
 export function loadRecord({ db }: Workspace, id: string): Promise<JobRecord> {
   return db.read((sql) => readRecord(sql, id));
-}
-
-/** The record whose timer is running or paused, if there is one. */
-export function loadTimedRecord({ db }: Workspace): Promise<JobRecord | null> {
-  return db.read(async (sql) => {
-    const [entry] = await sql
-      .select({ recordId: timeEntries.recordId })
-      .from(timeEntries)
-      .where(isNotNull(timeEntries.timed));
-    return entry ? readRecord(sql, entry.recordId) : null;
-  });
 }

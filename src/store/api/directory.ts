@@ -11,6 +11,7 @@ import {
   saveProject,
   saveVehicle,
   setArchived,
+  setCountsTravel,
   setHidesPrices,
   type VehicleInput,
 } from '@/services/directory';
@@ -40,6 +41,10 @@ export const directoryApi = serviceApi.injectEndpoints({
       query: (vehicle) => (workspace) => saveVehicle(workspace, vehicle),
       invalidatesTags: ['Directory', 'Settings'],
     }),
+    setCountsTravel: build.mutation<null, Pick<Client, 'id' | 'countsTravel'>>({
+      query: (choice) => (workspace) => setCountsTravel(workspace, choice),
+      invalidatesTags: ['Directory'],
+    }),
     setArchived: build.mutation<null, DirectoryEntry & { archived: boolean }>({
       query: (entry) => (workspace) => setArchived(workspace, entry),
       invalidatesTags: ['Directory'],
@@ -61,6 +66,7 @@ export const {
   useSaveClientMutation,
   useSaveProjectMutation,
   useSaveVehicleMutation,
+  useSetCountsTravelMutation,
   useSetArchivedMutation,
   useSetHidesPricesMutation,
   useDeleteEntryMutation,

@@ -1,5 +1,5 @@
-import type { Habits, KnownMaterial, NearbyEntry, Phrase } from '@/domain/habits';
-import { loadHabits } from '@/services/memory/habits';
+import type { Habits, KnownMaterial, NearbyEntry, Phrase, Whereabouts } from '@/domain/habits';
+import { loadHabits, loadWhereabouts } from '@/services/memory/habits';
 import { findLastSigner } from '@/services/memory/job';
 import { findMaterials, findPlaces, type PhraseQuery } from '@/services/memory/olderPhrases';
 import { loadNearbyEntries, type RecordDay } from '@/services/records/nearby';
@@ -12,6 +12,7 @@ const memoryApi = serviceApi.injectEndpoints({
     habits: build.query<Habits, string>({
       query: (recordId) => (workspace) => loadHabits(workspace, recordId),
     }),
+    whereabouts: build.query<Whereabouts, void>({ query: () => loadWhereabouts }),
     lastSigner: build.query<string, string>({
       query: (clientId) => (workspace) => findLastSigner(workspace, clientId),
     }),
@@ -29,6 +30,7 @@ const memoryApi = serviceApi.injectEndpoints({
 
 export const {
   useHabitsQuery,
+  useWhereaboutsQuery,
   useLastSignerQuery,
   useNearbyEntriesQuery,
   useOlderPlacesQuery,

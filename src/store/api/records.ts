@@ -3,7 +3,7 @@ import type { DistanceSum } from '@/domain/distance';
 import type { RecordFilter, Spending, Tally } from '@/domain/listing';
 import type { Correction } from '@/domain/record/history';
 import type { KindSum } from '@/domain/record/hoursKinds';
-import type { JobRecord } from '@/domain/record/types';
+import type { TourFacts } from '@/domain/tour/state';
 import { isCorrected, loadHistory } from '@/services/records/history';
 import {
   countDrafts,
@@ -17,8 +17,8 @@ import {
 import { sumOtherDriving } from '@/services/records/otherDriving';
 import { sumOtherHours } from '@/services/records/otherHours';
 import { type LoadedPage, loadPage, refreshPage } from '@/services/records/pages';
-import { loadTimedRecord } from '@/services/records/read';
 import { sumSpending } from '@/services/records/spending';
+import { loadTourFacts } from '@/services/tour/facts';
 
 import type { AppState } from '../state';
 import { serviceApi } from './base';
@@ -84,9 +84,9 @@ export const recordsApi = serviceApi.injectEndpoints({
       query: (filter) => (workspace) => markDays(workspace, filter),
       providesTags: ['Records'],
     }),
-    timedRecord: build.query<JobRecord | null, void>({
-      query: () => loadTimedRecord,
-      providesTags: ['Records'],
+    tour: build.query<TourFacts, void>({
+      query: () => loadTourFacts,
+      providesTags: ['Records', 'Settings'],
     }),
     isCorrected: build.query<boolean, string>({
       query: (recordId) => (workspace) => isCorrected(workspace, recordId),
@@ -109,7 +109,7 @@ export const {
   useHasRecordsQuery,
   useDraftCountQuery,
   useDayMarksQuery,
-  useTimedRecordQuery,
+  useTourQuery,
   useIsCorrectedQuery,
   useHistoryQuery,
 } = recordsApi;

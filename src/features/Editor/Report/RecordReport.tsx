@@ -28,6 +28,7 @@ import { useHistoryQuery, useIsCorrectedQuery } from '@/store/api/records';
 
 import { ClassParts } from '../components/ClassParts';
 import { LockedBadge } from '../components/LockedBadge';
+import { NextStopButton } from '../components/NextStopButton';
 import { EntryWarnings } from '../Tabs/Work/EntryNotes';
 import { NextFreeDay } from './NextFreeDay';
 import { SignatureBlock } from './SignatureBlock';
@@ -144,6 +145,7 @@ export function RecordReport({ record }: SectionProps): ReactElement {
           <SignatureBlock record={record} />
         </ReportCard>
       )}
+      <NextStopButton record={record} />
       {history.length > 0 && (
         <ReportCard title={t('history.title')}>
           <HistoryList corrections={history} />

@@ -1,5 +1,12 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 
+import { LayerWrap } from '@/components/molecules/layerWrap';
 import type { JobRecord } from '@/domain/record/types';
 import { useAppDispatch } from '@/store/hooks';
 import { recall } from '@/store/suggesting';
@@ -32,13 +39,17 @@ export function RecordScope({ record, target, goTo, children }: RecordScopeProps
   useEffect(() => void dispatch(recall(recordId)), [dispatch, recordId]);
   const showOmissions = (): void => setWasChecked(true);
 
-  return (
+  const provide = (content: ReactNode): ReactElement => (
     <ActionsContext value={{ recordId, edit, askIfSigned, goTo, showOmissions }}>
       <RecordContext value={record}>
         <TargetContext value={target}>
-          <ProblemsContext value={problems}>{children}</ProblemsContext>
+          <ProblemsContext value={problems}>
+            <LayerWrap value={provide}>{content}</LayerWrap>
+          </ProblemsContext>
         </TargetContext>
       </RecordContext>
     </ActionsContext>
   );
+
+  return provide(children);
 }

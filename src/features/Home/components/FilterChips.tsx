@@ -12,13 +12,29 @@ import type { ChosenFilter } from '@/domain/homeView';
 import type { ListQuery } from '@/services/records/lists';
 import { useDraftCountQuery } from '@/store/api/records';
 
-/** The filters in force, each removable, and the way to the drafts among the `listed` records. */
-export function FilterChips({ listed }: { listed: ListQuery | null }): ReactElement {
+/** The way to the drafts among the `listed` records. */
+export function DraftsPill({ listed }: { listed: ListQuery }): ReactElement | null {
+  const { t } = useTranslation();
+  const { filter, setFilter } = useHomeView();
+  const count = useDraftCountQuery(listed).data ?? 0;
+  if (count === 0 || filter.status) return null;
+  return (
+    <Pill
+      icon="pencil-outline"
+      label={String(count)}
+      aria-label={t('home.drafts', { count })}
+      onPress={() => setFilter({ ...filter, status: 'draft' })}
+    />
+  );
+}
+
+/** The filters in force, each removable. */
+export function FilterChips(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
   const { filter, setFilter } = useHomeView();
-  const drafts = useDraftCountQuery(listed ?? skipToken).data ?? 0;
+
   const { status, clientId, projectId, type, period, from, to } = filter;
   const allDrafts = useDraftCountQuery(status ? { filter: {}, search: '' } : skipToken).currentData;
 
@@ -52,13 +68,6 @@ export function FilterChips({ listed }: { listed: ListQuery | null }): ReactElem
               onPress={() => setFilter({ ...filter, [key]: undefined })}
             />
           ),
-      )}
-      {listed && !status && drafts > 0 && (
-        <Pill
-          icon="pencil-outline"
-          label={t('home.drafts', { count: drafts })}
-          onPress={() => setFilter({ ...filter, status: 'draft' })}
-        />
       )}
     </View>
   );

@@ -22,10 +22,10 @@ export function QuickActions(): ReactElement {
       {ACTIONS.map(({ screen, icon, label }) => (
         <Tappable
           key={screen}
-          className="min-w-16 grow items-center gap-0.5 px-1 py-2"
+          className="min-w-16 grow items-center px-1 py-1"
           onPress={() => navigation.navigate(screen)}
         >
-          <GlyphDisc name={icon} size={40} />
+          <GlyphDisc name={icon} size={32} />
           <Txt variant="caption" color="heading">
             {t(label)}
           </Txt>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Glyph } from '@/components/atoms/Glyph';
 import { Pill } from '@/components/atoms/Pill';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
@@ -28,24 +29,22 @@ export function SkyBand({ list, scope }: HomeQuery): ReactElement {
   const tally = search ? totals.currentData : totals.data;
 
   return (
-    <View className="bg-sky px-5 pb-10 pt-1">
-      <View className="min-h-target flex-row flex-wrap content-center items-center justify-between gap-x-2">
-        <Txt role="heading" variant="strong" color="on-sky">
-          {format.day(today, 'weekday')}
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-sky px-5 pb-9 pt-1.5">
+      <View className="max-w-full">
+        <Txt role="heading" variant="control" color="on-sky">
+          {scope
+            ? joined(scope.label, tally && t('common.records', { count: tally.count }))
+            : format.day(today, 'weekday')}
         </Txt>
-        {scope ? (
-          <Txt variant="control" color="on-sky">
-            {joined(scope.label, tally && t('common.records', { count: tally.count }))}
-          </Txt>
-        ) : (
-          <Pill
-            icon="swap-horizontal"
-            label={t(`common.period.${figures}`)}
-            onPress={() => setFigures(figures === 'thisWeek' ? 'thisMonth' : 'thisWeek')}
-          />
-        )}
+        <TallyFigures tally={tally} onSky />
       </View>
-      <TallyFigures tally={tally} onSky />
+      {!scope && (
+        <Pill
+          label={t(`common.period.${figures}`)}
+          trailing={<Glyph name="swap-horizontal" size={16} />}
+          onPress={() => setFigures(figures === 'thisWeek' ? 'thisMonth' : 'thisWeek')}
+        />
+      )}
     </View>
   );
 }

@@ -17,22 +17,22 @@ import { isFiltering } from '@/domain/homeView';
 import { activeLinks } from '@/domain/record/links';
 import { NewRecordButton } from '@/features/Records/components/NewRecordButton';
 import { RecordList } from '@/features/Records/components/RecordList';
+import { TourDock } from '@/features/Tour/components/TourDock';
 import { useDirectory } from '@/store/api/directory';
 import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
 
 import { CalendarLegend } from '../components/CalendarLegend';
-import { FilterChips } from '../components/FilterChips';
+import { DraftsPill, FilterChips } from '../components/FilterChips';
 import { FilterSheet } from '../components/FilterSheet';
 import { HomeEmpty } from '../components/HomeEmpty';
 import { QuickActions } from '../components/QuickActions';
 import { SkyBand } from '../components/SkyBand';
-import { TimerDock } from '../components/TimerDock';
 import { UnsavedWarning } from '../components/UnsavedWarning';
 import { type CalendarState, useHomeQuery } from '../hooks/useHomeQuery';
 
 const TOOL_BUTTON = 'border border-divider bg-white';
 /** Scrolls the band and the search out of the way, so that a day's records show under the calendar. */
-const CALENDAR_OFFSET = 176;
+const CALENDAR_OFFSET = 118;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -67,13 +67,15 @@ export function HomeScreen(): ReactElement {
   const header = (
     <View>
       <SkyBand list={query} scope={scope} />
-      <View className="-mt-8 gap-2 rounded-t-sheet bg-page px-4 pt-3">
+      <View className="-mt-8 gap-1.5 rounded-t-sheet bg-page px-4 pt-2">
         <UnsavedWarning />
         {!calendar && <QuickActions />}
         {(hasRecords || calendar) && (
           <View>
             <View className="flex-row gap-2">
               <SearchBox className="flex-1" value={search} onChangeText={setSearch} />
+              {/* The calendar marks its drafts itself. */}
+              {!calendar && <DraftsPill listed={query} />}
               <GlyphButton
                 className={TOOL_BUTTON}
                 icon="filter-variant"
@@ -89,8 +91,7 @@ export function HomeScreen(): ReactElement {
                 }
               />
             </View>
-            {/* The calendar marks its drafts itself, and a chip that came and went would shift it. */}
-            <FilterChips listed={calendar ? null : query} />
+            <FilterChips />
           </View>
         )}
         {calendar && (
@@ -129,13 +130,14 @@ export function HomeScreen(): ReactElement {
           )
         }
       />
-      <NewRecordButton
-        seed={{ ...linkedTo, date: calendar?.day ?? undefined }}
-        isOpen={overlay === 'new'}
-        onOpenChange={(isOpen) => setOverlay(isOpen ? 'new' : null)}
-      >
-        <TimerDock seed={linkedTo} />
-      </NewRecordButton>
+      <TourDock seed={linkedTo}>
+        <NewRecordButton
+          isDocked
+          seed={{ ...linkedTo, date: calendar?.day ?? undefined }}
+          isOpen={overlay === 'new'}
+          onOpenChange={(isOpen) => setOverlay(isOpen ? 'new' : null)}
+        />
+      </TourDock>
       {overlay === 'filter' && <FilterSheet onClose={() => setOverlay(null)} />}
     </Page>
   );

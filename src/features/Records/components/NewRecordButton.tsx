@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,21 +14,23 @@ import type { NewRecord } from '@/store/editing';
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { TYPE_GLYPHS } from './recordLook';
 
-interface NewRecordButtonProps extends PropsWithChildren {
+interface NewRecordButtonProps {
+  /** It stands in a row with other controls, and does not float in the corner. */
+  isDocked?: boolean;
   seed: Omit<NewRecord, 'type'>;
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
 }
 
 /**
- * The "+" and its three choices, with its children docked beside it. It is built from single FABs:
+ * The "+" and its three choices. It is built from single FABs:
  * Paper's group nests unnamed buttons, which screen readers stumble over.
  */
 export function NewRecordButton({
   seed,
   isOpen,
   onOpenChange,
-  children,
+  isDocked,
 }: NewRecordButtonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -38,14 +40,7 @@ export function NewRecordButton({
 
   return (
     <>
-      <View
-        className="absolute left-4 right-4 flex-row items-end gap-3"
-        style={corner}
-        pointerEvents="box-none"
-      >
-        <View className="flex-1" pointerEvents="box-none">
-          {children}
-        </View>
+      <View className={isDocked ? '' : 'absolute right-4'} style={isDocked ? undefined : corner}>
         <FloatingButton
           icon="plus"
           label={t('home.newRecord')}

@@ -4,89 +4,130 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
-import { GlyphDisc } from '@/components/atoms/Glyph';
+import { Glyph, GlyphDisc } from '@/components/atoms/Glyph';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
-import type { RecordSummary } from '@/domain/listing';
+import { clockSpan } from '@/domain/listing';
 import { joined } from '@/domain/text';
+import type { TourStop } from '@/domain/tour/dayAsTour';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { figuresText, StateBadges, TYPE_GLYPHS } from './recordLook';
 
+export type UnderWay = 'driving' | 'running' | 'paused';
+
 interface RecordCardProps {
-  record: RecordSummary;
+  record: TourStop;
   /** What the page itself is about, which its rows do not repeat. */
   within?: 'client' | 'project';
-  timer?: 'running' | 'paused';
+  underWay?: UnderWay;
+}
+
+/** The type's icon, over the time at which the record begins. */
+function StopMark({ record }: Pick<RecordCardProps, 'record'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { start } = clockSpan(record);
+  return (
+    <View
+      className={`items-center justify-center border-r border-divider px-1 ${format.region.hour12 ? 'min-w-16' : 'min-w-target'}`}
+    >
+      <View role="img" aria-label={t(`common.type.${record.type}`)}>
+        <GlyphDisc name={TYPE_GLYPHS[record.type]} size={24} />
+      </View>
+      {start && (
+        <Txt variant="caption" color="navy">
+          {format.time(start)}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+function Misfits({
+  record: { overlapsEarlier, hole },
+}: Pick<RecordCardProps, 'record'>): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const distance = hole ? format.distance({ ...hole, milli: Math.abs(hole.milli) }) : '';
+  const text = joined(
+    overlapsEarlier && t('tour.overlap'),
+    hole && t(hole.milli > 0 ? 'tour.hole' : 'tour.countedTwice', { distance }),
+  );
+  return text ? (
+    <View className="flex-row items-center gap-1 px-2 pb-1">
+      <Glyph name="alert-outline" size={16} color="warning" />
+      <Txt variant="caption" color="warning" className="flex-1">
+        {text}
+      </Txt>
+    </View>
+  ) : null;
 }
 
 export const RecordCard = memo(function RecordCard({
   record,
   within,
-  timer,
+  underWay,
 }: RecordCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
   const links = useRecordLinks();
-  // Large text needs the width, and the day's heading has the date.
-  const hasDateBlock = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   const struck = record.isVoided ? 'line-through' : '';
+  const client = nameOf(record.clientId) ?? (underWay !== 'driving' && t('common.noClient'));
   const [title, ...rest] = [
-    !within && (nameOf(record.clientId) ?? t('common.noClient')),
+    !within && client,
     within !== 'project' && nameOf(record.projectId),
     record.headline,
   ].filter(Boolean);
-  const { start, end, soleClass } = record;
-  const details = joined(start && end && `${format.time(start)}–${format.time(end)}`, ...rest);
+  const [soleClass, otherClass] = new Set(record.legs.map(({ tripClass }) => tripClass));
   const figures = figuresText(record, format);
+  const line = isLargeText ? 'items-start' : 'flex-row items-center gap-x-1.5';
 
   return (
-    <View className="px-4 pb-2">
+    <View className="px-4 pb-1.5">
+      <Misfits record={record} />
       <Card testID="record-row" className="flex-row items-center">
-        <Tappable className="flex-1 flex-row py-2.5" onPress={() => links.open({ id: record.id })}>
-          {hasDateBlock && (
-            <View className="min-w-14 items-center justify-center border-r border-divider px-2">
-              <Txt variant="total">{Number(record.date.slice(8))}</Txt>
-              <Txt variant="caption" className="uppercase">
-                {format.day(record.date, 'monthShort')}
-              </Txt>
-            </View>
-          )}
-          <View className="flex-1 gap-0.5 pl-3">
-            <View className="flex-row items-center gap-2">
-              <View role="img" aria-label={t(`common.type.${record.type}`)}>
-                <GlyphDisc name={TYPE_GLYPHS[record.type]} size={26} />
-              </View>
+        <Tappable
+          className="min-h-target flex-1 flex-row py-1"
+          onPress={() => links.open({ id: record.id })}
+        >
+          {!isLargeText && <StopMark record={record} />}
+          <View className="flex-1 justify-center pl-2.5">
+            <View className={`flex-wrap justify-between ${line}`}>
               <Txt
                 variant="strong"
                 color={record.clientId ? 'ink' : 'muted'}
-                numberOfLines={2}
-                className={`flex-1 ${struck}`}
+                numberOfLines={isLargeText ? 2 : 1}
+                className={`${isLargeText ? '' : 'grow basis-20'} ${struck}`}
               >
                 {title ?? t(`common.type.${record.type}`)}
               </Txt>
+              <View className="max-w-full flex-row flex-wrap gap-1">
+                {soleClass && soleClass !== 'business' && !otherClass && (
+                  <Badge tone="info" label={t(`common.tripClass.${soleClass}`)} />
+                )}
+                {underWay ? (
+                  <Badge tone="info" label={t(`home.underWay.${underWay}`)} />
+                ) : (
+                  <StateBadges {...record} />
+                )}
+              </View>
             </View>
-            {details !== '' && (
-              <Txt variant="detail" numberOfLines={start ? 2 : 1} className={struck}>
-                {details}
-              </Txt>
-            )}
-            <View className="flex-row flex-wrap items-center gap-1">
+            <View className={line}>
               {figures !== '' && (
-                <Txt variant="smallFigure" className={`mr-1 ${struck}`}>
+                <Txt variant="smallFigure" className={struck}>
                   {figures}
                 </Txt>
               )}
-              {soleClass && soleClass !== 'business' && (
-                <Badge tone="info" label={t(`common.tripClass.${soleClass}`)} />
-              )}
-              <StateBadges {...record} />
-              {timer && <Badge tone="info" label={t(`home.timer.${timer}`)} />}
+              <Txt variant="detail" numberOfLines={1} className={`shrink ${struck}`}>
+                {joined(...rest)}
+              </Txt>
             </View>
           </View>
         </Tappable>

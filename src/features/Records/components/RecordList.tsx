@@ -9,28 +9,34 @@ import { LongList } from '@/components/molecules/LongList';
 import type { LongListHandle } from '@/components/molecules/longListProps';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
-import { shiftDay, type Day } from '@/domain/days';
-import { tally, type RecordSummary, type Tally } from '@/domain/listing';
+import { type Day, shiftDay } from '@/domain/days';
+import { groupBy } from '@/domain/exports/sums';
+import { isFiltering } from '@/domain/homeView';
+import { type RecordSummary, tally, type Tally } from '@/domain/listing';
 import { timedEntry } from '@/domain/record/timer';
+import { dayAsTour, type TourStop } from '@/domain/tour/dayAsTour';
+import { openLeg } from '@/domain/tour/state';
 import type { ListQuery } from '@/services/records/lists';
-import { useRecordsInfiniteQuery, useTimedRecordQuery } from '@/store/api/records';
+import { useRecordsInfiniteQuery, useTourQuery } from '@/store/api/records';
 import { palette } from '@/theme/tokens';
 
-import { RecordCard } from './RecordCard';
+import { RecordCard, type UnderWay } from './RecordCard';
 import { figuresText } from './recordLook';
 
 interface DayTotal extends Tally {
   day: Day;
 }
 
-type Item = DayTotal | RecordSummary;
+type Item = DayTotal | TourStop;
 
 const CLEAR_OF_BUTTONS = 88;
 
-function groupedByDay(records: readonly RecordSummary[]): Item[] {
-  const days = new Map<Day, RecordSummary[]>();
-  for (const record of records) days.set(record.date, [...(days.get(record.date) ?? []), record]);
-  return [...days].flatMap(([day, ofDay]) => [{ day, ...tally(ofDay) }, ...ofDay]);
+function groupedByDay(records: readonly RecordSummary[], { filter, search }: ListQuery): Item[] {
+  const isWhole = !search && !isFiltering({ ...filter, from: undefined, to: undefined });
+  return groupBy(records, ({ date }) => date).flatMap(([day, ofDay]) => [
+    { day, ...tally(ofDay) },
+    ...dayAsTour(ofDay, isWhole),
+  ]);
 }
 
 function DayHeading({ total }: { total: DayTotal }): ReactElement {
@@ -47,7 +53,7 @@ function DayHeading({ total }: { total: DayTotal }): ReactElement {
   return (
     <View
       testID="day-heading"
-      className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-5 pb-1.5 pt-2"
+      className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-5 py-1"
     >
       <Txt role="heading" variant="section">
         {name ?? format.day(total.day, isThisYear ? 'weekday' : 'medium')}
@@ -79,9 +85,12 @@ export function RecordList({
   const { bottom } = useSafeAreaInsets();
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
     useRecordsInfiniteQuery(query);
-  const items = groupedByDay(data?.pages.flatMap((page) => page.records) ?? []);
-  const { data: timed } = useTimedRecordQuery();
-  const timer = timed && timedEntry(timed)?.timer.pausedAt ? 'paused' : 'running';
+  const items = groupedByDay(data?.pages.flatMap((page) => page.records) ?? [], query);
+  const { stop, timed } = useTourQuery().data ?? {};
+  const underWay = (id: string): UnderWay | undefined => {
+    if (id === stop?.id && openLeg(stop)) return 'driving';
+    if (id === timed?.id) return timedEntry(timed)?.timer.pausedAt ? 'paused' : 'running';
+  };
   const isComplete = !!data && !hasNextPage;
 
   return (
@@ -94,17 +103,13 @@ export function RecordList({
         'day' in item ? (
           <DayHeading total={item} />
         ) : (
-          <RecordCard
-            record={item}
-            within={within}
-            timer={item.id === timed?.id ? timer : undefined}
-          />
+          <RecordCard record={item} within={within} underWay={underWay(item.id)} />
         )
       }
       onEndReached={() => hasNextPage && void fetchNextPage()}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <View style={{ paddingBottom: bottom + CLEAR_OF_BUTTONS }}>
+        <View style={{ paddingBottom: within ? bottom + CLEAR_OF_BUTTONS : 0 }}>
           {isError && (
             <Callout
               tone="danger"

@@ -26,13 +26,11 @@ export function TallyFigures({
     },
   ];
   return (
-    <View className={`flex-row flex-wrap gap-x-6 ${tally ? '' : 'opacity-0'}`}>
+    <View className={`flex-row flex-wrap gap-x-4 ${tally ? '' : 'opacity-0'}`}>
       {figures.map(({ id, label, text }) => (
         <View key={id} className="grow">
-          <Txt variant="section" color={color}>
-            {label}
-          </Txt>
-          <Txt testID={id} variant={onSky ? 'hero' : 'total'} color={color}>
+          {!onSky && <Txt variant="section">{label}</Txt>}
+          <Txt testID={id} variant="total" color={color}>
             {text}
           </Txt>
         </View>

@@ -4,7 +4,7 @@ import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import { endText } from '@/domain/display/endText';
 import { referencesText } from '@/domain/display/referencesText';
-import { entryTimesText, kindText } from '@/domain/display/timeText';
+import { driveTimesText, entryTimesText, kindText } from '@/domain/display/timeText';
 import { segmentDistance } from '@/domain/distance';
 import { containedVat, lineTotal } from '@/domain/money';
 import { WORK } from '@/domain/record/hoursKinds';
@@ -48,6 +48,7 @@ export function useRowText(): RowText {
             ? t('trip.privateTrip')
             : routeLabel(segment) || t('trip.noPlaces'),
         detail: joined(
+          driveTimesText(segment, format),
           t(`common.tripClass.${tripClass}`),
           segment.purpose,
           nameOf(segment.vehicleId),

@@ -6,20 +6,16 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { byId } from '@/domain/directory';
-import { blankExpense } from '@/domain/record/blankRows';
-import { addRow } from '@/domain/record/rows';
 import type { Expense } from '@/domain/record/types';
 import { useRowText } from '@/features/Records/hooks/useRowText';
-import { useSettings } from '@/store/api/settings';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { RowCard } from '../../components/RowCard';
 import { useRecord, useTarget } from '../../hooks/editorContext';
-import { useHabits } from '../../hooks/useMemory';
-import { useAddRow } from '../../hooks/useRowActions';
 import { ExpenseSheet } from './ExpenseSheet';
+import { useAddExpense } from './useAddExpense';
 
-const ExpenseCard = memo(function ExpenseCard({
+export const ExpenseCard = memo(function ExpenseCard({
   expense,
   currency,
 }: {
@@ -40,10 +36,7 @@ const ExpenseCard = memo(function ExpenseCard({
 function ExpenseRows(): ReactElement {
   const { t } = useTranslation();
   const { expenses, currency } = useRecord();
-  const { defaultVat } = useSettings();
-  const add = useAddRow('expenses');
-  const { lastVatRate } = useHabits();
-  const vatRate = defaultVat ?? expenses.at(-1)?.vatRate ?? lastVatRate ?? 0;
+  const addExpense = useAddExpense();
 
   return (
     <>
@@ -57,22 +50,12 @@ function ExpenseRows(): ReactElement {
       {expenses.map((expense) => (
         <ExpenseCard key={expense.id} expense={expense} currency={currency} />
       ))}
-      <PillButton
-        kind="soft"
-        icon="plus"
-        label={t('money.addExpense')}
-        onPress={() =>
-          add(
-            (record, id) => addRow(record, 'expenses', { ...blankExpense(id), vatRate }),
-            'category',
-          )
-        }
-      />
+      <PillButton kind="soft" icon="plus" label={t('money.addExpense')} onPress={addExpense} />
     </>
   );
 }
 
-function OpenExpense(): ReactElement | null {
+export function OpenExpense(): ReactElement | null {
   const open = byId(useRecord().expenses, useTarget().rowId);
   return open ? <ExpenseSheet key={open.id} id={open.id} /> : null;
 }

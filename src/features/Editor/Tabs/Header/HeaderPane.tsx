@@ -12,6 +12,7 @@ import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { otherTypeFor } from '@/domain/record/retyping';
 import { useDirectory } from '@/store/api/directory';
 
+import { NextStopButton } from '../../components/NextStopButton';
 import { QuickWayCard } from '../../components/QuickWayCard';
 import { type PickerName, RecordPicker } from '../../components/RecordPickers';
 import { TypeChangeRow } from '../../components/TypeChangeRow';
@@ -83,6 +84,7 @@ export function HeaderPane(): ReactElement {
           <TypeChangeRow to={otherType} />
         </Card>
       )}
+      {record.status === 'draft' && <NextStopButton record={record} />}
       <RecordPicker name={isSentToClient ? 'client' : picker} onClose={closePicker} />
     </FormScroll>
   );

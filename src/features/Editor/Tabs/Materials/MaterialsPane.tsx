@@ -29,21 +29,19 @@ function NoMaterials(): ReactElement | null {
   );
 }
 
+export function useAddMaterial(): () => Promise<void> {
+  const add = useAddRow('materials');
+  return () =>
+    add(
+      (record, id) => withSuggestedPrice(addRow(record, 'materials', blankMaterial(id)), id),
+      'name',
+    );
+}
+
 export function AddMaterialButton(): ReactElement {
   const { t } = useTranslation();
-  const add = useAddRow('materials');
   return (
-    <PillButton
-      kind="soft"
-      icon="plus"
-      label={t('money.addMaterial')}
-      onPress={() =>
-        add(
-          (record, id) => withSuggestedPrice(addRow(record, 'materials', blankMaterial(id)), id),
-          'name',
-        )
-      }
-    />
+    <PillButton kind="soft" icon="plus" label={t('money.addMaterial')} onPress={useAddMaterial()} />
   );
 }
 

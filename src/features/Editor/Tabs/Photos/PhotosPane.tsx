@@ -48,7 +48,8 @@ function CaptionField({ photoId }: { photoId: string }): ReactElement {
   );
 }
 
-export function PhotosPane(): ReactElement {
+/** `help` stands in the tile for as long as there is no photo. */
+export function RecordPhotos({ help }: { help?: string }): ReactElement {
   const { t } = useTranslation();
   const { notify } = useFeedback();
   const photos = photosOf(useRecord());
@@ -68,10 +69,10 @@ export function PhotosPane(): ReactElement {
   };
 
   return (
-    <FormScroll>
+    <>
       <DashedTile
         label={t('media.addPhoto')}
-        help={photos.length === 0 ? t('media.photosHelp') : undefined}
+        help={photos.length === 0 ? help : undefined}
         onPress={add}
       />
       <TileGrid>
@@ -104,6 +105,15 @@ export function PhotosPane(): ReactElement {
           <CaptionField key={open.id} photoId={open.id} />
         </ImageViewer>
       )}
+    </>
+  );
+}
+
+export function PhotosPane(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormScroll>
+      <RecordPhotos help={t('media.photosHelp')} />
     </FormScroll>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,33 +6,25 @@ import { Card } from '@/components/atoms/Card';
 import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
-import { useFeedback } from '@/context/feedback';
 import { byId } from '@/domain/directory';
-import { problemsBeforeSigning, withoutSignature, withSignature } from '@/domain/record/signing';
+import { withoutSignature, withSignature } from '@/domain/record/signing';
 import { PricesRow } from '@/features/Exports/components/PricesRow';
 
-import { useEditor, useRecord } from '../../hooks/editorContext';
-import { useProblemText } from '../../hooks/useProblemText';
+import { useRecord } from '../../hooks/editorContext';
 import { useRemoval } from '../../hooks/useRowActions';
 import { SignatureBlock } from '../../Report/SignatureBlock';
+import { useGetSignature } from './useGetSignature';
 
 export function SignaturePane(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { notify } = useFeedback();
   const record = useRecord();
-  const { goTo } = useEditor();
+
   const removeWithUndo = useRemoval();
-  const text = useProblemText(record);
+
   const { signature } = record;
   const drawing = byId(record.attachments, signature?.attachmentId);
 
-  const getSignature = (): void => {
-    const [problem] = problemsBeforeSigning(record);
-    if (!problem) return navigation.navigate('Signature', { id: record.id });
-    notify({ text: t('media.mendFirst', { problem: text.what(problem) }), tone: 'warning' });
-    goTo(problem);
-  };
+  const getSignature = useGetSignature();
 
   if (!signature || !drawing) {
     return (

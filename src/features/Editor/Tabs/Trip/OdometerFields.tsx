@@ -6,6 +6,7 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { odometerKind } from '@/domain/input/kinds';
+import type { FieldName } from '@/domain/record/problems';
 import { patchRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 import { withMeasure } from '@/domain/suggestions/marking';
@@ -16,6 +17,8 @@ import { EndReadingField } from './MeasureFields';
 
 interface OdometerFieldsProps extends Pick<Segment, 'unit' | 'odoStart' | 'odoEnd'> {
   place: RowPlace;
+  /** The field after the end reading. */
+  next?: FieldName;
 
   /** The vehicle's reading before this segment. */
   lastReading?: number;
@@ -26,6 +29,7 @@ interface OdometerFieldsProps extends Pick<Segment, 'unit' | 'odoStart' | 'odoEn
 
 export function OdometerFields({
   place,
+  next,
   unit,
   odoStart,
   odoEnd,
@@ -71,7 +75,7 @@ export function OdometerFields({
           ))
         }
       />
-      <EndReadingField {...shared} next="purpose" unit={unit} odoStart={odoStart} odoEnd={odoEnd} />
+      <EndReadingField {...shared} next={next} unit={unit} odoStart={odoStart} odoEnd={odoEnd} />
     </FieldPair>
   );
 }

@@ -17,6 +17,7 @@ import { usualDistanceIfFar } from '@/domain/suggestions/offers';
 import type { RowPlace } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useMemory } from '../../hooks/useMemory';
+import { DriveTimeFields } from './DriveTimeFields';
 import { DistanceField } from './MeasureFields';
 import { OdometerFields } from './OdometerFields';
 import { PlaceField } from './PlaceField';
@@ -95,6 +96,7 @@ export function SegmentFields({ place, readOnly }: PartProps): ReactElement | nu
       </FieldPair>
       <UsualDistance usual={memory && usualDistanceIfFar(record, segment, memory)} />
       <OdometerFields
+        next="purpose"
         {...shared}
 
         unit={unit}
@@ -105,6 +107,7 @@ export function SegmentFields({ place, readOnly }: PartProps): ReactElement | nu
       />
       <PurposeField {...shared} purpose={purpose} isBusiness={tripClass === 'business'} />
       {!isClassFirst && classChoice}
+      <DriveTimeFields leg={segment} readOnly={readOnly} />
     </>
   );
 }

@@ -10,14 +10,8 @@ import { useNames } from '@/context/useNames';
 import { daysFrom } from '@/domain/days';
 import type { NearbyEntry } from '@/domain/habits';
 import { clockOf, dayOf } from '@/domain/moments';
-import { excludeEachOther } from '@/domain/record/hoursKinds';
-import {
-  clockChange,
-  endsLater,
-  overlaps,
-  setEndsNextDay,
-  spanMinutes,
-} from '@/domain/record/time';
+import { clashes } from '@/domain/record/hoursKinds';
+import { clockChange, endsLater, setEndsNextDay, spanMinutes } from '@/domain/record/time';
 import { mayBeSameNight, shownClock, withSameNight } from '@/domain/record/typedClock';
 import type { JobRecord, TimeEntry } from '@/domain/record/types';
 import { useNearbyEntriesQuery } from '@/store/api/memory';
@@ -98,16 +92,16 @@ export function EntryWarnings({
           span: `${format.day(dayOf(start), 'short')} ${format.time(start)}–${format.time(end)}`,
         })
       : '';
-  const clashes = (other: NearbyEntry | TimeEntry): boolean =>
-    overlaps(entry, other) && excludeEachOther(entry.kind, other.kind);
   const warnings = [
     ...times.flatMap((other, index) =>
-      other.id !== entry.id && clashes(other)
+      other.id !== entry.id && clashes(entry, other)
         ? overlapText(other, t('work.entry', { number: index + 1 }))
         : [],
     ),
     ...nearby.flatMap((other) =>
-      clashes(other) ? overlapText(other, nameOf(other.clientId) ?? t('work.otherDraft')) : [],
+      clashes(entry, other)
+        ? overlapText(other, nameOf(other.clientId) ?? t('work.otherDraft'))
+        : [],
     ),
     ...((spanMinutes(entry) ?? 0) > minutesInDay ? [t('work.overADay')] : []),
   ];

@@ -10,7 +10,7 @@ import { deviceZone, momentAt } from '@/domain/moments';
 import { doubtAboutEnd, startTimer, stopTimer } from '@/domain/record/timer';
 import { withoutSuggestedHours } from '@/domain/suggestions/marking';
 import { newId } from '@/platform/crypto/ids';
-import { useTimedRecordQuery } from '@/store/api/records';
+import { useTourQuery } from '@/store/api/records';
 import { editInBackground, type RecordEdit } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -31,7 +31,7 @@ export function StartTimerButton(): ReactElement | null {
   const record = useRecord();
   const { edit } = useEditor();
 
-  const { data: timed } = useTimedRecordQuery();
+  const timed = useTourQuery().data?.timed;
   if (timed === undefined || record.status !== 'draft' || record.date !== today) return null;
   const other = timed?.id === record.id ? null : timed;
   const name = nameOf(other?.clientId ?? null) ?? t('work.otherDraft');

@@ -19,7 +19,7 @@ import { StartTimerButton } from './StartTimerButton';
 import { TimeEntryCard } from './TimeEntryCard';
 import { WorkTextField } from './WorkTextField';
 
-function TimeEntries(): ReactElement {
+export function TimeEntries(): ReactElement {
   const { t } = useTranslation();
 
   const record = useRecord();

@@ -1,0 +1,72 @@
+/** Where the day stands. It is read from the records each time, and never kept beside them. */
+
+import { clockSpan } from '../listing';
+import { dayOf, type Moment } from '../moments';
+import { mirrorsADrive } from '../record/driveTimes';
+import { samePlace } from '../record/routes';
+import { markOf } from '../record/rows';
+import { isNightOver, type TimedEntry, timedEntry } from '../record/timer';
+import type { JobRecord, Segment } from '../record/types';
+import { isBlank } from '../text';
+
+export interface TourFacts {
+  /** The record with the highest `stopRank`. */
+  stop: JobRecord | null;
+  /** The record whose timer is running or paused. */
+  timed: JobRecord | null;
+  homePlace: string;
+}
+
+export type TourState =
+  | { name: 'idle'; record?: undefined }
+  | { name: 'driving'; record: JobRecord; leg: Segment }
+  | { name: 'working'; record: JobRecord; entry: TimedEntry }
+  /** `arrived` is at a customer, before any work. */
+  | { name: 'arrived' | 'done'; record: JobRecord };
+
+/** The leg that awaits Arrive. Typing its arrival or finalizing its record closes it too. */
+export function openLeg(record: JobRecord): Segment | undefined {
+  return record.segments.find(({ id }) => markOf(record, id, 'arrival') === 'open');
+}
+
+export function hasWork(record: JobRecord): boolean {
+  const { times, materials, workText, signature } = record;
+  return (
+    times.some((entry) => !mirrorsADrive(record, entry)) ||
+    materials.length > 0 ||
+    !isBlank(workText) ||
+    !!signature
+  );
+}
+
+export function lastMoment({ segments, times }: JobRecord): Moment | null {
+  return clockSpan({ entries: times, legs: segments }).end;
+}
+
+/** Whether the tour that a stop belongs to was an earlier day's. */
+export function isBygone(stop: JobRecord, now: Moment): boolean {
+  if (stop.isRetold) return isNightOver(dayOf({ ...now, at: stop.createdAt }), stop.createdAt, now);
+  return isNightOver(stop.date, lastMoment(stop)?.at ?? stop.createdAt, now);
+}
+
+export function endsAt({ segments }: JobRecord, place: string): boolean {
+  return !isBlank(place) && samePlace(segments.at(-1)?.to ?? '', place);
+}
+
+export function tourState({ stop, timed, homePlace }: TourFacts, now: Moment): TourState {
+  const leg = stop && openLeg(stop);
+  if (leg) return { name: 'driving', record: stop, leg };
+  const entry = timed && timedEntry(timed);
+  if (entry) return { name: 'working', record: timed, entry };
+  if (!stop || isBygone(stop, now) || endsAt(stop, homePlace)) return { name: 'idle' };
+  const awaitsWork = stop.status === 'draft' && stop.type === 'combined' && !hasWork(stop);
+  return { name: awaitsWork ? 'arrived' : 'done', record: stop };
+}
+
+/** Whether the present time can be a drive's arrival. If not, the user is asked for it. */
+export function arrivesNow(record: JobRecord, { departure }: Segment, now: Moment): boolean {
+  if (record.isRetold) return false;
+  return (
+    !departure || (now.at >= departure.at && !isNightOver(dayOf(departure), departure.at, now))
+  );
+}

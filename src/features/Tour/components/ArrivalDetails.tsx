@@ -1,0 +1,135 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton } from '@/components/atoms/PillButton';
+import { Callout } from '@/components/molecules/Callout';
+import { FieldPair } from '@/components/molecules/FieldPair';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { LabelledFigure } from '@/components/molecules/LabelledFigure';
+import { Sheet } from '@/components/molecules/Sheet';
+import { useFormat } from '@/context/format';
+import { byId, isStrictOn, PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { drivenIn, hasBothReadings, segmentDistance } from '@/domain/distance';
+import { routeLabel } from '@/domain/record/routes';
+import { markOf } from '@/domain/record/rows';
+import { usualDistanceIfFar } from '@/domain/suggestions/offers';
+import { stillToAsk } from '@/domain/tour/arrival';
+import type { RowPlace } from '@/features/Editor/components/RowFields';
+import { useEditor, useRecord } from '@/features/Editor/hooks/editorContext';
+import { useMemory } from '@/features/Editor/hooks/useMemory';
+import { DriveTimeFields } from '@/features/Editor/Tabs/Trip/DriveTimeFields';
+import { DistanceField } from '@/features/Editor/Tabs/Trip/MeasureFields';
+import { OdometerFields } from '@/features/Editor/Tabs/Trip/OdometerFields';
+import { PlaceField } from '@/features/Editor/Tabs/Trip/PlaceField';
+import { PurposeField } from '@/features/Editor/Tabs/Trip/PurposeField';
+import { ClassChoice } from '@/features/Editor/Tabs/Trip/SegmentFields';
+import { useLengthCheck } from '@/features/Editor/Tabs/Trip/useLengthCheck';
+import { UsualDistance } from '@/features/Editor/Tabs/Trip/UsualDistance';
+import { VehicleField } from '@/features/Editor/Tabs/Trip/VehicleField';
+import { useTourStep } from '@/features/Records/hooks/useTourStep';
+import { useDirectory } from '@/store/api/directory';
+
+/** Asks only for what the history could not tell about the drive that has just ended. */
+export function ArrivalDetails({
+  legId,
+  onClose,
+}: {
+  legId: string;
+  onClose: () => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const record = useRecord();
+  const memory = useMemory();
+  const { goTo } = useEditor();
+  const { vehicles } = useDirectory();
+  const step = useTourStep();
+  const confirmLength = useLengthCheck(legId);
+  const leg = byId(record.segments, legId);
+  // Fixed at the start, so that no field goes away under the typing.
+  const [asked] = useState(() => [
+    ...(leg?.from ? [] : (['from'] as const)),
+    ...stillToAsk(record, vehicles),
+  ]);
+  const place: RowPlace = { section: 'trip', rowId: legId };
+  const focusFirst = useEffectEvent(() =>
+    goTo({ ...place, field: asked.find((field) => field !== 'tripClass') }),
+  );
+  useEffect(() => focusFirst(), []);
+  if (!leg) return null;
+
+  const { unit, odoStart, odoEnd } = leg;
+  const isStrict = isStrictOn(byId(vehicles, leg.vehicleId), record.date);
+  const byReadings = isStrict || odoStart !== null;
+  const isClassOpen = markOf(record, legId, 'tripClass') === 'open';
+  const next = asked.includes('arrival') ? 'arrival' : undefined;
+  const driven = drivenIn(leg);
+  const finish = async (): Promise<void> => {
+    if (!(await confirmLength())) return;
+    await step({ name: 'completeArrival' });
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={routeLabel(leg)}
+      onClose={finish}
+      actions={
+        <>
+          {driven && <LabelledFigure label={t('field.distance')} text={format.distance(driven)} />}
+          <PillButton className="grow" label={t('common.done')} onPress={finish} />
+        </>
+      }
+    >
+      <FormScroll>
+        {next && !record.isRetold && <Callout tone="warning" text={t('tour.realArrival')} />}
+        {asked.includes('tripClass') && (
+          <ClassChoice
+            place={place}
+            readOnly={false}
+            chosen={isClassOpen ? undefined : leg.tripClass}
+          />
+        )}
+        {asked.includes('from') && (
+          <PlaceField
+            place={place}
+            end="from"
+            next={byReadings ? 'odoEnd' : 'distance'}
+            typed={leg.from}
+            readOnly={false}
+          />
+        )}
+        {byReadings && (
+          <OdometerFields
+            place={place}
+            unit={unit}
+            odoStart={odoStart}
+            odoEnd={odoEnd}
+            next={next}
+            isLastCurrent={false}
+            readOnly={false}
+          />
+        )}
+        {isStrict ? (
+          <VehicleField rowId={legId} chosen={leg.vehicleId} disabled={false} />
+        ) : (
+          <FieldPair>
+            <DistanceField
+              place={place}
+              unit={unit}
+              milli={segmentDistance(leg)}
+              next={next}
+              readOnly={hasBothReadings(leg)}
+            />
+            <VehicleField rowId={legId} chosen={leg.vehicleId} disabled={false} />
+          </FieldPair>
+        )}
+        <UsualDistance usual={memory && usualDistanceIfFar(record, leg, memory)} />
+        {record.clientId === PRIVATE_CLIENT_ID && leg.tripClass === 'business' && (
+          <PurposeField place={place} purpose={leg.purpose} isBusiness readOnly={false} />
+        )}
+        {next && <DriveTimeFields leg={leg} />}
+      </FormScroll>
+    </Sheet>
+  );
+}

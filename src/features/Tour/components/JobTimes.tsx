@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { Glyph } from '@/components/atoms/Glyph';
+import { Tappable } from '@/components/atoms/Tappable';
+import { AmountRow } from '@/components/molecules/AmountRow';
+import { useFormat } from '@/context/format';
+import { driveTimesText } from '@/domain/display/timeText';
+import { shiftsOf } from '@/domain/record/time';
+import { recordTotals } from '@/domain/record/totals';
+import { RowProblem } from '@/features/Editor/components/RowProblem';
+import { useEditor, useRecord, useTarget } from '@/features/Editor/hooks/editorContext';
+import { TimeEntries } from '@/features/Editor/Tabs/Work/WorkPane';
+import { useRowText } from '@/features/Records/hooks/useRowText';
+
+/** The job's drives and hours, a line each. The hours unfold into their fields when asked. */
+export function JobTimes(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const text = useRowText();
+  const record = useRecord();
+  const { section, rowId } = useTarget();
+  const { goTo } = useEditor();
+  const shifts = shiftsOf(record);
+  const [isUnfolded, setIsUnfolded] = useState(
+    shifts.length === 0 || shifts.length < record.times.length,
+  );
+  if (section === 'work' && rowId && !isUnfolded) setIsUnfolded(true);
+  const [firstLeg] = record.segments;
+  const row = 'min-h-target justify-center py-1';
+
+  return (
+    <>
+      {(firstLeg || !isUnfolded) && (
+        <Card className="px-4">
+          {record.segments.map((leg) => (
+            <Tappable
+              key={leg.id}
+              className={row}
+              onPress={() => goTo({ section: 'trip', rowId: leg.id })}
+            >
+              <AmountRow
+                {...text.segment(leg)}
+                detail={driveTimesText(leg, format)}
+                leading={<Glyph name="van-utility" />}
+              >
+                <RowProblem rowId={leg.id} />
+              </AmountRow>
+            </Tappable>
+          ))}
+          {!isUnfolded && (
+            <Tappable
+              className={row}
+              accessibilityHint={t('common.edit')}
+              onPress={() => setIsUnfolded(true)}
+            >
+              <AmountRow
+                title={text.shifts(shifts)}
+                amount={format.hours(recordTotals(record).minutes)}
+                leading={<Glyph name="clock-edit-outline" />}
+              />
+            </Tappable>
+          )}
+        </Card>
+      )}
+      {isUnfolded && <TimeEntries />}
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Pill } from '@/components/atoms/Pill';
+import { Tappable } from '@/components/atoms/Tappable';
+import { Txt } from '@/components/atoms/Txt';
+import { ClockPicker } from '@/components/molecules/ClockPicker';
+import { useFeedback } from '@/context/feedback';
+import { useFormat } from '@/context/format';
+import { useNames } from '@/context/useNames';
+import { useNow, useToday } from '@/context/useToday';
+import { clockOf } from '@/domain/moments';
+import { type DriveEnd, withDriveClock } from '@/domain/record/driveTimes';
+import { recordTotals } from '@/domain/record/totals';
+import type { JobRecord, Segment } from '@/domain/record/types';
+import { joined } from '@/domain/text';
+import { hasWork } from '@/domain/tour/state';
+import { canUndo } from '@/domain/tour/undo';
+import { figuresText } from '@/features/Records/components/recordLook';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { editInBackground } from '@/store/editing';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { undoTourStep } from '@/store/tour';
+import { largeTextGrowth } from '@/theme/tokens';
+
+import { DockTool } from './DockTool';
+
+/** Shown for as long as the last step can be taken back. */
+export function UndoStepButton({ stop }: { stop: JobRecord | null }): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { attempt } = useFeedback();
+  const now = useNow();
+  const receipt = useAppSelector(({ tourUndo }) => tourUndo.at(-1));
+  if (!receipt || !canUndo(receipt, stop, now.at)) return null;
+  return (
+    <DockTool
+      icon="undo"
+      label={t('common.undo')}
+      onPress={() => attempt(() => dispatch(undoTourStep()))}
+    />
+  );
+}
+
+function StepTime({
+  record,
+  leg,
+  which,
+}: {
+  record: JobRecord;
+  leg: Segment;
+  which: DriveEnd;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const links = useRecordLinks();
+  const { attempt } = useFeedback();
+  const now = useNow();
+  const [isPicking, setIsPicking] = useState(false);
+  const moment = leg[which];
+  const label = moment ? format.time(moment) : '';
+  const correct = (): void =>
+    links.open({
+      id: record.id,
+      correct: true,
+      target: { section: 'trip', rowId: leg.id, field: which },
+    });
+
+  return (
+    <>
+      <Pill
+        icon={moment ? undefined : 'clock-edit-outline'}
+        label={label}
+        aria-label={`${t(`field.${which}`)} ${label}`}
+        onPress={() => (record.status === 'final' ? correct() : setIsPicking(true))}
+      />
+      {isPicking && (
+        <ClockPicker
+          title={t(`field.${which}`)}
+          initial={clockOf(moment ?? leg.departure ?? now)}
+          onChoose={(clock) =>
+            attempt(() =>
+              dispatch(
+                editInBackground(record.id, (draft, { zone }) =>
+                  withDriveClock(draft, leg.id, which, clock, zone),
+                ),
+              ),
+            )
+          }
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Says where the day stands. It opens the record, and its time can be changed right here. */
+export function StepLine({
+  record,
+  leg: open,
+}: {
+  record: JobRecord;
+  leg?: Segment;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useNames();
+  const links = useRecordLinks();
+  const leg = open ?? record.segments.at(-1);
+  const isJob = hasWork(record) && !open;
+  const name = (record.type === 'trip' ? leg?.to : nameOf(record.clientId)) ?? t('common.noClient');
+  const title = open ? t(open.to ? 'tour.drivingTo' : 'tour.driving', { place: open.to }) : name;
+  const detail = joined(
+    record.date !== useToday() && format.day(record.date, 'weekday'),
+    open
+      ? open.from && t('tour.from', { place: open.from })
+      : figuresText(recordTotals(record), format),
+    open ? nameOf(open.vehicleId) : t(`common.badge.${record.status}`),
+  );
+
+  return (
+    <View testID="tour-step" className="flex-row items-center gap-1 pl-1">
+      <Tappable
+        className="min-h-target flex-1 justify-center"
+        onPress={() => links.open({ id: record.id })}
+      >
+        <Txt
+          variant="strong"
+          color="navy"
+          numberOfLines={1}
+          maxFontSizeMultiplier={largeTextGrowth}
+        >
+          {title}
+        </Txt>
+        <Txt variant="caption" numberOfLines={1}>
+          {detail}
+        </Txt>
+      </Tappable>
+      {leg && !isJob && (
+        <StepTime record={record} leg={leg} which={open ? 'departure' : 'arrival'} />
+      )}
+      <UndoStepButton stop={record} />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveSettings } from '@/context/useSaveSettings';
+import { stillToAsk } from '@/domain/tour/arrival';
+import type { TourFacts, TourState } from '@/domain/tour/state';
+import type { Destination } from '@/domain/tour/steps';
+import { useTourStep } from '@/features/Records/hooks/useTourStep';
+import { useDirectory } from '@/store/api/directory';
+
+import { ArrivalDetails } from '../components/ArrivalDetails';
+import { ArriveSheet } from '../components/ArriveSheet';
+import { PlaceForm } from '../components/PlaceForm';
+import { StopScope } from '../components/StopScope';
+
+interface Arrival {
+  /** Asks where, unless the drive was headed somewhere and `elsewhere` is not set. */
+  arrive(elsewhere?: boolean): unknown;
+  driveHome(): unknown;
+  sheets: ReactNode;
+}
+
+/** The steps that may have to ask something, and their sheets. */
+export function useArrival(facts: TourFacts, state: TourState): Arrival {
+  const { t } = useTranslation();
+  const { vehicles } = useDirectory();
+  const saveSettings = useSaveSettings();
+  const step = useTourStep();
+  const [sheet, setSheet] = useState<'where' | 'homeBase' | { id: string; legId: string } | null>(
+    null,
+  );
+  const leg = state.name === 'driving' ? state.leg : undefined;
+  const close = (): void => setSheet(null);
+
+  // A drive that is told afterwards is over already, so its question comes at once.
+  const [askedForId, setAskedForId] = useState(leg?.id);
+  if (leg && leg.id !== askedForId) {
+    setAskedForId(leg.id);
+    if (state.record?.isRetold && !leg.to) setSheet('where');
+  }
+
+  const arriveAt = async (at?: Destination): Promise<void> => {
+    const record = await step({ name: 'arrive', at });
+    const legId = record?.segments.at(-1)?.id;
+    setSheet(
+      record && legId && stillToAsk(record, vehicles).length > 0 ? { id: record.id, legId } : null,
+    );
+  };
+  const setOffHome = async (homeBase?: string): Promise<void> => {
+    if (homeBase) await saveSettings({ homeBase });
+    await step({ name: 'driveHome' });
+  };
+
+  return {
+    arrive: (elsewhere) =>
+      leg?.to && state.record?.clientId && !elsewhere ? arriveAt() : setSheet('where'),
+    driveHome: () => (facts.homePlace ? setOffHome() : setSheet('homeBase')),
+    sheets: (
+      <>
+        {sheet === 'where' && (
+          <ArriveSheet
+            facts={facts}
+            from={leg?.from ?? state.record?.segments.at(-1)?.to ?? facts.homePlace}
+            onChoose={arriveAt}
+            onClose={close}
+          />
+        )}
+        {sheet === 'homeBase' && (
+          <PlaceForm title={t('settings.homeBase')} onSave={setOffHome} onClose={close} />
+        )}
+        {sheet && typeof sheet === 'object' && (
+          <StopScope id={sheet.id}>
+            <ArrivalDetails legId={sheet.legId} onClose={close} />
+          </StopScope>
+        )}
+      </>
+    ),
+  };
+}

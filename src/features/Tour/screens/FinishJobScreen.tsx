@@ -1,0 +1,145 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { PillButton } from '@/components/atoms/PillButton';
+import { ActionBar } from '@/components/molecules/ActionBar';
+import { Callout } from '@/components/molecules/Callout';
+import { FormScroll } from '@/components/molecules/FormScroll';
+import { Page, TopBar } from '@/components/molecules/Page';
+import { findProblems } from '@/domain/record/problems';
+import { signState } from '@/domain/record/signing';
+import type { JobRecord } from '@/domain/record/types';
+import { ContextBar } from '@/features/Editor/components/ContextBar';
+import { FinalizeButton } from '@/features/Editor/components/FinalizeButton';
+import { PickNotes } from '@/features/Editor/components/PickNotes';
+import { RecordPicker } from '@/features/Editor/components/RecordPickers';
+import { RecordScope } from '@/features/Editor/components/RecordScope';
+import { UnsavedNote } from '@/features/Editor/components/UnsavedNote';
+import { type EditorTarget, useRecord } from '@/features/Editor/hooks/editorContext';
+import { useHeldRecord } from '@/features/Editor/hooks/useHeldRecord';
+import { SignatureBlock } from '@/features/Editor/Report/SignatureBlock';
+import { ExpenseCard, OpenExpense } from '@/features/Editor/Tabs/Expenses/ExpensesPane';
+import { KnownMaterials } from '@/features/Editor/Tabs/Materials/KnownMaterials';
+import { MaterialRows } from '@/features/Editor/Tabs/Materials/MaterialRows';
+import { AddMaterialButton, OpenMaterial } from '@/features/Editor/Tabs/Materials/MaterialsPane';
+import { RecordPhotos } from '@/features/Editor/Tabs/Photos/PhotosPane';
+import { useGetSignature } from '@/features/Editor/Tabs/Signature/useGetSignature';
+import { TravelHoursSwitch } from '@/features/Editor/Tabs/Trip/DriveTimeFields';
+import { OpenSegment } from '@/features/Editor/Tabs/Trip/TripPane';
+import { WorkTextField } from '@/features/Editor/Tabs/Work/WorkTextField';
+import type { OpenRecord } from '@/store/openRecords';
+
+import { JobTimes } from '../components/JobTimes';
+
+function SignButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const getSignature = useGetSignature();
+  const state = signState(useRecord());
+  if (state === 'signed') return null;
+  return (
+    <PillButton
+      kind="soft"
+      className="grow"
+      icon="draw"
+      label={t(state === 'changed' ? 'media.signAgain' : 'media.getSignature')}
+      onPress={getSignature}
+    />
+  );
+}
+
+/** A missing time comes first. Otherwise the typing goes straight into an empty work text. */
+function firstTarget(record: JobRecord): EditorTarget {
+  const { rowId, field } = findProblems(record).find(({ section }) => section === 'work') ?? {};
+  return {
+    section: 'work',
+    rowId,
+    field: field ?? (record.workText === '' ? 'workText' : undefined),
+  };
+}
+
+function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    id,
+    type,
+    date,
+    clientId,
+    projectId,
+    currency,
+    segments: [firstLeg],
+  } = record;
+  const [target, goTo] = useState(() => firstTarget(record));
+  const [asksForEnd] = useState(target.field === 'end' && !record.isRetold);
+
+  return (
+    <RecordScope record={record} target={target} goTo={goTo}>
+      <Page>
+        <TopBar title={t('tour.finishJob')}>
+          <GlyphButton
+            icon="file-document-edit-outline"
+            label={t('tour.fullEditor')}
+            onPress={() => navigation.dispatch(StackActions.replace('Editor', { id }))}
+          />
+        </TopBar>
+        <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
+        {failure && <UnsavedNote failure={failure} />}
+        {/* After Accept the phone is in the customer's hands, who must see no trip or own cost. */}
+        {signState(record) === 'signed' ? (
+          <FormScroll>
+            <Card className="p-4">
+              <SignatureBlock record={record} />
+            </Card>
+          </FormScroll>
+        ) : (
+          <FormScroll>
+            {' '}
+            {asksForEnd && <Callout tone="warning" text={t('tour.realEnd')} />}
+            <JobTimes />
+            <WorkTextField />
+            <KnownMaterials />
+            <MaterialRows />
+            <AddMaterialButton />
+            {record.expenses.map((expense) => (
+              <ExpenseCard key={expense.id} expense={expense} currency={currency} />
+            ))}
+            <RecordPhotos />
+            {firstLeg && <TravelHoursSwitch leg={firstLeg} />}
+            {record.signature && (
+              <Card className="p-4">
+                <SignatureBlock record={record} />
+              </Card>
+            )}
+          </FormScroll>
+        )}
+        <PickNotes ownerId={id} className="mx-4 my-2" />
+        <ActionBar>
+          <SignButton />
+          <FinalizeButton />
+        </ActionBar>
+        <OpenSegment />
+        <OpenMaterial />
+        <OpenExpense />
+        <RecordPicker
+          name={target.field === 'clientId' ? 'client' : null}
+          onClose={() => goTo({ section: 'work' })}
+        />
+      </Page>
+    </RecordScope>
+  );
+}
+
+/** All that closes a job, on one screen. Leaving it keeps the draft, and Finalize leads back to Home. */
+export function FinishJobScreen({ route: { params } }: ScreenProps<'FinishJob'>): ReactElement {
+  const navigation = useNavigation();
+  const open = useHeldRecord(params.id);
+  const isFinal = open?.record.status === 'final';
+  useEffect(() => {
+    if (isFinal) navigation.goBack();
+  }, [isFinal, navigation]);
+
+  return open && !isFinal ? <JobForm open={open} /> : <Page />;
+}

@@ -1,0 +1,201 @@
+import { PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { hoursByKind, TRAVEL, WORK } from '@/domain/record/hoursKinds';
+import { headlineOf } from '@/domain/record/lifecycle';
+import { recordTotals } from '@/domain/record/totals';
+import type { Segment } from '@/domain/record/types';
+import { stillToAsk } from '@/domain/tour/arrival';
+import type { Destination } from '@/domain/tour/steps';
+
+import { aSegment, aTimeEntry, TODAY } from '../../../test/builders';
+import { everyRecord, touring } from '../../../test/touring';
+import {
+  addClient,
+  addFinal,
+  addVehicle,
+  freshWorkspace,
+  type TestWorkspace,
+} from '../../../test/workspace';
+import { localMoment } from '../../../test/zones';
+import { loadDirectory, setCountsTravel } from '../directory';
+import { changeSettings } from '../settings';
+import { undoStep } from './steps';
+
+let workspace: TestWorkspace;
+let tour: ReturnType<typeof touring>;
+let miller: Destination & { clientId: string };
+let novak: typeof miller;
+const depot = { kind: 'place', place: 'Depot' } as const;
+
+beforeEach(async () => {
+  workspace = await freshWorkspace({ homeBase: 'Yard' });
+  tour = touring(workspace);
+  miller = { kind: 'client', clientId: await addClient(workspace, 'Miller', 'Mill Lane') };
+  novak = { kind: 'client', clientId: await addClient(workspace, 'Novak') };
+});
+
+async function driveTo(at: Destination, answer?: Partial<Segment>) {
+  await tour.take({ name: (await tour.state()).name === 'done' ? 'nextStop' : 'startDrive' });
+  const receipt = await tour.take({ name: 'arrive', at }, 20);
+  return answer ? tour.answer(answer) : receipt;
+}
+async function work(minutes: number) {
+  await tour.take({ name: 'startWork' });
+  await tour.take({ name: 'finishJob' }, minutes);
+}
+const day = async () =>
+  (await everyRecord(workspace)).map((record) => {
+    const { minutes, distance } = recordTotals(record);
+    return [
+      record.type,
+      record.status,
+      record.clientId,
+      headlineOf(record),
+      distance.km / 1_000,
+      minutes,
+    ];
+  });
+
+it('lands each drive of a day on the right record', async () => {
+  await driveTo(miller, { distance: 12_000 });
+  await work(90);
+  await driveTo(novak, { distance: 5_000 });
+  await driveTo(depot, { distance: 3_000, tripClass: 'business', purpose: 'Pipes' });
+  await tour.take({ name: 'driveHome' });
+  await tour.take({ name: 'arrive' }, 15);
+  await tour.answer({ distance: 9_000 });
+
+  expect(await day()).toEqual([
+    ['combined', 'draft', miller.clientId, 'Yard → Mill Lane', 12, 90],
+    ['trip', 'final', novak.clientId, 'Mill Lane → Novak', 5, 0],
+    ['trip', 'final', PRIVATE_CLIENT_ID, 'Novak → Depot', 3, 0],
+    ['trip', 'final', novak.clientId, 'Depot → Yard', 9, 0],
+  ]);
+  expect((await tour.state()).name).toBe('idle');
+});
+
+it('makes a known drive final on arrival, and takes that back for ten minutes', async () => {
+  await addFinal(workspace, {
+    date: '2026-03-02',
+    clientId: miller.clientId,
+    segments: [aSegment({ from: 'Yard', to: 'Depot' })],
+  });
+  const receipt = await driveTo(depot);
+  expect(receipt).toMatchObject([{ after: { status: 'final', clientId: PRIVATE_CLIENT_ID } }]);
+  await undoStep(workspace, receipt);
+  expect(await tour.state()).toMatchObject({ name: 'driving', record: receipt[0].before });
+
+  const given = await tour.take({ name: 'arrive', at: { ...depot, clientId: novak.clientId } });
+  expect(given).toMatchObject([
+    { after: { status: 'final', clientId: novak.clientId, segments: [{ purpose: 'Parts' }] } },
+  ]);
+  workspace.clock.advanceMinutes(11);
+  await expect(undoStep(workspace, given)).rejects.toThrow('recordFinal');
+});
+
+it('undoes no step whose record has been edited since', async () => {
+  await driveTo(miller);
+  const receipt = await tour.take({ name: 'startWork' });
+  await tour.editStop((record) => ({ ...record, workText: 'Valve' }));
+  await expect(undoStep(workspace, receipt)).rejects.toThrow('changedSince');
+});
+
+it('keeps a drive for parts in its job, and counts as Travel only what is not work already', async () => {
+  await setCountsTravel(workspace, { id: miller.clientId, countsTravel: true });
+  await driveTo(miller, { distance: 12_000 });
+  await tour.take({ name: 'startWork' });
+  await driveTo(depot, { distance: 3_000 });
+  await driveTo(miller);
+  await tour.take({ name: 'finishJob' }, 20);
+
+  expect(await day()).toEqual([
+    ['combined', 'draft', miller.clientId, 'Yard → Mill Lane → Depot → Mill Lane', 18, 80],
+  ]);
+  expect(hoursByKind(await everyRecord(workspace))).toEqual([
+    { kind: WORK, minutes: 60 },
+    { kind: TRAVEL, minutes: 20 },
+  ]);
+});
+
+it('ends a job at the departure, when that drive leads to another customer', async () => {
+  await driveTo(miller, { distance: 12_000 });
+  await tour.take({ name: 'startWork' });
+  workspace.clock.advanceMinutes(60);
+  await driveTo(novak, { distance: 5_000 });
+  expect((await day()).map((line) => line.slice(3))).toEqual([
+    ['Yard → Mill Lane', 12, 60],
+    ['Mill Lane → Novak', 5, 0],
+  ]);
+});
+
+it('gives no customer the drive home from a private errand', async () => {
+  await driveTo(miller, { distance: 12_000 });
+  await driveTo({ kind: 'place', place: 'Gym' }, { distance: 2_000, tripClass: 'private' });
+  expect(await driveTo({ kind: 'home' })).toMatchObject([
+    { after: { clientId: PRIVATE_CLIENT_ID } },
+  ]);
+});
+
+it('asks a strict vehicle for its end reading, even on a known route', async () => {
+  await addFinal(workspace, {
+    date: '2026-03-02',
+    clientId: miller.clientId,
+    segments: [aSegment({ from: 'Yard', to: 'Mill Lane' })],
+  });
+  await changeSettings(workspace, {
+    defaultVehicleId: await addVehicle(workspace, { mode: 'strict', startOdo: 5_000 }),
+  });
+  const [{ after }] = await driveTo(miller);
+  expect(stillToAsk(after!, (await loadDirectory(workspace)).vehicles)).toEqual(['odoEnd']);
+  await tour.answer({ odoEnd: 5_013 });
+  await tour.take({ name: 'nextStop' });
+  expect(await tour.state()).toMatchObject({ leg: { from: 'Mill Lane', odoStart: 5_013 } });
+});
+
+it('invents no departure for an arrival without a start', async () => {
+  await tour.take({ name: 'arrive', at: miller });
+  expect(await tour.state()).toMatchObject({
+    name: 'arrived',
+    record: { segments: [{ from: 'Yard', departure: null, arrival: workspace.clock.now() }] },
+  });
+});
+
+it('never counts the night of a drive or a job that was left open', async () => {
+  await setCountsTravel(workspace, { id: miller.clientId, countsTravel: true });
+  await tour.take({ name: 'startDrive' });
+  const [{ after }] = await tour.take({ name: 'arrive', at: miller }, 22 * 60);
+  expect([after!.date, stillToAsk(after!, [])]).toEqual([TODAY, ['distance', 'arrival']]);
+  await tour.answer({ distance: 12_000 });
+
+  await driveTo(novak);
+  await work(22 * 60);
+  expect(await everyRecord(workspace)).toMatchObject([
+    { status: 'final', times: [] },
+    { times: [{ end: null, timer: null }] },
+  ]);
+});
+
+it('goes on from a typed record of any date with its place, reading, vehicle and time', async () => {
+  const [date, vehicleId] = ['2026-03-03', await addVehicle(workspace)];
+  const typed = await addFinal(workspace, {
+    date,
+    clientId: miller.clientId,
+    segments: [aSegment({ vehicleId, odoStart: 100, odoEnd: 112 })],
+    times: [aTimeEntry('8:00', '10:30', { date })],
+  });
+  await tour.take({ name: 'nextStop', retoldAfter: typed });
+  await tour.take({ name: 'arrive', at: novak });
+  await tour.answer({ odoEnd: 120, arrival: localMoment(`${date} 10:50`) });
+  await tour.take({ name: 'startWork' });
+  expect((await tour.state()).record).toMatchObject({
+    date,
+    segments: [{ from: 'Site', vehicleId, odoStart: 112, departure: typed.times[0].end }],
+    times: [{ start: localMoment(`${date} 10:50`), timer: null }],
+  });
+});
+
+it('takes a second tap for nothing, and leaves nothing of a discarded drive', async () => {
+  await tour.take({ name: 'startDrive' });
+  expect(await tour.take({ name: 'startDrive' })).toEqual([]);
+  await tour.take({ name: 'dropDrive' });
+  expect(await day()).toEqual([]);
+});
