@@ -8,6 +8,7 @@ import { Rise } from '../animations/Rise';
 import { GlyphDisc, TONE_GLYPHS } from '../atoms/Glyph';
 import { PillButton } from '../atoms/PillButton';
 import { Txt } from '../atoms/Txt';
+import { DialogArea } from './DialogArea';
 import { Layer } from './Layer';
 
 export function QuestionOutlet(): ReactElement | null {
@@ -26,7 +27,7 @@ export function QuestionOutlet(): ReactElement | null {
 
   return (
     <Layer label={title} onDismiss={() => answer(false)}>
-      <View className="flex-1 justify-center p-6" pointerEvents="box-none">
+      <DialogArea>
         <Rise style={{ flexShrink: 1 }}>
           <View className="shrink overflow-hidden rounded-pill bg-white">
             {/* The answers stay in view, and a long message scrolls, by keyboard too. */}
@@ -66,7 +67,7 @@ export function QuestionOutlet(): ReactElement | null {
             </View>
           </View>
         </Rise>
-      </View>
+      </DialogArea>
     </Layer>
   );
 }

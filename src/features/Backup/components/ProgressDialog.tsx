@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { ShareBar } from '@/components/atoms/ShareBar';
 import { Txt } from '@/components/atoms/Txt';
+import { DialogArea } from '@/components/molecules/DialogArea';
 import { Layer } from '@/components/molecules/Layer';
 import type { Progress } from '@/domain/backup';
 
@@ -21,7 +22,7 @@ export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProp
 
   return (
     <Layer label={title} onDismiss={() => undefined}>
-      <View className="flex-1 justify-center p-6" pointerEvents="box-none">
+      <DialogArea>
         <ScrollView className="grow-0 rounded-pill bg-white" contentContainerClassName="gap-3 p-5">
           <Txt role="heading" variant="title" color="navy">
             {title}
@@ -33,7 +34,7 @@ export function ProgressDialog({ title, progress, onCancel }: ProgressDialogProp
           <Txt variant="detail">{t('backup.keepOpen')}</Txt>
           <PillButton kind="outline" label={t('common.cancel')} onPress={onCancel} />
         </ScrollView>
-      </View>
+      </DialogArea>
     </Layer>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { GlyphName } from '@/components/atoms/Glyph';
 import { PillButton } from '@/components/atoms/PillButton';
@@ -25,6 +26,7 @@ const ICONS: Record<Obstacle, GlyphName> = {
 export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactElement {
   const { t } = useTranslation();
   const { ask } = useFeedback();
+  const { top, bottom } = useSafeAreaInsets();
   const relaunch = useRelaunch();
   const isFault = obstacle === 'failed' || obstacle === 'notUpgraded';
   const isKeyMissing = obstacle === 'keyMissing';
@@ -36,7 +38,10 @@ export function ObstacleScreen({ obstacle }: { obstacle: Obstacle }): ReactEleme
   return (
     <FormatProvider unit="km">
       <Page>
-        <ScrollView contentContainerClassName="grow justify-center p-4">
+        <ScrollView
+          style={{ marginTop: top, marginBottom: bottom }}
+          contentContainerClassName="grow justify-center p-4"
+        >
           <EmptyState
             icon={ICONS[obstacle]}
             tone="warning"
