@@ -140,7 +140,10 @@ test('a signed report becomes a PDF with its photos and references, offline', as
     window.print = () => body.setAttribute('data-printed', document.title);
   });
   await button(page, 'Print or save').tap();
-  await expect(sheet).toHaveAttribute('data-printed', /^Report_1-1-Müller-b-Łódź-Иванов_/);
+  await expect(sheet).toHaveAttribute(
+    'data-printed',
+    /^Report-\d{4}-001_1-1-Müller-b-Łódź-Иванов_/,
+  );
 });
 
 test('three records of a project become a CSV of three rows, offline', async ({

@@ -117,11 +117,11 @@ export function SigningSummary({ copy }: { copy: CustomerCopy }): ReactElement {
         </Txt>
         <Txt variant="detail">
           {joined(
+            format.day(copy.date),
             party.address,
             party.project,
             party.projectCode,
             party.site,
-            format.day(copy.date),
             referencesText(copy, t),
           )}
         </Txt>
