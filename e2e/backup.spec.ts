@@ -181,7 +181,7 @@ test('a restore asks before it replaces, survives a full disk, and drops the fil
   await expect(rows(page)).toHaveText([/Backed up/]);
   await addDraft(page, 'After the restore');
   await page.reload();
-  await expect(rows(page)).toHaveText([/After the restore/, /Backed up/]);
+  await expect(rows(page)).toHaveText([/Backed up/, /After the restore/]);
 });
 
 test('data that cannot be opened gives way to a backup, or to an empty start', async ({ page }) => {

@@ -65,8 +65,8 @@ export async function openWasmConnection(
   function query(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
     return run(sql, params).catch(async (error: unknown) => {
       // SQLite takes a page that the storage failed to deliver for a damaged database.
-      throw storage.lastError
-        ? new Error(STORAGE_FAULT, { cause: await whyRefused(storage.lastError) })
+      throw storage.lastError || String(error).includes(STORAGE_FAULT)
+        ? new Error(STORAGE_FAULT, { cause: await whyRefused(storage.lastError ?? error) })
         : error;
     });
   }
