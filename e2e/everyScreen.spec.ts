@@ -16,6 +16,7 @@ import {
   tourProof,
 } from './support/tourRecords';
 import { tourBackup, tourObstacles, tourRestore } from './support/tourRecovery';
+import { tourRoad } from './support/tourRoad';
 import { tourExports, tourLogbook, tourSettings } from './support/tourTools';
 
 const PHONE = { width: 360, height: 640 };
@@ -57,6 +58,7 @@ for (const view of VIEWS) {
       await tourFinalRecord(tour);
       await tourLogbook(tour);
       await tourExports(tour);
+      await tourRoad(tour);
       await tourHome(tour);
       await tourSettings(tour);
       await tourBackup(tour);

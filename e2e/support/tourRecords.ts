@@ -61,12 +61,18 @@ export async function tourDraft({ page, words, tap, fill, look }: Tour) {
   await look('trip');
 
   await tap(section.work, work.add);
-  await fill({ [label.workText]: TYPED.work, [label.start]: '8', [label.end]: '5' });
+  await fill({ [label.length]: '2,5' });
+  await look('hours-alone');
+  await fill({ [label.workText]: TYPED.work, [label.start]: '8', [label.end]: '05' });
   await page.getByRole('switch', { name: work.endsNextDay }).waitFor();
   await look('work-asking');
   await fill({ [label.end]: '1630', [label.breakMin]: '30' });
   await look('work');
-  await tap(work.pick);
+  await tap(label.kind);
+  await look('kind-picker');
+  await tap(work.addKind);
+  await look('kind-form');
+  await tap(common.cancel, work.pick);
   await look('clock');
 
   await tap(common.done, section.materials);

@@ -12,7 +12,7 @@ export function LongList<Item>({
   return (
     <FlatList
       ref={listRef as Ref<FlatList<Item>>}
-      initialNumToRender={5}
+      initialNumToRender={7}
       maxToRenderPerBatch={5}
       windowSize={5}
       {...LONG_LIST_HABITS}

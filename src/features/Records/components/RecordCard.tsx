@@ -79,7 +79,8 @@ export const RecordCard = memo(function RecordCard({
   const links = useRecordLinks();
   const isLargeText = useIsLargeText();
   const struck = record.isVoided ? 'line-through' : '';
-  const client = nameOf(record.clientId) ?? (underWay !== 'driving' && t('common.noClient'));
+  const client =
+    nameOf(record.clientId) ?? t(underWay === 'driving' ? 'common.type.trip' : 'common.noClient');
   const [title, ...rest] = [
     !within && client,
     within !== 'project' && nameOf(record.projectId),

@@ -94,6 +94,7 @@ export function ArriveSheet({ facts, from, onChoose, onClose }: ArriveSheetProps
         }
         renderItem={({ item: { at, name, address } }) => (
           <ListRow
+            testID="destination"
             icon={ICONS[at.kind]}
             tone={at.kind === 'client' ? 'info' : 'neutral'}
             title={name}

@@ -116,22 +116,29 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
                 ) : (
                   shortcuts
                 )}
-                {hasWork(record) &&
-                  (record.status === 'final' ? (
-                    <SendReportButton id={record.id} kind="soft" />
-                  ) : (
-                    <PillButton
-                      kind="soft"
-                      className="grow"
-                      icon="check"
-                      label={t('tour.finishJob')}
-                      onPress={() => openJob(record)}
-                    />
-                  ))}
+                {!hasWork(record) ? (
+                  <PillButton
+                    kind="soft"
+                    className="grow"
+                    icon="home-outline"
+                    label={t('tour.driveHome')}
+                    onPress={driveHome}
+                  />
+                ) : record.status === 'final' ? (
+                  <SendReportButton id={record.id} kind="soft" />
+                ) : (
+                  <PillButton
+                    kind="soft"
+                    className="grow"
+                    icon="check"
+                    label={t('tour.finishJob')}
+                    onPress={() => openJob(record)}
+                  />
+                )}
               </View>
             </>
           ),
-          beside: homeTool,
+          beside: hasWork(record) && homeTool,
           main: [t('tour.nextStop'), nextStop],
         };
       }

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
 import { GlyphButton } from '@/components/atoms/GlyphButton';
@@ -9,6 +10,7 @@ import { ActionBar } from '@/components/molecules/ActionBar';
 import { Callout } from '@/components/molecules/Callout';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
+import { copyToSign } from '@/domain/exports/copies';
 import { findProblems } from '@/domain/record/problems';
 import { signState } from '@/domain/record/signing';
 import type { JobRecord } from '@/domain/record/types';
@@ -17,6 +19,7 @@ import { FinalizeButton } from '@/features/Editor/components/FinalizeButton';
 import { PickNotes } from '@/features/Editor/components/PickNotes';
 import { RecordPicker } from '@/features/Editor/components/RecordPickers';
 import { RecordScope } from '@/features/Editor/components/RecordScope';
+import { SigningSummary } from '@/features/Editor/components/SigningSummary';
 import { UnsavedNote } from '@/features/Editor/components/UnsavedNote';
 import { type EditorTarget, useRecord } from '@/features/Editor/hooks/editorContext';
 import { useHeldRecord } from '@/features/Editor/hooks/useHeldRecord';
@@ -30,6 +33,7 @@ import { useGetSignature } from '@/features/Editor/Tabs/Signature/useGetSignatur
 import { TravelHoursSwitch } from '@/features/Editor/Tabs/Trip/DriveTimeFields';
 import { OpenSegment } from '@/features/Editor/Tabs/Trip/TripPane';
 import { WorkTextField } from '@/features/Editor/Tabs/Work/WorkTextField';
+import { useDirectory } from '@/store/api/directory';
 import type { OpenRecord } from '@/store/openRecords';
 
 import { JobTimes } from '../components/JobTimes';
@@ -72,6 +76,7 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
     currency,
     segments: [firstLeg],
   } = record;
+  const directory = useDirectory();
   const [target, goTo] = useState(() => firstTarget(record));
   const [asksForEnd] = useState(target.field === 'end' && !record.isRetold);
 
@@ -89,11 +94,12 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
         {failure && <UnsavedNote failure={failure} />}
         {/* After Accept the phone is in the customer's hands, who must see no trip or own cost. */}
         {signState(record) === 'signed' ? (
-          <FormScroll>
-            <Card className="p-4">
+          <>
+            <SigningSummary copy={copyToSign(record, directory)} />
+            <View className="border-t border-divider bg-white px-4 py-2">
               <SignatureBlock record={record} />
-            </Card>
-          </FormScroll>
+            </View>
+          </>
         ) : (
           <FormScroll>
             {' '}
