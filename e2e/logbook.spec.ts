@@ -28,11 +28,14 @@ test('a gap blocks Finalize until it is closed or explained, as the PDF shows to
   await button(page, 'Finalize').tap();
   await expect(shown(page, 'Gap of 90 km between 45,210 and 45,300.')).toBeVisible();
 
-  await row(page, 'Add missing segment').tap();
+  await row(page, 'Add missing drive').tap();
   await expect(field(page, 'Start odometer')).toHaveValue('45210');
   await expect(field(page, 'End odometer')).toHaveValue('45300');
-  await page.getByText('Private', { exact: true }).tap();
+  await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Private' }).tap();
   await button(page, 'Done').tap();
+  await finalizeAndLeave(page);
+  await expect(page.getByTestId('distance-total').filter({ visible: true })).toHaveText('20 km');
   await finalizeAndLeave(page);
 
   await draftByReadings(page, 'Depot', '45340', '45315');
@@ -103,11 +106,12 @@ test('corrections and voided trips stay visible, and the gaps they open show', a
   await expect(button(page, 'Delete')).toHaveCount(0);
   await button(page, 'Back').tap();
   await expect(corrected).toContainText(/Voided.*Reason: Entered twice/);
-  await expect(page.getByTestId('month-distance')).toHaveText('30 km');
+  await expect(page.getByTestId('month-business')).toHaveText('30 km');
+  await expect(page.getByTestId('month-notRecorded')).toHaveText('20 km');
   await expect(page.getByRole('alert')).toHaveText('Gap of 20 km between 45,210 and 45,230.');
 
   await button(page, 'Resolve').tap();
-  await row(page, 'Add missing segment').tap();
+  await row(page, 'Add missing drive').tap();
   await button(page, 'Done').tap();
   await button(page, 'Back').tap();
   await expect(rows(page).filter({ hasText: 'Draft' })).toContainText('45,210–45,230');
@@ -120,7 +124,7 @@ test('a month locks once its drafts are final, and stays locked without Pro', as
   await button(page, 'Back').tap();
   await button(page, 'Logbook').tap();
   await button(page, 'Lock period').tap();
-  await expect(shown(page, 'This month has an open draft.')).toBeVisible();
+  await expect(shown(page, 'This period has an open draft.')).toBeVisible();
   await row(page, 'Workshop → Site').tap();
   await finalizeAndLeave(page);
 

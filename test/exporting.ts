@@ -40,7 +40,7 @@ export async function exportCsv(workspace: Workspace, scope: Scope, words = BRIT
   const { data, errors, meta } = parse<Record<string, string>>(text, {
     header: true,
     skipEmptyLines: true,
-    delimiter: words.format.region.decimalMark === ',' ? ';' : ',',
+    delimiter: (scope.decimalMark ?? words.format.region.decimalMark) === ',' ? ';' : ',',
     newline: '\r\n',
   });
   if (errors.length > 0) throw new Error(JSON.stringify(errors));

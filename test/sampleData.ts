@@ -6,7 +6,9 @@ import { withImage } from '@/domain/record/images';
 import { sign } from '@/domain/record/signing';
 import { storeImage } from '@/services/attachments';
 import { saveVehicle } from '@/services/directory';
-import { lockMonth } from '@/services/logbook/commands';
+import { markBilled } from '@/services/exports/billing';
+import { noteReading } from '@/services/logbook/commands';
+import { lockMonth } from '@/services/logbook/locking';
 import { SIMPLE_MODE } from '@/services/logbook/strictMode';
 import { correctRecord } from '@/services/records/commands';
 import { changeSettings } from '@/services/settings';
@@ -66,6 +68,7 @@ export async function addSampleData(workspace: TestWorkspace) {
     { ...trip, segments: [{ ...segment, odoEnd: 45_228 }] },
     'Misread',
   );
+  await noteReading(workspace, { vehicleId, readOn: '2026-02-28', reading: 45_228 });
   await lockMonth(workspace, { vehicleId, month: '2026-02' });
   // Pro belongs to a device. Without it, a restored copy equals this one in every column.
   await changeSettings(workspace, { proActive: false });
@@ -94,6 +97,8 @@ export async function addSampleData(workspace: TestWorkspace) {
       hidPrices: false,
     }),
   );
+
+  await markBilled(workspace, {});
 
   const work = await addDraft(workspace, {
     date: '2026-03-09',

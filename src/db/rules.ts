@@ -72,9 +72,23 @@ CREATE TRIGGER locked_segment_stays BEFORE DELETE ON trip_segments
 WHEN EXISTS (SELECT 1 FROM locked_segments WHERE id = OLD.id)
 BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
 
-CREATE TRIGGER locked_record_is_fixed BEFORE UPDATE OF date, voided_at ON records
-WHEN (NEW.date <> OLD.date OR NEW.voided_at IS NOT OLD.voided_at)
+CREATE TRIGGER locked_record_is_fixed BEFORE UPDATE OF date, voided_at, client_id, project_id ON records
+WHEN (NEW.date, NEW.voided_at, NEW.client_id, NEW.project_id)
+    IS NOT (OLD.date, OLD.voided_at, OLD.client_id, OLD.project_id)
   AND EXISTS (SELECT 1 FROM locked_segments WHERE record_id = OLD.id)
+BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
+
+CREATE TRIGGER reading_is_fixed BEFORE UPDATE ON noted_readings
+BEGIN SELECT RAISE(ABORT, 'what a noted reading says is permanent'); END;
+
+CREATE TRIGGER locked_month_takes_no_reading BEFORE INSERT ON noted_readings
+WHEN EXISTS (SELECT 1 FROM period_locks
+  WHERE vehicle_id = NEW.vehicle_id AND month = substr(NEW.date, 1, 7))
+BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
+
+CREATE TRIGGER locked_reading_stays BEFORE DELETE ON noted_readings
+WHEN EXISTS (SELECT 1 FROM period_locks
+  WHERE vehicle_id = OLD.vehicle_id AND month = substr(OLD.date, 1, 7))
 BEGIN SELECT RAISE(ABORT, 'the period is locked'); END;
 
 CREATE TRIGGER locked_vehicle_is_fixed

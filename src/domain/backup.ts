@@ -1,3 +1,5 @@
+import type { Month } from './days';
+
 export const MIN_PASSWORD_LENGTH = 8;
 
 /** Keyboards differ in how they compose an accent, so every password is brought to one form. */
@@ -13,6 +15,14 @@ export const COUNTED = ['records', 'clients', 'projects', 'vehicles', 'images'] 
 
 /** What a restore's preview compares. */
 export type Counts = Record<(typeof COUNTED)[number], number>;
+
+/** What nothing but a restore can take back. */
+export interface Permanent {
+  /** Oldest first. */
+  locks: { vehicleId: string; vehicle: string; month: Month }[];
+  /** Newest first, one for each reason given. */
+  corrections: { groupId: string; reason: string; reportNumber: string | null }[];
+}
 
 export interface Progress {
   stage: 'key' | 'data' | 'upgrade';

@@ -26,6 +26,7 @@ export const PERIODS = [
   'thisMonth',
   'lastMonth',
   'thisYear',
+  'lastYear',
 ] as const;
 export type Period = (typeof PERIODS)[number];
 
@@ -39,12 +40,21 @@ export function daysFrom(earlier: Day, later: Day): number {
   return differenceInCalendarDays(parseISO(later), parseISO(earlier));
 }
 
+export function isWithin(day: Day, { from = day, to = day }: Partial<DayRange>): boolean {
+  return day >= from && day <= to;
+}
+
 export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
 
 export function monthRange(month: Month): DayRange {
   return { from: `${month}-01`, to: toDay(endOfMonth(parseISO(month))) };
+}
+
+export function yearRange(within: Day | Month): DayRange {
+  const year = within.slice(0, 4);
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 
 export function periodRange(period: Period, today: Day, weekStartsOn: Weekday): DayRange {
@@ -61,6 +71,8 @@ export function periodRange(period: Period, today: Day, weekStartsOn: Weekday): 
     case 'lastMonth':
       return monthRange(monthOf(toDay(subMonths(parseISO(today), 1))));
     case 'thisYear':
-      return { from: `${today.slice(0, 4)}-01-01`, to: `${today.slice(0, 4)}-12-31` };
+      return yearRange(today);
+    case 'lastYear':
+      return yearRange(shiftDay(yearRange(today).from, -1));
   }
 }

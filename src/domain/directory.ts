@@ -40,10 +40,18 @@ export interface Vehicle {
   archived: boolean;
 }
 
+/** What a locked month prints that could otherwise still change. */
+export interface AsLocked extends Pick<Vehicle, 'name' | 'plate'> {
+  /** Their names, by id. */
+  clients: Record<string, string>;
+  unexplained: { expected: number; found: number }[];
+}
+
 export interface PeriodLock {
   vehicleId: string;
   month: Month;
   lockedAt: number;
+  asLocked?: AsLocked | null;
 }
 
 /** Everything that a record can point to, and the months that are closed to it. */

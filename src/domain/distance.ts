@@ -40,6 +40,11 @@ export function needsLongConfirmation(segment: Segment): boolean {
   );
 }
 
+/** The distance that may be printed: none while it awaits confirmation. */
+export function countedDistance(segment: Segment): Distance | null {
+  return needsLongConfirmation(segment) ? null : drivenIn(segment);
+}
+
 export function addDistances(sums: readonly DistanceSum[]): DistanceSum {
   return sums.reduce((a, b) => ({ km: a.km + b.km, mi: a.mi + b.mi }), NO_DISTANCE);
 }
@@ -64,8 +69,17 @@ export function convertDistance({ milli, unit }: Distance, target: DistanceUnit)
   return inUnit({ ...NO_DISTANCE, [unit]: milli }, target).milli;
 }
 
+/** In millionths, which is fine enough for many lines to add up to their converted sum. */
+export function convertFinely({ milli, unit }: Distance, target: DistanceUnit): number {
+  return divideRounded(BigInt(milli * MILLI) * MILLIMETRES[unit], MILLIMETRES[target]);
+}
+
 /** A sum stays in the unit it was driven in. Mixed units are shown in the preferred one. */
 export function unitFor(sum: DistanceSum, preferred: DistanceUnit): DistanceUnit {
   const [only, other] = DISTANCE_UNITS.filter((unit) => sum[unit] !== 0);
   return only && !other ? only : preferred;
+}
+
+export function wasDriven({ km, mi }: DistanceSum): boolean {
+  return km + mi > 0;
 }

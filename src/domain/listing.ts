@@ -12,6 +12,9 @@ export interface RecordFilter extends Partial<DayRange> {
   vehicleId?: string;
   type?: RecordType;
   status?: 'draft' | 'final';
+  unbilled?: boolean;
+  /** Work that no signature covers as it now stands. */
+  unsigned?: boolean;
 }
 
 export interface Tally {

@@ -35,6 +35,8 @@ const REFUSAL_CODES = [
   'logbookFixed',
   'openDrafts',
   'hasLocks',
+  'readingMisfits',
+  'notYetRead',
 ] as const;
 
 export type RefusalCode = (typeof REFUSAL_CODES)[number];

@@ -1,4 +1,4 @@
-import type { ExportFormat } from '@/domain/exports/request';
+import type { ExportRequest } from '@/domain/exports/request';
 import type { EditorTarget } from '@/features/Editor/hooks/editorContext';
 import type { OutgoingFile } from '@/platform/sharing/outboxContract';
 
@@ -12,7 +12,7 @@ export type Routes = {
   Exports: undefined;
   ReportExport: { id: string };
   /** With `isSending`, no screen of choices lies beneath it. */
-  ExportResult: { file: OutgoingFile; fileFormat: ExportFormat; isSending: boolean };
+  ExportResult: { file: OutgoingFile; request: ExportRequest; isSending: boolean };
   /** `forRecordId` gives a new client to that record and leads back to it. */
   Clients: { add?: boolean; forRecordId?: string } | undefined;
   Client: { clientId: string; projectId?: undefined };

@@ -21,7 +21,8 @@ import {
 } from '../../test/workspace';
 import { BERLIN } from '../../test/zones';
 import { loadUseCount, saveClient, saveProject, saveVehicle } from './directory';
-import { explainGap, lockMonth } from './logbook/commands';
+import { explainGap } from './logbook/commands';
+import { lockMonth } from './logbook/locking';
 import { loadDrivenMonths } from './logbook/read';
 import { loadIsLogbookFixed } from './logbook/strictMode';
 import { loadHabits } from './memory/habits';

@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/days';
-import type { ChainBreak } from '@/domain/logbook/chain';
-import { addMissingSegment } from '@/domain/logbook/finalizing';
+import type { Joint } from '@/domain/logbook/chain';
+import { asMissingDrive } from '@/domain/logbook/finalizing';
 import { withoutLostLinks } from '@/domain/record/links';
 import { findProblems, type Problem } from '@/domain/record/problems';
 import type { Removal } from '@/domain/record/protection';
@@ -11,6 +11,7 @@ import { asRefusal, Refusal, toFailure } from '@/domain/refusal';
 import { withLegsLinked } from '@/domain/suggestions/marking';
 import { newId } from '@/platform/crypto/ids';
 import { loadDirectory } from '@/services/directory';
+import { loadOverlaps } from '@/services/logbook/breaks';
 import {
   correctRecord,
   deleteRecord,
@@ -104,11 +105,17 @@ export const checkNeighbours =
   (_dispatch, _getState, { workspace }) =>
     findNeighbours(workspace, uncorrected, corrected);
 
+export const checkOverlaps =
+  (record: JobRecord): AppThunk<Promise<Joint[]>> =>
+  (_dispatch, _getState, { workspace }) =>
+    loadOverlaps(workspace, record);
+
 export const saveCorrection =
   (corrected: JobRecord, reason: string): AppThunk<Promise<Problem[]>> =>
   async (dispatch, _getState, { workspace }) => {
-    const { record, problems } = await correctRecord(workspace, corrected, reason);
-    if (problems.length === 0) dispatch(showStored(record));
+    const { record, problems, followers = [] } = await correctRecord(workspace, corrected, reason);
+    if (problems.length === 0)
+      for (const stored of [...followers, record]) dispatch(showStored(stored));
     return problems;
   };
 
@@ -201,13 +208,13 @@ export const repeat =
     return record.id;
   };
 
-/** Makes a draft with the segment that closes a gap, on the date of the segment after it. */
+/** Makes a draft of the drive that closes a gap. */
 export const beginMissingTrip =
-  (gap: ChainBreak): AppThunk<{ id: string; rowId: string }> =>
+  (gap: Joint, date: Day): AppThunk<{ id: string; rowId: string }> =>
   (dispatch) => {
-    const id = dispatch(beginRecord({ type: 'trip', date: gap.after.date }));
+    const id = dispatch(beginRecord({ type: 'trip', date }));
     const rowId = newId();
-    const { after } = dispatch(tryEdit(id, (record) => addMissingSegment(record, rowId, gap)));
+    const { after } = dispatch(tryEdit(id, (record) => asMissingDrive(record, rowId, gap)));
     dispatch(applyEdit(after));
     return { id, rowId };
   };

@@ -6,7 +6,16 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { useFormat } from '@/context/format';
 import { requiredContext } from '@/context/requiredContext';
 import { useToday } from '@/context/useToday';
-import { monthOf, monthRange, periodRange, shiftDay, type Day, type Month } from '@/domain/days';
+import {
+  type Day,
+  type DayRange,
+  isWithin,
+  type Month,
+  monthOf,
+  monthRange,
+  periodRange,
+  shiftDay,
+} from '@/domain/days';
 import { palette } from '@/theme/tokens';
 
 import { GlyphButton } from '../atoms/GlyphButton';
@@ -17,6 +26,7 @@ interface MonthCalendarProps {
   month: Month;
   onMonthChange: (month: Month) => void;
   selected?: Day | null;
+  within?: Partial<DayRange>;
   onSelect: (day: Day) => unknown;
   marks?: Record<Day, 'draft' | 'final'>;
 }
@@ -76,7 +86,7 @@ function MonthHeader(): ReactElement {
 function DayCell({ date }: { date?: { dateString: Day; day: number } }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { selected, onSelect, marks, today } = useCalendar();
+  const { selected, onSelect, marks, today, within = {} } = useCalendar();
   if (!date) return null;
   const day = date.dateString;
   const mark = marks?.[day];
@@ -89,6 +99,7 @@ function DayCell({ date }: { date?: { dateString: Day; day: number } }): ReactEl
         .filter(Boolean)
         .join(', ')}
       className="h-target w-full items-center justify-center"
+      disabled={!isWithin(day, within)}
       onPress={() => onSelect(day)}
     >
       <View className={`h-10 w-10 items-center justify-center rounded-full ${ground} ${outline}`}>

@@ -1,3 +1,23 @@
+CREATE TABLE `noted_readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`date` text NOT NULL,
+	`read_on` text NOT NULL,
+	`reading` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `readings_by_vehicle` ON `noted_readings` (`vehicle_id`,`date`,`reading`);--> statement-breakpoint
+CREATE TABLE `billed_marks` (
+	`batch_id` text NOT NULL,
+	`record_id` text NOT NULL,
+	`billed_on` text NOT NULL,
+	`changes_seen` integer NOT NULL,
+	FOREIGN KEY (`record_id`) REFERENCES `records`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `marks_by_record` ON `billed_marks` (`record_id`,`changes_seen`);--> statement-breakpoint
 CREATE TABLE `report_counters` (
 	`year` text PRIMARY KEY NOT NULL,
 	`last` integer NOT NULL
@@ -30,6 +50,7 @@ ALTER TABLE `__new_settings` RENAME TO `settings`;--> statement-breakpoint
 PRAGMA foreign_keys=ON;--> statement-breakpoint
 ALTER TABLE `clients` ADD `hides_prices` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `clients` ADD `counts_travel` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `period_locks` ADD `as_locked` text;--> statement-breakpoint
 ALTER TABLE `projects` ADD `site` text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE `records` ADD `stop_rank` integer;--> statement-breakpoint
 ALTER TABLE `records` ADD `is_retold` integer DEFAULT false NOT NULL;--> statement-breakpoint
@@ -37,6 +58,7 @@ ALTER TABLE `records` ADD `report_number` text;--> statement-breakpoint
 ALTER TABLE `records` ADD `billable` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `records` ADD `suggested` text DEFAULT '{"marks":{}}' NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX `one_record_per_number` ON `records` (`report_number`) WHERE report_number IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `records_by_change` ON `records` (`updated_at`,`created_at`);--> statement-breakpoint
 CREATE INDEX `records_by_stop` ON `records` (`stop_rank`) WHERE stop_rank IS NOT NULL;--> statement-breakpoint
 ALTER TABLE `expenses` ADD `own_cost` integer;--> statement-breakpoint
 ALTER TABLE `signatures` ADD `party` text;--> statement-breakpoint

@@ -1,5 +1,6 @@
 import tables from './0000_tables.sql';
 import version2 from './0001_version_2.sql';
+import { KEEP_LOCKED_NAMES } from './lockSteps';
 import { KEEP_SIGNED_NAMES, NUMBER_FINAL_RECORDS } from './reportSteps';
 import { type MigrationStep, sqlStep } from './steps';
 
@@ -26,6 +27,7 @@ export const FORMAT_STEPS: FormatSteps = [
     sqlStep(version2),
     sqlStep(NUMBER_FINAL_RECORDS),
     sqlStep(KEEP_SIGNED_NAMES),
+    sqlStep(KEEP_LOCKED_NAMES),
     sqlStep(UNSET_DEFAULT_RATE),
   ],
 ];

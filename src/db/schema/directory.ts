@@ -1,5 +1,6 @@
-import { integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 
+import type { AsLocked } from '../../domain/directory';
 import { DISTANCE_UNITS } from '../../domain/distanceUnits';
 import { flagColumn, idColumn, textColumn } from './columns';
 
@@ -56,6 +57,24 @@ export const periodLocks = sqliteTable(
       .references(() => vehicles.id),
     month: text().notNull(),
     lockedAt: integer().notNull(),
+    asLocked: text({ mode: 'json' }).$type<AsLocked>(),
   },
   (table) => [unique('one_lock_per_month').on(table.vehicleId, table.month)],
+);
+
+export const notedReadings = sqliteTable(
+  'noted_readings',
+  {
+    id: idColumn(),
+    vehicleId: text()
+      .notNull()
+      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    /** Its place in the chain. */
+    date: text().notNull(),
+    /** The day that the user gave. It is the day after `date` where it opens a month. */
+    readOn: text().notNull(),
+    reading: integer().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('readings_by_vehicle').on(table.vehicleId, table.date, table.reading)],
 );

@@ -65,6 +65,7 @@ export const records = sqliteTable(
     index('records_by_project').on(table.projectId, table.date, table.createdAt),
     index('records_by_type').on(table.type, table.date, table.createdAt),
     index('records_by_status').on(table.status, table.date, table.createdAt),
+    index('records_by_change').on(table.updatedAt, table.createdAt),
     index('records_by_stop')
       .on(table.stopRank)
       .where(sql`stop_rank IS NOT NULL`),
@@ -102,4 +103,20 @@ export const corrections = sqliteTable(
     index('corrections_by_record').on(table.recordId),
     index('corrections_by_entity').on(table.entityId),
   ],
+);
+
+/** A record has one for each time that it was billed. It is no part of the record. */
+export const billedMarks = sqliteTable(
+  'billed_marks',
+  {
+    /** Shared by the records of one billing preparation. */
+    batchId: text().notNull(),
+    recordId: text()
+      .notNull()
+      .references(() => records.id, { onDelete: 'cascade' }),
+    billedOn: text().notNull(),
+    /** How many of the history's entries that bear on a bill there were. */
+    changesSeen: integer().notNull(),
+  },
+  (table) => [index('marks_by_record').on(table.recordId, table.changesSeen)],
 );

@@ -36,7 +36,8 @@ export interface Formatter {
   hours(minutes: number): string;
   length(minutes: number): string;
   distance(distance: Distance): string;
-  distanceSum(sum: DistanceSum): string;
+  /** A part of a `whole` is shown in the unit of that. */
+  distanceSum(sum: DistanceSum, whole?: DistanceSum): string;
   money(minor: number, currency: string): string;
   rate(millionths: number): string;
   clock(minutes: number): string;
@@ -66,7 +67,7 @@ export function createFormatter(region: Region, language: Language, unit: Distan
     hours: (minutes) => showHours(minutes, region),
     length: showLength,
     distance: (distance) => showDistance(distance, region),
-    distanceSum: (sum) => showDistance(inUnit(sum, unitFor(sum, unit)), region),
+    distanceSum: (sum, whole = sum) => showDistance(inUnit(sum, unitFor(whole, unit)), region),
     money: (minor, currency) => showMoney(minor, currency, region),
     rate: (millionths) => showRate(millionths, region),
     clock: (minutes) => showClock(minutes, region),

@@ -1,8 +1,9 @@
 import { minorDigits } from '../currencies';
-import type { Day } from '../days';
+import { type Day, type Month, monthRange } from '../days';
 import type { Formatter } from '../display/formatter';
 import { hundredthsOfHours, showClock, showLength, showScaled } from '../display/numbers';
-import type { Distance } from '../distance';
+import { convertDistance, convertFinely, type Distance } from '../distance';
+import type { DistanceUnit } from '../distanceUnits';
 import { clockOf, dayOf, type Moment } from '../moments';
 import type { Region } from '../region';
 
@@ -37,6 +38,11 @@ function figure<Value>(
 export const dayCell = figure<Day>(
   (day, format) => format.day(day, 'numeric'),
   (day) => day,
+);
+
+export const monthCell = figure<Month>(
+  (month, format) => format.day(monthRange(month).from, 'month'),
+  (month) => month,
 );
 
 export const timeCell = figure<Moment>(
@@ -80,4 +86,17 @@ export function moneyCell(minor: number | null | undefined, currency: string): C
 /** Such as "0.83 h (0:50)". */
 export function hoursBothWays(minutes: number, format: Formatter): string {
   return `${format.hours(minutes)} (${format.length(minutes)})`;
+}
+
+/** A CSV column that adds up, whichever units its lines were driven in. */
+export function oneUnitColumn<Line>(
+  title: string,
+  unit: DistanceUnit,
+  distanceOf: (line: Line) => Distance | null | undefined,
+): Column<Line> {
+  const cell = figure<Distance>(
+    (distance, format) => format.distance({ milli: convertDistance(distance, unit), unit }),
+    (distance, region) => showScaled(convertFinely(distance, unit), 6, region),
+  );
+  return { title: `${title} (${unit})`, cell: (line) => cell(distanceOf(line)) };
 }

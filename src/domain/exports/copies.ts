@@ -1,13 +1,13 @@
 /** Turns stored records into the copies that each document is drawn from. */
 
 import { byId, type Directory } from '../directory';
+import { wasDriven } from '../distance';
 import type { Correction } from '../record/history';
 import type { JobRecord, Party } from '../record/types';
 import type { ExportContext } from './context';
 import { type CopyTerms, type CustomerCopy, customerCopy } from './customerCopy';
 import { type OwnCopy, ownCopy } from './ownCopy';
 import { partyAsSigned, partyOf } from './party';
-import { wasDriven } from './sums';
 
 function termsToday(
   { clientId, projectId }: JobRecord,
@@ -34,10 +34,21 @@ function withCountedTrips(record: JobRecord, { filter: { vehicleId } }: ExportCo
   return { ...record, segments };
 }
 
-export function ownCopies(records: readonly JobRecord[], context: ExportContext): OwnCopy[] {
-  return records.map((record) =>
-    ownCopy(withCountedTrips(record, context), termsToday(record, context)),
+export function summarizedCopy(record: JobRecord, context: ExportContext): OwnCopy {
+  return ownCopy(withCountedTrips(record, context), termsToday(record, context));
+}
+
+function holdsJob({ workText, times, materials, expenses, distance }: CustomerCopy): boolean {
+  return (
+    wasDriven(distance) || [workText, times, materials, expenses].some(({ length }) => length > 0)
   );
+}
+
+/** A commute or a private trip would make an empty line, so it makes none. */
+export function ownCopies(records: readonly JobRecord[], context: ExportContext): OwnCopy[] {
+  return records
+    .map((record) => summarizedCopy(record, context))
+    .filter((copy) => holdsJob(copy) || copy.segments.length + copy.ownCosts.length > 0);
 }
 
 /** A record with nothing for the customer, such as a commute, gives away not even its date. */
@@ -47,11 +58,7 @@ export function customerCopies(
 ): CustomerCopy[] {
   return records
     .map((record) => customerCopy(withCountedTrips(record, context), termsToday(record, context)))
-    .filter(
-      ({ workText, times, materials, expenses, distance }) =>
-        wasDriven(distance) ||
-        [workText, times, materials, expenses].some(({ length }) => length > 0),
-    );
+    .filter(holdsJob);
 }
 
 /** The client and project that a summary is limited to. */

@@ -1,7 +1,7 @@
 /** The single report and the billing preparation as lines: one for each item of a job. */
 
 import { changeTitle, valueText } from '../display/historyText';
-import { type Distance, drivenIn, inUnit, unitFor } from '../distance';
+import { countedDistance, type Distance, inUnit, unitFor, wasDriven } from '../distance';
 import type { DistanceUnit } from '../distanceUnits';
 import type { Moment } from '../moments';
 import type { Correction } from '../record/history';
@@ -11,7 +11,6 @@ import type { ExportContext, Wording } from './context';
 import type { OfCopy } from './copyColumns';
 import type { CopiedExpense, CopiedMaterial, CustomerCopy } from './customerCopy';
 import { type OwnCopy, tripText } from './ownCopy';
-import { sumKinds, wasDriven } from './sums';
 
 export type JobItem =
   | 'work'
@@ -59,7 +58,7 @@ export const expenseLine = ({ category, amount, vatRate, vat }: CopiedExpense): 
   vat,
 });
 
-const ownCostLine = ({ category, amount }: CopiedExpense): ItemLine => ({
+export const ownCostLine = ({ category, amount }: CopiedExpense): ItemLine => ({
   item: 'ownCost',
   text: category,
   ownCost: amount,
@@ -69,15 +68,19 @@ export function tripLines({ segments }: OwnCopy, wording: Wording): ItemLine[] {
   return segments.map((row) => ({
     item: 'trip',
     text: tripText(row, wording),
-    distance: drivenIn(row),
+    distance: countedDistance(row),
   }));
 }
 
-function correctionLine(change: Correction, { t, format }: Wording): ItemLine {
+export function correctionLine(change: Correction, { t, format }: Wording): ItemLine {
   const values = [change.oldValue, change.newValue].map(
     (value) => valueText(value, format, t) || t('history.empty'),
   );
-  const text = joined(changeTitle(change, t), values.join(' → '), change.reason);
+  const text = joined(
+    changeTitle(change, t),
+    change.kind !== 'void' && values.join(' → '),
+    change.reason,
+  );
   return { item: 'correction', text, start: change.at };
 }
 
@@ -127,22 +130,5 @@ export function inPartyOrder<Item extends Pick<JobRecord, 'clientId' | 'projectI
 ): Item[] {
   return [...items].sort(
     (a, b) => rank(a.clientId) - rank(b.clientId) || rank(a.projectId) - rank(b.projectId),
-  );
-}
-
-/** A record's hours of one kind are one line, so that they are rounded once. */
-export function billingLines(copies: readonly OwnCopy[], wording: Wording): JobLine<OwnCopy>[] {
-  return copies.flatMap((copy) =>
-    [
-      ...sumKinds(copy.times).map((sum): ItemLine => ({
-        item: 'time',
-        text: copy.workText,
-        ...sum,
-      })),
-      ...tripLines(copy, wording),
-      ...copy.materials.map(materialLine),
-      ...copy.expenses.map(expenseLine),
-      ...copy.ownCosts.map(ownCostLine),
-    ].map((line) => ({ copy, ...line })),
   );
 }

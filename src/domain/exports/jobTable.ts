@@ -1,6 +1,8 @@
 /** The columns of the single report and the billing preparation. */
 
 import { kindSumsText, kindText } from '../display/timeText';
+import { joined } from '../text';
+import { billedText, type BillingLine, doubtsText } from './billingLines';
 import {
   type Cell,
   type Column,
@@ -9,12 +11,13 @@ import {
   hoursCell,
   lengthCell,
   moneyCell,
+  oneUnitColumn,
   quantityCell,
   rateCell,
   timeCell,
   wholeCell,
 } from './cells';
-import type { Wording } from './context';
+import type { ExportContext, Wording } from './context';
 import { copyColumns, signedCell } from './copyColumns';
 import type { JobItem, JobLine } from './jobLines';
 import { sumKinds } from './sums';
@@ -79,8 +82,21 @@ function csvColumns(wording: Wording, clockColumns: Column<JobLine>[]): Column<J
   return [...head, ...quantities, ...money, status, number, job.kind, job.length];
 }
 
-export function billingCsvColumns(wording: Wording): Column<JobLine>[] {
-  return [...csvColumns(wording, []), jobColumns(wording).ownCost];
+export function billingCsvColumns(context: ExportContext): Column<BillingLine>[] {
+  const { t, unit } = context;
+  return [
+    ...csvColumns(context, []),
+    jobColumns(context).ownCost,
+    oneUnitColumn(t('field.distance'), unit, ({ distance }) => distance),
+    {
+      title: t('exports.column.note'),
+      cell: (line) =>
+        joined(
+          doubtsText(line, context),
+          line.copy.billed && billedText(line.copy.billed, context),
+        ),
+    },
+  ];
 }
 
 const SIGNED_ITEMS: readonly JobItem[] = ['work', 'time', 'material', 'signature'];

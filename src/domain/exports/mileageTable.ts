@@ -1,11 +1,12 @@
 /** The table behind the mileage summary: a line for each segment. */
-import { drivenIn } from '../distance';
-import { inChainOrder, type Drive } from '../logbook/chain';
-import type { Logbook } from '../logbook/logbook';
-import type { Correction, HistoryValue } from '../record/history';
+import { byId } from '../directory';
+import { countedDistance } from '../distance';
+import { type Drive, inChainOrder, isOverlap, unrecordedIn } from '../logbook/chain';
+import type { Logbook, LogbookLine, LoggedGap } from '../logbook/logbook';
+import type { ChangedField, Correction, HistoryValue } from '../record/history';
 import { tidied } from '../record/lifecycle';
 import type { JobRecord, Segment } from '../record/types';
-import { distanceCell, wholeCell, type Column } from './cells';
+import { type Column, distanceCell, wholeCell } from './cells';
 import type { ExportContext } from './context';
 import { recordColumns } from './recordColumns';
 
@@ -13,8 +14,10 @@ export interface MileageSources {
   records: JobRecord[];
   /** The history of those records. */
   history: Correction[];
-  /** Those of the strict vehicles. */
+
   logbooks: Logbook[];
+  /** The filters leave out some of the period's trips. */
+  isExtract: boolean;
 }
 
 export interface MileageLine extends Drive {
@@ -22,7 +25,9 @@ export interface MileageLine extends Drive {
 }
 
 function discreet(segment: Segment): Segment {
-  return segment.tripClass === 'private' ? { ...segment, from: '', to: '', purpose: '' } : segment;
+  return segment.tripClass === 'private'
+    ? { ...segment, from: '', to: '', purpose: '', departure: null, arrival: null }
+    : segment;
 }
 
 /** One vehicle's segments in the order of its logbook. Null stands for no vehicle. */
@@ -41,25 +46,79 @@ export function mileageLines(
   );
 }
 
-/** A private segment's corrections give away no more than its line does. */
-export function discreetHistory(history: readonly Correction[], segment?: Segment): Correction[] {
-  const withoutWords = (value: HistoryValue): HistoryValue =>
-    value.filter(({ kind }) => kind !== 'text');
-  return history.flatMap((change) => {
-    const { entity, field, oldValue, newValue } = change;
-    const isPrivate = segment
-      ? segment.tripClass === 'private'
-      : oldValue.some((part) => part.kind === 'tripClass' && part.tripClass === 'private');
-    if (!isPrivate || entity !== 'segment') return change;
-    if (field === 'from' || field === 'to' || field === 'purpose') return [];
-    if (field !== 'row') return { ...change, subject: '' };
-    const values = { oldValue: withoutWords(oldValue), newValue: withoutWords(newValue) };
-    return { ...change, subject: '', ...values };
+/** A place in the chain: a trip or a reading, and the gap that stands before it. */
+export interface MileageEntry {
+  line?: MileageLine;
+  reading?: LogbookLine;
+  gap: LoggedGap | null;
+  /** In thousandths. */
+  unrecorded: number;
+}
+
+/** An extract says nothing of the distance around its trips, but hides no fault in the chain. */
+export function mileageEntries(
+  { records, logbooks, isExtract }: MileageSources,
+  vehicleId: string | null,
+  { filter }: ExportContext,
+): MileageEntry[] {
+  const lines = mileageLines(records, vehicleId);
+  const logbook = logbooks.find(({ vehicle }) => vehicle.id === vehicleId);
+  if (!logbook) return lines.map((line) => ({ line, gap: null, unrecorded: 0 }));
+  const bySegment = new Map(lines.map((line) => [line.segment.id, line]));
+  return logbook.lines.map((step) => {
+    const { segment, gap, joint, recordId } = step;
+    const line = bySegment.get(segment.id);
+    if (!isExtract)
+      return {
+        line,
+        gap,
+        reading: recordId ? undefined : step,
+        unrecorded: joint ? unrecordedIn(joint) : 0,
+      };
+    const isShown = gap && (gap.isStrict || isOverlap(gap)) && (line || !filter.clientId);
+    return { line, gap: isShown ? gap : null, unrecorded: 0 };
+  });
+}
+
+const PRIVATE_FIELDS: readonly ChangedField[] = ['from', 'to', 'purpose', 'departure', 'arrival'];
+
+const namesPrivate = (value: HistoryValue): boolean =>
+  value.some((part) => part.kind === 'tripClass' && part.tripClass === 'private');
+
+/**
+ * A record's history for one vehicle's summary. It gives away no more of a private segment than its
+ * line does: no places, purpose or times, and no reason that was given for a change to it.
+ */
+export function discreetHistory(
+  history: readonly Correction[],
+  { record, segment: { vehicleId } }: MileageLine,
+): Correction[] {
+  const own = record.segments.filter((row) => row.vehicleId === vehicleId);
+  const isPrivate = ({ entity, entityId, field, oldValue, newValue }: Correction): boolean =>
+    entity === 'record'
+      ? own.every(({ tripClass }) => tripClass === 'private')
+      : byId(own, entityId)?.tripClass === 'private' ||
+        namesPrivate(newValue) ||
+        (field === 'row' && namesPrivate(oldValue));
+  const unspoken = new Set(history.filter(isPrivate).map(({ groupId }) => groupId));
+  const figuresIn = (value: HistoryValue): HistoryValue =>
+    value.filter(({ kind }) => kind !== 'text' && kind !== 'time');
+  return history.flatMap((entry) => {
+    const change = unspoken.has(entry.groupId) ? { ...entry, reason: '' } : entry;
+    if (!isPrivate(change)) return change;
+    if (PRIVATE_FIELDS.includes(change.field)) return [];
+    if (change.field !== 'row') return { ...change, subject: '' };
+    return {
+      ...change,
+      subject: '',
+      oldValue: figuresIn(change.oldValue),
+      newValue: figuresIn(change.newValue),
+    };
   });
 }
 
 type MileageColumnName =
-  'from' | 'to' | 'purpose' | 'client' | 'odoStart' | 'odoEnd' | 'distance' | 'unit' | 'tripClass';
+  'from' | 'to' | 'purpose' | 'client' | 'odoStart' | 'odoEnd' | 'distance' | 'tripClass';
 
 export function mileageColumns(
   context: ExportContext,
@@ -73,15 +132,20 @@ export function mileageColumns(
     purpose: { title: t('field.purpose'), cell: ({ segment }) => segment.purpose },
     client: {
       title: client.title,
-      cell: (line) => (line.segment.tripClass === 'private' ? '' : client.cell(line)),
+      cell: (line) =>
+        line.segment.tripClass === 'private'
+          ? ''
+          : (context.asLocked(line.segment.vehicleId, line.date)?.clients[
+              line.record.clientId ?? ''
+            ] ?? client.cell(line)),
     },
     odoStart: { title: t('field.odoStart'), cell: ({ segment }) => wholeCell(segment.odoStart) },
     odoEnd: { title: t('field.odoEnd'), cell: ({ segment }) => wholeCell(segment.odoEnd) },
     distance: {
       title: t('field.distance'),
-      cell: ({ segment }) => distanceCell(drivenIn(segment)),
+      cell: ({ segment }) => distanceCell(countedDistance(segment)),
     },
-    unit: { title: t('field.unit'), cell: ({ segment }) => segment.unit },
+
     tripClass: { title: t('field.tripClass'), cell: ({ segment }) => classes[segment.tripClass] },
   };
 }
@@ -89,26 +153,4 @@ export function mileageColumns(
 /** Left off a private segment, which shows only its date, readings and distance. */
 export function reportNumberOf({ record, segment }: MileageLine): string {
   return segment.tripClass === 'private' ? '' : (record.reportNumber ?? '');
-}
-
-export function mileageCsvColumns(context: ExportContext): Column<MileageLine>[] {
-  const { t, vehicle } = context;
-  const { date, status } = recordColumns(context);
-  const columns = mileageColumns(context);
-  const ofVehicle = (title: string, field: 'name' | 'plate'): Column<MileageLine> => ({
-    title,
-    cell: ({ segment }) => vehicle(segment.vehicleId)?.[field] ?? '',
-  });
-  // A CSV cannot strike a line out, so a voided one gives a spreadsheet nothing to add up.
-  const distance: Column<MileageLine> = {
-    title: columns.distance.title,
-    cell: (line) => (line.record.voidedAt === null ? columns.distance.cell(line) : ''),
-  };
-  return [
-    ofVehicle(t('field.vehicleId'), 'name'),
-    ofVehicle(t('field.plate'), 'plate'),
-    date,
-    ...Object.values({ ...columns, distance }),
-    status,
-  ];
 }

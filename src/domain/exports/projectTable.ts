@@ -6,8 +6,16 @@ import { type Distance, inUnit, unitFor } from '../distance';
 import type { DistanceUnit } from '../distanceUnits';
 import { addKindSums, type KindSum } from '../record/hoursKinds';
 import { joined } from '../text';
-import { type Column, distanceCell, hoursCell, lengthCell, moneyCell, wholeCell } from './cells';
-import type { Wording } from './context';
+import {
+  type Column,
+  distanceCell,
+  hoursCell,
+  lengthCell,
+  moneyCell,
+  oneUnitColumn,
+  wholeCell,
+} from './cells';
+import type { ExportContext, Wording } from './context';
 import { copyColumns, type OfCopy, signedCell } from './copyColumns';
 import { type CustomerCopy, hasPrices } from './customerCopy';
 import type { OwnCopy } from './ownCopy';
@@ -76,7 +84,7 @@ export function kindsCsvColumns(
 }
 
 export function projectCsvColumns<Copy extends CustomerCopy>(
-  wording: Wording,
+  wording: ExportContext,
   describe = (copy: Copy): string => copy.workText,
 ): Column<ProjectLine<Copy>>[] {
   const { t, format } = wording;
@@ -104,10 +112,11 @@ export function projectCsvColumns<Copy extends CustomerCopy>(
       title: t('exports.column.signed'),
       cell: ({ copy }) => signedCell(copy.signature, hasPrices(copy), wording),
     },
+    oneUnitColumn(t('field.distance'), wording.unit, ({ distance }) => distance),
   ];
 }
 
-export function ownProjectCsvColumns(wording: Wording): Column<ProjectLine<OwnCopy>>[] {
+export function ownProjectCsvColumns(wording: ExportContext): Column<ProjectLine<OwnCopy>>[] {
   return [
     ...projectCsvColumns<OwnCopy>(wording, (copy) => copy.workText || copy.headline),
     {

@@ -1,6 +1,4 @@
-import { signState } from '../record/signing';
 import type { JobRecord } from '../record/types';
-import { joined } from '../text';
 import { type Column, dayCell } from './cells';
 import type { ExportContext } from './context';
 
@@ -22,10 +20,7 @@ export function recordColumns({ t, client }: ExportContext): RecordColumns {
     },
     status: {
       title: t('exports.column.status'),
-      cell: ({ record }) =>
-        record.voidedAt === null
-          ? joined(badges[record.status], signState(record) === 'changed' && badges.changed)
-          : badges.voided,
+      cell: ({ record }) => (record.voidedAt === null ? badges[record.status] : badges.voided),
     },
   };
 }

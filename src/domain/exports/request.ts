@@ -15,12 +15,18 @@ export interface ExportScope {
   filter: RecordFilter;
   /** The one record of a single report. */
   recordId?: string;
+  /** Keeps the records in a billing preparation that were billed as they stand. */
+  withBilled?: boolean;
 }
 
 export interface ExportRequest extends ExportScope {
   fileFormat: ExportFormat;
   /** Asks for everything, where the document would otherwise be the customer's. */
   ownCopy?: boolean;
+  /** A line for each month, in place of the records. */
+  byMonth?: boolean;
+  /** For a CSV, in place of the region's. */
+  decimalMark?: string;
 }
 
 /** Whether the document concerns one customer, and so is made for them unless the user says otherwise. */
@@ -29,11 +35,15 @@ export function hasCustomerCopy({ kind, filter: { clientId, projectId } }: Expor
   return !!(clientId ?? projectId) && clientId !== PRIVATE_CLIENT_ID;
 }
 
+export function hasMonthlyForm({ kind }: ExportScope): boolean {
+  return kind === 'mileage' || kind === 'project';
+}
+
 /** Why a request that matches this many records makes no file. */
 export function exportObstacle(
-  fileFormat: ExportFormat,
+  { fileFormat, byMonth }: ExportRequest,
   count: number,
 ): 'nothingToExport' | 'tooManyForPdf' | null {
   if (count === 0) return 'nothingToExport';
-  return fileFormat === 'pdf' && count > MOST_RECORDS_IN_A_PDF ? 'tooManyForPdf' : null;
+  return fileFormat === 'pdf' && !byMonth && count > MOST_RECORDS_IN_A_PDF ? 'tooManyForPdf' : null;
 }

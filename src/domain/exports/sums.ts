@@ -1,8 +1,7 @@
-import { scaleRounded, sumOf } from '../arithmetic';
-import { addDistances, type DistanceSum, inUnit, sumSegments } from '../distance';
-import { WHOLE_RATE } from '../money';
+import { sumOf } from '../arithmetic';
+import { addDistances, type DistanceSum } from '../distance';
+import { groupBy } from '../grouping';
 import { addKindSums, type KindSum, WORK } from '../record/hoursKinds';
-import type { Segment } from '../record/types';
 import { type CopiedTime, type CustomerCopy, hasPrices } from './customerCopy';
 
 /** In minor units. */
@@ -21,19 +20,6 @@ export interface RecordsSum {
   distance: DistanceSum;
   /** One for each currency in which anything was spent. */
   money: MoneySum[];
-}
-
-/** The groups keep the order in which each first occurs. */
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): [Key, [Item, ...Item[]]][] {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return [...groups];
 }
 
 function moneySum([currency, copies]: [string, CustomerCopy[]]): MoneySum {
@@ -68,10 +54,6 @@ export function namesKinds(times: readonly { kind: string }[]): boolean {
   return times.some(({ kind }) => kind !== WORK);
 }
 
-export function wasDriven({ km, mi }: DistanceSum): boolean {
-  return km + mi > 0;
-}
-
 export function sumCopies(copies: readonly CustomerCopy[]): RecordsSum {
   const times = copies.flatMap((copy) => copy.times);
   const spending = copies.filter((copy) => hasPrices(copy) || copy.expenses.length > 0);
@@ -81,13 +63,4 @@ export function sumCopies(copies: readonly CustomerCopy[]): RecordsSum {
     distance: addDistances(copies.map(({ distance }) => distance)),
     money: groupBy(spending, ({ currency }) => currency).map(moneySum),
   };
-}
-
-/** In millionths, rounded to a tenth of a percent. Null when nothing was driven. */
-export function businessShare(segments: readonly Segment[]): number | null {
-  const all = sumSegments(segments);
-  const unit = all.km === 0 ? 'mi' : 'km';
-  const business = sumSegments(segments.filter(({ tripClass }) => tripClass === 'business'));
-  const [part, whole] = [inUnit(business, unit).milli, inUnit(all, unit).milli];
-  return whole === 0 ? null : scaleRounded(part, 1_000, whole) * (WHOLE_RATE / 1_000);
 }

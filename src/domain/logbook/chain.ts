@@ -1,11 +1,25 @@
+import { MILLI, sumOf } from '../arithmetic';
 import type { Day } from '../days';
-import { isStrictOn, type Vehicle } from '../directory';
-import type { Segment } from '../record/types';
+import type { Vehicle } from '../directory';
+import { countedDistance } from '../distance';
+import { blankSegment } from '../record/blankRows';
+import type { JobRecord, Segment } from '../record/types';
 
 /** A segment on the date of its record. */
 export interface Drive {
   date: Day;
   segment: Segment;
+}
+
+/** What a vehicle's chain is made of. A reading without a drive is one that ends where it starts. */
+export interface LoggedDrive extends Drive {
+  /** Null for a reading. */
+  recordId: string | null;
+  clientId: string | null;
+  status: 'draft' | 'final' | 'voided' | 'noted' | 'strictStart';
+  createdAt: number;
+  /** The day that the user gave for a reading. */
+  readOn?: Day;
 }
 
 /** Two readings that should be one. It is an overlap when `found` is the lower. */
@@ -15,10 +29,15 @@ export interface Gap {
   found: number;
 }
 
-export interface ChainBreak extends Gap {
-  /** Null before the first segment of the logbook. */
-  before: Drive | null;
-  after: Drive;
+/** Where one reading of the chain meets the next. */
+export interface Joint extends Gap {
+  /** Null after the vehicle's start odometer. */
+  before: LoggedDrive | null;
+  after: LoggedDrive;
+  /** The drives between the two that have no end reading to go on from. */
+  between: LoggedDrive[];
+  /** Whether the two readings must be one. */
+  isStrict: boolean;
 }
 
 export function isOverlap({ expected, found }: Gap): boolean {
@@ -49,21 +68,52 @@ export function inChainOrder<
   );
 }
 
-/**
- * Every place where a strict segment does not start at the previous end. The first of `drives`
- * follows the vehicle's own reading. A draft's segment joins once both of its readings make sense.
- */
-export function chainBreaks(vehicle: Vehicle, drives: readonly Drive[]): ChainBreak[] {
-  const breaks: ChainBreak[] = [];
-  let before: Drive | null = null;
-  let expected = vehicle.strictFromOdo ?? vehicle.startOdo;
-  for (const after of inChainOrder(drives)) {
-    const { odoStart: found, odoEnd } = after.segment;
-    if (!isStrictOn(vehicle, after.date) || found === null || odoEnd === null || odoEnd < found)
-      continue;
-    if (expected !== null && found !== expected) breaks.push({ expected, found, before, after });
-    before = after;
-    expected = odoEnd;
-  }
-  return breaks;
+export function readingEntry(
+  { id: vehicleId, unit }: Vehicle,
+  {
+    id,
+    reading,
+    ...entry
+  }: { id: string; reading: number } & Pick<
+    LoggedDrive,
+    'date' | 'readOn' | 'createdAt' | 'status'
+  >,
+): LoggedDrive {
+  const segment = { ...blankSegment(id), vehicleId, unit, odoStart: reading, odoEnd: reading };
+  return { ...entry, segment, recordId: null, clientId: null };
+}
+
+export function drivesOf(
+  { id, clientId, date, createdAt, status, voidedAt, segments }: JobRecord,
+  vehicleId: string | null,
+): LoggedDrive[] {
+  return segments
+    .filter((segment) => segment.vehicleId === vehicleId)
+    .map((segment) => ({
+      date,
+      segment,
+      recordId: id,
+      clientId,
+      createdAt,
+      status: voidedAt === null ? status : 'voided',
+    }));
+}
+
+export function isCounted({ status }: LoggedDrive): boolean {
+  return status === 'draft' || status === 'final';
+}
+
+/** In thousandths of the vehicle's unit. */
+export function lengthOf(drives: readonly Drive[]): number {
+  return sumOf(drives, ({ segment }) => countedDistance(segment)?.milli ?? 0);
+}
+
+/** What lies between two readings and in no segment, in thousandths. */
+export function unrecordedIn({ expected, found, between }: Joint): number {
+  return Math.max(0, (found - expected) * MILLI - lengthOf(between));
+}
+
+/** Distances that were entered by hand never meet whole readings exactly. */
+export function isBreak(joint: Joint): boolean {
+  return isOverlap(joint) || (joint.isStrict ? gapSize(joint) > 0 : unrecordedIn(joint) >= MILLI);
 }

@@ -1,22 +1,20 @@
-import { monthRange, type DayRange, type Month } from '../days';
-import { isStrictOn, type PeriodLock, type Vehicle } from '../directory';
-import { inUnit, sumSegments, type Distance } from '../distance';
+import type { DayRange } from '../days';
+import type { PeriodLock, Vehicle } from '../directory';
+import { groupBy } from '../grouping';
 import type { Correction } from '../record/history';
-import { Refusal } from '../refusal';
-import { chainBreaks, inChainOrder, type ChainBreak, type Drive } from './chain';
+import { lockOn } from '../record/protection';
+import { type Drive, isBreak, type Joint, type LoggedDrive, sameGap } from './chain';
 import { reasonFor, withdrawnFrom } from './notes';
+import type { ChainStep } from './walk';
 
-export interface LoggedDrive extends Drive {
-  recordId: string;
-  status: 'draft' | 'final' | 'voided';
-}
-
-export interface LoggedGap extends ChainBreak {
+export interface LoggedGap extends Joint {
   /** Null while the gap is unexplained. */
   explanation: Correction | null;
+  /** Its month was locked without a reason for it, and stays so. */
+  isSealed: boolean;
 }
 
-export interface LogbookLine extends LoggedDrive {
+export interface LogbookLine extends ChainStep {
   /** The gap or overlap that stands before this segment. */
   gap: LoggedGap | null;
   /** Oldest first: changes to the segment and to its record's date, and the record's voiding. */
@@ -26,7 +24,7 @@ export interface LogbookLine extends LoggedDrive {
 /** One vehicle's books for a range of dates. */
 export interface Logbook {
   vehicle: Vehicle;
-  /** In the order of the chain, with drafts and voided segments. */
+  /** In the order of the chain, with drafts, voided segments and noted readings. */
   lines: LogbookLine[];
   /** Segments that corrections took out. `oldValue` holds date, readings and distance. */
   withdrawals: Correction[];
@@ -36,16 +34,11 @@ export interface Logbook {
 
 export interface LogbookSources extends Pick<Logbook, 'vehicle' | 'locks'> {
   range: DayRange;
-  drives: LoggedDrive[];
-  /** The chain's last segment before the range. */
-  previous: Drive[];
+  steps: ChainStep[];
   /** The history of the drives' records. */
   corrections: Correction[];
   notes: Correction[];
 }
-
-const counted = <Item extends LoggedDrive>(drives: readonly Item[]): Item[] =>
-  drives.filter(({ status }) => status !== 'voided');
 
 export function concerns(
   { segment }: Drive,
@@ -55,22 +48,22 @@ export function concerns(
 }
 
 export function assembleLogbook(sources: LogbookSources): Logbook {
-  const { vehicle, range, drives, previous, corrections, notes, locks } = sources;
-  const breaks = new Map(
-    chainBreaks(vehicle, [...previous, ...counted(drives)]).map((gap) => [gap.after, gap]),
-  );
-  const histories = new Map<string | null, Correction[]>();
-  for (const entry of corrections)
-    histories.set(entry.recordId, [...(histories.get(entry.recordId) ?? []), entry]);
-
-  const lines = inChainOrder(drives).map((drive): LogbookLine => {
-    const gap = breaks.get(drive);
+  const { vehicle, range, steps, corrections, notes, locks } = sources;
+  const histories = new Map(groupBy(corrections, ({ recordId }) => recordId));
+  const logged = (gap: Joint): LoggedGap => {
+    const sealed = lockOn(locks, vehicle.id, gap.after.date)?.asLocked?.unexplained ?? [];
+    const isSealed = sealed.some((other) => sameGap(gap, other));
     return {
-      ...drive,
-      gap: gap ? { ...gap, explanation: reasonFor(gap, notes) ?? null } : null,
-      corrections: (histories.get(drive.recordId) ?? []).filter((entry) => concerns(drive, entry)),
+      ...gap,
+      isSealed,
+      explanation: (gap.isStrict && !isSealed && reasonFor(gap, notes)) || null,
     };
-  });
+  };
+  const lines = steps.map((step): LogbookLine => ({
+    ...step,
+    gap: step.joint && isBreak(step.joint) ? logged(step.joint) : null,
+    corrections: (histories.get(step.recordId) ?? []).filter((entry) => concerns(step, entry)),
+  }));
   const withdrawals = notes.filter((note) => {
     const day = withdrawnFrom(note);
     return day !== undefined && day >= range.from && day <= range.to;
@@ -78,27 +71,20 @@ export function assembleLogbook(sources: LogbookSources): Logbook {
   return { vehicle, lines, withdrawals, locks };
 }
 
-export function drivenDistance({ vehicle, lines }: Logbook): Distance {
-  return inUnit(sumSegments(counted(lines).map(({ segment }) => segment)), vehicle.unit);
-}
-
-export function unexplainedGaps({ lines }: Logbook): LoggedGap[] {
-  return lines.flatMap(({ gap }) => (gap && !gap.explanation ? gap : []));
+export function unexplainedGaps({
+  lines,
+}: {
+  lines: readonly Partial<LogbookLine>[];
+}): LoggedGap[] {
+  return lines.flatMap(({ gap }) => (gap?.isStrict && !gap.explanation ? gap : []));
 }
 
 /** One line for each draft, however many segments it has. */
-export function openDrafts({ lines }: Logbook): LogbookLine[] {
-  return lines
-    .filter(({ status }) => status === 'draft')
-    .filter(
-      (line, index, all) => all.findIndex(({ recordId }) => recordId === line.recordId) === index,
-    );
-}
-
-/** Why a month cannot be locked, if it cannot. The logbook must be that of this month. */
-export function lockObstacle(logbook: Logbook, month: Month): Refusal | null {
-  if (!isStrictOn(logbook.vehicle, monthRange(month).to)) return new Refusal('notStrict');
-  if (logbook.locks.length > 0) return new Refusal('periodLocked');
-  const count = openDrafts(logbook).length;
-  return count > 0 ? new Refusal('openDrafts', { count }) : null;
+export function openDrafts<Line extends LoggedDrive>({
+  lines,
+}: {
+  lines: readonly Line[];
+}): Line[] {
+  const drafts = lines.filter(({ status }) => status === 'draft');
+  return groupBy(drafts, ({ recordId }) => recordId).map(([, [first]]) => first);
 }

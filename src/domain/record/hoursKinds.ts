@@ -44,3 +44,16 @@ export function hoursByKind(records: readonly Pick<JobRecord, 'times' | 'unread'
     ),
   );
 }
+
+/** The ids of all entries that clash with another. */
+export function clashingIds(entries: readonly TimeEntry[]): Set<string> {
+  const startOf = ({ start }: TimeEntry): number => start?.at ?? 0;
+  const ids = new Set<string>();
+  let running: TimeEntry[] = [];
+  for (const entry of [...entries].sort((a, b) => startOf(a) - startOf(b))) {
+    running = running.filter(({ end }) => end && end.at > startOf(entry));
+    for (const other of running) if (clashes(entry, other)) ids.add(entry.id).add(other.id);
+    running.push(entry);
+  }
+  return ids;
+}

@@ -2,7 +2,7 @@ import { MILLI } from '../arithmetic';
 import { byId, isStrictOn, type Vehicle } from '../directory';
 import { hasBothReadings, needsLongConfirmation, segmentDistance } from '../distance';
 import { LIMITS } from '../limits';
-import type { ChainBreak } from '../logbook/chain';
+import type { Joint } from '../logbook/chain';
 import { isLineTooLarge } from '../money';
 import { isBlank } from '../text';
 import { markOf, unreadFields, unreadKey, withoutEmptyRows } from './rows';
@@ -59,7 +59,7 @@ export interface Problem {
   rowId?: string;
   field?: FieldName;
   /** The two readings, where a strict logbook's chain is broken. */
-  gap?: ChainBreak;
+  gap?: Joint;
 }
 
 type Finding = [ProblemCode, FieldName];

@@ -5,12 +5,21 @@ import { byId, type Directory, isStrictOn, type PeriodLock } from '../directory'
 import { sameData } from '../equality';
 import type { JobRecord, Segment } from './types';
 
+export function lockOn(
+  locks: readonly PeriodLock[],
+  vehicleId: string | null,
+  day: Day,
+): PeriodLock | undefined {
+  const month = monthOf(day);
+  return locks.find((lock) => lock.month === month && lock.vehicleId === vehicleId);
+}
+
 export function isLockedOn(
   locks: readonly PeriodLock[],
   vehicleId: string | null,
   day: Day,
 ): boolean {
-  return locks.some((lock) => lock.vehicleId === vehicleId && lock.month === monthOf(day));
+  return !!lockOn(locks, vehicleId, day);
 }
 
 export function lockedSegments(record: JobRecord, locks: readonly PeriodLock[]): Segment[] {
@@ -25,7 +34,13 @@ export function breaksLock(
 ): boolean {
   const locked = (record: JobRecord | null): unknown[] =>
     record
-      ? lockedSegments(record, locks).map((segment) => [record.date, record.voidedAt, segment])
+      ? lockedSegments(record, locks).map((segment) => [
+          record.date,
+          record.voidedAt,
+          record.clientId,
+          record.projectId,
+          segment,
+        ])
       : [];
   return !sameData(locked(before), locked(after));
 }

@@ -67,11 +67,14 @@ export function departureOf(
   { vehicleId, odoEnd, departure }: Pick<Segment, 'vehicleId' | 'odoEnd' | 'departure'>,
   road: RoadMemory,
 ): Departure {
-  const { opening, nextStart } = road.odometers[vehicleId ?? ''] ?? {};
+  const { opening, noted, nextStart } = road.odometers[vehicleId ?? ''] ?? {};
   const drives = road.drives.filter(
     (drive) => vehicleId && drive.vehicleId === vehicleId && !needsLongConfirmation(drive),
   );
   const readings = drives.flatMap((drive) => drive.odoEnd ?? drive.odoStart ?? []);
+  // A drive that ends at or below a noted reading came before it.
+  const stated = noted && (odoEnd ?? Infinity) > noted.reading ? noted : undefined;
+  if (stated) readings.push(stated.reading);
   const reading = readings.length > 0 ? Math.max(...readings) : opening?.reading;
 
   const gaps = gapsIn(drives, { place: road.homePlace, last: opening }, road.date);
@@ -86,7 +89,8 @@ export function departureOf(
 
   const moved = road.earlierDrives.filter((drive) => [vehicleId, null].includes(drive.vehicleId));
   const isRead = drives.length > 0 ? drives.at(-1)?.odoEnd !== null : !!opening?.isCurrent;
-  const isCurrent = isRead || isStrictOn(byId(road.vehicles, vehicleId), road.date);
+  const isNoted = !!stated && drives.every(({ createdAt }) => createdAt <= stated.createdAt);
+  const isCurrent = isRead || isNoted || isStrictOn(byId(road.vehicles, vehicleId), road.date);
   return {
     place: moved.at(-1)?.to || road.homePlace,
     last: reading === undefined ? undefined : { reading, isCurrent },

@@ -23,6 +23,8 @@ export interface JobMemory {
 export interface Odometer {
   /** As the day began. */
   opening?: LastReading;
+  /** The highest reading that was noted on the day, without a drive. */
+  noted?: { reading: number; createdAt: number };
   /** Where the first drive of a later day starts. */
   nextStart: number | null;
 }
@@ -37,7 +39,7 @@ export interface RoadMemory extends Pick<Directory, 'vehicles' | 'locks'> {
   /** The home base, or else where the last day of driving began, unless that is a customer's. */
   homePlace: string;
   /** That day's segments in other records, as entered. */
-  drives: Segment[];
+  drives: (Segment & Pick<JobRecord, 'createdAt'>)[];
   /** Those of them that were entered before the draft. */
   earlierDrives: Segment[];
   odometers: Record<string, Odometer>;

@@ -2,7 +2,7 @@
 
 import { MILLI } from '../arithmetic';
 import type { Distance } from '../distance';
-import { groupBy } from '../exports/sums';
+import { groupBy } from '../grouping';
 import { clockSpan, type RecordSummary } from '../listing';
 import { inChainOrder } from '../logbook/chain';
 import { clashes } from '../record/hoursKinds';

@@ -1,7 +1,7 @@
 /** Where a drive may have ended, the likeliest first. */
 
 import { activeClients, type Directory } from '../directory';
-import { groupBy } from '../exports/sums';
+import { groupBy } from '../grouping';
 import type { Whereabouts } from '../habits';
 import { samePlace } from '../record/routes';
 import { fold, joined } from '../text';

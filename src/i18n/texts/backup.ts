@@ -39,6 +39,10 @@ export const backup = bilingual(
     previewTitle: 'Replace your data?',
     madeAt: 'Backup of {{when}}',
     now: 'Now',
+    lostLocks_one: '{{count}} lock would be lost:',
+    lostLocks_other: '{{count}} locks would be lost:',
+    lostCorrections_one: '{{count}} correction would be lost:',
+    lostCorrections_other: '{{count}} corrections would be lost:',
     inBackup: 'Backup',
     counts: {
       records: 'Records',
@@ -93,6 +97,10 @@ export const backup = bilingual(
     previewTitle: 'Daten ersetzen?',
     madeAt: 'Sicherung vom {{when}}',
     now: 'Jetzt',
+    lostLocks_one: '{{count}} Sperre ginge verloren:',
+    lostLocks_other: '{{count}} Sperren gingen verloren:',
+    lostCorrections_one: '{{count}} Korrektur ginge verloren:',
+    lostCorrections_other: '{{count}} Korrekturen gingen verloren:',
     inBackup: 'Backup',
     counts: {
       records: 'Einträge',

@@ -72,6 +72,7 @@ export const common = bilingual(
       thisMonth: 'This month',
       lastMonth: 'Last month',
       thisYear: 'This year',
+      lastYear: 'Last year',
     },
   },
   {
@@ -145,6 +146,7 @@ export const common = bilingual(
       thisMonth: 'Dieser Monat',
       lastMonth: 'Letzter Monat',
       thisYear: 'Dieses Jahr',
+      lastYear: 'Letztes Jahr',
     },
   },
 );

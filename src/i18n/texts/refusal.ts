@@ -11,7 +11,8 @@ export const refusal = bilingual(
     backupDamaged: 'Wrong password or damaged file',
     notFound: 'This no longer exists.',
     nothingToExport: 'No records match. Try fewer filters or other dates.',
-    tooManyForPdf: 'A PDF holds at most {{limit}} records. Narrow the filter, or choose CSV.',
+    tooManyForPdf:
+      'A PDF holds at most {{limit}} records. Narrow the filter, or choose CSV or a summary’s Totals by month.',
     recordFinal: 'This record is final. Use Correct to change it.',
     recordNotFinal: 'This record is still a draft.',
     recordVoided: 'A voided record cannot be changed.',
@@ -35,8 +36,11 @@ export const refusal = bilingual(
     readingNeeded: 'A strict logbook needs this reading.',
     strictTooEarly: 'Final trips since this date have no readings. Choose a later date.',
     logbookFixed: 'This logbook has final entries, so it stays strict and keeps its start.',
-    openDrafts_one: 'This month has an open draft. Finalize or delete it first.',
-    openDrafts_other: 'This month has {{count}} open drafts. Finalize or delete them first.',
+    openDrafts_one: 'This period has an open draft. Finalize or delete it first.',
+    openDrafts_other: 'This period has {{count}} open drafts. Finalize or delete them first.',
+    readingMisfits:
+      'This does not fit the vehicle’s other readings. Check the date and the digits.',
+    notYetRead: 'Choose today or an earlier day.',
     hasLocks: 'This vehicle has locked months; archive instead.',
   },
   {
@@ -49,7 +53,8 @@ export const refusal = bilingual(
     backupDamaged: 'Falsches Passwort oder beschädigte Datei',
     notFound: 'Das existiert nicht mehr.',
     nothingToExport: 'Keine passenden Einträge. Weniger Filter oder andere Tage wählen.',
-    tooManyForPdf: 'Ein PDF fasst höchstens {{limit}} Einträge. Filter eingrenzen oder CSV wählen.',
+    tooManyForPdf:
+      'Ein PDF fasst höchstens {{limit}} Einträge. Filter eingrenzen, CSV oder die Monatssummen einer Übersicht wählen.',
     recordFinal: 'Dieser Eintrag ist abgeschlossen. Änderungen gehen über Korrigieren.',
     recordNotFinal: 'Dieser Eintrag ist noch ein Entwurf.',
     recordVoided: 'Ein stornierter Eintrag lässt sich nicht ändern.',
@@ -77,9 +82,11 @@ export const refusal = bilingual(
     logbookFixed:
       'Dieses Fahrtenbuch hat abgeschlossene Einträge. Es bleibt streng und behält seinen Beginn.',
     openDrafts_one:
-      'Dieser Monat hat einen offenen Entwurf. Bitte zuerst abschließen oder löschen.',
+      'Dieser Zeitraum hat einen offenen Entwurf. Bitte zuerst abschließen oder löschen.',
     openDrafts_other:
-      'Dieser Monat hat {{count}} offene Entwürfe. Bitte zuerst abschließen oder löschen.',
+      'Dieser Zeitraum hat {{count}} offene Entwürfe. Bitte zuerst abschließen oder löschen.',
+    readingMisfits: 'Das passt nicht zu den übrigen Tachoständen. Bitte Datum und Ziffern prüfen.',
+    notYetRead: 'Bitte heute oder einen früheren Tag wählen.',
     hasLocks: 'Dieses Fahrzeug hat gesperrte Monate; stattdessen archivieren.',
   },
 );

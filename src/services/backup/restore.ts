@@ -2,7 +2,7 @@ import { type Database, openDatabase } from '@/db/database';
 import type { MigrationPlan } from '@/db/migrate';
 import { settings } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import type { Counts, Watcher } from '@/domain/backup';
+import type { Counts, Permanent, Watcher } from '@/domain/backup';
 import { AppFault } from '@/domain/faults';
 import type { Settings } from '@/domain/settings';
 import { newId } from '@/platform/crypto/ids';
@@ -23,6 +23,7 @@ import { readArchiveKey } from './archiveKey';
 import { frameReader } from './frames';
 import { raiseCounters, readCounters, readGivenNumbers, renumber } from './givenNumbers';
 import { readHeader } from './header';
+import { missingFrom, readPermanent } from './losses';
 import { countContents } from './tables';
 import { readManifest, unpack } from './unpack';
 
@@ -35,6 +36,8 @@ export interface StagedRestore {
   counts: Counts;
   /** Null when the live data cannot be opened or is damaged. */
   currentCounts: Counts | null;
+  /** What the live data has and the backup lacks. Null like `currentCounts`. */
+  lost: Permanent | null;
   unreadableImages: number;
   /** Makes it the live data from the next `openWorkspace` on. If this throws, nothing changed. */
   switchOver(kept: KeptSettings): Promise<void>;
@@ -152,7 +155,11 @@ export function stageRestore(
       const fill = async (sql: Sql): Promise<void> => {
         unreadableImages = await unpack(sql, { reader, manifest, deviceKey, pathPrefix, pace });
       };
-      const counts = await withStaged(staging, (db) => db.read(countContents), {
+      const describe = async (db: Database): Promise<[Counts, Permanent]> => [
+        await db.read(countContents),
+        await db.read(readPermanent),
+      ];
+      const [counts, permanent] = await withStaged(staging, describe, {
         seed: { version: manifest.schemaVersion, fill },
         derive,
         advance: (share) => pace('upgrade', share),
@@ -162,6 +169,9 @@ export function stageRestore(
         unreadableImages,
         createdAt: manifest.createdAt,
         currentCounts: await readLive(current, countContents),
+        lost: await readLive(current, async (sql) =>
+          missingFrom(permanent, await readPermanent(sql)),
+        ),
         switchOver: (kept) => switchOver(current, staging, kept, manifest.createdAt),
         discard,
       };

@@ -1,12 +1,20 @@
 import { sql as raw, type SQL } from 'drizzle-orm';
 
 import { records, tripSegments } from '@/db/schema';
+import type { DayRange } from '@/domain/days';
+import { billingCopies, billingLines } from '@/domain/exports/billingLines';
 import type { Column } from '@/domain/exports/cells';
 import { customerCopies, ownCopies } from '@/domain/exports/copies';
 import { csvWriter } from '@/domain/exports/csv';
-import { billingLines, customerLines, inPartyOrder, ownLines } from '@/domain/exports/jobLines';
+import { customerLines, inPartyOrder, ownLines } from '@/domain/exports/jobLines';
 import { billingCsvColumns, jobColumns, reportCsvColumns } from '@/domain/exports/jobTable';
-import { notedColumns, notedLines } from '@/domain/exports/mileageNotes';
+import { mileageCsvColumns, mileageCsvLines } from '@/domain/exports/mileageCsv';
+import {
+  drivenMonthColumns,
+  drivenMonths,
+  workedMonthColumns,
+  workedMonths,
+} from '@/domain/exports/monthTables';
 import { isOwnCopy, type OwnCopy } from '@/domain/exports/ownCopy';
 import {
   kindsCsvColumns,
@@ -20,17 +28,16 @@ import { Refusal } from '@/domain/refusal';
 import type { Append } from '@/platform/sharing/outboxContract';
 
 import type { Workspace } from '../workspace';
-import { readMileage } from './mileage';
-import type { ExportPlan } from './plan';
+import { readBillingFacts } from './billing';
+import { loadVehicleBooks, readMileage } from './mileage';
+import type { ExportPlan, Step } from './plan';
+import { loadProjectFigures } from './project';
 import { forEachPage, hasRow, inScope, readKindsIn } from './selection';
-
-/** Is told how much is done, and may throw to end the export. */
-export type Step = (done: number, total: number) => Promise<void>;
 
 /** A stretch of the file: some of the records, oldest first, and the lines that they make. */
 interface Part<Line> {
   where?: SQL;
-  lines(page: JobRecord[]): Line[] | Promise<Line[]>;
+  lines(page: JobRecord[], days: Partial<DayRange>): Line[] | Promise<Line[]>;
 }
 
 export async function writeCsv(
@@ -41,14 +48,22 @@ export async function writeCsv(
 ): Promise<void> {
   const { request, context, count, report } = plan;
   const { db } = workspace;
+  const { decimalMark = context.format.region.decimalMark } = request;
+  const region = { ...context.format.region, decimalMark };
+
+  const writeAtOnce = <Line>(columns: Column<Line>[], lines: Line[]): Promise<void> => {
+    if (lines.length === 0) throw new Refusal('nothingToExport');
+    const writer = csvWriter(columns, region);
+    return append(writer.head + writer.rows(lines));
+  };
 
   const write = async <Line>(columns: Column<Line>[], parts: Part<Line>[]): Promise<void> => {
-    const writer = csvWriter(columns, context.format.region);
+    const writer = csvWriter(columns, region);
     let [done, written] = [0, 0];
     await append(writer.head);
     for (const { where, lines } of parts) {
-      await forEachPage(workspace, request, where, async (page) => {
-        const own = page.length > 0 ? await lines(page) : [];
+      await forEachPage(workspace, request, where, async (page, days) => {
+        const own = await lines(page, days);
         await append(writer.rows(own));
         written += own.length;
         // A record that was driven in two vehicles comes twice.
@@ -64,8 +79,18 @@ export async function writeCsv(
     const [columns, lines] = isOwnCopy(report)
       ? [[...reportCsvColumns(context), jobColumns(context).ownCost], ownLines(report, context)]
       : [reportCsvColumns(context), customerLines(report, context.unit)];
-    const writer = csvWriter(columns, context.format.region);
-    return append(writer.head + writer.rows(lines));
+    return writeAtOnce(columns, lines);
+  }
+  if (request.byMonth && request.kind === 'mileage') {
+    const books = await loadVehicleBooks(workspace, plan);
+    return writeAtOnce(
+      drivenMonthColumns(context),
+      books.flatMap((one) => drivenMonths(one, plan.isExtract, context)),
+    );
+  }
+  if (request.byMonth) {
+    const copies = await loadProjectFigures(workspace, plan, step);
+    return writeAtOnce(Object.values(workedMonthColumns(context)), workedMonths(copies));
   }
 
   switch (request.kind) {
@@ -86,6 +111,7 @@ export async function writeCsv(
       const parties = await db.read((sql) =>
         sql.selectDistinct({ clientId, projectId }).from(records).where(inScope(request)),
       );
+      const facts = await db.read((sql) => readBillingFacts(sql, plan));
       return write(
         billingCsvColumns(context),
         inPartyOrder(parties, context).map((party) => ({
@@ -93,19 +119,21 @@ export async function writeCsv(
           where: party.projectId
             ? raw`${projectId} = ${party.projectId}`
             : raw`${clientId} IS ${party.clientId} AND +${projectId} IS NULL`,
-          lines: (page) => billingLines(ownCopies(page, context), context),
+          lines: (page) => billingLines(billingCopies(page, facts, context), context),
         })),
       );
     }
     case 'mileage':
       return write(
-        notedColumns(context),
+        mileageCsvColumns(context),
         plan.vehicleIds.map((id) => ({
           where: hasRow(tripSegments, raw`+${tripSegments.vehicleId} IS ${id}`),
-          lines: async (page) => {
-            const days = { from: page[0]?.date, to: page.at(-1)?.date };
-            const sources = await db.read((sql) => readMileage(sql, page, [id], days, context));
-            return notedLines(sources, id, context);
+          lines: async (page, stretch) => {
+            if (plan.isExtract && page.length === 0) return [];
+            // One client's records may be few among years of driving.
+            const days = plan.isExtract ? { from: page[0]?.date, to: page.at(-1)?.date } : stretch;
+            const sources = await db.read((sql) => readMileage(sql, page, [id], days, plan));
+            return mileageCsvLines(sources, id, context);
           },
         })),
       );

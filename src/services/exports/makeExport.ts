@@ -7,9 +7,9 @@ import { outbox } from '@/platform/sharing/outbox';
 import type { OutgoingFile } from '@/platform/sharing/outboxContract';
 
 import type { Workspace } from '../workspace';
-import { type Step, writeCsv } from './csv';
+import { writeCsv } from './csv';
 import { composeHtml } from './pdf';
-import { readPlan } from './plan';
+import { readPlan, type Step } from './plan';
 
 export interface ExportWatch {
   /** From 0 to 1. */

@@ -1,32 +1,20 @@
 import { inArray } from 'drizzle-orm';
 
 import { attachments } from '@/db/schema';
-import type { Sql } from '@/db/typedSql';
 import { byId } from '@/domain/directory';
-import { customerCopies, filteredParty, ownCopies } from '@/domain/exports/copies';
 import type { CustomerCopy } from '@/domain/exports/customerCopy';
 import { isOwnCopy } from '@/domain/exports/ownCopy';
-import { billingBody } from '@/domain/exports/pdf/billing';
-import type { Content } from '@/domain/exports/pdf/markup';
-import { mileageBody } from '@/domain/exports/pdf/mileage';
 import { ownReportSheet } from '@/domain/exports/pdf/ownReport';
 import { printedPage, runningFoot, type Sheet, type Stationery } from '@/domain/exports/pdf/page';
 import type { Paper } from '@/domain/exports/pdf/paper';
 import type { Images } from '@/domain/exports/pdf/pictures';
-import { overviewBody, ownTimesheetBody } from '@/domain/exports/pdf/project';
 import { reportSheet } from '@/domain/exports/pdf/report';
-import { summaryHead } from '@/domain/exports/pdf/summaryHead';
-import { timesheetBody } from '@/domain/exports/pdf/timesheet';
-import { hasCustomerCopy } from '@/domain/exports/request';
-import { Refusal } from '@/domain/refusal';
 
 import { loadImage } from '../attachments';
 import { loadLogo } from '../logo';
 import type { Workspace } from '../workspace';
-import type { Step } from './csv';
-import { readMileage } from './mileage';
-import type { ExportPlan } from './plan';
-import { inScope, readMatches } from './selection';
+import type { ExportPlan, Step } from './plan';
+import { loadSummary } from './summarySheet';
 
 /** Characters of images at full size. The whole page must fit into a phone's web view at once. */
 const IMAGE_BUDGET = 10_000_000;
@@ -63,40 +51,6 @@ async function loadImages(
   return images;
 }
 
-async function readSummary(sql: Sql, plan: ExportPlan): Promise<Sheet> {
-  const { request, context, span, vehicleIds } = plan;
-  const { kind, filter } = request;
-  const records = await readMatches(sql, inScope(request));
-  const scope = {
-    kind,
-    span,
-    party: filteredParty(context),
-    isFinalOnly: filter.status === 'final',
-  };
-  if (plan.isForCustomer) {
-    const copies = customerCopies(records, context);
-    if (copies.length === 0) throw new Refusal('nothingToExport');
-    return {
-      ...summaryHead({ ...scope, count: copies.length }, context),
-      body: timesheetBody(copies, context),
-    };
-  }
-
-  const voided = records.filter(({ voidedAt }) => voidedAt !== null).length;
-  const vehicleName = context.vehicle(filter.vehicleId)?.name;
-  const head = summaryHead({ ...scope, vehicleName, count: records.length, voided }, context);
-  const sheet = (body: Content): Sheet => ({ ...head, body });
-  if (kind === 'billing') return sheet(billingBody(ownCopies(records, context), context));
-  if (kind === 'project') {
-    const layout = hasCustomerCopy(request) ? ownTimesheetBody : overviewBody;
-    return sheet(layout(ownCopies(records, context), context));
-  }
-  // One client's records may be few among years of driving.
-  const range = context.filter.clientId ? span : context.filter;
-  const sources = await readMileage(sql, records, vehicleIds, range, context);
-  return sheet(mileageBody(sources, vehicleIds, context));
-}
-
 /** The whole document as one page of HTML, with its images inside it. */
 export async function composeHtml(
   workspace: Workspace,
@@ -104,7 +58,7 @@ export async function composeHtml(
   paper: Paper,
   step: Step,
 ): Promise<{ html: string; foot: string }> {
-  const { db, clock } = workspace;
+  const { clock } = workspace;
   const { request, context, settings, stem, report, isForCustomer } = plan;
   const storedLogo = await loadLogo(workspace);
   const logo = storedLogo && (await loadImage(workspace, storedLogo, 'full'));
@@ -119,7 +73,7 @@ export async function composeHtml(
     const printing = { t: context.t, format: context.format, images };
     return isOwnCopy(copy) ? ownReportSheet(copy, printing, context) : reportSheet(copy, printing);
   };
-  const sheet = await (report ? single(report) : db.read((sql) => readSummary(sql, plan)));
+  const sheet = await (report ? single(report) : loadSummary(workspace, plan, step));
   const stationery: Stationery = {
     paper,
     logo,

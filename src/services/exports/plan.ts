@@ -1,16 +1,24 @@
-import { count, max, min } from 'drizzle-orm';
+import { and, count, eq, max, min, sql as raw } from 'drizzle-orm';
 
-import { records } from '@/db/schema';
+import { records, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { DayRange } from '@/domain/days';
-import { exportContext, type ExportContext, type Wording } from '@/domain/exports/context';
+import type { DistanceUnit } from '@/domain/distanceUnits';
+import {
+  exportContext,
+  type ExportContext,
+  withLockedNames,
+  type Wording,
+} from '@/domain/exports/context';
 import { filteredParty } from '@/domain/exports/copies';
 import type { CustomerCopy } from '@/domain/exports/customerCopy';
 import { fileStem } from '@/domain/exports/fileName';
 import {
   exportObstacle,
   type ExportRequest,
+  type ExportScope,
   hasCustomerCopy,
+  hasMonthlyForm,
   MOST_RECORDS_IN_A_PDF,
 } from '@/domain/exports/request';
 import { Refusal } from '@/domain/refusal';
@@ -21,6 +29,9 @@ import { readDirectory } from '../directory';
 import { readSettings } from '../settings';
 import { readReport } from './report';
 import { inScope } from './selection';
+
+/** Is told how much is done, and may throw to end the export. */
+export type Step = (done: number, total: number) => Promise<void>;
 
 /** What is known of an export before its records are read. */
 export interface ExportPlan {
@@ -35,8 +46,33 @@ export interface ExportPlan {
   span: DayRange;
   /** The mileage summary's parts, in order. Null stands for the segments without a vehicle. */
   vehicleIds: (string | null)[];
+  /** The filters leave some of the period's trips out of a mileage summary. */
+  isExtract: boolean;
   /** The file's name without its extension. */
   stem: string;
+}
+
+/** A logbook keeps its own unit, whatever the setting becomes. */
+async function readSoleUnit(sql: Sql, scope: ExportScope): Promise<DistanceUnit | undefined> {
+  const { vehicleId } = scope.filter;
+  const [only, other] = await sql
+    .selectDistinct({ unit: tripSegments.unit })
+    .from(records)
+    .crossJoin(tripSegments)
+    .where(
+      and(
+        inScope(scope),
+        eq(tripSegments.recordId, records.id),
+        vehicleId ? raw`+${tripSegments.vehicleId} = ${vehicleId}` : undefined,
+      ),
+    );
+  return other ? undefined : only?.unit;
+}
+
+async function leavesOutTrips(sql: Sql, { kind, filter }: ExportScope): Promise<boolean> {
+  if (filter.clientId ?? filter.projectId) return true;
+  const drafts = inScope({ kind, filter: { ...filter, status: 'draft' } });
+  return filter.status === 'final' && (await sql.$count(records, drafts)) > 0;
 }
 
 export async function readPlan(
@@ -48,9 +84,9 @@ export async function readPlan(
   if (isSingle && !asked.recordId) throw new Refusal('nothingToExport');
   // The filters only find a single report's record. They leave nothing of it out.
   const request: ExportRequest = isSingle
-    ? { ...asked, filter: {} }
-    : { ...asked, recordId: undefined };
-  const { kind, filter, fileFormat } = request;
+    ? { ...asked, filter: {}, byMonth: false }
+    : { ...asked, recordId: undefined, byMonth: asked.byMonth && hasMonthlyForm(asked) };
+  const { kind, filter } = request;
 
   const { date } = records;
   const [found] = await sql
@@ -58,13 +94,16 @@ export async function readPlan(
     .from(records)
     .where(inScope(request));
   if (!found?.from || !found.to) throw new Refusal('nothingToExport');
-  const obstacle = exportObstacle(fileFormat, found.count);
+  const obstacle = exportObstacle(request, found.count);
   if (obstacle) throw new Refusal(obstacle, { limit: MOST_RECORDS_IN_A_PDF });
 
   const settings = await readSettings(sql);
-  const directory = await readDirectory(sql);
-  const context = exportContext({ ...wording, filter, unit: settings.unit }, directory);
   const span = { from: filter.from ?? found.from, to: filter.to ?? found.to };
+  const today = await readDirectory(sql);
+  const isMileage = kind === 'mileage';
+  const directory = isMileage ? withLockedNames(today, span.to, filter) : today;
+  const unit = (isMileage && (await readSoleUnit(sql, request))) || settings.unit;
+  const context = exportContext({ ...wording, filter, unit }, directory);
   const report = isSingle ? await readReport(sql, request, context) : null;
   const isForCustomer = hasCustomerCopy(request) && !request.ownCopy;
   const party = report?.party ?? filteredParty(context);
@@ -89,6 +128,7 @@ export async function readPlan(
     vehicleIds: filter.vehicleId
       ? [filter.vehicleId]
       : [...directory.vehicles.map(({ id }) => id), null],
+    isExtract: isMileage && (await leavesOutTrips(sql, request)),
     stem: fileStem(title, subjects, [span.from, span.to]),
   };
 }

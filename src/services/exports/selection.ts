@@ -1,12 +1,13 @@
-import { and, eq, gt, isNull, lte, sql as raw, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, or, sql as raw, type SQL } from 'drizzle-orm';
 
 import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import type { Day } from '@/domain/days';
+import { type Day, type DayRange, shiftDay } from '@/domain/days';
 import type { ExportScope } from '@/domain/exports/request';
 import type { RecordSummary } from '@/domain/listing';
 import type { JobRecord } from '@/domain/record/types';
 
+import { IS_UNBILLED } from '../records/billed';
 import { matchesFilter, NEWEST_FIRST } from '../records/filters';
 import { readRecords } from '../records/read';
 import type { Workspace } from '../workspace';
@@ -21,12 +22,15 @@ export const hasRow = (table: RowTable, that: SQL = raw`1`): SQL =>
   raw`EXISTS (SELECT 1 FROM ${table} WHERE ${table.recordId} = ${records.id} AND ${that})`;
 
 /** The records that a document is made of. */
-export function inScope({ kind, filter, recordId }: ExportScope): SQL | undefined {
-  return and(
-    recordId ? eq(records.id, recordId) : matchesFilter(filter),
-    kind === 'mileage' ? hasRow(tripSegments) : isNull(records.voidedAt),
-    kind === 'billing' ? eq(records.billable, true) : undefined,
-  );
+export function inScope({ kind, filter, recordId, withBilled }: ExportScope): SQL | undefined {
+  const counts = isNull(records.voidedAt);
+  const ofKind = {
+    report: counts,
+    project: counts,
+    mileage: hasRow(tripSegments),
+    billing: or(withBilled ? and(counts, eq(records.billable, true)) : undefined, IS_UNBILLED),
+  };
+  return and(recordId ? eq(records.id, recordId) : matchesFilter(filter), ofKind[kind]);
 }
 
 export function countMatches({ db }: Workspace, scope: ExportScope): Promise<number> {
@@ -80,7 +84,7 @@ export async function forEachPage(
   { db }: Workspace,
   scope: ExportScope,
   part: SQL | undefined,
-  visit: (page: JobRecord[]) => Promise<void>,
+  visit: (page: JobRecord[], days: Partial<DayRange>) => Promise<void>,
 ): Promise<void> {
   // SQLite walks an index between one pair of bounds only, so a page's own replace the filter's.
   const between = (after: Day | null, last: Day | undefined): SQL | undefined => {
@@ -108,7 +112,10 @@ export async function forEachPage(
   let after: Day | null = null;
   do {
     const { page, last } = await readAfter(after);
-    await visit(page);
+    await visit(page, {
+      from: after ? shiftDay(after, 1) : scope.filter.from,
+      to: last ?? scope.filter.to,
+    });
     after = last ?? null;
   } while (after);
 }

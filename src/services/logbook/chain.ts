@@ -1,53 +1,45 @@
-import {
-  and,
-  asc,
-  between,
-  desc,
-  eq,
-  gt,
-  gte,
-  isNull,
-  lt,
-  ne,
-  or,
-  sql as raw,
-  type SQL,
-} from 'drizzle-orm';
+import { and, asc, between, desc, eq, isNull, lt, or, sql as raw, type SQL } from 'drizzle-orm';
 
-import { corrections, records, tripSegments } from '@/db/schema';
+import { corrections, notedReadings, records, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import type { Day } from '@/domain/days';
-import { isStrictOn, type Vehicle } from '@/domain/directory';
-import { inChainOrder } from '@/domain/logbook/chain';
-import { chainProblems } from '@/domain/logbook/finalizing';
-import type { LoggedDrive } from '@/domain/logbook/logbook';
+import { MILLI } from '@/domain/arithmetic';
+import { type Day, type DayRange, isWithin, monthOf, monthRange, shiftDay } from '@/domain/days';
+import type { Vehicle } from '@/domain/directory';
+import { LIMITS } from '@/domain/limits';
+import { type LoggedDrive, readingEntry } from '@/domain/logbook/chain';
+import { type ChainEnd, type ChainStep, walkChain } from '@/domain/logbook/walk';
 import type { Correction } from '@/domain/record/history';
-import type { Problem } from '@/domain/record/problems';
-import type { JobRecord } from '@/domain/record/types';
 
 import { toCorrection } from '../records/history';
 import { toSegment } from '../records/mapping';
 
-const { date, odoStart, odoEnd, seq } = tripSegments;
-/** `inChainOrder` keeps this order among the segments that its own rule cannot tell apart. */
+const { date, odoStart, odoEnd, distanceMilli, confirmedMilli, seq } = tripSegments;
+/** The chain keeps this order among the segments that its own rule cannot tell apart. */
 const AS_ENTERED = [date, records.createdAt, records.id, seq];
-const IS_LINK = and(isNull(records.voidedAt), gte(odoEnd, odoStart));
+export const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
 
 export async function readDrives(
   sql: Sql,
-  vehicleId: string,
+  vehicleId: string | null,
   where: SQL | undefined,
   { direction = asc, limit = NO_LIMIT } = {},
 ): Promise<LoggedDrive[]> {
   const rows = await sql
-    .select({ row: tripSegments, status: records.status, voidedAt: records.voidedAt })
+    .select({
+      row: tripSegments,
+      status: records.status,
+      voidedAt: records.voidedAt,
+      clientId: records.clientId,
+      createdAt: records.createdAt,
+    })
     .from(tripSegments)
     .innerJoin(records, eq(records.id, tripSegments.recordId))
-    .where(and(eq(tripSegments.vehicleId, vehicleId), where))
+    .where(and(raw`${tripSegments.vehicleId} IS ${vehicleId}`, where))
     .orderBy(...AS_ENTERED.map((column) => direction(column)))
     .limit(limit);
-  return rows.map(({ row, status, voidedAt }) => ({
+  return rows.map(({ row, status, voidedAt, ...header }) => ({
+    ...header,
     date: row.date,
     segment: toSegment(row),
     recordId: row.recordId,
@@ -55,27 +47,143 @@ export async function readDrives(
   }));
 }
 
-/** The links of the earliest or latest day that has any, in the order of the chain. */
-async function readOuterDay(
+/** A reading on a month's first day, before any drive, is also the last one of the month before. */
+export async function readPlaceInChain(
   sql: Sql,
   vehicleId: string,
-  where: SQL | undefined,
-  direction: typeof asc,
-): Promise<LoggedDrive[]> {
-  const [any] = await readDrives(sql, vehicleId, where, { direction, limit: 1 });
-  return any ? inChainOrder(await readDrives(sql, vehicleId, and(eq(date, any.date), where))) : [];
+  readOn: Day,
+  reading: number,
+): Promise<Day> {
+  const eve = shiftDay(readOn, -1);
+  if (monthOf(eve) === monthOf(readOn)) return readOn;
+  const earlier = and(eq(date, readOn), lt(odoStart, reading), isNull(records.voidedAt));
+  return (await readDrives(sql, vehicleId, earlier, { limit: 1 })).length > 0 ? readOn : eve;
 }
 
-/** The chain's last segment before a day, or none. */
-export async function readPrevious(
+/** The reading from which a vehicle became strict, if it did. */
+async function readStrictStart(sql: Sql, vehicle: Vehicle): Promise<LoggedDrive[]> {
+  const { id, strictFrom: readOn, strictFromOdo: reading } = vehicle;
+  if (readOn === null || reading === null) return [];
+  const day = await readPlaceInChain(sql, id, readOn, reading);
+  return [
+    readingEntry(vehicle, { id, reading, date: day, readOn, createdAt: 0, status: 'strictStart' }),
+  ];
+}
+
+function notedEntry(
+  vehicle: Vehicle,
+  { vehicleId, ...row }: typeof notedReadings.$inferSelect,
+): LoggedDrive {
+  // A month's closing reading follows that day's drives, whenever they are entered.
+  const closes = row.date === monthRange(monthOf(row.date)).to;
+  return readingEntry(vehicle, {
+    ...row,
+    createdAt: closes ? NO_LIMIT : row.createdAt,
+    status: 'noted',
+  });
+}
+
+/** Reads stretches of one vehicle's chain, each of whole days. */
+interface ChainReader {
+  within(range: DayRange): Promise<LoggedDrive[]>;
+  /** From the last earlier day that has a reading. */
+  before(day: Day): Promise<LoggedDrive[]>;
+  /** The next later day that has a reading. */
+  after(day: Day): Promise<LoggedDrive[]>;
+}
+
+async function chainReader(sql: Sql, vehicle: Vehicle, only?: SQL): Promise<ChainReader> {
+  const start = await readStrictStart(sql, vehicle);
+  const isNoted = eq(notedReadings.vehicleId, vehicle.id);
+  const length = raw`(${odoEnd} - ${odoStart})`;
+  const strictFrom =
+    vehicle.mode === 'strict' ? (vehicle.strictFrom ?? ALL_TIME.from) : ALL_TIME.to;
+  // The segments that `walkChain` takes a reading from. The first term leads SQLite to their index.
+  const isRead = and(
+    only,
+    isNull(records.voidedAt),
+    raw`coalesce(${odoEnd}, ${odoStart}) IS NOT NULL
+    AND (${length} BETWEEN 0 AND ${LIMITS.segmentDistance} OR ${length} * ${MILLI} = ${confirmedMilli}
+      OR (${odoEnd} IS NULL AND ${distanceMilli} IS NOT NULL AND +${date} < ${strictFrom}))`,
+  );
+
+  const within: ChainReader['within'] = async ({ from, to }) => {
+    const noted = await sql
+      .select()
+      .from(notedReadings)
+      .where(and(isNoted, between(notedReadings.date, from, to)));
+    return [
+      ...start.filter((entry) => isWithin(entry.date, { from, to })),
+      ...noted.map((row) => notedEntry(vehicle, row)),
+      ...(await readDrives(sql, vehicle.id, and(only, between(date, from, to)))),
+    ];
+  };
+  const readDays = async ({ from, to }: DayRange, direction: typeof asc): Promise<Day[]> => {
+    const found = [
+      ...start.filter((entry) => isWithin(entry.date, { from, to })),
+      ...(await sql
+        .select({ date: notedReadings.date })
+        .from(notedReadings)
+        .where(and(isNoted, between(notedReadings.date, from, to)))
+        .orderBy(direction(notedReadings.date))
+        .limit(1)),
+      ...(await readDrives(sql, vehicle.id, and(isRead, between(date, from, to)), {
+        direction,
+        limit: 1,
+      })),
+    ];
+    return found.map((entry) => entry.date).sort();
+  };
+  return {
+    within,
+    async before(day): Promise<LoggedDrive[]> {
+      if (day === ALL_TIME.from) return [];
+      const earlier = { from: ALL_TIME.from, to: shiftDay(day, -1) };
+      const from = (await readDays(earlier, desc)).at(-1);
+      if (from) return within({ ...earlier, from });
+      return vehicle.startOdo === null ? [] : within(earlier);
+    },
+    async after(day): Promise<LoggedDrive[]> {
+      const [next] = await readDays({ from: shiftDay(day, 1), to: ALL_TIME.to }, asc);
+      return next ? within({ from: next, to: next }) : [];
+    },
+  };
+}
+
+/** A day of the chain, with what it follows and what follows it. */
+export async function readAround(
   sql: Sql,
   vehicle: Vehicle,
   day: Day,
   only?: SQL,
 ): Promise<LoggedDrive[]> {
-  if (!isStrictOn(vehicle, day)) return [];
-  const earlier = and(IS_LINK, gte(date, vehicle.strictFrom ?? ''), lt(date, day), only);
-  return (await readOuterDay(sql, vehicle.id, earlier, desc)).slice(-1);
+  const chain = await chainReader(sql, vehicle, only);
+  return [
+    ...(await chain.before(day)),
+    ...(await chain.within({ from: day, to: day })),
+    ...(await chain.after(day)),
+  ];
+}
+
+/** Where the chain stands as a day begins. */
+export async function readChainEnd(
+  sql: Sql,
+  vehicle: Vehicle,
+  day: Day,
+  only?: SQL,
+): Promise<ChainEnd> {
+  return walkChain(vehicle, await (await chainReader(sql, vehicle, only)).before(day)).end;
+}
+
+/** A step is the same whichever range it is read in. */
+export async function readSteps(sql: Sql, vehicle: Vehicle, range: DayRange): Promise<ChainStep[]> {
+  const chain = await chainReader(sql, vehicle);
+  const drives = await chain.within(range);
+  const isRead = drives.some(({ segment }) => segment.odoStart !== null);
+  const earlier = isRead ? await chain.before(range.from) : [];
+  return walkChain(vehicle, [...earlier, ...drives]).steps.filter(
+    (step) => step.date >= range.from,
+  );
 }
 
 /** Oldest first: a vehicle's withdrawn segments, and the reasons for gaps near these start readings. */
@@ -94,32 +202,4 @@ export async function readNotes(
     .where(and(eq(corrections.entityId, vehicleId), or(eq(corrections.kind, 'remove'), isNear)))
     .orderBy(raw`rowid`);
   return rows.map(toCorrection);
-}
-
-/** Where a record, stored or not, breaks a chain without a reason. It reads only its neighbours. */
-export async function readChainProblems(
-  sql: Sql,
-  record: JobRecord,
-  vehicles: readonly Vehicle[],
-): Promise<Problem[]> {
-  const others = and(IS_LINK, ne(tripSegments.recordId, record.id));
-  const problems: Problem[] = [];
-  for (const vehicle of vehicles) {
-    const isDriven = record.segments.some(({ vehicleId }) => vehicleId === vehicle.id);
-    if (!isDriven || !isStrictOn(vehicle, record.date)) continue;
-    const drives = [
-      ...(await readPrevious(sql, vehicle, record.date, others)),
-      ...(await readDrives(sql, vehicle.id, and(others, eq(date, record.date)))),
-      ...(await readOuterDay(sql, vehicle.id, and(others, gt(date, record.date)), asc)),
-    ];
-    const breaks = chainProblems(record, { vehicle, drives, notes: [] });
-    if (breaks.length === 0) continue;
-    const notes = await readNotes(
-      sql,
-      vehicle.id,
-      breaks.map(({ gap }) => gap?.found ?? null),
-    );
-    problems.push(...chainProblems(record, { vehicle, drives, notes }));
-  }
-  return problems;
 }

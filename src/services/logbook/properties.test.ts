@@ -1,21 +1,31 @@
 /** Random sequences of every write that can reach a segment or a vehicle. */
-import { monthOf, monthRange } from '@/domain/days';
+import { MILLI } from '@/domain/arithmetic';
+import { monthOf, monthRange, shiftDay, yearRange } from '@/domain/days';
 import { PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { addFigures, PARTS } from '@/domain/logbook/figures';
+import { unexplainedGaps } from '@/domain/logbook/logbook';
+import { monthsSpanning } from '@/domain/logbook/months';
 import { patchRow } from '@/domain/record/rows';
 import { moveToDate } from '@/domain/record/time';
-import type { JobRecord } from '@/domain/record/types';
+import { type JobRecord, TRIP_CLASSES } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 
+import { signedBy } from '../../../test/builders';
+import { exportCsv, exportPdf } from '../../../test/exporting';
 import { fc } from '../../../test/properties';
+import { touring } from '../../../test/touring';
 import {
   addDraft,
+  addFinal,
   addVehicle,
   aSegment,
   freshWorkspace,
+  testClock,
   type TestWorkspace,
 } from '../../../test/workspace';
 import { BERLIN } from '../../../test/zones';
-import { deleteEntry, saveVehicle, setArchived } from '../directory';
+import { deleteEntry, saveClient, saveVehicle, setArchived } from '../directory';
+import { markBilled } from '../exports/billing';
 import {
   correctRecord,
   deleteRecord,
@@ -26,12 +36,15 @@ import {
 import { readRecords } from '../records/read';
 import { repeatRecord } from '../records/repeat';
 import { changeSettings } from '../settings';
-import { explainGap, lockMonth } from './commands';
-import { loadLogbook } from './read';
+import { undoStep } from '../tour/steps';
+import { explainGap, noteReading, removeReading } from './commands';
+import { lockMonth } from './locking';
+import { loadFigures, loadLogbook, readVehicle } from './read';
 import { SIMPLE_MODE } from './strictMode';
 
-const DATES = ['2026-02-27', '2026-02-28', '2026-03-01', '2026-03-10', '2026-04-01'];
+const DATES = ['2026-01-15', '2026-02-27', '2026-02-28', '2026-03-01', '2026-03-10', '2026-04-01'];
 const VEHICLES = ['van', 'car'];
+const CLIENTS = ['abel', 'baum'];
 
 const values = fc.record({
   date: fc.constantFrom(...DATES),
@@ -54,6 +67,9 @@ const EDITS: Record<string, (record: JobRecord, values: Values) => JobRecord> = 
     patchFirst(record, { vehicleId: isOn ? vehicleId : null }),
   readings: (record, { odoStart, length }) =>
     patchFirst(record, { odoStart, odoEnd: odoStart + length }),
+  client: (record, { isOn }) => ({ ...record, clientId: CLIENTS[Number(isOn)] }),
+  private: (record) => patchFirst(record, { tripClass: 'private' }),
+  reference: (record, { target }) => ({ ...record, orderRef: `O-${target}` }),
   purpose: (record, { target }) => patchFirst(record, { purpose: `Visit ${target}` }),
   add: (record, given) => ({ ...record, segments: [segmentOf(given), ...record.segments] }),
   replace: (record, given) => ({ ...record, segments: [segmentOf(given)] }),
@@ -62,14 +78,22 @@ const EDITS: Record<string, (record: JobRecord, values: Values) => JobRecord> = 
 
 const addTrip = (workspace: TestWorkspace, given: Values) =>
   addDraft(workspace, {
-    clientId: PRIVATE_CLIENT_ID,
+    clientId: CLIENTS[given.target] ?? PRIVATE_CLIENT_ID,
     date: given.date,
     segments: [segmentOf(given)],
   });
 
 async function withVehicles() {
-  const workspace = await freshWorkspace({ proActive: true });
-  for (const id of VEHICLES) await addVehicle(workspace, { id, mode: 'strict', startOdo: 0 });
+  const workspace = await freshWorkspace({ proActive: true }, testClock('2026-04-01 09:00'));
+  await addVehicle(workspace, { id: 'van', mode: 'strict', startOdo: 0 });
+  await addVehicle(workspace, {
+    id: 'car',
+    mode: 'strict',
+    strictFrom: '2026-02-28',
+    strictFromOdo: 10,
+  });
+  for (const id of CLIENTS)
+    await saveClient(workspace, { id, name: id, address: '', contactNote: '' });
   return workspace;
 }
 
@@ -127,6 +151,40 @@ function writesOf(workspace: TestWorkspace, seen: JobRecord[], given: Values, ed
         isDefault: isOn,
         strictMode: isOn ? { mode: 'strict', strictFrom: date, strictFromOdo: 0 } : SIMPLE_MODE,
       }),
+    newPlate: async () => {
+      const old = await workspace.db.read((sql) => readVehicle(sql, vehicleId));
+      await saveVehicle(workspace, {
+        ...old,
+        name: `Name ${target}`,
+        plate: `B-${target}`,
+        isDefault: true,
+      });
+    },
+    renameClient: () =>
+      saveClient(workspace, {
+        id: CLIENTS[Number(isOn)],
+        name: `Client ${target}`,
+        address: '',
+        contactNote: '',
+      }),
+    setUnit: () => changeSettings(workspace, { unit: isOn ? 'mi' : 'km' }),
+    note: () =>
+      noteReading(workspace, { vehicleId, readOn: date, reading: given.odoStart + given.length }),
+    async unnote() {
+      const { lines } = await loadLogbook(workspace, { vehicleId });
+      await removeReading(
+        workspace,
+        lines.find(({ status }) => status === 'noted')?.segment.id ?? '',
+      );
+    },
+    async explain() {
+      for (const gap of unexplainedGaps(await loadLogbook(workspace, { vehicleId })))
+        await explainGap(workspace, { vehicleId, gap, reason: 'Later' });
+    },
+    sign: async () => correctRecord(workspace, signedBy('Kim', await stored()), 'Signed'),
+    bill: () => markBilled(workspace, {}),
+    drive: () => touring(workspace).take({ name: 'startDrive' }),
+    undoStep: async () => undoStep(workspace, [{ before: null, after: await stored() }]),
     archive: () => setArchived(workspace, { ...vehicle, archived: isOn }),
     deleteVehicle: () => deleteEntry(workspace, vehicle),
     setPro: () => changeSettings(workspace, { proActive: isOn }),
@@ -155,14 +213,25 @@ const anyWrite = step(
   'archive',
   'deleteVehicle',
   'setPro',
+  'newPlate',
+  'renameClient',
+  'setUnit',
+  'note',
+  'unnote',
+  'explain',
+  'sign',
+  'bill',
+  'drive',
+  'undoStep',
 );
 const times = <Item>(item: fc.Arbitrary<Item>, count: number) =>
   fc.array(item, { minLength: count, maxLength: count });
 
-it('never changes a locked month, and refuses before a trigger has to', async () => {
-  let refusedByLock = 0;
+it('prints a locked month the same after any write, and refuses before a trigger has to', async () => {
+  let [refusedByLock, printed] = [0, 0];
   const steps = fc.tuple(
-    times(step('createFinal'), 4),
+    times(step('createFinal'), 6),
+    times(step('note', 'correct', 'sign'), 3),
     times(step('lock'), 2),
     times(anyWrite, 30),
   );
@@ -172,21 +241,19 @@ it('never changes a locked month, and refuses before a trigger has to', async ()
     const frozen = new Map<string, unknown>();
     const contentOf = async (key: string) => {
       const [vehicleId, month] = key.split(' ');
-      const { vehicle, lines, withdrawals, locks } = await loadLogbook(workspace, {
-        vehicleId,
-        ...monthRange(month),
-      });
-      // A gap is worked out afresh, from the month before too.
-      return [
-        vehicle.mode,
-        vehicle.unit,
-        lines.map(({ gap, ...line }) => line),
-        withdrawals,
-        locks,
-      ];
+      const scope = { kind: 'mileage', filter: { vehicleId, ...monthRange(month) } } as const;
+      const texts = [];
+      for (const make of [exportPdf, exportCsv])
+        texts.push(
+          await make(workspace, scope).then(
+            ({ text }) => text.replace(/Created .*/, ''),
+            (error) => error.code,
+          ),
+        );
+      return texts;
     };
 
-    for (const [write, given, edit] of phases.flat()) {
+    for (const [index, [write, given, edit]] of phases.flat().entries()) {
       const error = await writesOf(workspace, seen, given, edit)
         [write]()
         .then(
@@ -198,11 +265,17 @@ it('never changes a locked month, and refuses before a trigger has to', async ()
       if (error?.code === 'periodLocked') refusedByLock += 1;
       const key = `${given.vehicleId} ${monthOf(given.date)}`;
       if (write === 'lock' && !error) frozen.set(key, await contentOf(key));
+      // Printing is the slow part, so it follows every third write, the last one among them.
+      if (index % 3 !== 2) continue;
       for (const [locked, content] of frozen) expect(await contentOf(locked)).toEqual(content);
     }
+    printed += [...frozen.values()].filter((content) =>
+      /Locked months/.test(String(content)),
+    ).length;
   });
   await fc.assert(property, { numRuns: 12 });
   expect(refusedByLock).toBeGreaterThan(20);
+  expect(printed).toBeGreaterThan(5);
 }, 120_000);
 
 it('has the same chain in any order of entry, read whole or by the month', async () => {
@@ -237,4 +310,53 @@ it('has the same chain in any order of entry, read whole or by the month', async
     expect((await Promise.all(months)).flat()).toEqual(chain);
   });
   await fc.assert(property, { numRuns: 8 });
+}, 120_000);
+
+it("adds up to the odometer's span whenever no drives overlap, by the month as by the year", async () => {
+  const stretch = fc.record({
+    days: fc.constantFrom(0, 0, 1, 9, 21),
+    length: fc.integer({ min: 1, max: 300 }),
+    tripClass: fc.constantFrom(...TRIP_CLASSES),
+    entry: fc.constantFrom('readings', 'readings', 'distance', 'forgotten', 'voided', 'noted'),
+  });
+  const property = fc.asyncProperty(times(stretch, 14), async (stretches) => {
+    const workspace = await freshWorkspace({}, testClock('2027-01-05 09:00'));
+    const vehicleId = await addVehicle(workspace, { startOdo: 500 });
+    const truth = { business: 0, commute: 0, private: 0, notRecorded: 0 };
+    let [date, reading] = ['2026-01-02', 500];
+    for (const { days, length, tripClass, entry } of stretches) {
+      // Within a day, only its readings could tell where a drive without any belongs.
+      date = shiftDay(date, entry === 'distance' ? days + 1 : days);
+      const measure =
+        entry === 'distance'
+          ? { distance: length * MILLI }
+          : { odoStart: reading, odoEnd: reading + length };
+      reading += length;
+      truth[entry === 'readings' || entry === 'distance' ? tripClass : 'notRecorded'] +=
+        length * MILLI;
+      if (entry === 'noted') await noteReading(workspace, { vehicleId, readOn: date, reading });
+      else if (entry !== 'forgotten') {
+        const { id } = await addFinal(workspace, {
+          clientId: PRIVATE_CLIENT_ID,
+          date,
+          segments: [aSegment({ vehicleId, tripClass, ...measure })],
+        });
+        if (entry === 'voided') await voidRecord(workspace, id, 'Twice');
+      }
+      if (entry === 'distance') date = shiftDay(date, 1);
+    }
+    await noteReading(workspace, { vehicleId, readOn: '2026-12-31', reading });
+
+    const year = await loadFigures(workspace, { vehicleId, ...yearRange(date) });
+    expect(year).toMatchObject({
+      total: { km: (reading - 500) * MILLI },
+      odometer: { first: 500, last: reading },
+    });
+    const months = [];
+    for (const month of monthsSpanning(['2026-01', '2026-12']))
+      months.push(await loadFigures(workspace, { vehicleId, ...monthRange(month) }));
+    for (const figures of [year, addFigures(months)])
+      expect(Object.fromEntries(PARTS.map((name) => [name, figures[name].km]))).toEqual(truth);
+  });
+  await fc.assert(property, { numRuns: 15 });
 }, 120_000);

@@ -1,26 +1,42 @@
 import { and, between, desc, eq, inArray, lt, sql as raw } from 'drizzle-orm';
 
-import { corrections, periodLocks, tripSegments, vehicles } from '@/db/schema';
+import { corrections, notedReadings, periodLocks, tripSegments, vehicles } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { type DayRange, type Month, monthOf } from '@/domain/days';
-import type { Vehicle } from '@/domain/directory';
+import type { PeriodLock, Vehicle } from '@/domain/directory';
+import { type Figures, figuresOf } from '@/domain/logbook/figures';
 import { assembleLogbook, type Logbook } from '@/domain/logbook/logbook';
 import { Refusal } from '@/domain/refusal';
 
 import { toCorrection } from '../records/history';
 import type { Workspace } from '../workspace';
-import { readDrives, readNotes, readPrevious } from './chain';
+import { ALL_TIME, readNotes, readSteps } from './chain';
 
 export interface LogbookQuery extends Partial<DayRange> {
   vehicleId: string;
 }
 
-const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
-
 export async function readVehicle(sql: Sql, id: string): Promise<Vehicle> {
   const [vehicle] = await sql.select().from(vehicles).where(eq(vehicles.id, id));
   if (!vehicle) throw new Refusal('notFound');
   return vehicle;
+}
+
+/** Oldest first. */
+export async function readLocksIn(
+  sql: Sql,
+  { vehicleId, from = ALL_TIME.from, to = ALL_TIME.to }: LogbookQuery,
+): Promise<PeriodLock[]> {
+  return sql
+    .select()
+    .from(periodLocks)
+    .where(
+      and(
+        eq(periodLocks.vehicleId, vehicleId),
+        between(periodLocks.month, monthOf(from), monthOf(to)),
+      ),
+    )
+    .orderBy(periodLocks.month);
 }
 
 /**
@@ -45,25 +61,19 @@ export async function readLogbook(sql: Sql, query: LogbookQuery): Promise<Logboo
       ),
     )
     .orderBy(raw`rowid`);
-  const drives = await readDrives(sql, vehicle.id, inRange);
-  const months = between(periodLocks.month, monthOf(range.from), monthOf(range.to));
+  const steps = await readSteps(sql, vehicle, range);
 
   return assembleLogbook({
     vehicle,
     range,
-    drives,
-    previous: await readPrevious(sql, vehicle, range.from),
+    steps,
     corrections: history.map(toCorrection),
     notes: await readNotes(
       sql,
       vehicle.id,
-      drives.map(({ segment }) => segment.odoStart),
+      steps.map(({ segment }) => segment.odoStart),
     ),
-    locks: await sql
-      .select()
-      .from(periodLocks)
-      .where(and(eq(periodLocks.vehicleId, vehicle.id), months))
-      .orderBy(periodLocks.month),
+    locks: await readLocksIn(sql, query),
   });
 }
 
@@ -71,7 +81,16 @@ export function loadLogbook({ db }: Workspace, query: LogbookQuery): Promise<Log
   return db.read((sql) => readLogbook(sql, query));
 }
 
-/** The months in which a vehicle was driven, newest first, at one step in the index for each. */
+export function loadFigures(
+  { db }: Workspace,
+  { vehicleId, ...range }: Required<LogbookQuery>,
+): Promise<Figures> {
+  return db.read(async (sql) =>
+    figuresOf(await readSteps(sql, await readVehicle(sql, vehicleId), range)),
+  );
+}
+
+/** The months in which a vehicle was driven or read, newest first, at one step in the index for each. */
 export function loadDrivenMonths({ db }: Workspace, vehicleId: string): Promise<Month[]> {
   return db.read(async (sql) => {
     const months: Month[] = [];
@@ -87,8 +106,13 @@ export function loadDrivenMonths({ db }: Workspace, vehicleId: string): Promise<
         )
         .orderBy(desc(tripSegments.date))
         .limit(1);
-      if (!latest) return months;
+      if (!latest) break;
       months.push(monthOf(latest.date));
     }
+    const noted = await sql
+      .select({ date: notedReadings.date })
+      .from(notedReadings)
+      .where(eq(notedReadings.vehicleId, vehicleId));
+    return [...new Set([...months, ...noted.map(({ date }) => monthOf(date))])].sort().reverse();
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, or, sql as raw } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, or, sql as raw } from 'drizzle-orm';
 
 import { corrections, periodLocks, records, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
@@ -30,7 +30,13 @@ export async function hasLocks(sql: Sql, vehicleId: string): Promise<boolean> {
 /** Final segments, also voided and withdrawn ones, and locks all tie a logbook to its beginning. */
 async function isLogbookFixed(sql: Sql, vehicle: Vehicle): Promise<boolean> {
   if (vehicle.mode !== 'strict') return false;
-  const strictAndFinal = and(IS_FINAL, gte(tripSegments.date, vehicle.strictFrom ?? ''));
+  const { date, odoStart } = tripSegments;
+  const from = vehicle.strictFrom ?? '';
+  const strictAndFinal = and(
+    IS_FINAL,
+    gte(date, from),
+    or(gt(date, from), gte(odoStart, vehicle.strictFromOdo ?? 0)),
+  );
   const withdrawn = and(eq(corrections.entityId, vehicle.id), eq(corrections.kind, 'remove'));
   return (
     (await readDrives(sql, vehicle.id, strictAndFinal, { limit: 1 })).length > 0 ||

@@ -1,8 +1,8 @@
-import { and, between, desc, eq, gte, inArray, lt, ne, sql as raw, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, lt, ne, sql as raw, type SQL } from 'drizzle-orm';
 
 import {
   clients,
-  periodLocks,
+  notedReadings,
   projects,
   records,
   settings,
@@ -10,13 +10,15 @@ import {
   vehicles,
 } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import { type Day, monthOf, shiftDay } from '@/domain/days';
+import { type Day, shiftDay } from '@/domain/days';
 import { isStrictOn, PRIVATE_CLIENT_ID, type Vehicle } from '@/domain/directory';
 import { needsLongConfirmation } from '@/domain/distance';
 import type { JobRecord, Segment } from '@/domain/record/types';
 import type { KnownDrive, Memory, Odometer, RoadMemory } from '@/domain/suggestions/memory';
 import { fold } from '@/domain/text';
 
+import { readChainEnd } from '../logbook/chain';
+import { readLocksFrom } from '../logbook/lockGuard';
 import { toSegment } from '../records/mapping';
 import { readSettings } from '../settings';
 import { otherRecords, teaching } from './teaching';
@@ -80,11 +82,35 @@ async function readOdometer(
   );
   // A slipped digit that waits in a draft is no reading to go on from.
   const read = latest.find((drive) => !needsLongConfirmation(drive));
-  const begins = isStrictOn(vehicle, date) && !(read && isStrictOn(vehicle, read.date));
+  const noted = await sql
+    .select()
+    .from(notedReadings)
+    .where(
+      and(
+        eq(notedReadings.vehicleId, vehicle.id),
+        between(notedReadings.date, read?.date ?? '', date),
+      ),
+    )
+    .orderBy(desc(notedReadings.date), desc(notedReadings.reading))
+    .limit(5);
+  const driveEnd = read?.odoEnd ?? read?.odoStart;
+  const stated = noted.find((note) => note.date < date && note.reading >= (driveEnd ?? 0));
+  const last = stated ?? read;
+  const begins = isStrictOn(vehicle, date) && !(last && isStrictOn(vehicle, last.date));
   const reading =
-    (begins ? vehicle.strictFromOdo : null) ?? read?.odoEnd ?? read?.odoStart ?? vehicle.startOdo;
+    (begins ? vehicle.strictFromOdo : null) ?? stated?.reading ?? driveEnd ?? vehicle.startOdo;
+  const isCurrent =
+    begins ||
+    isRead !== 0 ||
+    (!!stated && (await readChainEnd(sql, vehicle, date, otherRecords(id))).between.length === 0);
+  const { strictFrom, strictFromOdo } = vehicle;
+  const strictStart =
+    date === strictFrom && strictFromOdo !== null
+      ? { reading: strictFromOdo, createdAt: 0 }
+      : undefined;
   return {
-    opening: reading === null ? undefined : { reading, isCurrent: begins || isRead !== 0 },
+    opening: reading === null ? undefined : { reading, isCurrent },
+    noted: noted.find((note) => note.date === date) ?? strictStart,
     nextStart: nextStart ?? null,
   };
 }
@@ -140,15 +166,7 @@ export async function readRoad(sql: Sql, draft: JobRecord): Promise<RoadMemory> 
   return {
     date,
     vehicles: fleet,
-    locks:
-      strictIds.length === 0
-        ? []
-        : await sql
-            .select()
-            .from(periodLocks)
-            .where(
-              and(inArray(periodLocks.vehicleId, strictIds), gte(periodLocks.month, monthOf(date))),
-            ),
+    locks: await readLocksFrom(sql, strictIds, date),
     defaultVehicleId,
     lastVehicleId: lastDay.at(-1)?.vehicleId ?? null,
     unit,

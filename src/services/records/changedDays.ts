@@ -18,7 +18,7 @@ export function changedDays(sql: Sql): ChangedDays {
 }
 
 /** A write that is rolled back counts too, which costs a list one needless read. */
-export function noteChange(sql: Sql, states: (JobRecord | null)[]): void {
+export function noteChange(sql: Sql, states: (Pick<JobRecord, 'date'> | null)[]): void {
   const changed = changedDays(sql);
   changed.revision += 1;
   for (const record of states) if (record) changed.days.set(record.date, changed.revision);

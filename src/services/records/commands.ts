@@ -1,5 +1,6 @@
 import { vehicles } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
+import { byId } from '@/domain/directory';
 import { isSameBreak } from '@/domain/logbook/finalizing';
 import { withdrawalNotes } from '@/domain/logbook/notes';
 import { changesBetween } from '@/domain/record/changes';
@@ -12,10 +13,11 @@ import { Refusal } from '@/domain/refusal';
 import { isBlank, tidyLine } from '@/domain/text';
 
 import { readNamedBy } from '../directory';
-import { readChainProblems } from '../logbook/chain';
+import { readChainProblems } from '../logbook/breaks';
 import type { Workspace } from '../workspace';
 import { assertLocksAllow, commitRecord } from './guard';
 import { appendHistory } from './history';
+import { readNeighbours } from './neighbours';
 import { readRecord } from './read';
 import { takeReportNumber } from './reportNumbers';
 
@@ -23,6 +25,8 @@ import { takeReportNumber } from './reportNumbers';
 export interface Outcome {
   record: JobRecord;
   problems: Problem[];
+  /** Other records whose shared reading a correction changed too. */
+  followers?: JobRecord[];
 }
 
 export function checkedReason(reason: string): string {
@@ -40,7 +44,11 @@ async function readProblems(
   const fleet = await sql.select().from(vehicles);
   const problems = findProblems(record, fleet);
   if (problems.length > 0) return problems;
-  const breaks = await readChainProblems(sql, record, fleet);
+  const neighbours = uncorrected ? await readNeighbours(sql, uncorrected, record, fleet) : [];
+  const moved = neighbours.flatMap(
+    ({ rowId, follows }) => byId(follows?.after.segments ?? [], rowId) ?? [],
+  );
+  const breaks = await readChainProblems(sql, record, fleet, moved);
   if (!uncorrected || breaks.length === 0) return breaks;
   const known = await readChainProblems(sql, uncorrected, fleet);
   return breaks.filter((found) => !known.some((old) => isSameBreak(old, found)));
@@ -114,7 +122,19 @@ export function correctRecord(
     const at = clock.now();
     await commitRecord(sql, { intent: 'correct', before, after }, at.at);
     await appendHistory(sql, { recordId: before.id, changes, reason: checkedReason(reason), at });
-    return { record: after, problems };
+
+    const neighbours = await readNeighbours(sql, before, after, names.vehicles);
+    const followers = neighbours.flatMap(({ follows }) => follows ?? []);
+    for (const other of followers) {
+      await commitRecord(sql, { intent: 'correct', ...other }, at.at);
+      await appendHistory(sql, {
+        recordId: other.after.id,
+        changes: changesBetween(other.before, other.after, names),
+        reason: checkedReason(reason),
+        at,
+      });
+    }
+    return { record: after, problems, followers: followers.map((other) => other.after) };
   });
 }
 

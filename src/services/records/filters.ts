@@ -10,7 +10,11 @@ import type { RecordFilter } from '@/domain/listing';
 import { fold, searchWords, withUnmarkedWords } from '@/domain/text';
 import { common } from '@/i18n/texts/common';
 
+import { IS_UNBILLED } from './billed';
+
 export const NEWEST_FIRST = [desc(records.date), desc(records.createdAt)];
+
+const IS_UNSIGNED = raw`(+${records.type} <> 'trip' AND ${records.signState} <> 'signed' AND ${records.voidedAt} IS NULL)`;
 
 export function matchesFilter({
   clientId,
@@ -18,6 +22,8 @@ export function matchesFilter({
   vehicleId,
   type,
   status,
+  unbilled,
+  unsigned,
   from,
   to,
 }: RecordFilter): SQL | undefined {
@@ -34,6 +40,8 @@ export function matchesFilter({
     type &&
       (hasNarrowIndex || useStatusIndex ? raw`+${records.type} = ${type}` : eq(records.type, type)),
     status && (useStatusIndex ? eq(records.status, status) : raw`+${records.status} = ${status}`),
+    unbilled ? IS_UNBILLED : undefined,
+    unsigned ? IS_UNSIGNED : undefined,
     from ? gte(records.date, from) : undefined,
     to ? lte(records.date, to) : undefined,
     vehicleId

@@ -1,8 +1,7 @@
-import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 
-import { corrections, periodLocks, records, timeEntries, vehicles } from '@/db/schema';
+import { billedMarks, corrections, records, timeEntries, vehicles } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import { monthOf } from '@/domain/days';
 import type { PeriodLock } from '@/domain/directory';
 import { assertWithinLimits } from '@/domain/record/lifecycle';
 import { breaksLock, mayBeRetracted, type Removal, removalOf } from '@/domain/record/protection';
@@ -11,6 +10,7 @@ import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 
+import { keepingLockedStarts, readLocksFrom } from '../logbook/lockGuard';
 import type { Workspace } from '../workspace';
 import { noteChange } from './changedDays';
 import { writeDifference } from './write';
@@ -40,22 +40,14 @@ async function assertStatusAllows(
     throw new Refusal('recordFinal');
 }
 
-async function readLocksOn(sql: Sql, states: (JobRecord | null)[]): Promise<PeriodLock[]> {
-  const driven = states.flatMap((record) => (record?.segments.length ? record : []));
-  if (driven.length === 0) return [];
-  const vehicleIds = driven.flatMap(({ segments }) =>
+/** The locks that a write between these states could reach. */
+function readLocksOn(sql: Sql, states: (JobRecord | null)[]): Promise<PeriodLock[]> {
+  const stored = states.filter((record) => record !== null);
+  const vehicleIds = stored.flatMap(({ segments }) =>
     segments.flatMap((row) => row.vehicleId ?? []),
   );
-  const months = driven.map(({ date }) => monthOf(date));
-  return sql
-    .select()
-    .from(periodLocks)
-    .where(
-      and(
-        inArray(periodLocks.vehicleId, [...new Set(vehicleIds)]),
-        inArray(periodLocks.month, months),
-      ),
-    );
+  const [earliest = ''] = stored.map(({ date }) => date).sort();
+  return readLocksFrom(sql, [...new Set(vehicleIds)], earliest);
 }
 
 async function readRemoval(sql: Sql, record: JobRecord): Promise<Removal> {
@@ -100,22 +92,23 @@ async function assertTimerAllows(
 
 async function assertRetractable(sql: Sql, record: JobRecord, now: number): Promise<void> {
   const hasHistory = (await sql.$count(corrections, eq(corrections.recordId, record.id))) > 0;
-  if (hasHistory || !mayBeRetracted(record, now)) throw new Refusal('recordFinal');
+  const isBilled = (await sql.$count(billedMarks, eq(billedMarks.recordId, record.id))) > 0;
+  if (hasHistory || isBilled || !mayBeRetracted(record, now)) throw new Refusal('recordFinal');
 }
 
 /** The one way into a record's tables. It knows final, locked and signed. */
 export async function commitRecord(sql: Sql, write: RecordWrite, now: number): Promise<void> {
   const { id } = write.after === null ? write.before : write.after;
   await assertStatusAllows(sql, id, write);
-  await assertLocksAllow(sql, write.before, write.after);
+  const locks = await readLocksOn(sql, [write.before, write.after]);
+  if (breaksLock(write.before, write.after, locks)) throw new Refusal('periodLocked');
   noteChange(sql, [write.before, write.after]);
   if (write.after === null) {
     if (write.intent === 'retract') await assertRetractable(sql, write.before, now);
     else if ((await readRemoval(sql, write.before)) === 'void') throw new Refusal('mustVoid');
-    await sql.delete(records).where(eq(records.id, id));
-    return;
+    return keepingLockedStarts(sql, locks, () => sql.delete(records).where(eq(records.id, id)));
   }
   assertWithinLimits(write.after);
   await assertTimerAllows(sql, write.before, write.after);
-  await writeDifference(sql, write.before, write.after, now);
+  await keepingLockedStarts(sql, locks, () => writeDifference(sql, write.before, write.after, now));
 }

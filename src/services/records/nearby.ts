@@ -14,7 +14,7 @@ export interface RecordDay {
 }
 
 /** An entry that began this many days earlier may still be running. */
-const LONGEST_SHIFT_DAYS = 3;
+export const LONGEST_SHIFT_DAYS = 3;
 
 /** The time entries of other records that an entry on this date could overlap. */
 export async function loadNearbyEntries(

@@ -10,6 +10,7 @@ import type { JobRecord } from '@/domain/record/types';
 import { seal, unseal } from '@/platform/crypto/cipher';
 import { files } from '@/platform/storage/files';
 
+import { liveGeneration } from '../generations';
 import { fileNumbers } from '../numberedFiles';
 import type { Workspace } from '../workspace';
 import { readRecords } from './read';
@@ -25,6 +26,8 @@ export interface UnfinishedCorrection {
 interface KeptFile {
   /** Of the stored format, whose shape the records have. */
   version: number;
+  /** Of the data that they correct, which a restore replaces. Version 1 did not note it. */
+  generation?: number;
   corrections: readonly UnfinishedCorrection[];
 }
 
@@ -42,7 +45,11 @@ export async function keepUnfinished(
 ): Promise<void> {
   const earlier = await files.list(FOLDER);
   if (corrections.length > 0) {
-    const file: KeptFile = { version: SCHEMA_VERSION, corrections };
+    const file: KeptFile = {
+      version: SCHEMA_VERSION,
+      generation: await liveGeneration(),
+      corrections,
+    };
     const plain = new TextEncoder().encode(JSON.stringify(file));
     // Under a new name, since a phone deletes a file before it overwrites it.
     await files.write(`${FOLDER}/${(await newest()) + 1}`, await seal(key, SEAL_ID, plain));
@@ -55,7 +62,10 @@ export async function loadUnfinished(workspace: Workspace): Promise<UnfinishedCo
   const sealed = await files.read(`${FOLDER}/${await newest()}`);
   if (!sealed) return [];
   const plain = await unseal(workspace.key, SEAL_ID, sealed);
-  const { version, corrections = [] }: Partial<KeptFile> = plain ? parsed(plain) : {};
+  const file: Partial<KeptFile> = plain ? parsed(plain) : {};
+  const live = await liveGeneration();
+  const { version, generation = live } = file;
+  const corrections = (generation === live && file.corrections) || [];
   const ids = corrections.map(({ record }) => record.id);
   const found = await workspace.db.read((sql) => readRecords(sql, ids));
   const current = corrections.flatMap((kept): UnfinishedCorrection[] => {

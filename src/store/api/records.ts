@@ -4,6 +4,7 @@ import type { RecordFilter, Spending, Tally } from '@/domain/listing';
 import type { Correction } from '@/domain/record/history';
 import type { KindSum } from '@/domain/record/hoursKinds';
 import type { TourFacts } from '@/domain/tour/state';
+import { isBackupOverdue } from '@/services/backup/overdue';
 import { isCorrected, loadHistory } from '@/services/records/history';
 import {
   countDrafts,
@@ -76,6 +77,11 @@ export const recordsApi = serviceApi.injectEndpoints({
       providesTags: ['Records'],
     }),
     hasRecords: build.query<boolean, void>({ query: () => hasRecords, providesTags: ['Records'] }),
+    /** The day is asked for only so that a new one brings a new answer. */
+    backupOverdue: build.query<boolean, Day>({
+      query: () => isBackupOverdue,
+      providesTags: ['Records', 'Settings'],
+    }),
     draftCount: build.query<number, ListQuery>({
       query: (query) => (workspace) => countDrafts(workspace, query),
       providesTags: ['Records', 'Directory'],
@@ -108,6 +114,7 @@ export const {
   useFreeDayAfterQuery,
   useHasRecordsQuery,
   useDraftCountQuery,
+  useBackupOverdueQuery,
   useDayMarksQuery,
   useTourQuery,
   useIsCorrectedQuery,

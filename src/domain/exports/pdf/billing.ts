@@ -1,13 +1,22 @@
 import { referencesText } from '../../display/referencesText';
+import { groupBy } from '../../grouping';
 import { joined } from '../../text';
+import {
+  billedText,
+  type BillingCopy,
+  type BillingLine,
+  billingLines,
+  DOUBTS,
+  doubtsAbout,
+  doubtsText,
+} from '../billingLines';
 import { shownText } from '../cells';
 import type { ExportContext, Wording } from '../context';
 import { copyColumns } from '../copyColumns';
-import { billingLines, inPartyOrder, type JobLine } from '../jobLines';
+import { inPartyOrder } from '../jobLines';
 import { jobColumns } from '../jobTable';
-import { type OwnCopy, shortDescription } from '../ownCopy';
-import { groupBy, namesKinds } from '../sums';
-import type { Content, Markup } from './markup';
+import { namesKinds } from '../sums';
+import { type Content, type Markup, markup } from './markup';
 import {
   figure,
   flag,
@@ -21,16 +30,39 @@ import {
   tight,
 } from './parts';
 import { quantityColumn } from './quantityColumn';
-import { ownCostLines, totalLines } from './summaryTotals';
+import { ownCostLines, roundingNote, totalLines } from './summaryTotals';
 
-type BillingLine = JobLine<OwnCopy>;
-
-function totals(copies: readonly OwnCopy[], wording: Wording): Content {
-  return [sums(totalLines(copies, wording)), sums(ownCostLines(copies, wording))];
+/** What keeps a total from going on an invoice as it stands. */
+function cautions(
+  copies: readonly BillingCopy[],
+  lines: readonly BillingLine[],
+  { t }: Wording,
+): string[] {
+  const doubts = lines.flatMap(doubtsAbout);
+  const counts = [
+    ...DOUBTS.map(
+      (doubt) =>
+        [t(`exports.doubt.${doubt}`), doubts.filter((one) => one === doubt).length] as const,
+    ),
+    [t('common.badge.draft'), copies.filter(({ isDraft }) => isDraft).length] as const,
+    [t('exports.billed.inTotal'), copies.filter(({ billed }) => billed).length] as const,
+  ];
+  return counts.flatMap(([label, count]) => (count > 0 ? `${label} (${count})` : []));
 }
 
-const billedLines = (copies: readonly OwnCopy[], wording: Wording): BillingLine[] =>
+const billedLines = (copies: readonly BillingCopy[], wording: Wording): BillingLine[] =>
   billingLines(copies, wording).filter(({ item }) => item !== 'ownCost');
+
+function totals(copies: readonly BillingCopy[], wording: Wording): Content {
+  const lines = billedLines(copies, wording);
+  const list = joined(...cautions(copies, lines, wording));
+  return [
+    sums(totalLines(copies, wording)),
+    list && markup`<p class="mark caution"><b>${wording.t('exports.checkTotal')}</b> ${list}</p>`,
+    sums(ownCostLines(copies, wording)),
+    roundingNote(lines, wording),
+  ];
+}
 
 /** A record's date, number, status, work text and references stand on its first line only. */
 function lineRows(lines: readonly BillingLine[], wording: Wording): Markup {
@@ -49,8 +81,7 @@ function lineRows(lines: readonly BillingLine[], wording: Wording): Markup {
           rate: format.rate(line.vatRate),
         }),
     );
-  const workText = (line: BillingLine): string =>
-    line.text && firsts.has(line) ? shortDescription(line.copy) : '';
+  const workText = (line: BillingLine): string => (firsts.has(line) ? line.text : '');
   const columns: PrintedColumn<BillingLine>[] = [
     {
       ...tight(date),
@@ -68,8 +99,13 @@ function lineRows(lines: readonly BillingLine[], wording: Wording): Markup {
     },
     {
       ...text,
+      look: 'prose',
       cell: (line) => (line.item === 'time' ? workText(line) : line.text),
-      below: (line) => note(details(line)),
+      below: (line) => [
+        note(details(line)),
+        mark(doubtsText(line, wording)),
+        firsts.has(line) && line.copy.billed && mark(billedText(line.copy.billed, wording)),
+      ],
     },
     {
       ...quantity,
@@ -84,7 +120,7 @@ function lineRows(lines: readonly BillingLine[], wording: Wording): Markup {
   );
 }
 
-export function billingBody(copies: readonly OwnCopy[], context: ExportContext): Content {
+export function billingBody(copies: readonly BillingCopy[], context: ExportContext): Content {
   const { t } = context;
   const parties = groupBy(
     inPartyOrder(copies, context),

@@ -1,15 +1,15 @@
 /** The blocks that the four documents are built from. */
 import { changeTitle, valueText } from '../../display/historyText';
+import { groupBy } from '../../grouping';
 import type { Correction } from '../../record/history';
 import { joined } from '../../text';
-import { shownText, type Column } from '../cells';
+import { type Column, shownText } from '../cells';
 import type { Wording } from '../context';
-import { groupBy } from '../sums';
-import { markup, type Content, type Markup } from './markup';
+import { type Content, markup, type Markup } from './markup';
 
 export interface PrintedColumn<Line> extends Column<Line> {
   /** Dates and figures stay on one line. Without a look, a column takes the room that is left. */
-  look?: 'tight' | 'figure' | 'status' | 'route' | 'length';
+  look?: 'tight' | 'figure' | 'status' | 'route' | 'length' | 'prose';
   /** Stands beneath the value. */
   below?(line: Line): Content;
 }

@@ -2,7 +2,7 @@
 
 import { kindSumsText } from '../../display/timeText';
 import { joined } from '../../text';
-import { shownText } from '../cells';
+import { type Column, lengthCell, shownText } from '../cells';
 import type { ExportContext, Wording } from '../context';
 import { copyColumns } from '../copyColumns';
 import { type OwnCopy, shortDescription, tripText } from '../ownCopy';
@@ -10,7 +10,7 @@ import { projectColumns, type ProjectLine, projectLines } from '../projectTable'
 import { type MoneySum, sumCopies } from '../sums';
 import type { Content } from './markup';
 import { figure, mark, note, type PrintedColumn, row, sums, table, tight, totalRow } from './parts';
-import { hoursLines, ownCostLines } from './summaryTotals';
+import { hoursLines, ownCostLines, roundingNote } from './summaryTotals';
 import { timesheetBody } from './timesheet';
 
 /** One client's timesheet, with the routes and own costs that their copy leaves out. */
@@ -27,6 +27,10 @@ export function overviewBody(copies: readonly OwnCopy[], context: ExportContext)
   const { t, format } = context;
   const { date, status } = copyColumns(context);
   const { hours, distance, materials, expenses } = projectColumns(context);
+  const length: Column<ProjectLine> = {
+    title: t('exports.column.length'),
+    cell: ({ minutes }) => lengthCell(minutes),
+  };
   const state = (line: ProjectLine): Content => {
     const words = shownText(status.cell(line), format);
     return words === t('common.badge.final') ? note(words) : mark(words);
@@ -42,18 +46,23 @@ export function overviewBody(copies: readonly OwnCopy[], context: ExportContext)
       ],
     },
     { title: status.title, look: 'status', cell: () => '', below: state },
-    ...[hours, distance, materials, expenses].map(figure),
+    ...[hours, length, distance, materials, expenses].map(figure),
   ];
 
+  const lines = projectLines(copies, context.unit);
   const sum = sumCopies(copies);
   const amounts = ({ materials, expenses, currency }: MoneySum): string[] =>
     [materials ?? 0, expenses].map((minor) => format.money(minor, currency));
-  const quantities = [format.hours(sum.minutes), format.distanceSum(sum.distance)];
+  const quantities = [
+    format.hours(sum.minutes),
+    format.length(sum.minutes),
+    format.distanceSum(sum.distance),
+  ];
   const label = t('common.total');
   const only = sum.money.length === 1 && sum.money[0];
   return [
     table(columns, [
-      projectLines(copies, context.unit).map((line) => row(columns, line, context)),
+      lines.map((line) => row(columns, line, context)),
       totalRow(columns.length, label, [...quantities, ...(only ? amounts(only) : ['', ''])]),
       !only &&
         sum.money.map((money) =>
@@ -66,5 +75,6 @@ export function overviewBody(copies: readonly OwnCopy[], context: ExportContext)
     ]),
     sums(hoursLines(sum, context)),
     sums(ownCostLines(copies, context)),
+    roundingNote(lines, context),
   ];
 }

@@ -1,9 +1,9 @@
 /** The single report as its customer gets it. */
 
+import { wasDriven } from '../../distance';
 import { REFERENCES } from '../../record/types';
 import type { Wording } from '../context';
 import { type CopiedSignature, type CustomerCopy, hasPrices } from '../customerCopy';
-import { wasDriven } from '../sums';
 import { expensesTable, hoursTable, materialsTable } from './itemTables';
 import { type Content, type Markup, markup } from './markup';
 import { partyFacts, type Sheet } from './page';

@@ -12,12 +12,14 @@ export interface SummaryScope {
   vehicleName?: string;
   count: number;
   voided?: number;
+  /** Records that are left out because they were billed. */
+  billed?: number;
   isFinalOnly: boolean;
 }
 
 /** Says which records a summary covers, so that nobody takes a part for the whole. */
 export function summaryHead(
-  { kind, span, party, vehicleName, count, voided = 0, isFinalOnly }: SummaryScope,
+  { kind, span, party, vehicleName, count, voided = 0, billed = 0, isFinalOnly }: SummaryScope,
   wording: Wording,
 ): Omit<Sheet, 'body'> {
   const { t, format } = wording;
@@ -32,6 +34,7 @@ export function summaryHead(
         value: t('common.records', { count: count - voided }),
         detail: joined(
           voided > 0 && t('exports.besidesVoided', { number: voided }),
+          billed > 0 && t('exports.billed.leftOut', { count: billed }),
           isFinalOnly && t('exports.finalOnly'),
         ),
       },

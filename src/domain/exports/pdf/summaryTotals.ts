@@ -1,11 +1,16 @@
 /** The lines that close a summary. */
 
+import { sumOf } from '../../arithmetic';
+import { hundredthsOfHours } from '../../display/numbers';
 import { kindText } from '../../display/timeText';
+import { wasDriven } from '../../distance';
+import { groupBy } from '../../grouping';
 import { hoursBothWays } from '../cells';
 import type { Wording } from '../context';
 import type { CustomerCopy } from '../customerCopy';
 import type { OwnCopy } from '../ownCopy';
-import { groupBy, namesKinds, type RecordsSum, sumAmounts, sumCopies, wasDriven } from '../sums';
+import { namesKinds, type RecordsSum, sumAmounts, sumCopies } from '../sums';
+import { type Content, markup } from './markup';
 import type { SumLine } from './parts';
 
 export function hoursLines(
@@ -60,4 +65,16 @@ export function totalLines(copies: readonly CustomerCopy[], wording: Wording): (
       ];
     }),
   ];
+}
+
+/** Says why the lines' decimal hours do not make their total, when they do not. */
+export function roundingNote(
+  lines: readonly { minutes?: number | null }[],
+  { t }: Wording,
+): Content {
+  const minutes = lines.map((line) => line.minutes ?? 0);
+  return (
+    sumOf(minutes, hundredthsOfHours) !== hundredthsOfHours(sumOf(minutes, Number)) &&
+    markup`<p class="note apart">${t('exports.rounding')}</p>`
+  );
 }

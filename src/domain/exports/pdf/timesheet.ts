@@ -1,13 +1,14 @@
 /** One client's project summary: each day's times, whole work text, references and signature. */
 
 import { referencesText } from '../../display/referencesText';
+import { wasDriven } from '../../distance';
 import { joined } from '../../text';
 import type { Wording } from '../context';
 import { type CustomerCopy, hasPrices } from '../customerCopy';
-import { sumAmounts, wasDriven } from '../sums';
+import { sumAmounts } from '../sums';
 import { type Content, markup } from './markup';
 import { headCells, mark, note, row, sums } from './parts';
-import { totalLines } from './summaryTotals';
+import { roundingNote, totalLines } from './summaryTotals';
 import { timeColumns } from './timeColumns';
 
 /** A day with more lines than this may run over the end of a page. */
@@ -69,5 +70,6 @@ export function timesheetBody<Copy extends CustomerCopy>(
   return [
     markup`<table class="days"><thead><tr><th class="day">${t('field.date')}</th><th>${heads}</th></tr></thead><tbody>${days}</tbody></table>`,
     sums(totalLines(copies, wording)),
+    roundingNote(times, wording),
   ];
 }

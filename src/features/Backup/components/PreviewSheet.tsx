@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,8 @@ import { useFormat } from '@/context/format';
 import { COUNTED } from '@/domain/backup';
 import { deviceZone, momentAt } from '@/domain/moments';
 import type { StagedRestore } from '@/store/restore';
+
+import { Losses } from './Losses';
 
 const COLUMN = 'w-[28%] text-right';
 
@@ -101,6 +103,7 @@ export function PreviewSheet({ staged, onConfirm, onCancel }: PreviewSheetProps)
           {t('backup.madeAt', { when: format.moment(momentAt(createdAt, deviceZone)) })}
         </Txt>
         {losesData && <Callout tone="warning" text={t('backup.replaces')} />}
+        {staged.lost && <Losses {...staged.lost} />}
         <CountTable {...staged} />
         {unreadableImages > 0 && (
           <Callout

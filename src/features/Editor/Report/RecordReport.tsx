@@ -12,6 +12,7 @@ import { photosOf } from '@/domain/record/rows';
 import { signState } from '@/domain/record/signing';
 import { recordTotals } from '@/domain/record/totals';
 import type { Attachment } from '@/domain/record/types';
+import { BilledNote } from '@/features/Exports/components/BilledNote';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { ImageTile, TileGrid } from '@/features/Images/components/Tiles';
 import { HistoryList } from '@/features/Records/components/HistoryList';
@@ -145,6 +146,7 @@ export function RecordReport({ record }: SectionProps): ReactElement {
           <SignatureBlock record={record} />
         </ReportCard>
       )}
+      <BilledNote recordId={record.id} />
       <NextStopButton record={record} />
       {history.length > 0 && (
         <ReportCard title={t('history.title')}>

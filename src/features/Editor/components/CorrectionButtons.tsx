@@ -34,6 +34,7 @@ interface Review {
   record: JobRecord;
   changes: Change[];
   neighbours: Neighbour[];
+  doubts: string[];
 }
 
 export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): ReactElement {
@@ -74,11 +75,15 @@ export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): 
       setReview({
         record,
         changes: found,
+        doubts: await warnings.ofRecord(record),
         neighbours: await dispatch(checkNeighbours(uncorrected, record)),
       });
   };
-  const neighbourText = ({ field, date, reading }: Neighbour): string =>
-    t(`trip.stillHas.${field}`, { day: format.day(date, 'short'), reading: format.whole(reading) });
+  const neighbourText = ({ field, date, reading, follows }: Neighbour): string =>
+    t(follows ? `logbook.follows.${field}` : `trip.stillHas.${field}`, {
+      day: format.day(date, 'short'),
+      reading: format.whole(follows?.reading ?? reading),
+    });
   const leadTo = (neighbour: Neighbour): void => {
     const { recordId, rowId, field } = neighbour;
     const params = { id: recordId, correct: true, target: { section: 'trip', rowId, field } };
@@ -91,8 +96,9 @@ export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): 
   };
   const save = async (reason: string): Promise<void> => {
     const problems = await dispatch(saveCorrection(dispatch(currentRecord(id)), reason));
+    const left = review?.neighbours.find(({ follows }) => !follows);
     if (problems.length > 0) gate.block(problems, () => attempt(check));
-    else if (review?.neighbours[0]) leadTo(review.neighbours[0]);
+    else if (left) leadTo(left);
     else notify({ text: t('editor.corrected'), tone: 'success' });
   };
 
@@ -118,11 +124,9 @@ export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): 
             <ChangeLine key={index} change={change} />
           ))}
           <ChangedTotals before={uncorrected} after={review.record} />
-          {[...warnings.ofRecord(review.record), ...review.neighbours.map(neighbourText)].map(
-            (text, index) => (
-              <Callout key={index} tone="warning" text={text} />
-            ),
-          )}
+          {[...review.doubts, ...review.neighbours.map(neighbourText)].map((text, index) => (
+            <Callout key={index} tone="warning" text={text} />
+          ))}
         </ReasonSheet>
       )}
     </>

@@ -28,7 +28,7 @@ export function FinalizeButton(): ReactElement {
   const check = async (): Promise<void> => {
     Keyboard.dismiss();
     await dispatch(suggestionsSettled(recordId));
-    const doubts = warnings.ofRecord(dispatch(currentRecord(recordId)));
+    const doubts = await warnings.ofRecord(dispatch(currentRecord(recordId)));
     const question = {
       title: t('editor.doubtsTitle'),
       message: doubts.join('\n\n'),

@@ -2,22 +2,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/context/format';
 import { byId, isStrictOn } from '@/domain/directory';
+import { gapText } from '@/domain/display/gapText';
 import { type LastReading, passedReading, skippedReading } from '@/domain/record/readings';
 import { routeLabel, unevenWayThere, unjoinedPlace } from '@/domain/record/routes';
 import type { JobRecord, Segment } from '@/domain/record/types';
 import { useDirectory } from '@/store/api/directory';
+import { useAppDispatch } from '@/store/hooks';
+import { checkOverlaps } from '@/store/recordCommands';
 
 interface LegWarnings {
   /** `outside` is the vehicle's reading before the record. */
   ofSegment(record: JobRecord, segment: Segment, outside?: LastReading): string[];
-  /** Where the record's legs disagree with each other. */
-  ofRecord(record: JobRecord): string[];
+  /** Where the record's legs disagree with each other, or overlap another record's. */
+  ofRecord(record: JobRecord): Promise<string[]>;
 }
 
 /** What looks like a slip in a leg, though it may be true. */
 export function useLegWarnings(): LegWarnings {
   const { t } = useTranslation();
   const format = useFormat();
+  const dispatch = useAppDispatch();
   const { vehicles } = useDirectory();
 
   const ofSegment: LegWarnings['ofSegment'] = (record, segment, outside) => {
@@ -37,10 +41,15 @@ export function useLegWarnings(): LegWarnings {
 
   return {
     ofSegment,
-    ofRecord: (record) =>
-      record.segments.flatMap((segment) => {
+    ofRecord: async (record) => [
+      ...record.segments.flatMap((segment) => {
         const name = routeLabel(segment) || t('trip.privateTrip');
         return ofSegment(record, segment).map((text) => `${name}: ${text}`);
       }),
+      ...(await dispatch(checkOverlaps(record))).map((gap) => {
+        const other = gap.after.recordId === record.id ? (gap.before ?? gap.after) : gap.after;
+        return `${gapText(gap, format, t)} ${t('logbook.gap.sharedWith', { day: format.day(other.readOn ?? other.date, 'short') })}`;
+      }),
+    ],
   };
 }

@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { addMissingSegment } from '@/domain/logbook/finalizing';
 import type { Problem } from '@/domain/record/problems';
 import { GapSheet } from '@/features/Logbook/components/GapSheet';
 
 import { ProblemsSheet } from '../components/ProblemsSheet';
 import { useEditor } from './editorContext';
-import { useAddRow } from './useRowActions';
 
 interface ProblemGate {
   /** Shows what blocks the record. `retry` runs once a gap has been given a reason. */
@@ -17,7 +15,7 @@ interface ProblemGate {
 /** Lists what is missing or wrong, and takes up breaks in the odometer chain one at a time. */
 export function useProblemGate(title: string): ProblemGate {
   const { goTo, showOmissions } = useEditor();
-  const addSegment = useAddRow('trip');
+
   const [blocked, setBlocked] = useState<{ problems: Problem[]; retry: () => unknown } | null>(
     null,
   );
@@ -34,7 +32,7 @@ export function useProblemGate(title: string): ProblemGate {
       (gap ? (
         <GapSheet
           gap={gap}
-          onAdd={() => addSegment((record, id) => addMissingSegment(record, id, gap))}
+
           onChange={() => goTo({ section: 'trip', rowId, field })}
           onExplained={blocked.retry}
           onClose={close}

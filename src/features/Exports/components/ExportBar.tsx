@@ -50,7 +50,7 @@ export function ExportBar({ request, matches }: ExportBarProps): ReactElement {
   const code =
     matches === undefined
       ? null
-      : exportObstacle(request.fileFormat, isSingle ? Math.min(matches, 1) : matches);
+      : exportObstacle(request, isSingle ? Math.min(matches, 1) : matches);
   return (
     <ActionBar>
       {code && (

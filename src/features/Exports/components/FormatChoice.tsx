@@ -3,20 +3,39 @@ import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { PillChoice } from '@/components/molecules/PillRow';
-import { EXPORT_FORMATS, type ExportFormat } from '@/domain/exports/request';
+import { useFormat } from '@/context/format';
+import { EXPORT_FORMATS, type ExportRequest } from '@/domain/exports/request';
+
+export type FileChoice = Pick<ExportRequest, 'fileFormat' | 'decimalMark'>;
 
 interface FormatChoiceProps {
-  chosen: ExportFormat;
-  onChoose: (format: ExportFormat) => void;
+  chosen: FileChoice;
+  onChoose: (choice: FileChoice) => void;
 }
 
-export function FormatChoice(props: FormatChoiceProps): ReactElement {
+export function FormatChoice({ chosen, onChoose }: FormatChoiceProps): ReactElement {
   const { t } = useTranslation();
-  const choices = EXPORT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }));
+  const { region } = useFormat();
   return (
     <>
       <Txt variant="section">{t('exports.format')}</Txt>
-      <PillChoice label={t('exports.format')} choices={choices} {...props} />
+      <PillChoice
+        label={t('exports.format')}
+        choices={EXPORT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }))}
+        chosen={chosen.fileFormat}
+        onChoose={(fileFormat) => onChoose({ ...chosen, fileFormat })}
+      />
+      {chosen.fileFormat === 'csv' && (
+        <PillChoice
+          label={t('exports.decimal.mark')}
+          choices={[
+            { value: '.', label: t('exports.decimal.point') },
+            { value: ',', label: t('exports.decimal.comma') },
+          ]}
+          chosen={(chosen.decimalMark ?? region.decimalMark) === ',' ? ',' : '.'}
+          onChoose={(decimalMark) => onChoose({ ...chosen, decimalMark })}
+        />
+      )}
     </>
   );
 }

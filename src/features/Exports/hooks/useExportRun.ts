@@ -45,8 +45,8 @@ export function useExportRun({ isSending = false } = {}): ExportRun {
     );
     if (!file) return;
     if (signal.aborted || !navigation.isFocused()) return outbox.discard(file);
-    const { fileFormat } = request;
-    navigation.navigate('ExportResult', { file, fileFormat, isSending });
+
+    navigation.navigate('ExportResult', { file, request, isSending });
   };
 
   const run = async (request: ExportRequest): Promise<void> => {

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,14 +18,16 @@ import type { PdfPreviewHandle } from '@/platform/printing/contract';
 import { PdfPreview } from '@/platform/printing/PdfPreview';
 import { outbox } from '@/platform/sharing/outbox';
 
+import { MarkBilled } from '../components/MarkBilled';
+
 /** Previews a PDF, or hands a CSV straight on. Done leads back to where the export began. */
 export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { region } = useFormat();
   const { attempt } = useFeedback();
-  const { file, fileFormat, isSending } = route.params;
-  const hasPreview = fileFormat === 'pdf';
+  const { file, request, isSending } = route.params;
+  const hasPreview = request.fileFormat === 'pdf';
   const preview = useRef<PdfPreviewHandle>(null);
   const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
 
@@ -63,6 +65,7 @@ export function ExportResultScreen({ route }: ScreenProps<'ExportResult'>): Reac
         </FormScroll>
       )}
       <ActionBar>
+        {request.kind === 'billing' && <MarkBilled filter={request.filter} />}
         <SaveToFolderButton file={file} />
         <PillButton
           kind="outline"

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
-import type { ExportFormat } from '@/domain/exports/request';
 import { JobHeading } from '@/features/Records/components/ReportSections';
 import { useAppSelector } from '@/store/hooks';
 
 import { CopyChoices } from '../components/CopyChoices';
 import { ExportBar } from '../components/ExportBar';
-import { FormatChoice } from '../components/FormatChoice';
+import { type FileChoice, FormatChoice } from '../components/FormatChoice';
 import { useOwnCopy } from '../hooks/useOwnCopy';
 
 /** Exports the record that the editor beneath it holds open. */
@@ -17,17 +16,17 @@ export function ReportExportScreen({ route }: ScreenProps<'ReportExport'>): Reac
   const { t } = useTranslation();
   const { id } = route.params;
   const record = useAppSelector((state) => state.openRecords[id]?.record);
-  const [fileFormat, setFileFormat] = useState<ExportFormat>('pdf');
+  const [file, setFile] = useState<FileChoice>({ fileFormat: 'pdf' });
   const [ownCopy, setOwnCopy] = useOwnCopy();
   return (
     <Page>
       <TopBar title={t('exports.kind.report')} />
       <FormScroll>
         {record && <JobHeading record={record} />}
-        <FormatChoice chosen={fileFormat} onChoose={setFileFormat} />
+        <FormatChoice chosen={file} onChoose={setFile} />
         <CopyChoices clientId={record?.clientId} ownCopy={ownCopy} onOwnCopyChange={setOwnCopy} />
       </FormScroll>
-      <ExportBar request={{ kind: 'report', filter: {}, recordId: id, fileFormat, ownCopy }} />
+      <ExportBar request={{ kind: 'report', filter: {}, recordId: id, ...file, ownCopy }} />
     </Page>
   );
 }

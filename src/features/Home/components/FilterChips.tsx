@@ -46,6 +46,8 @@ export function FilterChips(): ReactElement {
 
   const chips: [keyof ChosenFilter, string | undefined][] = [
     ['status', status && t('home.draftsOnly')],
+    ['unbilled', filter.unbilled ? t('home.unbilled') : undefined],
+    ['unsigned', filter.unsigned ? t('home.unsigned') : undefined],
     ['clientId', nameOf(clientId)],
     ['projectId', nameOf(projectId)],
     ['type', type && t(`common.type.${type}`)],

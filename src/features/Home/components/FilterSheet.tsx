@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Pill } from '@/components/atoms/Pill';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
@@ -44,6 +46,20 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
           chosen={filter.type}
           onChoose={(type) => setFilter({ ...filter, type })}
         />
+        <Txt variant="section">{t('home.stillOpen')}</Txt>
+        <View className="flex-row flex-wrap gap-x-2">
+          {(['unbilled', 'unsigned'] as const).map((name) => (
+            <Pill
+              key={name}
+              role="checkbox"
+              aria-checked={!!filter[name]}
+              className="grow"
+              label={t(`home.${name}`)}
+              selected={!!filter[name]}
+              onPress={() => setFilter({ ...filter, [name]: !filter[name] || undefined })}
+            />
+          ))}
+        </View>
         <DateFilterFields filter={filter} onChange={setFilter} />
       </FormScroll>
     </Sheet>

@@ -21,6 +21,7 @@ import { TourDock } from '@/features/Tour/components/TourDock';
 import { useDirectory } from '@/store/api/directory';
 import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
 
+import { BackupReminder } from '../components/BackupReminder';
 import { CalendarLegend } from '../components/CalendarLegend';
 import { DraftsPill, FilterChips } from '../components/FilterChips';
 import { FilterSheet } from '../components/FilterSheet';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactElement {
       <SkyBand list={query} scope={scope} />
       <View className="-mt-8 gap-1.5 rounded-t-sheet bg-page px-4 pt-2">
         <UnsavedWarning />
+        {!calendar && <BackupReminder />}
         {!calendar && <QuickActions />}
         {(hasRecords || calendar) && (
           <View>

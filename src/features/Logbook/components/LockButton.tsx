@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,18 +11,18 @@ import { Sheet } from '@/components/molecules/Sheet';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
-import { monthRange, type Month } from '@/domain/days';
+import { type Month, monthRange } from '@/domain/days';
+import { monthsText } from '@/domain/display/monthsText';
 import {
-  lockObstacle,
-  openDrafts,
-  unexplainedGaps,
   type Logbook,
   type LogbookLine,
+  openDrafts,
+  unexplainedGaps,
 } from '@/domain/logbook/logbook';
 import { Paywall } from '@/features/Pro/components/Paywall';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { useRowText } from '@/features/Records/hooks/useRowText';
-import { useLockMonthMutation } from '@/store/api/logbook';
+import { useLazyLockPlanQuery, useLockMonthMutation } from '@/store/api/logbook';
 import { useSettings } from '@/store/api/settings';
 
 function DraftsSheet({
@@ -49,7 +49,7 @@ function DraftsSheet({
               hint={format.day(date, 'weekday')}
               onPress={() => {
                 onClose();
-                links.open({ id: recordId, target: { section: 'trip' } });
+                if (recordId) links.open({ id: recordId, target: { section: 'trip' } });
               }}
             />
           ))}
@@ -59,35 +59,39 @@ function DraftsSheet({
   );
 }
 
-interface LockButtonProps {
+interface LockButtonProps extends PropsWithChildren {
   /** Null without a vehicle, and undefined while the month loads. */
   logbook: Logbook | null | undefined;
   month: Month;
 }
 
 /** It is there for everyone, and leads to the paywall before any other check. */
-export function LockButton({ logbook, month }: LockButtonProps): ReactElement {
+export function LockButton({ logbook, month, children }: LockButtonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const { proActive } = useSettings();
   const { ask, attempt, notify } = useFeedback();
   const [lockMonth] = useLockMonthMutation();
-  const [sheet, setSheet] = useState<'paywall' | 'drafts' | null>(null);
+  const [loadPlan] = useLazyLockPlanQuery();
+  const [sheet, setSheet] = useState<'paywall' | LogbookLine[] | null>(null);
   const close = (): void => setSheet(null);
 
   const lock = async (): Promise<void> => {
     if (!proActive) return setSheet('paywall');
     if (!logbook) return notify({ text: t('logbook.lock.needsVehicle') });
-    const obstacle = lockObstacle(logbook, month);
-    if (obstacle?.code === 'openDrafts') return setSheet('drafts');
-    if (obstacle) throw obstacle;
+    const asked = { vehicleId: logbook.vehicle.id, month };
+    const plan = await loadPlan(asked).unwrap();
+    const drafts = openDrafts(plan);
+    if (drafts.length > 0) return setSheet(drafts);
 
     const { from, to } = monthRange(month);
     const names = { month: format.day(from, 'month'), vehicle: logbook.vehicle.name };
-    const count = unexplainedGaps(logbook).length;
+    const count = unexplainedGaps(plan).length;
+    const earlier = monthsText(plan.months.slice(0, -1), format);
     const message = [
       t('logbook.lock.message', names),
+      earlier && t('logbook.lock.earlier', { months: earlier }),
       count > 0 && t('logbook.lock.gaps', { count }),
       today <= to && t('logbook.lock.notOver', names),
     ];
@@ -97,23 +101,22 @@ export function LockButton({ logbook, month }: LockButtonProps): ReactElement {
       tone: 'warning',
     } as const;
     if (!(await ask(question))) return;
-    await lockMonth({ vehicleId: logbook.vehicle.id, month }).unwrap();
+    await lockMonth(asked).unwrap();
     notify({ text: t('logbook.lock.done', names), tone: 'success' });
   };
 
   return (
     <ActionBar>
+      {children}
       <PillButton
         className="grow"
-        icon="lock-outline"
+
         label={t('logbook.lock.action')}
         disabled={logbook === undefined || !!logbook?.locks.length}
         onPress={() => attempt(lock)}
       />
       {sheet === 'paywall' && <Paywall onClose={close} />}
-      {sheet === 'drafts' && logbook && (
-        <DraftsSheet drafts={openDrafts(logbook)} onClose={close} />
-      )}
+      {Array.isArray(sheet) && <DraftsSheet drafts={sheet} onClose={close} />}
     </ActionBar>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,32 +8,28 @@ import { Txt } from '@/components/atoms/Txt';
 import { Callout } from '@/components/molecules/Callout';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { LongList } from '@/components/molecules/LongList';
-import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
-import { monthRange, type Month } from '@/domain/days';
+import { type Month, monthRange } from '@/domain/days';
 import { isStrictOn } from '@/domain/directory';
-import {
-  drivenDistance,
-  unexplainedGaps,
-  type Logbook,
-  type LoggedGap,
-} from '@/domain/logbook/logbook';
+import { type Figures, figuresOf } from '@/domain/logbook/figures';
+import { type Logbook, type LoggedGap, unexplainedGaps } from '@/domain/logbook/logbook';
 import { dayOf, deviceZone, momentAt } from '@/domain/moments';
 import { HistoryList } from '@/features/Records/components/HistoryList';
-import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
-import { useAppDispatch } from '@/store/hooks';
-import { beginMissingTrip } from '@/store/recordCommands';
 
+import { FiguresCard } from './FiguresCard';
+import { GapLine } from './GapLine';
 import { GapSheet } from './GapSheet';
 import { LogbookRow } from './LogbookRow';
+import { ReadingRow } from './ReadingRow';
 
 interface MonthListProps {
   logbook: Logbook;
   month: Month;
+  year: Figures | undefined;
 }
 
-function MonthSummary({ logbook, month }: MonthListProps): ReactElement {
+function MonthSummary({ logbook, month, year }: MonthListProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
@@ -47,18 +43,14 @@ function MonthSummary({ logbook, month }: MonthListProps): ReactElement {
 
   return (
     <View className="gap-2 px-4 py-2.5">
-      <View className="flex-row items-center gap-2 px-1">
-        <View className="flex-1 flex-row flex-wrap gap-1">
-          <Badge
-            tone={lock ? 'warning' : 'neutral'}
-            label={lockedOn ? t('logbook.lockedOn', { day: lockedOn }) : t('logbook.open')}
-          />
-          {count > 0 && <Badge tone="danger" label={t('logbook.unexplained', { count })} />}
-        </View>
-        <Txt testID="month-distance" variant="total">
-          {format.distance(drivenDistance(logbook))}
-        </Txt>
+      <View className="flex-row flex-wrap gap-1">
+        <Badge
+          tone={lock ? 'warning' : 'neutral'}
+          label={lockedOn ? t('logbook.lockedOn', { day: lockedOn }) : t('logbook.open')}
+        />
+        {count > 0 && <Badge tone="danger" label={t('logbook.unexplained', { count })} />}
       </View>
+      <FiguresCard month={month} ofMonth={figuresOf(logbook.lines)} ofYear={year} />
       {!isStrictOn(vehicle, monthRange(month).to) && (
         <Callout
           text={t('logbook.notStrict')}
@@ -70,20 +62,11 @@ function MonthSummary({ logbook, month }: MonthListProps): ReactElement {
   );
 }
 
-export function MonthList({ logbook, month }: MonthListProps): ReactElement {
+export function MonthList({ logbook, month, year }: MonthListProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const links = useRecordLinks();
-  const { attempt } = useFeedback();
   const [resolving, setResolving] = useState<LoggedGap | null>(null);
   const { lines, withdrawals, locks } = logbook;
   const isLocked = locks.length > 0;
-
-  const addTrip = (gap: LoggedGap): Promise<boolean> =>
-    attempt(() => {
-      const { id, rowId } = dispatch(beginMissingTrip(gap));
-      links.open({ id, target: { section: 'trip', rowId } });
-    });
 
   return (
     <>
@@ -91,9 +74,16 @@ export function MonthList({ logbook, month }: MonthListProps): ReactElement {
         data={lines}
         keyExtractor={({ segment }) => segment.id}
         renderItem={({ item }) => (
-          <LogbookRow line={item} isLocked={isLocked} onResolve={setResolving} />
+          <View className="gap-2 px-4 pb-2">
+            {item.gap && <GapLine gap={item.gap} onResolve={() => setResolving(item.gap)} />}
+            {item.recordId ? (
+              <LogbookRow id={item.recordId} line={item} isLocked={isLocked} />
+            ) : (
+              <ReadingRow line={item} isLocked={isLocked} />
+            )}
+          </View>
         )}
-        ListHeaderComponent={<MonthSummary logbook={logbook} month={month} />}
+        ListHeaderComponent={<MonthSummary year={year} logbook={logbook} month={month} />}
         ListEmptyComponent={
           <EmptyState
             icon="road-variant"
@@ -115,7 +105,7 @@ export function MonthList({ logbook, month }: MonthListProps): ReactElement {
       {resolving && (
         <GapSheet
           gap={resolving}
-          onAdd={isLocked ? undefined : () => addTrip(resolving)}
+
           onClose={() => setResolving(null)}
         />
       )}

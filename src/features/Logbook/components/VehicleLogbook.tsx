@@ -1,20 +1,21 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useToday } from '@/context/useToday';
-import { monthOf, monthRange, type Month } from '@/domain/days';
+import { type Month, monthOf, monthRange, yearRange } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
 import { monthsSpanning } from '@/domain/logbook/months';
 import { useDirectory } from '@/store/api/directory';
-import { useDrivenMonthsQuery, useLogbookQuery } from '@/store/api/logbook';
+import { useDrivenMonthsQuery, useFiguresQuery, useLogbookQuery } from '@/store/api/logbook';
 import { palette } from '@/theme/tokens';
 
 import { LockButton } from './LockButton';
 import { MonthBar } from './MonthBar';
 import { MonthList } from './MonthList';
+import { NoteReadingButton } from './NoteReadingButton';
 
 /** One vehicle's logbook, a month at a time. It opens on the latest month with trips. */
 export function VehicleLogbook({ vehicle }: { vehicle: Vehicle }): ReactElement {
@@ -31,8 +32,11 @@ export function VehicleLogbook({ vehicle }: { vehicle: Vehicle }): ReactElement 
   const shown = useLogbookQuery(
     chosen ? { vehicleId: vehicle.id, ...monthRange(chosen) } : skipToken,
   );
+  const year = useFiguresQuery(
+    chosen ? { vehicleId: vehicle.id, ...yearRange(chosen) } : skipToken,
+  );
   const logbook = shown.currentData;
-  const failed = [driven, shown].find(({ isError }) => isError);
+  const failed = [driven, shown, year].find(({ isError }) => isError);
   const begun = vehicle.strictFrom ? [monthOf(vehicle.strictFrom)] : [];
 
   return (
@@ -58,12 +62,16 @@ export function VehicleLogbook({ vehicle }: { vehicle: Vehicle }): ReactElement 
             action={{ label: t('common.retry'), run: failed.refetch }}
           />
         )}
-        {logbook && <MonthList key={month} logbook={logbook} month={month} />}
+        {logbook && (
+          <MonthList year={year.currentData} key={month} logbook={logbook} month={month} />
+        )}
         {!logbook && !failed && (
           <ActivityIndicator aria-hidden color={palette.action} className="p-4" />
         )}
       </View>
-      <LockButton logbook={logbook} month={month} />
+      <LockButton logbook={logbook} month={month}>
+        <NoteReadingButton vehicle={vehicle} month={month} onNoted={choose} />
+      </LockButton>
     </>
   );
 }

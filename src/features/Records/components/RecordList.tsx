@@ -10,7 +10,7 @@ import type { LongListHandle } from '@/components/molecules/longListProps';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
 import { type Day, shiftDay } from '@/domain/days';
-import { groupBy } from '@/domain/exports/sums';
+import { groupBy } from '@/domain/grouping';
 import { isFiltering } from '@/domain/homeView';
 import { type RecordSummary, tally, type Tally } from '@/domain/listing';
 import { timedEntry } from '@/domain/record/timer';

@@ -5,7 +5,7 @@ import { useNames } from '@/context/useNames';
 import { endText } from '@/domain/display/endText';
 import { referencesText } from '@/domain/display/referencesText';
 import { driveTimesText, entryTimesText, kindText } from '@/domain/display/timeText';
-import { segmentDistance } from '@/domain/distance';
+import { countedDistance } from '@/domain/distance';
 import { containedVat, lineTotal } from '@/domain/money';
 import { WORK } from '@/domain/record/hoursKinds';
 import { routeLabel } from '@/domain/record/routes';
@@ -40,8 +40,8 @@ export function useRowText(): RowText {
 
   return {
     segment: (segment) => {
-      const { odoStart, odoEnd, tripClass, unit } = segment;
-      const milli = segmentDistance(segment);
+      const { odoStart, odoEnd, tripClass } = segment;
+      const distance = countedDistance(segment);
       return {
         title:
           tripClass === 'private' && isBlank(segment.to)
@@ -54,7 +54,7 @@ export function useRowText(): RowText {
           nameOf(segment.vehicleId),
           (odoStart ?? odoEnd) !== null && `${reading(odoStart)}–${reading(odoEnd)}`,
         ),
-        amount: milli === null ? '' : format.distance({ milli, unit }),
+        amount: distance ? format.distance(distance) : '',
       };
     },
     material: (material, currency, unreadQuantity) => {

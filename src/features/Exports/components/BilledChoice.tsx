@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { ToggleRow } from '@/components/molecules/ListRow';
+import type { ExportScope } from '@/domain/exports/request';
+import { useExportCountQuery } from '@/store/api/exports';
+
+interface BilledChoiceProps {
+  scope: ExportScope;
+  onChange: (withBilled: boolean) => void;
+}
+
+/** Offers the matching records that were billed already, if there are any. */
+export function BilledChoice({ scope, onChange }: BilledChoiceProps): ReactElement | null {
+  const { t } = useTranslation();
+  const all = useExportCountQuery({ ...scope, withBilled: true }).data ?? 0;
+  const count = all - (useExportCountQuery({ ...scope, withBilled: false }).data ?? all);
+  if (count <= 0) return null;
+  return (
+    <Card>
+      <ToggleRow
+        title={t('exports.billed.include')}
+        hint={t('exports.billed.includeHint', { count })}
+        isOn={!!scope.withBilled}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Glyph } from '@/components/atoms/Glyph';
+import { Tappable } from '@/components/atoms/Tappable';
+import { Txt } from '@/components/atoms/Txt';
+import { useToday } from '@/context/useToday';
+import { useBackupOverdueQuery } from '@/store/api/records';
+
+export function BackupReminder(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!useBackupOverdueQuery(useToday()).data) return null;
+  return (
+    <Tappable
+      className="min-h-target flex-row items-center gap-1.5 px-1"
+      accessibilityHint={t('backup.create')}
+      onPress={() => navigation.navigate('Backup')}
+    >
+      <Glyph name="shield-alert-outline" size={16} color="warning" />
+      <Txt variant="caption" color="warning" className="flex-1">
+        {t('home.noBackup')}
+      </Txt>
+      <Glyph name="chevron-right" size={16} color="warning" />
+    </Tappable>
+  );
+}

@@ -1,0 +1,31 @@
+import { customerCopies, ownCopies } from '@/domain/exports/copies';
+import type { CustomerCopy } from '@/domain/exports/customerCopy';
+import type { JobRecord } from '@/domain/record/types';
+import { Refusal } from '@/domain/refusal';
+
+import type { Workspace } from '../workspace';
+import type { ExportPlan, Step } from './plan';
+import { forEachPage } from './selection';
+
+/** The records as the project summary's reader may see them. */
+function projectCopies(
+  records: readonly JobRecord[],
+  { isForCustomer, context }: ExportPlan,
+): CustomerCopy[] {
+  return (isForCustomer ? customerCopies : ownCopies)(records, context);
+}
+
+/** For totals, which need none of the long texts. */
+export async function loadProjectFigures(
+  workspace: Workspace,
+  plan: ExportPlan,
+  step: Step,
+): Promise<CustomerCopy[]> {
+  const copies: CustomerCopy[] = [];
+  await forEachPage(workspace, plan.request, undefined, (page) => {
+    copies.push(...projectCopies(page, plan).map((copy) => ({ ...copy, workText: '' })));
+    return step(copies.length, plan.count);
+  });
+  if (copies.length === 0) throw new Refusal('nothingToExport');
+  return copies;
+}

@@ -1,0 +1,84 @@
+/** The three summaries, in each of their forms, as the content of a PDF. */
+
+import { and, isNotNull } from 'drizzle-orm';
+
+import { records as recordTable } from '@/db/schema';
+import type { Sql } from '@/db/typedSql';
+import { billingCopies } from '@/domain/exports/billingLines';
+import { customerCopies, filteredParty, ownCopies } from '@/domain/exports/copies';
+import { billingBody } from '@/domain/exports/pdf/billing';
+import type { Content } from '@/domain/exports/pdf/markup';
+import { mileageBody } from '@/domain/exports/pdf/mileage';
+import { drivenMonthsBody, workedMonthsBody } from '@/domain/exports/pdf/months';
+import type { Sheet } from '@/domain/exports/pdf/page';
+import { overviewBody, ownTimesheetBody } from '@/domain/exports/pdf/project';
+import { summaryHead, type SummaryScope } from '@/domain/exports/pdf/summaryHead';
+import { timesheetBody } from '@/domain/exports/pdf/timesheet';
+import { hasCustomerCopy } from '@/domain/exports/request';
+import { Refusal } from '@/domain/refusal';
+
+import type { Workspace } from '../workspace';
+import { readBillingFacts } from './billing';
+import { loadVehicleBooks, readMileage } from './mileage';
+import type { ExportPlan, Step } from './plan';
+import { loadProjectFigures } from './project';
+import { inScope, readMatches } from './selection';
+
+function sheetOf(
+  { request: { kind, filter }, context, span, isForCustomer }: ExportPlan,
+  covers: Pick<SummaryScope, 'count' | 'voided' | 'billed'>,
+  body: Content,
+): Sheet {
+  if (covers.count === 0) throw new Refusal('nothingToExport');
+  const scope = {
+    kind,
+    span,
+    party: filteredParty(context),
+    isFinalOnly: filter.status === 'final',
+    vehicleName: isForCustomer ? undefined : context.vehicle(filter.vehicleId)?.name,
+  };
+  return { ...summaryHead({ ...scope, ...covers }, context), body };
+}
+
+async function readLineByLine(sql: Sql, plan: ExportPlan): Promise<Sheet> {
+  const { request, context, span, vehicleIds, count } = plan;
+  const records = await readMatches(sql, inScope(request));
+  if (request.kind === 'billing') {
+    const copies = billingCopies(records, await readBillingFacts(sql, plan), context);
+    const all = await sql.$count(recordTable, inScope({ ...request, withBilled: true }));
+    return sheetOf(plan, { count, billed: all - count }, billingBody(copies, context));
+  }
+  if (request.kind === 'mileage') {
+    // One client's records may be few among years of driving.
+    const range = context.filter.clientId ? span : context.filter;
+    const sources = await readMileage(sql, records, vehicleIds, range, plan);
+    const voided = records.filter(({ voidedAt }) => voidedAt !== null).length;
+    return sheetOf(plan, { count, voided }, mileageBody(sources, vehicleIds, context));
+  }
+  if (plan.isForCustomer) {
+    const copies = customerCopies(records, context);
+    return sheetOf(plan, { count: copies.length }, timesheetBody(copies, context));
+  }
+  const copies = ownCopies(records, context);
+  const layout = hasCustomerCopy(request) ? ownTimesheetBody : overviewBody;
+  return sheetOf(plan, { count: copies.length }, layout(copies, context));
+}
+
+export async function loadSummary(
+  workspace: Workspace,
+  plan: ExportPlan,
+  step: Step,
+): Promise<Sheet> {
+  const { db } = workspace;
+  const { request, context, count, isExtract } = plan;
+  if (!request.byMonth) return db.read((sql) => readLineByLine(sql, plan));
+  if (request.kind === 'project') {
+    const copies = await loadProjectFigures(workspace, plan, step);
+    return sheetOf(plan, { count: copies.length }, workedMonthsBody(copies, context));
+  }
+  const books = await loadVehicleBooks(workspace, plan);
+  const voided = await db.read(async (sql) =>
+    sql.$count(recordTable, and(inScope(request), isNotNull(recordTable.voidedAt))),
+  );
+  return sheetOf(plan, { count, voided }, drivenMonthsBody(books, isExtract, context));
+}
