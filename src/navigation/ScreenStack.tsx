@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useRef } from 'react';
 import { useTheme } from 'react-native-paper';
@@ -17,6 +21,7 @@ import { LogbookScreen } from '@/features/Logbook/screens/LogbookScreen';
 import { SettingsScreen } from '@/features/Settings/screens/SettingsScreen';
 import { FinishJobScreen } from '@/features/Tour/screens/FinishJobScreen';
 import { VehiclesScreen } from '@/features/Vehicles/screens/VehiclesScreen';
+import { followScreens } from '@/platform/screen/backButton';
 import { palette } from '@/theme/tokens';
 
 import type { Routes } from './routes';
@@ -28,6 +33,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: p
 export function ScreenStack(): ReactElement {
   const isStill = useTheme().animation.scale === 0;
   const { dismissNotice } = useFeedback();
+  const container = useNavigationContainerRef();
   const visited = useRef(new Set<string>());
   // On a screen that has just opened, the last one's notice would mislead, or offer a customer Undo.
   const noteVisit = (key: string): void => {
@@ -35,7 +41,12 @@ export function ScreenStack(): ReactElement {
     visited.current.add(key);
   };
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={container}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onStateChange={(state) => followScreens(state?.index ?? 0, () => container.goBack())}
+    >
       <Stack.Navigator
         screenListeners={({ route }) => ({ focus: () => noteVisit(route.key) })}
         screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}

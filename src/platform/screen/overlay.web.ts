@@ -1,6 +1,5 @@
 const TAB_STOPS = ':is(button, input, textarea, [tabindex]):not([tabindex="-1"], :disabled)';
 
-const backHandlers: (() => void)[] = [];
 /** Where the last key was pressed, or null since a tap. A sheet blurs its field before it asks. */
 let keyTarget: Element | null = null;
 /** Where the focus is about to return. A sheet that takes another's place inherits it. */
@@ -11,7 +10,7 @@ document.addEventListener(
   'keydown',
   ({ key }) => {
     keyTarget = document.activeElement;
-    if (key === 'Escape') backHandlers.at(-1)?.();
+    if (key === 'Escape') dismissTopOverlay();
   },
   true,
 );
@@ -50,11 +49,11 @@ function focusNearest([opener, ...ancestors]: Element[]): void {
 export function takeKeys(onBack: () => void): () => void {
   const origin = pendingReturn ?? withAncestors(isFocusLost() ? keyTarget : document.activeElement);
   pendingReturn = null;
-  backHandlers.push(onBack);
+  const forget = followOverlay(onBack);
   // Both wait a frame: an overlay is drawn, and the screen beneath uncovered, by the next render.
   requestAnimationFrame(focusDialog);
   return () => {
-    backHandlers.splice(backHandlers.indexOf(onBack), 1);
+    forget();
     pendingReturn ??= origin;
     requestAnimationFrame(() => {
       if (pendingReturn === origin) pendingReturn = null;
