@@ -126,7 +126,11 @@ export const RecordCard = memo(function RecordCard({
                   {figures}
                 </Txt>
               )}
-              <Txt variant="detail" numberOfLines={1} className={`shrink ${struck}`}>
+              <Txt
+                variant="detail"
+                numberOfLines={1}
+                className={`${isLargeText ? '' : 'flex-1'} ${struck}`}
+              >
                 {joined(...rest)}
               </Txt>
             </View>

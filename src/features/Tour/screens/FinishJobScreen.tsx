@@ -102,7 +102,6 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
           </>
         ) : (
           <FormScroll>
-            {' '}
             {asksForEnd && <Callout tone="warning" text={t('tour.realEnd')} />}
             <JobTimes />
             <WorkTextField />
