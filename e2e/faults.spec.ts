@@ -47,7 +47,7 @@ test('on a full disk a draft says that it is not saved, and is saved once there 
   await makeRoom();
   await expect(page.getByText('Draft · saved')).toBeVisible();
   await page.reload();
-  await expect(page.getByTestId('record-row')).toContainText(/Fuse board.*Draft/);
+  await expect(page.getByTestId('record-row')).toContainText(/Draft.*Fuse board/);
 });
 
 test('on a full disk a small form stays open, with what was typed', async ({

@@ -57,13 +57,13 @@ test('the drafts chip and the totals follow the filter and the search', async ({
   await expect(page.getByText('Found · 0 records')).toBeVisible();
   await expect(page.getByTestId('tally-hours')).toHaveText('0.00 h');
   await field(page, 'Search').fill('mueller');
-  await expect(rows(page)).toHaveText([/Müller08:00–12:00/]);
+  await expect(rows(page)).toHaveText([/08:00Müller/]);
   await expect(page.getByTestId('tally-hours')).toHaveText('4.00 h');
   await expect(button(page, '1 draft to finish')).toBeHidden();
   await field(page, 'Search').fill('');
 
   await button(page, 'Start timer').tap();
-  await expect(rows(page).first()).toContainText('Timer running');
+  await expect(rows(page).nth(1)).toContainText('Timer running');
   await expect(button(page, '2 drafts to finish')).toBeVisible();
   await button(page, 'Filter').tap();
   await page.getByRole('radio', { name: 'Trip', exact: true }).tap();
@@ -86,6 +86,7 @@ test("the last VAT rate is kept, and a client's page adds the expenses up", asyn
   await button(page, 'Repeat').first().tap();
   await addExpense('0', '19');
   await addExpense('19', '7');
+  await finalize(page);
   await button(page, 'Back').tap();
   await button(page, 'Repeat').first().tap();
   await addExpense('7', '7');
@@ -100,9 +101,7 @@ test("the last VAT rate is kept, and a client's page adds the expenses up", asyn
   await expect(page.getByTestId('tally-expenses')).toBeHidden();
   await page.getByRole('radio', { name: 'This month' }).tap();
   await expect(page.getByTestId('tally-expenses')).toContainText('€30.00');
-  await expect(rows(page).filter({ visible: true }).first()).toHaveText(
-    /^10Jun\W*Work report08:00/,
-  );
+  await expect(rows(page).filter({ visible: true }).first()).toHaveText(/08:00Work report/);
 });
 
 test("the calendar shows a day's records, and starts one on a forgotten day", async ({ page }) => {
@@ -114,7 +113,8 @@ test("the calendar shows a day's records, and starts one on a forgotten day", as
   await button(page, 'Work report').tap();
   await field(page, 'Work done').fill('Boiler service');
   await button(page, 'Back').tap();
-  await expect(rows(page)).toHaveText([/^8Jun.*Boiler service/]);
+  await expect(rows(page)).toHaveText([/Boiler service/]);
+  await expect(page.getByRole('button', { name: / 8 June, has a draft/ })).toBeVisible();
 });
 
 test('a double tap makes one record, and an untouched one leaves nothing', async ({ page }) => {
@@ -147,6 +147,7 @@ test('a double tap acts once, though another control appears under the finger', 
 }) => {
   await tapTwice(page, 'Start timer');
   await expect(button(page, 'Pause')).toBeVisible();
+  await page.clock.fastForward('05:00');
   await tapTwice(page, 'Stop timer');
   await expect(button(page, 'Start timer')).toBeVisible();
   await expect(rows(page)).toHaveCount(3);
@@ -156,6 +157,8 @@ test('a double tap acts once, though another control appears under the finger', 
   await tapTwice(page, 'Repeat');
   await tab(page, 'Header').tap();
   await expect(page.getByText(/Overlaps Müller/)).toBeVisible();
+  await tab(page, 'Work').tap();
+  await field(page, 'Work done').fill('Sockets');
   await button(page, 'Back').tap();
   await expect(button(page, '3 drafts to finish')).toBeVisible();
 });
@@ -204,6 +207,7 @@ test('Repeat says when its client has been archived', async ({ page }) => {
 test('Home keeps its place while a record is open', async ({ page }) => {
   for (let repeats = 0; repeats < 6; repeats += 1) {
     await button(page, 'Repeat').first().tap();
+    await field(page, 'Work done').fill('Sockets');
     await button(page, 'Back').tap();
   }
   const oldest = rows(page).filter({ hasText: 'Harbour' });

@@ -13,7 +13,10 @@ test.beforeEach(async ({ page }) => {
 
 test('a trip can be recorded by keyboard alone', async ({ page }) => {
   await pressButtons(page, 'Trip', 'No client', 'Add segment');
-  await typeAlong(page, { From: 'Yard', To: 'Site', Distance: '7', Purpose: 'Survey' });
+  await typeAlong(page, { From: 'Yard', To: 'Site', Distance: '7' });
+  await activate(page.getByRole('radio', { name: 'Business' }));
+  await tabTo(field(page, 'Purpose'));
+  await page.keyboard.type('Survey');
   await pressButtons(page, 'Done', 'Finalize');
   await expect(button(page, 'Correct')).toBeVisible();
   await expect(page.getByTestId('distance-total')).toHaveText('7 km');

@@ -37,7 +37,7 @@ test('a work report shows its net hours and client on Home after a restart', asy
   await expect(page.getByTestId('record-row')).toContainText('4.00 h');
 
   await page.reload();
-  await expect(page.getByTestId('record-row')).toContainText(/Müller Bau.*Kitchen.*4\.00 h.*Final/);
+  await expect(page.getByTestId('record-row')).toContainText(/Müller Bau.*Final.*4\.00 h.*Kitchen/);
   await page.screenshot({ path: test.info().outputPath('home.png') });
 });
 

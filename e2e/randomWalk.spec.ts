@@ -9,7 +9,7 @@ import { Errands, GOALS } from './support/walkErrands';
 const rounds = Number(process.env.WALK_ROUNDS ?? 1);
 /** Random steps on the way to a goal, try by try. The last try cannot go astray. */
 const DETOURS = [14, 7, 3, 0];
-const [OUTINGS_PER_ROUND, STEPS_PER_OUTING] = [3, 30];
+const [OUTINGS_PER_ROUND, STEPS_PER_OUTING, STEPS_ON_THE_ROAD] = [3, 30, 60];
 
 for (const seed of (process.env.WALK_SEEDS ?? '1').split(',')) {
   test(`random taps and typing meet no crash, error or dead end (seed ${seed})`, async ({
@@ -27,6 +27,7 @@ for (const seed of (process.env.WALK_SEEDS ?? '1').split(',')) {
     const user = new RandomWalk(page, seed);
     const errands = new Errands(page, user, records);
     try {
+      await page.clock.install();
       await user.begin();
       // These come first, since roaming may delete their records or filter them out.
       for (const goal of GOALS)
@@ -34,6 +35,7 @@ for (const seed of (process.env.WALK_SEEDS ?? '1').split(',')) {
 
       for (let round = 1; round <= rounds; round += 1) {
         if (round > 1) for (const goal of GOALS) await errands.run(goal, DETOURS[0]);
+        await user.travel(STEPS_ON_THE_ROAD);
         for (let outing = 0; outing < OUTINGS_PER_ROUND; outing += 1)
           await user.roam(STEPS_PER_OUTING);
       }

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { addSegment, button, field, finalize, getStarted, newRecord } from './support/steps';
+import {
+  addSegment,
+  button,
+  chooseBusiness,
+  field,
+  finalize,
+  getStarted,
+  newRecord,
+} from './support/steps';
 
 async function slideFinger(page: Page, x: number, fromY: number, toY: number, holdMs = 0) {
   const devTools = await page.context().newCDPSession(page);
@@ -50,6 +58,7 @@ test('a vehicle carries its reading on, and a known pair brings its distance', a
   await expect(button(page, 'Vehicle')).toContainText('Van');
   await field(page, 'Start odometer').fill('45.210');
   await field(page, 'End odometer').fill('45 228');
+  await chooseBusiness(page);
   await button(page, 'Customer visit').tap();
   await button(page, 'Done').tap();
   await finalize(page);
@@ -79,6 +88,7 @@ test('a suggested start reading follows the leg before it, and the date', async 
   await button(page, 'Save').tap();
   await expect(field(page, 'Start odometer')).toHaveValue('1000');
   await field(page, 'Distance').fill('20');
+  await chooseBusiness(page);
   await button(page, 'Customer visit').tap();
   await button(page, 'Done').tap();
   await button(page, 'Return trip').tap();

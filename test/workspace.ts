@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 
 import { periodLocks, vehicles } from '@/db/schema';
 import type { Vehicle } from '@/domain/directory';
-import { momentAt, type Zone } from '@/domain/moments';
 import type { JobRecord } from '@/domain/record/types';
 import type { Settings } from '@/domain/settings';
 import { saveClient, saveProject } from '@/services/directory';
@@ -12,27 +11,12 @@ import { changeSettings, createSettings } from '@/services/settings';
 import { openWorkspace } from '@/services/startup';
 import type { Workspace } from '@/services/workspace';
 
-import { aRecord, aVehicle, TODAY } from './builders';
+import { aRecord, aVehicle } from './builders';
 import { freshDevice } from './device';
-import { BERLIN, localMoment } from './zones';
+import { testClock } from './testClock';
 
 export * from './builders';
-
-/** Stands still until it is moved. Assign `zone` to take the phone elsewhere. */
-export function testClock(start = `${TODAY} 09:00`, zone: Zone = BERLIN) {
-  let { at } = localMoment(start, zone);
-  const clock = {
-    zone,
-    now: () => momentAt(at, clock.zone),
-    set(dayAndClock: string) {
-      at = localMoment(dayAndClock, clock.zone).at;
-    },
-    advanceMinutes(minutes: number) {
-      at += minutes * 60_000;
-    },
-  };
-  return clock;
-}
+export { testClock };
 
 export type TestWorkspace = Workspace & { clock: ReturnType<typeof testClock> };
 

@@ -26,6 +26,7 @@ function findControls() {
     takesText: control.matches('textarea, input:not([type=checkbox], [type=time], [type=file])'),
     takesNumber: /numeric|decimal/.test(control.inputMode),
     isInDialog: !!control.closest('[role=dialog]'),
+    isDocked: !!control.closest('[data-testid=tour-dock]'),
   }));
 }
 
@@ -67,6 +68,21 @@ export class RandomWalk {
         this.trail.push('restart');
         await this.page.reload();
       } else await this.step([]);
+      await this.settle();
+    }
+    await this.returnHome();
+  }
+
+  /** On Home it keeps to the day's own buttons, while minutes and now and then a night go by. */
+  async travel(steps: number) {
+    for (let step = 0; step < steps; step += 1) {
+      const controls = await this.controls();
+      const isHome = controls.some(({ isDocked }) => isDocked);
+      const beside = controls.flatMap(({ name, isDocked }) => (isDocked ? [] : name));
+      if (isHome)
+        await this.page.clock.fastForward(this.random.chance(0.05) ? '14:00:00' : '12:00');
+      if (!isHome && this.random.chance(0.2)) await this.returnHome();
+      else await this.step(isHome ? [...beside, ...HOME] : []);
       await this.settle();
     }
     await this.returnHome();

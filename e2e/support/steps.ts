@@ -14,11 +14,15 @@ export async function newRecord(page: Page, type: string) {
   await button(page, type).tap();
 }
 
+export const chooseBusiness = (page: Page) =>
+  page.getByRole('radio', { name: 'Business', exact: true }).tap();
+
 export async function addSegment(page: Page, from: string, to: string, distance: string) {
   await button(page, 'Add segment').tap();
   await field(page, 'From').fill(from);
   await field(page, 'To').fill(to);
   await field(page, 'Distance').fill(distance);
+  await chooseBusiness(page);
   await field(page, 'Purpose').fill('Customer visit');
   await button(page, 'Done').tap();
 }

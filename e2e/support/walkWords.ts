@@ -20,7 +20,8 @@ export const FORM_EXITS = inBoth(({ common, editor, exports }) => [
 export const BAD_SIGNS = [
   ...inBoth(({ launch, refusal, common, editor }) => [
     launch.crashTitle,
-    refusal.storage,
+    refusal.storageFull,
+    refusal.unexpected.split('{{')[0],
     refusal.notFound,
     common.loadFailed,
     editor.unsaved,

@@ -1,4 +1,4 @@
-/** `main <kills> <seed>` kills a child at seeded moments. With `write` or `migrate`, it is that child. */
+/** `main <kills> <seed>` kills a child at seeded moments. With a role, it is that child. */
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -13,6 +13,7 @@ import { deviceFolder, freshDevice } from '../device';
 import { device } from '../fakes/deviceState';
 import { randomFor } from '../random';
 import { killMigrations, migrateUntilKilled } from './migration';
+import { driveUntilKilled, killTours } from './road';
 import { checkSurvivors, type Stored } from './survivors';
 import { writeUntilKilled } from './writer';
 
@@ -61,13 +62,24 @@ async function killRepeatedly(kills: number, seed: string) {
   await killMigrations(Math.ceil(kills / 2), random, (ms) =>
     killChild('migrate', seed, 'migrating', ms),
   );
+  await killTours(
+    Math.ceil(kills / 2),
+    random,
+    (ms) => killChild('drive', seed, 'driving', ms),
+    journalFile,
+  );
 }
 
 const [first, ...rest] = process.argv.slice(2);
-if (first === 'write' || first === 'migrate') {
+const role = {
+  write: () => writeUntilKilled(rest[0], journalFile()),
+  migrate: migrateUntilKilled,
+  drive: () => driveUntilKilled(journalFile()),
+}[first];
+if (role) {
   const { folder, keys } = JSON.parse(rest[1]);
   Object.assign(device, { folder, secureStore: new Map(keys) });
-  void (first === 'write' ? writeUntilKilled(rest[0], journalFile()) : migrateUntilKilled());
+  void role();
 } else {
   void killRepeatedly(Number(first), rest[0]);
 }

@@ -26,7 +26,10 @@ function readStored({ db }: Workspace) {
     assert.deepEqual(await sql.values(raw`PRAGMA foreign_key_check`), []);
     const stored: Stored = new Map();
     for (const { id } of await sql.select({ id: records.id }).from(records)) {
-      const record = await readRecord(sql, id);
+      const numbered = await readRecord(sql, id);
+      // The writer cannot note a number before it is given.
+      assert.equal(numbered.reportNumber !== null, numbered.status === 'final');
+      const record = { ...numbered, reportNumber: null };
       stored.set(id, { id, record, historyLength: (await readHistory(sql, record)).length });
     }
     return stored;

@@ -56,5 +56,6 @@ it('tells apart the two occurrences of a repeated time', () => {
   const end = { at: Date.parse('2026-10-25T01:30Z'), offset: 60 };
   expect(changed(patchRow(first, 'times', first.times[0].id, { end }), first)).toEqual([
     'edit time end',
+    'edit time length',
   ]);
 });
