@@ -142,7 +142,7 @@ test('Finalize and a correction point out legs that disagree', async ({ page }) 
   await button(page, 'Keep editing').tap();
   await expect(page.getByText('Draft · saved')).toBeVisible();
   await button(page, 'Finalize').tap();
-  await button(page, 'Confirm').tap();
+  await button(page, 'Finalize anyway').tap();
 
   await button(page, 'Correct').tap();
   await page.getByRole('button', { name: /^Site → Home/ }).tap();

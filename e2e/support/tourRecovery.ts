@@ -28,7 +28,7 @@ export async function tourBackup({ page, words, tap, look }: Tour) {
   await look('backup-ready');
   await tap(common.close);
   await look('backup-unsaved');
-  await tap(common.confirm);
+  await tap(common.discard);
 }
 
 /** Makes the page wait for a file's content, so that a progress dialog stays. */

@@ -8,7 +8,7 @@ export const inBoth = (pick: (words: Words) => string | string[]) => BOTH.flatMa
 export const HOME = inBoth(({ home }) => home.newRecord);
 export const HEADER_TAB = inBoth(({ editor }) => editor.section.header);
 export const WAYS_OUT = [
-  inBoth(({ common }) => common.confirm),
+  inBoth(({ common }) => [common.confirm, common.discard]),
   inBoth(({ common }) => common.back),
 ];
 /** Outside a sheet, these end the work on a record's form. */

@@ -50,6 +50,7 @@ export function FormSheet<Values extends FormikValues>(
     const question = {
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
     };
     if (!form.dirty || (await ask(question))) onClose();

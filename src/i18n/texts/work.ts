@@ -47,6 +47,7 @@ export const work = bilingual(
     afterMidnight: 'After midnight, {{day}}',
     nextDay: 'Go on with {{day}}',
     fixEnd: 'Enter the real end',
+    saveHours: 'Save {{hours}}',
   },
   {
     entry: 'Arbeitszeit {{number}}',
@@ -94,5 +95,6 @@ export const work = bilingual(
     afterMidnight: 'Nach Mitternacht, {{day}}',
     nextDay: 'Weiter mit {{day}}',
     fixEnd: 'Richtiges Ende eintragen',
+    saveHours: '{{hours}} speichern',
   },
 );

@@ -35,7 +35,14 @@ export function ReadySheet({ backup, onClose }: ReadySheetProps): ReactElement {
   };
   const close = async (): Promise<void> => {
     if (!hasLeft) {
-      if (!(await ask({ title: t('backup.dropTitle'), message: t('backup.dropMessage') }))) return;
+      if (
+        !(await ask({
+          title: t('backup.dropTitle'),
+          message: t('backup.dropMessage'),
+          confirmLabel: t('common.discard'),
+        }))
+      )
+        return;
       await attempt(() => outbox.discard(file));
     }
     onClose();

@@ -53,6 +53,7 @@ export function CorrectionButtons({ uncorrected }: { uncorrected: JobRecord }): 
     const question = {
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       tone: 'danger',
     } as const;

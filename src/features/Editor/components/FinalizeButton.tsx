@@ -32,6 +32,7 @@ export function FinalizeButton(): ReactElement {
     const question = {
       title: t('editor.doubtsTitle'),
       message: doubts.join('\n\n'),
+      confirmLabel: t('editor.finalizeAnyway'),
       cancelLabel: t('common.keepEditing'),
     };
     if (doubts.length === 0 || (await ask(question))) await finish();

@@ -95,7 +95,10 @@ export function TimerCard({
       };
       if (doubt === 'clockSetBack')
         return void ((await ask({ ...question, confirmLabel: fixEnd.label })) && fixEnd.run());
-      if (!(await ask({ ...question, alternative: fixEnd }))) return;
+      if (
+        !(await ask({ ...question, confirmLabel: t('work.saveHours', times), alternative: fixEnd }))
+      )
+        return;
     }
     if (await edit((running) => stopTimer(running, now, deviceZone))) onStopped?.(minutes);
   };

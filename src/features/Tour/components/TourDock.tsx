@@ -69,7 +69,7 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
             <>
               <DockTool
                 icon="close"
-                label={t('tour.tool.discard')}
+                label={t('common.discard')}
                 name={t('tour.dropDrive')}
                 onPress={() => step({ name: 'dropDrive' })}
               />
