@@ -1,3 +1,4 @@
+import { prepared } from '@/db/prepared';
 import { settings } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { assertShortEnough } from '@/domain/record/lifecycle';
@@ -9,14 +10,16 @@ import type { Workspace } from './workspace';
 export type FirstSettings = Pick<Settings, 'currency' | 'unit'> &
   Partial<Pick<Settings, 'appLock'>>;
 
+const selectSettings = prepared((sql) => sql.select().from(settings));
+
 /** Null until the first screen has been completed. */
 export async function loadSettings({ db }: Workspace): Promise<Settings | null> {
-  const [row] = await db.read((sql) => sql.select().from(settings));
+  const [row] = await db.read(selectSettings);
   return row ?? null;
 }
 
 export async function readSettings(sql: Sql): Promise<Settings> {
-  const [row] = await sql.select().from(settings);
+  const [row] = await selectSettings(sql);
   if (!row) throw new Refusal('notFound');
   return row;
 }

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { Database } from '@journeyapps/sqlcipher';
+import { Database, type Statement } from '@journeyapps/sqlcipher';
 
 import { device } from './deviceState';
 
@@ -20,6 +20,41 @@ function isPlainRead(sql: string) {
   return /^\s*(select|with(?![^]*\b(insert|update|delete)\s))\b/i.test(sql);
 }
 
+/** The driver gives objects, which drop repeated column names and move numeric ones ahead. */
+class RawStatement {
+  private compiled?: Statement;
+  private readonly select: string | null;
+
+  constructor(
+    private readonly native: Database,
+    private sql: string,
+  ) {
+    this.select = isPlainRead(sql) ? sql.replace(/;\s*$/, '') : null;
+    // As a subquery, repeated names are numbered.
+    if (this.select) this.sql = `SELECT * FROM (${this.select}\n)`;
+  }
+
+  async rows(params: unknown[]): Promise<unknown[][]> {
+    this.compiled ??= await settled<Statement>((done) => {
+      const made: Statement = this.native.prepare(this.sql, (error) => done(error, made));
+    });
+    const rows = await settled<RowObject[]>((done) => this.compiled!.all(params, done));
+    const names = Object.keys(rows[0] ?? {});
+    if (!this.select || names.length < 2 || !names.some((name) => /^\d+$/.test(name)))
+      return Array.from(rows, (row) => Object.values(row));
+    await this.finalize();
+    const renamed = names.map((_, index) => `c${index}`).join();
+    this.sql = `WITH raw(${renamed}) AS (${this.select}\n) SELECT * FROM raw`;
+    return this.rows(params);
+  }
+
+  async finalize() {
+    const { compiled } = this;
+    this.compiled = undefined;
+    if (compiled) await settled<void>((done) => compiled.finalize(done));
+  }
+}
+
 class FakeDatabase {
   private refusesWrites = false;
 
@@ -29,13 +64,15 @@ class FakeDatabase {
     return this.onDisk(() => this.exec(this.forThisBuild(script)));
   }
 
+  /** Compiled once, as on a phone, though only at its first run. */
   async prepareAsync(sql: string) {
+    const statement = new RawStatement(this.native, this.forThisBuild(sql));
     return {
       executeForRawResultAsync: async (params: unknown[]) => {
-        const rows = await this.onDisk(() => this.rawRows(this.forThisBuild(sql), params));
+        const rows = await this.onDisk(() => statement.rows(params));
         return { getAllAsync: async () => rows };
       },
-      finalizeAsync: async () => {},
+      finalizeAsync: () => statement.finalize(),
     };
   }
 
@@ -51,24 +88,6 @@ class FakeDatabase {
 
   private exec(script: string) {
     return settled<void>((done) => this.native.exec(script, done));
-  }
-
-  private all(sql: string, params: unknown[]) {
-    return settled<RowObject[]>((done) => this.native.all(sql, params, done));
-  }
-
-  /** The driver gives objects, which drop repeated column names and move numeric ones ahead. */
-  private async rawRows(sql: string, params: unknown[]) {
-    if (!isPlainRead(sql)) return (await this.all(sql, params)).map((row) => Object.values(row));
-    const select = sql.replace(/;\s*$/, '');
-    // As a subquery, repeated names are numbered.
-    let rows = await this.all(`SELECT * FROM (${select}\n)`, params);
-    const names = Object.keys(rows[0] ?? {});
-    if (names.length > 1 && names.some((name) => /^\d+$/.test(name))) {
-      const renamed = names.map((_, index) => `c${index}`).join();
-      rows = await this.all(`WITH raw(${renamed}) AS (${select}\n) SELECT * FROM raw`, params);
-    }
-    return Array.from(rows, (row) => Object.values(row));
   }
 
   /** `query_only` lets SQLite itself decide which statements a full disk refuses. */

@@ -5,6 +5,7 @@ import { AppFault } from '@/domain/faults';
 
 import { namingFullDisk } from '../storage/fullDisk';
 import type { SqlConnection, SqlValue } from './contract';
+import { keepingStatements, type Statement } from './keptStatements';
 
 /** SQLite says these two when there is no room for a new file, or for the index of its log. */
 function explained(error: unknown): Promise<never> {
@@ -14,18 +15,18 @@ function explained(error: unknown): Promise<never> {
     : fail();
 }
 
-async function rowsOf(
-  database: SQLiteDatabase,
-  sql: string,
-  params: SqlValue[],
-): Promise<SqlValue[][]> {
+async function prepare(database: SQLiteDatabase, sql: string): Promise<Statement> {
   const statement = await database.prepareAsync(sql);
-  try {
-    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-    return await result.getAllAsync();
-  } finally {
-    await statement.finalizeAsync();
-  }
+  return {
+    async run(params): Promise<SqlValue[][]> {
+      // It resets the statement and clears the last run's parameters first.
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>([
+        ...params,
+      ]);
+      return result.getAllAsync();
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
 }
 
 /** Opens or creates a database, not yet keyed. */
@@ -36,10 +37,14 @@ export async function openNativeConnection(
   // A shared connection could already be unlocked, and would then accept any key.
   const options = { useNewConnection: true };
   const database = await namingFullDisk(() => openDatabaseAsync(name, options, folder.uri));
+  const { query, close } = keepingStatements(
+    (sql) => prepare(database, sql),
+    () => database.closeAsync(),
+  );
   return {
-    query: (sql, params) => rowsOf(database, sql, [...params]).catch(explained),
+    query: (sql, params) => query(sql, params).catch(explained),
     execute: (script) => database.execAsync(script).catch(explained),
-    close: () => database.closeAsync(),
+    close,
   };
 }
 

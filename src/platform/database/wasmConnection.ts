@@ -2,7 +2,10 @@ import { Factory, SQLITE_ROW, SQLITE_TEXT } from '@journeyapps/wa-sqlite';
 import loadSqlite from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.mjs';
 import wasmUrl from '@journeyapps/wa-sqlite/dist/mc-wa-sqlite-async.wasm';
 
+import { AppFault } from '@/domain/faults';
+
 import type { SqlConnection, SqlValue } from './contract';
+import { keepingStatements, type Statement } from './keptStatements';
 import { whyRefused } from './wasmBlockStorage';
 
 /** SQLite's own words for storage that fails. */
@@ -29,6 +32,20 @@ function readRow(sqlite: SQLiteAPI, statement: number): SqlValue[] {
   });
 }
 
+function toStatement(sqlite: SQLiteAPI, statement: number): Statement {
+  return {
+    async run(params): Promise<SqlValue[][]> {
+      const rows: SqlValue[][] = [];
+      sqlite.bind_collection(statement, params.map(toBinding));
+      while ((await sqlite.step(statement)) === SQLITE_ROW) rows.push(readRow(sqlite, statement));
+      await sqlite.reset(statement);
+      sqlite.clear_bindings(statement);
+      return rows;
+    },
+    finalize: () => sqlite.finalize(statement),
+  };
+}
+
 type OpenStorage = (name: string, wasm: unknown) => Promise<SQLiteVFS & { lastError?: unknown }>;
 
 /**
@@ -46,42 +63,39 @@ export async function openWasmConnection(
   wasm.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [storageName, 1]);
   const handle = await sqlite.open_v2(storageName);
 
-  async function run(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
-    const rows: SqlValue[][] = [];
-    // Unscoped, because the library would not wait for its own call to finalize.
-    for await (const statement of sqlite.statements(handle, sql, { unscoped: true })) {
-      try {
-        sqlite.bind_collection(statement, params.map(toBinding));
-        while ((await sqlite.step(statement)) === SQLITE_ROW) {
-          rows.push(readRow(sqlite, statement));
-        }
-      } finally {
-        await sqlite.finalize(statement);
-      }
+  // Unscoped, because the library would not wait for its own call to finalize.
+  const compile = (sql: string): AsyncIterable<number> =>
+    sqlite.statements(handle, sql, { unscoped: true });
+
+  async function prepare(sql: string): Promise<Statement> {
+    for await (const compiled of compile(sql)) return toStatement(sqlite, compiled);
+    throw new AppFault('The query is empty.');
+  }
+
+  async function execute(script: string): Promise<void> {
+    for await (const compiled of compile(script)) {
+      const { run, finalize } = toStatement(sqlite, compiled);
+      await run([]).finally(finalize);
     }
-    return rows;
   }
 
-  function query(sql: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
-    return run(sql, params).catch(async (error: unknown) => {
-      // SQLite takes a page that the storage failed to deliver for a damaged database.
-      throw storage.lastError || String(error).includes(STORAGE_FAULT)
-        ? new Error(STORAGE_FAULT, { cause: await whyRefused(storage.lastError ?? error) })
-        : error;
-    });
+  /** SQLite takes a page that the storage failed to deliver for a damaged database. */
+  async function explained(error: unknown): Promise<never> {
+    throw storage.lastError || String(error).includes(STORAGE_FAULT)
+      ? new Error(STORAGE_FAULT, { cause: await whyRefused(storage.lastError ?? error) })
+      : error;
   }
 
+  const { query, close } = keepingStatements(prepare, async () => {
+    try {
+      await sqlite.close(handle);
+    } finally {
+      await storage.close();
+    }
+  });
   return {
-    query,
-    async execute(script): Promise<void> {
-      await query(script, []);
-    },
-    async close(): Promise<void> {
-      try {
-        await sqlite.close(handle);
-      } finally {
-        await storage.close();
-      }
-    },
+    query: (sql, params) => query(sql, params).catch(explained),
+    execute: (script) => execute(script).catch(explained),
+    close,
   };
 }

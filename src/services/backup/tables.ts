@@ -60,7 +60,7 @@ export async function eachPage(
 }
 
 /** Each attachment gets a new path that begins with `pathPrefix`, clear of the live files. */
-export async function insertRows(
+export async function fillTable(
   sql: Sql,
   { name: table, columns }: Table,
   rows: unknown[][],

@@ -11,7 +11,7 @@ import { files } from '@/platform/storage/files';
 import { sealedFile } from '../attachments';
 import type { Pace } from '../pace';
 import { damaged, type Frame, type FrameReader, type Manifest, type Table } from './frames';
-import { describeTables, insertRows } from './tables';
+import { describeTables, fillTable } from './tables';
 
 export interface Unpacking {
   reader: FrameReader;
@@ -62,7 +62,7 @@ export async function unpack(sql: Sql, unpacking: Unpacking): Promise<number> {
   while (frame.kind !== 'end') {
     if (frame.kind === 'manifest') throw damaged();
     if (frame.kind === 'image') await unpackImage(sql, unpacking, frame);
-    else await insertRows(sql, tableNamed(frame.table, manifest), frame.rows, pathPrefix);
+    else await fillTable(sql, tableNamed(frame.table, manifest), frame.rows, pathPrefix);
     await pace('data', reader.share());
     frame = await reader.frame();
   }

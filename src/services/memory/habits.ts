@@ -11,8 +11,10 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
+import { prepared, type Slots } from '@/db/prepared';
 import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
+import type { Day } from '@/domain/days';
 import type { Habits, Phrase, UsualRoute, Whereabouts } from '@/domain/habits';
 import { dayOf } from '@/domain/moments';
 import { TRAVEL, WORK } from '@/domain/record/hoursKinds';
@@ -20,7 +22,7 @@ import { usualDrive } from '@/domain/record/routes';
 import type { Segment } from '@/domain/record/types';
 import { fold, tidyLine, uniqueBy } from '@/domain/text';
 
-import { dateOfNth, NEWEST_FIRST } from '../records/filters';
+import { NEWEST_FIRST } from '../records/filters';
 import { toSegment } from '../records/mapping';
 import type { Workspace } from '../workspace';
 import { otherRecords, TAUGHT_PRICE, TEACHES_PRICE, teaching } from './teaching';
@@ -30,10 +32,18 @@ const RECENT_RECORDS = 300;
 const LONGEST_LIST = 300;
 
 interface Scope {
-  where: SQL | undefined;
-  /** Sums a group's uses. One from last week weighs half as much as one from today. */
-  score: SQL<number>;
+  /** The record that is open. */
+  recordId: string;
+  since: Day;
+  today: Day;
 }
+
+const taught = ({ since, recordId }: Slots<Scope>): SQL | undefined =>
+  and(gte(records.date, since), teaching(recordId));
+
+/** Sums a group's uses. One from last week weighs half as much as one from today. */
+const score = ({ today }: Slots<Scope>): SQL<number> =>
+  raw<number>`sum(1.0 / (7 + abs(julianday(${today}) - julianday(${records.date}))))`;
 
 // Beside max(), SQLite fills a group's other columns from that same row: here, the latest use.
 const latest = max(raw`${records.date} || ${records.createdAt}`);
@@ -52,32 +62,40 @@ function toPhrases<Row extends { text: string }>(rows: Row[]): (Row & Phrase)[] 
   return uniqueBy(phrases, ({ key }) => key).filter(({ key }) => key !== '');
 }
 
-async function readDriving(
-  sql: Sql,
-  { where, score }: Scope,
-): Promise<Pick<Habits, 'routes' | 'places' | 'purposes'>> {
-  const ways = await sql
+const selectWays = prepared((sql, scope: Slots<Scope>) =>
+  sql
     .select({
       segment: tripSegments,
       latest,
       drives,
-      score,
+      score: score(scope),
       clientIds: raw<string | null>`group_concat(DISTINCT ${records.clientId})`,
     })
     .from(records)
     .crossJoin(tripSegments)
-    .where(and(where, eq(tripSegments.recordId, records.id)))
+    .where(and(taught(scope), eq(tripSegments.recordId, records.id)))
     .groupBy(tripSegments.fromKey, tripSegments.toKey, eq(tripSegments.tripClass, 'private'))
-    .orderBy(desc(score), tripSegments.seq)
-    .limit(LONGEST_LIST);
-  const purposes = await sql
+    .orderBy(desc(score(scope)), tripSegments.seq)
+    .limit(LONGEST_LIST),
+);
+
+const selectPurposes = prepared((sql, scope: Slots<Scope>) =>
+  sql
     .select({ text: tripSegments.purpose })
     .from(records)
     .crossJoin(tripSegments)
-    .where(and(where, eq(tripSegments.recordId, records.id)))
+    .where(and(taught(scope), eq(tripSegments.recordId, records.id)))
     .groupBy(tripSegments.purpose)
-    .orderBy(desc(score))
-    .limit(LONGEST_LIST);
+    .orderBy(desc(score(scope)))
+    .limit(LONGEST_LIST),
+);
+
+async function readDriving(
+  sql: Sql,
+  scope: Scope,
+): Promise<Pick<Habits, 'routes' | 'places' | 'purposes'>> {
+  const ways = await selectWays(sql, scope);
+  const purposes = await selectPurposes(sql, scope);
 
   const places = new Map<string, Phrase & { score: number }>();
   for (const { segment, score: uses } of ways) {
@@ -105,22 +123,20 @@ async function readDriving(
   };
 }
 
-async function readWork(
-  sql: Sql,
-  { where, score }: Scope,
-): Promise<
-  Pick<Habits, 'descriptions' | 'materials' | 'categories' | 'lastVatRate' | 'hoursKinds'>
-> {
-  const descriptions = await sql
+const selectDescriptions = prepared((sql, scope: Slots<Scope>) =>
+  sql
     .select({ text: records.workText })
     .from(records)
-    .where(and(where, ne(records.workText, '')))
+    .where(and(taught(scope), ne(records.workText, '')))
     .groupBy(records.workText)
     // One customer's notes are no offer in front of another.
     .having(raw`count(DISTINCT ${records.clientId}) > 1`)
-    .orderBy(desc(score))
-    .limit(100);
-  const used = await sql
+    .orderBy(desc(score(scope)))
+    .limit(100),
+);
+
+const selectMaterials = prepared((sql, scope: Slots<Scope>) =>
+  sql
     .select({
       text: materials.name,
       unit: materials.unit,
@@ -130,11 +146,14 @@ async function readWork(
     })
     .from(records)
     .crossJoin(materials)
-    .where(and(where, eq(materials.recordId, records.id)))
+    .where(and(taught(scope), eq(materials.recordId, records.id)))
     .groupBy(materials.nameKey)
-    .orderBy(desc(score))
-    .limit(LONGEST_LIST);
-  const spent = await sql
+    .orderBy(desc(score(scope)))
+    .limit(LONGEST_LIST),
+);
+
+const selectCategories = prepared((sql, scope: Slots<Scope>) =>
+  sql
     .select({
       text: expenses.category,
       vatRate: expenses.vatRate,
@@ -143,30 +162,49 @@ async function readWork(
     })
     .from(records)
     .crossJoin(expenses)
-    .where(and(where, eq(expenses.recordId, records.id)))
+    .where(and(taught(scope), eq(expenses.recordId, records.id)))
     .groupBy(expenses.category)
-    .orderBy(desc(score))
-    .limit(LONGEST_LIST);
-  const [lastExpense] = await sql
+    .orderBy(desc(score(scope)))
+    .limit(LONGEST_LIST),
+);
+
+const selectLastExpense = prepared((sql, scope: Slots<Scope>) =>
+  sql
     .select({ vatRate: expenses.vatRate })
     .from(records)
     .crossJoin(expenses)
-    .where(and(where, eq(expenses.recordId, records.id), isNotNull(expenses.amountMinor)))
+    .where(and(taught(scope), eq(expenses.recordId, records.id), isNotNull(expenses.amountMinor)))
     .orderBy(...NEWEST_FIRST, desc(expenses.seq))
-    .limit(1);
-  const kinds = await sql
+    .limit(1),
+);
+
+const selectHoursKinds = prepared((sql, scope: Slots<Scope>) =>
+  sql
     .select({ text: timeEntries.kind })
     .from(records)
     .crossJoin(timeEntries)
     .where(
       and(
-        where,
+        taught(scope),
         eq(timeEntries.recordId, records.id),
         notInArray(timeEntries.kind, [WORK, TRAVEL]),
       ),
     )
     .groupBy(timeEntries.kind)
-    .orderBy(desc(score));
+    .orderBy(desc(score(scope))),
+);
+
+async function readWork(
+  sql: Sql,
+  scope: Scope,
+): Promise<
+  Pick<Habits, 'descriptions' | 'materials' | 'categories' | 'lastVatRate' | 'hoursKinds'>
+> {
+  const descriptions = await selectDescriptions(sql, scope);
+  const used = await selectMaterials(sql, scope);
+  const spent = await selectCategories(sql, scope);
+  const [lastExpense] = await selectLastExpense(sql, scope);
+  const kinds = await selectHoursKinds(sql, scope);
   return {
     hoursKinds: toPhrases(kinds),
     lastVatRate: lastExpense?.vatRate ?? null,
@@ -176,24 +214,35 @@ async function readWork(
   };
 }
 
+const selectSince = prepared((sql) =>
+  sql
+    .select({ date: records.date })
+    .from(records)
+    .orderBy(desc(records.date))
+    .limit(1)
+    .offset(RECENT_RECORDS - 1),
+);
+
+const selectClients = prepared((sql, { since, recordId }: Slots<Scope>) =>
+  sql
+    .select({ id: records.clientId })
+    .from(records)
+    .where(
+      and(gte(records.date, since), otherRecords(recordId), isNotNull(raw`+${records.clientId}`)),
+    )
+    .groupBy(raw`+${records.clientId}`)
+    .orderBy(desc(latest)),
+);
+
 async function readScope(
   sql: Sql,
   { clock }: Workspace,
   recordId: string,
 ): Promise<Scope & Pick<Habits, 'clientIds'>> {
-  const lately = gte(records.date, (await dateOfNth(sql, undefined, RECENT_RECORDS)) ?? '');
-  const age = raw`abs(julianday(${dayOf(clock.now())}) - julianday(${records.date}))`;
-  const clients = await sql
-    .select({ id: records.clientId })
-    .from(records)
-    .where(and(lately, otherRecords(recordId), isNotNull(raw`+${records.clientId}`)))
-    .groupBy(raw`+${records.clientId}`)
-    .orderBy(desc(latest));
-  return {
-    where: and(lately, teaching(recordId)),
-    score: raw<number>`sum(1.0 / (7 + ${age}))`,
-    clientIds: clients.flatMap(({ id }) => id ?? []),
-  };
+  const [oldest] = await selectSince(sql);
+  const scope = { recordId, since: oldest?.date ?? '', today: dayOf(clock.now()) };
+  const clients = await selectClients(sql, scope);
+  return { ...scope, clientIds: clients.flatMap(({ id }) => id ?? []) };
 }
 
 /** What the editor offers while the record with this id is open. */

@@ -1,13 +1,15 @@
 import { and, eq, sql as raw } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import { jsonRows } from '@/db/jsonRows';
+import { prepared, type PreparedQuery, type Slots } from '@/db/prepared';
 import { clients, projects, records, signatures } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { byId } from '@/domain/directory';
-import type { RecordFilter } from '@/domain/listing';
 import type { JobRecord } from '@/domain/record/types';
 import { chosenProjectId, jobKey, type JobMemory } from '@/domain/suggestions/memory';
 
-import { matchesFilter, NEWEST_FIRST } from '../records/filters';
+import { NEWEST_FIRST } from '../records/filters';
 import { readRecords } from '../records/read';
 import type { Workspace } from '../workspace';
 import { teaching } from './teaching';
@@ -17,6 +19,27 @@ const RECENT_JOBS = 12;
 /** Worded as its index is, which spares a walk through the records of a client who never signs. */
 const IS_SIGNED = raw`${records.signState} <> 'unsigned'`;
 
+const latestBy = (
+  column: SQLiteColumn,
+): PreparedQuery<{ id: string; ownerId: string }, { id: string }[]> =>
+  prepared((sql, { id, ownerId }) =>
+    sql
+      .select({ id: records.id })
+      .from(records)
+      .where(and(eq(column, ownerId), teaching(id)))
+      .orderBy(...NEWEST_FIRST)
+      .limit(RECENT_JOBS),
+  );
+const latestOfClient = latestBy(records.clientId);
+const latestOfProject = latestBy(records.projectId);
+
+const selectClient = prepared((sql, { clientId }: Slots<{ clientId: string }>) =>
+  sql
+    .select({ client: clients, projects: jsonRows(projects, eq(projects.clientId, clients.id)) })
+    .from(clients)
+    .where(eq(clients.id, clientId)),
+);
+
 export async function readJob(sql: Sql, draft: JobRecord): Promise<JobMemory> {
   const {
     id,
@@ -24,34 +47,19 @@ export async function readJob(sql: Sql, draft: JobRecord): Promise<JobMemory> {
     suggested: { way },
   } = draft;
   const projectId = chosenProjectId(draft);
-  const latest = async (filter: RecordFilter): Promise<string[]> => {
-    const rows = await sql
-      .select({ id: records.id })
-      .from(records)
-      .where(and(matchesFilter(filter), teaching(id)))
-      .orderBy(...NEWEST_FIRST)
-      .limit(RECENT_JOBS);
-    return rows.map((row) => row.id);
-  };
   // Whatever the project adds is older than the rest, so the order stays newest first.
-  const recentIds = new Set([
-    ...(clientId ? await latest({ clientId }) : []),
-    ...(projectId ? await latest({ projectId }) : []),
-  ]);
+  const latest = [
+    ...(clientId ? await latestOfClient(sql, { id, ownerId: clientId }) : []),
+    ...(projectId ? await latestOfProject(sql, { id, ownerId: projectId }) : []),
+  ];
+  const recentIds = new Set(latest.map((row) => row.id));
   const sourceIds = way?.name === 'repeat' ? [way.recordId] : [];
-  const ids = [...new Set([...recentIds, ...sourceIds])];
-  const found = ids.length > 0 ? await readRecords(sql, ids) : [];
-  const named = clientId
-    ? await sql
-        .select({ client: clients, project: projects })
-        .from(clients)
-        .leftJoin(projects, eq(projects.clientId, clients.id))
-        .where(eq(clients.id, clientId))
-    : [];
+  const found = await readRecords(sql, [...new Set([...recentIds, ...sourceIds])]);
+  const [named] = clientId ? await selectClient(sql, { clientId }) : [];
   return {
     key: jobKey(draft),
-    client: named[0]?.client ?? null,
-    projects: named.flatMap(({ project }) => project ?? []),
+    client: named?.client ?? null,
+    projects: named?.projects ?? [],
     recent: found.filter((record) => recentIds.has(record.id)),
     source: byId(found, sourceIds[0]) ?? null,
   };

@@ -1,16 +1,17 @@
 import { and, isNull, ne, type SQL, sql as raw } from 'drizzle-orm';
 
+import type { Slot } from '@/db/prepared';
 import { materials, records } from '@/db/schema';
 
 import { matchesFilter } from '../records/filters';
 
 /** Every record that counts, apart from the one being edited. */
-export function otherRecords(recordId: string): SQL | undefined {
+export function otherRecords(recordId: string | Slot<string>): SQL | undefined {
   return and(ne(records.id, recordId), isNull(records.voidedAt));
 }
 
 /** Only final records teach: a draft may hold a slip, or a suggestion that nobody has looked at. */
-export function teaching(recordId: string): SQL | undefined {
+export function teaching(recordId: string | Slot<string>): SQL | undefined {
   return and(otherRecords(recordId), matchesFilter({ status: 'final' }));
 }
 

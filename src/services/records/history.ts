@@ -1,5 +1,7 @@
-import { and, asc, eq, gte, inArray, isNull, ne, or, sql as raw } from 'drizzle-orm';
+import { and, asc, eq, gte, isNull, ne, or, sql as raw } from 'drizzle-orm';
 
+import { inList, prepared, type Slots } from '@/db/prepared';
+import { insertRows } from '@/db/rowWrites';
 import { corrections, records } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { Moment } from '@/domain/moments';
@@ -33,9 +35,8 @@ export async function appendHistory(
   { recordId, changes, reason, at }: ChangeSet,
 ): Promise<void> {
   const shared = { recordId, groupId: newId(), reason, at: at.at, atOffset: at.offset };
-  for (const [seq, change] of changes.entries()) {
-    await sql.insert(corrections).values({ id: newId(), seq, ...shared, ...change });
-  }
+  const rows = changes.map((change, seq) => ({ id: newId(), seq, ...shared, ...change }));
+  await insertRows(sql, corrections, rows);
 }
 
 export function toCorrection({
@@ -47,21 +48,31 @@ export function toCorrection({
   return { ...row, at: { at, offset: atOffset } };
 }
 
+const selectHistory = prepared(
+  (sql, { id, named, since }: Slots<{ id: string; named: string; since: number }>) => {
+    const renames = and(
+      inList(corrections.entityId, named),
+      // The plus keeps SQLite on the index of what was renamed.
+      isNull(raw`+${corrections.recordId}`),
+      gte(corrections.at, since),
+    );
+    const notLogbookNote = or(ne(corrections.entity, 'vehicle'), eq(corrections.kind, 'edit'));
+    return sql
+      .select()
+      .from(corrections)
+      .where(and(or(eq(corrections.recordId, id), renames), notLogbookNote))
+      .orderBy(asc(raw`rowid`));
+  },
+);
+
 /** Oldest first: the record's own entries, and renames of what it names since it became final. */
 export async function readHistory(sql: Sql, record: JobRecord): Promise<Correction[]> {
   const named = [record.clientId, record.projectId, ...record.segments.map((row) => row.vehicleId)];
-  const renames = and(
-    inArray(corrections.entityId, [...new Set(named.filter((id) => id !== null))]),
-    // The plus keeps SQLite on the index of what was renamed.
-    isNull(raw`+${corrections.recordId}`),
-    gte(corrections.at, record.finalizedAt ?? Number.MAX_SAFE_INTEGER),
-  );
-  const notLogbookNote = or(ne(corrections.entity, 'vehicle'), eq(corrections.kind, 'edit'));
-  const rows = await sql
-    .select()
-    .from(corrections)
-    .where(and(or(eq(corrections.recordId, record.id), renames), notLogbookNote))
-    .orderBy(asc(raw`rowid`));
+  const rows = await selectHistory(sql, {
+    id: record.id,
+    named: JSON.stringify(named),
+    since: record.finalizedAt ?? Number.MAX_SAFE_INTEGER,
+  });
   return rows.map(toCorrection);
 }
 

@@ -1,5 +1,8 @@
-import { getTableColumns, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { jsonRows } from '@/db/jsonRows';
+import { inList, prepared, type Slots } from '@/db/prepared';
 import {
   attachments,
   expenses,
@@ -31,42 +34,41 @@ const headerColumns = Object.fromEntries(
   Object.entries(allColumns).filter(([name]) => !UNREAD.includes(name)),
 ) as Omit<typeof allColumns, 'updatedAt' | DerivedColumn>;
 
-/** Whole records in the order of `ids`, in seven queries however many they are. */
-export async function readRecords(sql: Sql, ids: string[]): Promise<JobRecord[]> {
-  const found = new Map<string | null, JobRecord>();
-  for (const header of await sql
-    .select(headerColumns)
+const rowsOf = <Table extends SQLiteTable & { recordId: SQLiteColumn }>(
+  table: Table,
+): SQL<Table['$inferSelect'][]> => jsonRows(table, eq(table.recordId, records.id));
+
+const selectRecords = prepared((sql, { ids }: Slots<{ ids: string }>) =>
+  sql
+    .select({
+      ...headerColumns,
+      times: rowsOf(timeEntries),
+      materials: rowsOf(materials),
+      expenses: rowsOf(expenses),
+      segments: rowsOf(tripSegments),
+      attachments: rowsOf(attachments),
+      signature: rowsOf(signatures),
+    })
     .from(records)
-    .where(inArray(records.id, ids))) {
-    const rows = { times: [], materials: [], expenses: [], segments: [], attachments: [] };
-    found.set(header.id, { ...header, ...rows, signature: null });
-  }
+    .where(inList(records.id, ids)),
+);
 
-  type RowTable =
-    | typeof timeEntries
-    | typeof materials
-    | typeof expenses
-    | typeof tripSegments
-    | typeof attachments;
-  const rowsIn = async <Table extends RowTable>(table: Table): Promise<Table['$inferSelect'][]> =>
-    sql
-      .select()
-      .from(table as RowTable)
-      .where(inArray(table.recordId, ids))
-      .orderBy(table.recordId, table.seq);
+const bySeq = (a: { seq: number }, b: { seq: number }): number => a.seq - b.seq;
 
-  for (const row of await rowsIn(timeEntries))
-    found.get(row.recordId)?.times.push(toTimeEntry(row));
-  for (const row of await rowsIn(materials))
-    found.get(row.recordId)?.materials.push(toMaterial(row));
-  for (const row of await rowsIn(expenses)) found.get(row.recordId)?.expenses.push(toExpense(row));
-  for (const row of await rowsIn(tripSegments))
-    found.get(row.recordId)?.segments.push(toSegment(row));
-  for (const row of await rowsIn(attachments))
-    found.get(row.recordId)?.attachments.push(toAttachment(row));
-  for (const row of await sql.select().from(signatures).where(inArray(signatures.recordId, ids))) {
-    const record = found.get(row.recordId);
-    if (record) record.signature = toSignature(row);
+/** Whole records in the order of `ids`, in one query however many they are. */
+export async function readRecords(sql: Sql, ids: string[]): Promise<JobRecord[]> {
+  if (ids.length === 0) return [];
+  const found = new Map<string, JobRecord>();
+  for (const row of await selectRecords(sql, { ids: JSON.stringify(ids) })) {
+    found.set(row.id, {
+      ...row,
+      times: row.times.sort(bySeq).map(toTimeEntry),
+      materials: row.materials.sort(bySeq).map(toMaterial),
+      expenses: row.expenses.sort(bySeq).map(toExpense),
+      segments: row.segments.sort(bySeq).map(toSegment),
+      attachments: row.attachments.sort(bySeq).map(toAttachment),
+      signature: row.signature.map(toSignature)[0] ?? null,
+    });
   }
   return ids.flatMap((id) => found.get(id) ?? []);
 }

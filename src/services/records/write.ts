@@ -1,6 +1,5 @@
-import { eq, inArray } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-
+import { inList } from '@/db/prepared';
+import { insertRows, type TableWithId, updateRow } from '@/db/rowWrites';
 import {
   attachments,
   expenses,
@@ -11,6 +10,7 @@ import {
   tripSegments,
 } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
+import { sameData } from '@/domain/equality';
 import type { JobRecord } from '@/domain/record/types';
 
 import {
@@ -23,10 +23,9 @@ import {
 } from './mapping';
 
 type Columns = { id: string } & Record<string, unknown>;
-type Table = SQLiteTable & { id: SQLiteColumn };
 
 interface RowChanges {
-  table: Table;
+  table: TableWithId;
   added: Columns[];
   changed: { id: string; values: Record<string, unknown> }[];
   removed: string[];
@@ -34,7 +33,7 @@ interface RowChanges {
 
 function differing(before: Columns, after: Columns): Record<string, unknown> {
   return Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => before[name] !== value),
+    Object.entries(after).filter(([name, value]) => !sameData(before[name], value)),
   );
 }
 
@@ -43,7 +42,7 @@ function rowChanges(
   after: JobRecord,
 ): Record<'files' | 'others', RowChanges[]> {
   const compare = <Row extends { id: string }>(
-    table: Table,
+    table: TableWithId,
     rowsOf: (record: JobRecord) => Row[],
     toColumns: (row: Row, date: string) => Columns,
   ): RowChanges => {
@@ -85,15 +84,15 @@ function rowChanges(
 
 async function removeRows(sql: Sql, changes: RowChanges[]): Promise<void> {
   for (const { table, removed } of changes) {
-    if (removed.length > 0) await sql.delete(table).where(inArray(table.id, removed));
+    if (removed.length > 0)
+      await sql.delete(table).where(inList(table.id, JSON.stringify(removed)));
   }
 }
 
 async function putRows(sql: Sql, changes: RowChanges[]): Promise<void> {
   for (const { table, added, changed } of changes) {
-    for (const { id, values } of changed)
-      await sql.update(table).set(values).where(eq(table.id, id));
-    if (added.length > 0) await sql.insert(table).values(added);
+    for (const { id, values } of changed) await updateRow(sql, table, id, values);
+    await insertRows(sql, table, added);
   }
 }
 
@@ -105,12 +104,8 @@ export async function writeDifference(
   now: number,
 ): Promise<void> {
   const header = { ...recordColumns(after), updatedAt: now };
-  if (before)
-    await sql
-      .update(records)
-      .set(differing(recordColumns(before), header))
-      .where(eq(records.id, after.id));
-  else await sql.insert(records).values(header);
+  if (before) await updateRow(sql, records, after.id, differing(recordColumns(before), header));
+  else await insertRows(sql, records, [header]);
 
   // Expenses and signatures point to attachments, which therefore come first and go last.
   const { files, others } = rowChanges(before, after);

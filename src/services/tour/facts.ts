@@ -1,5 +1,6 @@
 import { and, desc, isNotNull, isNull, lt, sql as raw } from 'drizzle-orm';
 
+import { prepared, type Slots } from '@/db/prepared';
 import { records, settings, timeEntries } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
@@ -21,10 +22,7 @@ const STOPS_LOOKED_BACK = 30;
 
 const IS_STOP = and(isNotNull(records.stopRank), isNull(records.voidedAt));
 
-export async function readTourFacts(
-  sql: Sql,
-  today: Day,
-): Promise<TourFacts & Pick<Settings, 'currency'>> {
+const selectFacts = prepared((sql) => {
   const lastStop = sql
     .select({ id: records.id })
     .from(records)
@@ -35,7 +33,7 @@ export async function readTourFacts(
     .select({ id: timeEntries.recordId })
     .from(timeEntries)
     .where(isNotNull(timeEntries.timed));
-  const [found] = await sql
+  return sql
     .select({
       stopId: raw<string | null>`${lastStop}`,
       timedId: raw<string | null>`${running}`,
@@ -43,9 +41,16 @@ export async function readTourFacts(
       currency: settings.currency,
     })
     .from(settings);
+});
+
+export async function readTourFacts(
+  sql: Sql,
+  today: Day,
+): Promise<TourFacts & Pick<Settings, 'currency'>> {
+  const [found] = await selectFacts(sql);
   const { stopId, timedId, homeBase = '', currency = '' } = found ?? {};
   const ids = [...new Set([stopId, timedId])].flatMap((id) => id ?? []);
-  const read = ids.length > 0 ? await readRecords(sql, ids) : [];
+  const read = await readRecords(sql, ids);
   const stop = byId(read, stopId) ?? null;
   const homePlace = await readHomePlace(sql, homeBase, stop?.isRetold ? stop.date : today);
   return { stop, timed: byId(read, timedId) ?? null, homePlace, currency };
@@ -63,18 +68,22 @@ export async function readPlaceOf(sql: Sql, stop: JobRecord, homePlace: string):
   );
 }
 
+const selectStopsBefore = prepared((sql, { rank }: Slots<{ rank: number }>) =>
+  sql
+    .select({ id: records.id, date: records.date })
+    .from(records)
+    .where(and(IS_STOP, lt(records.stopRank, rank)))
+    .orderBy(desc(records.stopRank))
+    .limit(STOPS_LOOKED_BACK),
+);
+
 /** The last customer up to this stop. Being at home or a private drive ends a tour's business. */
 export async function readLastJob(
   sql: Sql,
   left: JobRecord,
   homePlace: string,
 ): Promise<StepContext['lastJob']> {
-  const ranked = await sql
-    .select({ id: records.id, date: records.date })
-    .from(records)
-    .where(and(IS_STOP, lt(records.stopRank, left.stopRank ?? 0)))
-    .orderBy(desc(records.stopRank))
-    .limit(STOPS_LOOKED_BACK);
+  const ranked = await selectStopsBefore(sql, { rank: left.stopRank ?? 0 });
   const before = ranked.filter(({ date }) => date === left.date).map(({ id }) => id);
   for (const id of openLeg(left) ? before : [left.id, ...before]) {
     const stop = id === left.id ? left : await readRecord(sql, id);
