@@ -1,27 +1,40 @@
+/** Whole rows as JSON. One text passes from native code faster than its many values would. */
 import { getTableColumns, sql as raw, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { decoderOf } from './rowMapper';
 
-/**
- * A table's matching rows, in no set order, as one value of an outer query. That saves a query,
- * and one text passes from native code faster than its many values would.
- */
-export function jsonRows<Table extends SQLiteTable>(
-  table: Table,
-  where: SQL,
-): SQL<Table['$inferSelect'][]> {
+type Row = Record<string, unknown>;
+
+function asJson(table: SQLiteTable): { object: SQL; decode: (row: Row) => Row } {
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const pairs = columns.map(([name, column]) => raw`'${raw.raw(name)}', ${column}`);
-  const encoded = columns.filter(([, column]) => decoderOf(column));
-  const list = raw`SELECT json_group_array(json_object(${raw.join(pairs, raw`, `)}))
-    FROM ${table} WHERE ${where}`;
-  return raw`(${list})`.mapWith((json: string) => {
-    const rows = JSON.parse(json) as Record<string, unknown>[];
-    for (const [name, column] of encoded) {
-      for (const row of rows)
+  const encoded = columns
+    .filter(([, column]) => decoderOf(column))
+    .map(([name, column]) => ({ name, column }));
+  return {
+    object: raw`json_object(${raw.join(pairs, raw`, `)})`,
+    decode(row): Row {
+      for (const { name, column } of encoded)
         if (row[name] !== null) row[name] = column.mapFromDriverValue(row[name]);
-    }
-    return rows;
-  });
+      return row;
+    },
+  };
+}
+
+/** In place of a table among a query's fields. */
+export function jsonRow<Table extends SQLiteTable>(table: Table): SQL<Table['$inferSelect']> {
+  const { object, decode } = asJson(table);
+  return object.mapWith((json: string) => decode(JSON.parse(json) as Row));
+}
+
+/** A table's matching rows, in no set order, as one field of an outer query. */
+export function jsonRows<Table extends SQLiteTable>(
+  table: Table,
+  where: SQL = raw`TRUE`,
+): SQL<Table['$inferSelect'][]> {
+  const { object, decode } = asJson(table);
+  return raw`(SELECT json_group_array(${object}) FROM ${table} WHERE ${where})`.mapWith(
+    (json: string) => (JSON.parse(json) as Row[]).map(decode),
+  );
 }

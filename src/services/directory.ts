@@ -1,6 +1,8 @@
 import { and, count, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
+import { jsonRows } from '@/db/jsonRows';
+import { inList, prepared, type Slots } from '@/db/prepared';
 import {
   clients,
   corrections,
@@ -58,15 +60,25 @@ export async function readDirectory(sql: Sql): Promise<Directory> {
   };
 }
 
+const selectNamed = prepared(
+  (sql, { clientIds, projectIds }: Slots<{ clientIds: string; projectIds: string }>) =>
+    sql
+      .select({
+        clients: jsonRows(clients, inList(clients.id, clientIds)),
+        projects: jsonRows(projects, inList(projects.id, projectIds)),
+        vehicles: jsonRows(vehicles),
+      })
+      .from(settings),
+);
+
 /** Only the entries that these records point to, however many the years have added. */
 export async function readNamedBy(sql: Sql, named: JobRecord[]): Promise<Omit<Directory, 'locks'>> {
-  const clientIds = named.flatMap(({ clientId }) => clientId ?? []);
-  const projectIds = named.flatMap(({ projectId }) => projectId ?? []);
-  return {
-    clients: await sql.select().from(clients).where(inArray(clients.id, clientIds)),
-    projects: await sql.select().from(projects).where(inArray(projects.id, projectIds)),
-    vehicles: await sql.select().from(vehicles),
-  };
+  const [found] = await selectNamed(sql, {
+    clientIds: JSON.stringify(named.map(({ clientId }) => clientId)),
+    projectIds: JSON.stringify(named.map(({ projectId }) => projectId)),
+  });
+  if (!found) throw new Refusal('notFound');
+  return found;
 }
 
 export function loadDirectory({ db }: Workspace): Promise<Directory> {

@@ -1,5 +1,6 @@
 import { and, between, eq, isNull, not, sql as raw } from 'drizzle-orm';
 
+import { jsonRow } from '@/db/jsonRows';
 import { billedMarks, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { shiftDay } from '@/domain/days';
@@ -27,7 +28,7 @@ export async function readBillingFacts(
     shiftDay(span.to, LONGEST_SHIFT_DAYS),
   );
   const rows = await sql
-    .select({ entry: timeEntries })
+    .select({ entry: jsonRow(timeEntries) })
     .from(records)
     .crossJoin(timeEntries)
     .where(and(around, eq(timeEntries.recordId, records.id), isNull(records.voidedAt)));

@@ -1,5 +1,6 @@
-import { inArray, sql as raw } from 'drizzle-orm';
+import { sql as raw } from 'drizzle-orm';
 
+import { inList } from '@/db/prepared';
 import { corrections } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { DayRange } from '@/domain/days';
@@ -8,7 +9,7 @@ import type { VehicleBooks } from '@/domain/exports/monthTables';
 import type { Logbook } from '@/domain/logbook/logbook';
 import type { JobRecord } from '@/domain/record/types';
 
-import { readDrives } from '../logbook/chain';
+import { readDrives } from '../logbook/drives';
 import { readLocksIn, readLogbook } from '../logbook/read';
 import { toCorrection } from '../records/history';
 import type { Workspace } from '../workspace';
@@ -27,7 +28,7 @@ export async function readMileage(
   const history = await sql
     .select()
     .from(corrections)
-    .where(inArray(corrections.recordId, ids))
+    .where(inList(corrections.recordId, JSON.stringify(ids)))
     .orderBy(raw`rowid`);
   const logbooks: Logbook[] = [];
   for (const vehicleId of vehicleIds) {

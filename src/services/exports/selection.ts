@@ -72,8 +72,10 @@ export async function readMatches(sql: Sql, where: SQL | undefined): Promise<Job
     .from(records)
     .where(where)
     .orderBy(records.date, records.createdAt);
-  const ids = found.map(({ id }) => id);
-  return ids.length > 0 ? readRecords(sql, ids) : [];
+  return readRecords(
+    sql,
+    found.map(({ id }) => id),
+  );
 }
 
 /**

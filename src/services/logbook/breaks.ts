@@ -1,7 +1,4 @@
 /** Where a record, stored or not, breaks a chain. Only its neighbours are read. */
-import { ne } from 'drizzle-orm';
-
-import { tripSegments, vehicles } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { byId, isStrictOn, type Vehicle } from '@/domain/directory';
 import { isOverlap, type Joint } from '@/domain/logbook/chain';
@@ -9,6 +6,7 @@ import { breaksAround, chainProblems } from '@/domain/logbook/finalizing';
 import type { Problem } from '@/domain/record/problems';
 import type { JobRecord, Segment } from '@/domain/record/types';
 
+import { readFleet } from '../fleet';
 import type { Workspace } from '../workspace';
 import { readAround, readNotes } from './chain';
 
@@ -25,7 +23,7 @@ async function readBreaks(
     )
   )
     return [];
-  const stored = await readAround(sql, vehicle, record.date, ne(tripSegments.recordId, record.id));
+  const stored = await readAround(sql, vehicle, record.date, record.id);
   const others = stored.map((drive) => ({
     ...drive,
     segment: byId(alongside, drive.segment.id) ?? drive.segment,
@@ -61,7 +59,7 @@ export function loadOverlaps({ db }: Workspace, record: JobRecord): Promise<Join
   return db.read(async (sql) => {
     const breaks: Joint[] = [];
     if (record.segments.every(({ odoStart }) => odoStart === null)) return breaks;
-    for (const vehicle of await sql.select().from(vehicles)) {
+    for (const vehicle of await readFleet(sql)) {
       if (!isStrictOn(vehicle, record.date))
         breaks.push(...(await readBreaks(sql, record, vehicle)));
     }

@@ -1,51 +1,27 @@
-import { and, asc, between, desc, eq, isNull, lt, or, sql as raw, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNull, lt, or, sql as raw } from 'drizzle-orm';
 
+import { prepared, type Slots } from '@/db/prepared';
 import { corrections, notedReadings, records, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import { MILLI } from '@/domain/arithmetic';
 import { type Day, type DayRange, isWithin, monthOf, monthRange, shiftDay } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
-import { LIMITS } from '@/domain/limits';
 import { type LoggedDrive, readingEntry } from '@/domain/logbook/chain';
 import { type ChainEnd, type ChainStep, walkChain } from '@/domain/logbook/walk';
 import type { Correction } from '@/domain/record/history';
 
 import { toCorrection } from '../records/history';
-import { toSegment } from '../records/mapping';
+import {
+  firstReadingDays,
+  lastReadingDays,
+  readDrives,
+  readDrivesIn,
+  type ReadingDays,
+  readNotedIn,
+} from './drives';
 
-const { date, odoStart, odoEnd, distanceMilli, confirmedMilli, seq } = tripSegments;
-/** The chain keeps this order among the segments that its own rule cannot tell apart. */
-const AS_ENTERED = [date, records.createdAt, records.id, seq];
+const { date, odoStart } = tripSegments;
 export const ALL_TIME: DayRange = { from: '0000-01-01', to: '9999-12-31' };
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
-
-export async function readDrives(
-  sql: Sql,
-  vehicleId: string | null,
-  where: SQL | undefined,
-  { direction = asc, limit = NO_LIMIT } = {},
-): Promise<LoggedDrive[]> {
-  const rows = await sql
-    .select({
-      row: tripSegments,
-      status: records.status,
-      voidedAt: records.voidedAt,
-      clientId: records.clientId,
-      createdAt: records.createdAt,
-    })
-    .from(tripSegments)
-    .innerJoin(records, eq(records.id, tripSegments.recordId))
-    .where(and(raw`${tripSegments.vehicleId} IS ${vehicleId}`, where))
-    .orderBy(...AS_ENTERED.map((column) => direction(column)))
-    .limit(limit);
-  return rows.map(({ row, status, voidedAt, ...header }) => ({
-    ...header,
-    date: row.date,
-    segment: toSegment(row),
-    recordId: row.recordId,
-    status: voidedAt === null ? status : 'voided',
-  }));
-}
 
 /** A reading on a month's first day, before any drive, is also the last one of the month before. */
 export async function readPlaceInChain(
@@ -92,59 +68,36 @@ interface ChainReader {
   after(day: Day): Promise<LoggedDrive[]>;
 }
 
-async function chainReader(sql: Sql, vehicle: Vehicle, only?: SQL): Promise<ChainReader> {
+async function chainReader(sql: Sql, vehicle: Vehicle, exceptId = ''): Promise<ChainReader> {
   const start = await readStrictStart(sql, vehicle);
-  const isNoted = eq(notedReadings.vehicleId, vehicle.id);
-  const length = raw`(${odoEnd} - ${odoStart})`;
   const strictFrom =
     vehicle.mode === 'strict' ? (vehicle.strictFrom ?? ALL_TIME.from) : ALL_TIME.to;
-  // The segments that `walkChain` takes a reading from. The first term leads SQLite to their index.
-  const isRead = and(
-    only,
-    isNull(records.voidedAt),
-    raw`coalesce(${odoEnd}, ${odoStart}) IS NOT NULL
-    AND (${length} BETWEEN 0 AND ${LIMITS.segmentDistance} OR ${length} * ${MILLI} = ${confirmedMilli}
-      OR (${odoEnd} IS NULL AND ${distanceMilli} IS NOT NULL AND +${date} < ${strictFrom}))`,
-  );
+  const own = { vehicleId: vehicle.id, exceptId, strictFrom };
+  const startIn = (range: DayRange): LoggedDrive[] =>
+    start.filter((entry) => isWithin(entry.date, range));
 
-  const within: ChainReader['within'] = async ({ from, to }) => {
-    const noted = await sql
-      .select()
-      .from(notedReadings)
-      .where(and(isNoted, between(notedReadings.date, from, to)));
-    return [
-      ...start.filter((entry) => isWithin(entry.date, { from, to })),
-      ...noted.map((row) => notedEntry(vehicle, row)),
-      ...(await readDrives(sql, vehicle.id, and(only, between(date, from, to)))),
-    ];
-  };
-  const readDays = async ({ from, to }: DayRange, direction: typeof asc): Promise<Day[]> => {
-    const found = [
-      ...start.filter((entry) => isWithin(entry.date, { from, to })),
-      ...(await sql
-        .select({ date: notedReadings.date })
-        .from(notedReadings)
-        .where(and(isNoted, between(notedReadings.date, from, to)))
-        .orderBy(direction(notedReadings.date))
-        .limit(1)),
-      ...(await readDrives(sql, vehicle.id, and(isRead, between(date, from, to)), {
-        direction,
-        limit: 1,
-      })),
-    ];
-    return found.map((entry) => entry.date).sort();
+  const within: ChainReader['within'] = async (range) => [
+    ...startIn(range),
+    ...(await readNotedIn(sql, { ...own, ...range })).map((row) => notedEntry(vehicle, row)),
+    ...(await readDrivesIn(sql, { ...own, ...range })),
+  ];
+  const readDays = async (range: DayRange, outermost: ReadingDays): Promise<Day[]> => {
+    const [found] = await outermost(sql, { ...own, ...range });
+    return [startIn(range)[0]?.date, found?.driven, found?.noted]
+      .flatMap((day) => day ?? [])
+      .sort();
   };
   return {
     within,
     async before(day): Promise<LoggedDrive[]> {
       if (day === ALL_TIME.from) return [];
       const earlier = { from: ALL_TIME.from, to: shiftDay(day, -1) };
-      const from = (await readDays(earlier, desc)).at(-1);
+      const from = (await readDays(earlier, lastReadingDays)).at(-1);
       if (from) return within({ ...earlier, from });
       return vehicle.startOdo === null ? [] : within(earlier);
     },
     async after(day): Promise<LoggedDrive[]> {
-      const [next] = await readDays({ from: shiftDay(day, 1), to: ALL_TIME.to }, asc);
+      const [next] = await readDays({ from: shiftDay(day, 1), to: ALL_TIME.to }, firstReadingDays);
       return next ? within({ from: next, to: next }) : [];
     },
   };
@@ -155,9 +108,9 @@ export async function readAround(
   sql: Sql,
   vehicle: Vehicle,
   day: Day,
-  only?: SQL,
+  exceptId?: string,
 ): Promise<LoggedDrive[]> {
-  const chain = await chainReader(sql, vehicle, only);
+  const chain = await chainReader(sql, vehicle, exceptId);
   return [
     ...(await chain.before(day)),
     ...(await chain.within({ from: day, to: day })),
@@ -170,9 +123,9 @@ export async function readChainEnd(
   sql: Sql,
   vehicle: Vehicle,
   day: Day,
-  only?: SQL,
+  exceptId?: string,
 ): Promise<ChainEnd> {
-  return walkChain(vehicle, await (await chainReader(sql, vehicle, only)).before(day)).end;
+  return walkChain(vehicle, await (await chainReader(sql, vehicle, exceptId)).before(day)).end;
 }
 
 /** A step is the same whichever range it is read in. */
@@ -186,6 +139,20 @@ export async function readSteps(sql: Sql, vehicle: Vehicle, range: DayRange): Pr
   );
 }
 
+const selectNotes = prepared(
+  (sql, near: Slots<{ vehicleId: string; lowest: number | null; highest: number | null }>) => {
+    const found = raw`json_extract(${corrections.newValue}, '$[0].reading')`;
+    const isNear = between(found, near.lowest, near.highest);
+    return sql
+      .select()
+      .from(corrections)
+      .where(
+        and(eq(corrections.entityId, near.vehicleId), or(eq(corrections.kind, 'remove'), isNear)),
+      )
+      .orderBy(raw`rowid`);
+  },
+);
+
 /** Oldest first: a vehicle's withdrawn segments, and the reasons for gaps near these start readings. */
 export async function readNotes(
   sql: Sql,
@@ -194,12 +161,10 @@ export async function readNotes(
 ): Promise<Correction[]> {
   // Reasons pile up with the years, so those of other readings stay in the database.
   const sorted = starts.filter((start) => start !== null).sort((a, b) => a - b);
-  const found = raw`json_extract(${corrections.newValue}, '$[0].reading')`;
-  const isNear = between(found, sorted[0] ?? null, sorted.at(-1) ?? null);
-  const rows = await sql
-    .select()
-    .from(corrections)
-    .where(and(eq(corrections.entityId, vehicleId), or(eq(corrections.kind, 'remove'), isNear)))
-    .orderBy(raw`rowid`);
+  const rows = await selectNotes(sql, {
+    vehicleId,
+    lowest: sorted[0] ?? null,
+    highest: sorted.at(-1) ?? null,
+  });
   return rows.map(toCorrection);
 }

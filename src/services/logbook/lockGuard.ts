@@ -1,8 +1,9 @@
-import { and, gte, inArray } from 'drizzle-orm';
+import { and, gte } from 'drizzle-orm';
 
+import { inList, prepared, type Slots } from '@/db/prepared';
 import { periodLocks } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import { type Day, monthOf, monthRange, shiftDay } from '@/domain/days';
+import { type Day, type Month, monthOf, monthRange, shiftDay } from '@/domain/days';
 import type { PeriodLock } from '@/domain/directory';
 import { sameData } from '@/domain/equality';
 import { lengthOf } from '@/domain/logbook/chain';
@@ -12,6 +13,14 @@ import { Refusal } from '@/domain/refusal';
 import { readChainEnd } from './chain';
 import { readVehicle } from './read';
 
+const selectLocks = prepared((sql, { ids, first }: Slots<{ ids: string; first: Month }>) => {
+  const { vehicleId, month, lockedAt } = periodLocks;
+  return sql
+    .select({ vehicleId, month, lockedAt })
+    .from(periodLocks)
+    .where(and(inList(vehicleId, ids), gte(month, first)));
+});
+
 /** The locks of a day's month and of all later ones. */
 export async function readLocksFrom(
   sql: Sql,
@@ -19,11 +28,7 @@ export async function readLocksFrom(
   day: Day,
 ): Promise<PeriodLock[]> {
   if (vehicleIds.length === 0) return [];
-  const { vehicleId, month, lockedAt } = periodLocks;
-  return sql
-    .select({ vehicleId, month, lockedAt })
-    .from(periodLocks)
-    .where(and(inArray(vehicleId, vehicleIds), gte(month, monthOf(day))));
+  return selectLocks(sql, { ids: JSON.stringify(vehicleIds), first: monthOf(day) });
 }
 
 /** What a month's first gap and first reading are worked out from. */

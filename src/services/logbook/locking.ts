@@ -11,7 +11,8 @@ import { Refusal } from '@/domain/refusal';
 import { newId } from '@/platform/crypto/ids';
 
 import type { Workspace } from '../workspace';
-import { ALL_TIME, readDrives } from './chain';
+import { ALL_TIME } from './chain';
+import { readDrives } from './drives';
 import { readLocksFrom } from './lockGuard';
 import { readLogbook, readVehicle } from './read';
 import { assertPro } from './strictMode';

@@ -405,6 +405,12 @@ it('lists the months driven, and spans those between them', async () => {
   expect(monthsSpanning(driven)).toEqual(['2026-02', '2026-01', '2025-12']);
 });
 
+it('finds the latest month up to this one among earlier and later drives', async () => {
+  for (const date of ['2024-05-01', '2025-12-01', '2026-01-31', '2026-04-01', '2026-06-01'])
+    await draft(null, null, date);
+  expect(await loadDrivenMonths(workspace, vehicleId)).toEqual(['2026-06', '2026-01', '2024-05']);
+});
+
 describe('a noted reading', () => {
   const note = (readOn: string, reading: number) =>
     noteReading(workspace, { vehicleId, readOn, reading });

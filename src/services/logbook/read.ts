@@ -1,13 +1,16 @@
-import { and, between, desc, eq, inArray, lt, sql as raw } from 'drizzle-orm';
+import { and, between, eq, inArray, sql as raw } from 'drizzle-orm';
 
-import { corrections, notedReadings, periodLocks, tripSegments, vehicles } from '@/db/schema';
+import { prepared, type Slots } from '@/db/prepared';
+import { corrections, notedReadings, periodLocks, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import { type DayRange, type Month, monthOf } from '@/domain/days';
-import type { PeriodLock, Vehicle } from '@/domain/directory';
+import { type Day, type DayRange, type Month, monthOf, monthRange } from '@/domain/days';
+import { byId, type PeriodLock, type Vehicle } from '@/domain/directory';
 import { type Figures, figuresOf } from '@/domain/logbook/figures';
 import { assembleLogbook, type Logbook } from '@/domain/logbook/logbook';
+import { dayOf } from '@/domain/moments';
 import { Refusal } from '@/domain/refusal';
 
+import { readFleet } from '../fleet';
 import { toCorrection } from '../records/history';
 import type { Workspace } from '../workspace';
 import { ALL_TIME, readNotes, readSteps } from './chain';
@@ -17,41 +20,33 @@ export interface LogbookQuery extends Partial<DayRange> {
 }
 
 export async function readVehicle(sql: Sql, id: string): Promise<Vehicle> {
-  const [vehicle] = await sql.select().from(vehicles).where(eq(vehicles.id, id));
+  const vehicle = byId(await readFleet(sql), id);
   if (!vehicle) throw new Refusal('notFound');
   return vehicle;
 }
+
+const selectLocks = prepared((sql, { vehicleId, from, to }: Slots<Required<LogbookQuery>>) =>
+  sql
+    .select()
+    .from(periodLocks)
+    .where(and(eq(periodLocks.vehicleId, vehicleId), between(periodLocks.month, from, to)))
+    .orderBy(periodLocks.month),
+);
 
 /** Oldest first. */
 export async function readLocksIn(
   sql: Sql,
   { vehicleId, from = ALL_TIME.from, to = ALL_TIME.to }: LogbookQuery,
 ): Promise<PeriodLock[]> {
-  return sql
-    .select()
-    .from(periodLocks)
-    .where(
-      and(
-        eq(periodLocks.vehicleId, vehicleId),
-        between(periodLocks.month, monthOf(from), monthOf(to)),
-      ),
-    )
-    .orderBy(periodLocks.month);
+  return selectLocks(sql, { vehicleId, from: monthOf(from), to: monthOf(to) });
 }
 
-/**
- * A vehicle's segments in the order of its chain, with their gaps, reasons, corrections and locks.
- * Either end of the range may be left open. A gap is the same whichever range it is read in.
- */
-export async function readLogbook(sql: Sql, query: LogbookQuery): Promise<Logbook> {
-  const vehicle = await readVehicle(sql, query.vehicleId);
-  const range = { from: query.from ?? ALL_TIME.from, to: query.to ?? ALL_TIME.to };
-  const inRange = between(tripSegments.date, range.from, range.to);
+const selectHistory = prepared((sql, { vehicleId, from, to }: Slots<Required<LogbookQuery>>) => {
   const driven = sql
     .select({ id: tripSegments.recordId })
     .from(tripSegments)
-    .where(and(eq(tripSegments.vehicleId, vehicle.id), inRange));
-  const history = await sql
+    .where(and(eq(tripSegments.vehicleId, vehicleId), between(tripSegments.date, from, to)));
+  return sql
     .select()
     .from(corrections)
     .where(
@@ -61,6 +56,16 @@ export async function readLogbook(sql: Sql, query: LogbookQuery): Promise<Logboo
       ),
     )
     .orderBy(raw`rowid`);
+});
+
+/**
+ * A vehicle's segments in the order of its chain, with their gaps, reasons, corrections and locks.
+ * Either end of the range may be left open. A gap is the same whichever range it is read in.
+ */
+export async function readLogbook(sql: Sql, query: LogbookQuery): Promise<Logbook> {
+  const vehicle = await readVehicle(sql, query.vehicleId);
+  const range = { from: query.from ?? ALL_TIME.from, to: query.to ?? ALL_TIME.to };
+  const history = await selectHistory(sql, { vehicleId: vehicle.id, ...range });
   const steps = await readSteps(sql, vehicle, range);
 
   return assembleLogbook({
@@ -90,29 +95,32 @@ export function loadFigures(
   );
 }
 
-/** The months in which a vehicle was driven or read, newest first, at one step in the index for each. */
-export function loadDrivenMonths({ db }: Workspace, vehicleId: string): Promise<Month[]> {
-  return db.read(async (sql) => {
-    const months: Month[] = [];
-    for (;;) {
-      const [latest] = await sql
-        .select({ date: tripSegments.date })
-        .from(tripSegments)
-        .where(
-          and(
-            eq(tripSegments.vehicleId, vehicleId),
-            lt(tripSegments.date, months.at(-1) ?? ALL_TIME.to),
-          ),
-        )
-        .orderBy(desc(tripSegments.date))
-        .limit(1);
-      if (!latest) break;
-      months.push(monthOf(latest.date));
-    }
-    const noted = await sql
-      .select({ date: notedReadings.date })
-      .from(notedReadings)
-      .where(eq(notedReadings.vehicleId, vehicleId));
-    return [...new Set([...months, ...noted.map(({ date }) => monthOf(date))])].sort().reverse();
-  });
+const selectOuterDays = prepared(
+  (sql, { vehicleId, to }: Slots<{ vehicleId: string; to: Day }>) => {
+    const days = [tripSegments, notedReadings].flatMap((table) => {
+      const own = raw`FROM ${table} WHERE ${table.vehicleId} = ${vehicleId}`;
+      return [
+        raw`(SELECT min(${table.date}) ${own})`,
+        raw`(SELECT max(${table.date}) ${own})`,
+        raw`(SELECT max(${table.date}) ${own} AND ${table.date} <= ${to})`,
+      ];
+    });
+    return sql
+      .select({ day: raw<Day>`value` })
+      .from(raw`json_each(json_array${days})`)
+      .where(raw`value IS NOT NULL`);
+  },
+);
+
+/**
+ * Of the months in which a vehicle was driven or read, those that the logbook needs, newest first:
+ * the first and last, which it spans, and the latest up to this month, on which it opens.
+ */
+export async function loadDrivenMonths(
+  { db, clock }: Workspace,
+  vehicleId: string,
+): Promise<Month[]> {
+  const { to } = monthRange(monthOf(dayOf(clock.now())));
+  const days = await db.read((sql) => selectOuterDays(sql, { vehicleId, to }));
+  return [...new Set(days.map(({ day }) => monthOf(day)))].sort().reverse();
 }

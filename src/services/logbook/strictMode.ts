@@ -7,7 +7,7 @@ import { Refusal } from '@/domain/refusal';
 
 import { readSettings } from '../settings';
 import type { Workspace } from '../workspace';
-import { readDrives } from './chain';
+import { readDrives } from './drives';
 import { readVehicle } from './read';
 
 /** Whether a vehicle keeps a strict logbook, and where that begins. */

@@ -1,4 +1,3 @@
-import { vehicles } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { byId } from '@/domain/directory';
 import { isSameBreak } from '@/domain/logbook/finalizing';
@@ -13,6 +12,7 @@ import { Refusal } from '@/domain/refusal';
 import { isBlank, tidyLine } from '@/domain/text';
 
 import { readNamedBy } from '../directory';
+import { readFleet } from '../fleet';
 import { readChainProblems } from '../logbook/breaks';
 import type { Workspace } from '../workspace';
 import { assertLocksAllow, commitRecord } from './guard';
@@ -41,7 +41,7 @@ async function readProblems(
   record: JobRecord,
   uncorrected?: JobRecord,
 ): Promise<Problem[]> {
-  const fleet = await sql.select().from(vehicles);
+  const fleet = await readFleet(sql);
   const problems = findProblems(record, fleet);
   if (problems.length > 0) return problems;
   const neighbours = uncorrected ? await readNeighbours(sql, uncorrected, record, fleet) : [];

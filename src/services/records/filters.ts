@@ -1,7 +1,7 @@
 import { and, desc, eq, gte, inArray, lte, or, sql as raw, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { clients, projects, records, tripSegments, vehicles } from '@/db/schema';
+import { clients, projects, records, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
@@ -10,6 +10,7 @@ import type { RecordFilter } from '@/domain/listing';
 import { fold, searchWords, withUnmarkedWords } from '@/domain/text';
 import { common } from '@/i18n/texts/common';
 
+import { readFleet } from '../fleet';
 import { IS_UNBILLED } from './billed';
 
 export const NEWEST_FIRST = [desc(records.date), desc(records.createdAt)];
@@ -77,7 +78,7 @@ function vehicleSearchText({ name, plate }: Vehicle): string {
 
 /** Whether the word is in a segment's vehicle or plate, or is its class in any language. */
 async function drivenAs(sql: Sql, word: Word): Promise<SQL | undefined> {
-  const fleet = (await sql.select().from(vehicles)).filter((vehicle) =>
+  const fleet = (await readFleet(sql)).filter((vehicle) =>
     word.some((spelling) => vehicleSearchText(vehicle).includes(spelling)),
   );
   const classes = (['commute', 'private'] as const).filter((name) =>

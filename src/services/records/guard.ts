@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 
-import { billedMarks, corrections, records, timeEntries, vehicles } from '@/db/schema';
+import { prepared, type Slots } from '@/db/prepared';
+import { billedMarks, corrections, records, timeEntries } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { PeriodLock } from '@/domain/directory';
 import { assertWithinLimits } from '@/domain/record/lifecycle';
@@ -10,6 +11,7 @@ import { timedEntry } from '@/domain/record/timer';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 
+import { readFleet } from '../fleet';
 import { keepingLockedStarts, readLocksFrom } from '../logbook/lockGuard';
 import type { Workspace } from '../workspace';
 import { noteChange } from './changedDays';
@@ -22,15 +24,19 @@ export type RecordWrite =
   /** `retract` takes back a tour's step, even one that made a trip final. */
   | { intent: 'delete' | 'retract'; before: JobRecord; after: null };
 
+const selectStatus = prepared((sql, { id }: Slots<{ id: string }>) =>
+  sql
+    .select({ status: records.status, voidedAt: records.voidedAt })
+    .from(records)
+    .where(eq(records.id, id)),
+);
+
 async function assertStatusAllows(
   sql: Sql,
   id: string,
   { intent, before, after }: RecordWrite,
 ): Promise<void> {
-  const [stored] = await sql
-    .select({ status: records.status, voidedAt: records.voidedAt })
-    .from(records)
-    .where(eq(records.id, id));
+  const [stored] = await selectStatus(sql, { id });
   if (before && !stored) throw new Refusal('notFound');
   if (stored && stored.voidedAt !== null) throw new Refusal('recordVoided');
   const isFinal = stored?.status === 'final';
@@ -52,7 +58,7 @@ function readLocksOn(sql: Sql, states: (JobRecord | null)[]): Promise<PeriodLock
 
 async function readRemoval(sql: Sql, record: JobRecord): Promise<Removal> {
   const locks = await readLocksOn(sql, [record]);
-  const removal = removalOf(record, { vehicles: await sql.select().from(vehicles), locks });
+  const removal = removalOf(record, { vehicles: await readFleet(sql), locks });
   // Correcting its strict segments away does not free a record: their trace would go with it.
   const withdrawn = and(eq(corrections.recordId, record.id), eq(corrections.entity, 'vehicle'));
   return removal === 'delete' && (await sql.$count(corrections, withdrawn)) > 0 ? 'void' : removal;
@@ -71,6 +77,13 @@ export async function assertLocksAllow(
     throw new Refusal('periodLocked');
 }
 
+const selectOtherTimers = prepared((sql, { id }: Slots<{ id: string }>) =>
+  sql
+    .select({ id: timeEntries.id })
+    .from(timeEntries)
+    .where(and(isNotNull(timeEntries.timed), ne(timeEntries.recordId, id))),
+);
+
 async function assertTimerAllows(
   sql: Sql,
   before: JobRecord | null,
@@ -83,10 +96,7 @@ async function assertTimerAllows(
   if (isSignedRunning || after.times.filter(({ timer }) => timer).length > 1) {
     throw new Refusal('timerRunning');
   }
-  const others = await sql
-    .select({ id: timeEntries.id })
-    .from(timeEntries)
-    .where(and(isNotNull(timeEntries.timed), ne(timeEntries.recordId, after.id)));
+  const others = await selectOtherTimers(sql, { id: after.id });
   if (others.length > 0) throw new Refusal('timerRunning');
 }
 

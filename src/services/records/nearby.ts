@@ -1,7 +1,9 @@
 import { and, between, eq } from 'drizzle-orm';
 
+import { jsonRow } from '@/db/jsonRows';
+import { prepared, type Slots } from '@/db/prepared';
 import { records, timeEntries } from '@/db/schema';
-import { type Day, shiftDay } from '@/domain/days';
+import { type Day, type DayRange, shiftDay } from '@/domain/days';
 import type { NearbyEntry } from '@/domain/habits';
 
 import { otherRecords } from '../memory/teaching';
@@ -16,22 +18,27 @@ export interface RecordDay {
 /** An entry that began this many days earlier may still be running. */
 export const LONGEST_SHIFT_DAYS = 3;
 
+const selectEntries = prepared(
+  (sql, { recordId, from, to }: Slots<DayRange & { recordId: string }>) =>
+    sql
+      .select({ entry: jsonRow(timeEntries), clientId: records.clientId })
+      .from(records)
+      .crossJoin(timeEntries)
+      .where(
+        and(
+          between(records.date, from, to),
+          eq(timeEntries.recordId, records.id),
+          otherRecords(recordId),
+        ),
+      ),
+);
+
 /** The time entries of other records that an entry on this date could overlap. */
 export async function loadNearbyEntries(
   { db }: Workspace,
   { recordId, date }: RecordDay,
 ): Promise<NearbyEntry[]> {
-  const around = between(
-    records.date,
-    shiftDay(date, -LONGEST_SHIFT_DAYS),
-    shiftDay(date, LONGEST_SHIFT_DAYS),
-  );
-  const rows = await db.read((sql) =>
-    sql
-      .select({ entry: timeEntries, clientId: records.clientId })
-      .from(records)
-      .crossJoin(timeEntries)
-      .where(and(around, eq(timeEntries.recordId, records.id), otherRecords(recordId))),
-  );
+  const [from, to] = [shiftDay(date, -LONGEST_SHIFT_DAYS), shiftDay(date, LONGEST_SHIFT_DAYS)];
+  const rows = await db.read((sql) => selectEntries(sql, { recordId, from, to }));
   return rows.map(({ entry, clientId }) => ({ ...toTimeEntry(entry), clientId }));
 }

@@ -1,12 +1,13 @@
 import { and, asc, between, desc, eq } from 'drizzle-orm';
 
-import { records, tripSegments, vehicles } from '@/db/schema';
+import { records, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { type Day, shiftDay } from '@/domain/days';
 import { byId, isStrictOn, type Vehicle } from '@/domain/directory';
 import { findProblems } from '@/domain/record/problems';
 import type { JobRecord } from '@/domain/record/types';
 
+import { readFleet } from '../fleet';
 import { otherRecords } from '../memory/teaching';
 import type { Workspace } from '../workspace';
 import { readRecord } from './read';
@@ -104,7 +105,5 @@ export function findNeighbours(
   before: JobRecord,
   after: JobRecord,
 ): Promise<Neighbour[]> {
-  return db.read(async (sql) =>
-    readNeighbours(sql, before, after, await sql.select().from(vehicles)),
-  );
+  return db.read(async (sql) => readNeighbours(sql, before, after, await readFleet(sql)));
 }
