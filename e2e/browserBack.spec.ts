@@ -19,7 +19,7 @@ test("the browser's Back closes a sheet, then each screen, and only then leaves"
   await page.goBack();
   await expect(button(page, 'Start drive')).toBeVisible();
   expect(new URL(page.url()).pathname).toBe('/');
-  await page.evaluate(() => history.back());
+  await page.goBack();
   await expect(page).toHaveURL('about:blank');
 });
 

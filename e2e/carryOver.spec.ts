@@ -64,7 +64,7 @@ test('the timer replaces repeated times, and moves on to the next job', async ({
   await button(page, 'Switch timer here').tap();
   await button(page, 'Change start').waitFor();
   await button(page, 'Back').tap();
-  await expect(page.getByTestId('record-row')).toHaveText([/4\.00 h/, /1\.0\d h/, /Timer running/]);
+  await expect(page.getByTestId('record-row')).toHaveText([/1\.0\d h/, /Timer running/, /4\.00 h/]);
 });
 
 test('a switch that is called off leaves the other timer running', async ({ page }) => {
@@ -80,7 +80,7 @@ test('a switch that is called off leaves the other timer running', async ({ page
   await page.getByText('Change what was signed?').waitFor();
   await button(page, 'Cancel').tap();
   await button(page, 'Back').tap();
-  await expect(page.getByTestId('record-row')).toHaveText([/Final/, /Signed/, /Timer running/]);
+  await expect(page.getByTestId('record-row')).toHaveText([/Timer running/, /Final/, /Signed/]);
 });
 
 test('a night call that is written up after midnight moves to its own day', async ({ page }) => {

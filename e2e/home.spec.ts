@@ -79,6 +79,7 @@ test("the last VAT rate is kept, and a client's page adds the expenses up", asyn
     await tab(page, 'Expenses').tap();
     await button(page, 'Add expense').tap();
     await expect(field(page, 'VAT rate')).toHaveValue(expectedRate);
+    await button(page, 'Parking').tap();
     await field(page, 'Amount').fill('10');
     await field(page, 'VAT rate').fill(rate);
     await button(page, 'Done').tap();

@@ -9,7 +9,7 @@ import { Errands, GOALS } from './support/walkErrands';
 const rounds = Number(process.env.WALK_ROUNDS ?? 1);
 /** Random steps on the way to a goal, try by try. The last try cannot go astray. */
 const DETOURS = [14, 7, 3, 0];
-const [OUTINGS_PER_ROUND, STEPS_PER_OUTING, STEPS_ON_THE_ROAD] = [3, 30, 60];
+const [OUTINGS_PER_ROUND, STEPS_PER_OUTING, STEPS_ON_THE_ROAD] = [3, 30, 80];
 
 for (const seed of (process.env.WALK_SEEDS ?? '1').split(',')) {
   test(`random taps and typing meet no crash, error or dead end (seed ${seed})`, async ({

@@ -34,6 +34,8 @@ export interface Question {
 export interface Feedback {
   notify(notice: Notice): void;
   dismissNotice(options?: { unlessTrouble: boolean }): void;
+  /** For a bottom bar that is taller than an action bar. Null is the usual place. */
+  keepNoticesAbove(height: number | null): void;
   /** Resolves to whether the user confirmed. */
   ask(question: Question): Promise<boolean>;
   /** Runs a task and tells the user why, if it fails. Resolves to whether it went through. */
@@ -46,6 +48,7 @@ export interface Feedback {
 interface Showing {
   isLogShown: boolean;
   notice: Notice | null;
+  noticeFloor: number | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
 }
 
@@ -64,6 +67,7 @@ const isTrouble = (notice: Notice | null): boolean =>
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const [notice, setNotice] = useState<Notice | null>(null);
+  const [noticeFloor, keepNoticesAbove] = useState<number | null>(null);
   const [question, setQuestion] = useState<Showing['question']>(null);
   const [isLogShown, setIsLogShown] = useState(false);
   // A question that another replaces counts as declined, or its caller would wait for ever.
@@ -83,6 +87,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   const feedback = useMemo<Feedback>(
     () => ({
       notify: setNotice,
+      keepNoticesAbove,
       showErrorLog: (isShown = true) => setIsLogShown(isShown),
       detailsOf,
       dismissNotice,
@@ -109,7 +114,10 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     }),
     [detailsOf, dismissNotice, t],
   );
-  const showing = useMemo(() => ({ notice, question, isLogShown }), [notice, question, isLogShown]);
+  const showing = useMemo(
+    () => ({ notice, noticeFloor, question, isLogShown }),
+    [notice, noticeFloor, question, isLogShown],
+  );
 
   return (
     <FeedbackContext value={feedback}>

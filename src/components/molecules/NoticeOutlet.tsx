@@ -15,7 +15,7 @@ const BRIEF_MS = 3_500;
 const LONG_MS = 8_000;
 
 export function NoticeOutlet(): ReactElement {
-  const { notice } = useShownFeedback();
+  const { notice, noticeFloor } = useShownFeedback();
   const { dismissNotice } = useFeedback();
   const { bottom } = useSafeAreaInsets();
   const barGrowth = Math.max(1, useTextScale());
@@ -44,7 +44,7 @@ export function NoticeOutlet(): ReactElement {
       <AboveKeyboard>
         <View
           className="flex-1 justify-end px-4"
-          style={{ paddingBottom: bottom + ABOVE_ACTION_BAR * barGrowth }}
+          style={{ paddingBottom: noticeFloor ?? bottom + ABOVE_ACTION_BAR * barGrowth }}
           pointerEvents="box-none"
         >
           {notice && (

@@ -98,7 +98,7 @@ export function PreviewSheet({ staged, onConfirm, onCancel }: PreviewSheetProps)
         />
       }
     >
-      <FormScroll>
+      <FormScroll forReading>
         <Txt color="heading" className="px-1">
           {t('backup.madeAt', { when: format.moment(momentAt(createdAt, deviceZone)) })}
         </Txt>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
+import { NoticeFloor } from '@/components/molecules/NoticeFloor';
 import { useNow } from '@/context/useToday';
 import type { JobRecord } from '@/domain/record/types';
 import { hasWork, type TourFacts, tourState } from '@/domain/tour/state';
@@ -181,6 +182,7 @@ export function TourDock(props: TourDockProps): ReactElement {
       className="gap-1 border-t border-divider bg-white px-3 pt-1.5"
       style={{ paddingBottom: Math.max(bottom, 6) }}
     >
+      <NoticeFloor />
       {facts ? (
         <Steps facts={facts} {...props} />
       ) : (
