@@ -29,6 +29,7 @@ test('a gap blocks Finalize until it is closed or explained, as the PDF shows to
   await expect(shown(page, 'Gap of 90 km between 45,210 and 45,300.')).toBeVisible();
 
   await row(page, 'Add missing drive').tap();
+  await page.getByRole('radio', { name: 'Today' }).tap();
   await expect(field(page, 'Start odometer')).toHaveValue('45210');
   await expect(field(page, 'End odometer')).toHaveValue('45300');
   await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toHaveCount(0);
@@ -112,6 +113,7 @@ test('corrections and voided trips stay visible, and the gaps they open show', a
 
   await button(page, 'Resolve').tap();
   await row(page, 'Add missing drive').tap();
+  await page.getByRole('radio', { name: 'Today' }).tap();
   await button(page, 'Done').tap();
   await button(page, 'Back').tap();
   await expect(rows(page).filter({ hasText: 'Draft' })).toContainText('45,210–45,230');

@@ -85,7 +85,7 @@ it.each(CASES)(
       clients: expect.arrayContaining([expect.objectContaining({ name: 'Müller & Łódź' })]),
       projects: [{ name: 'Roof', code: 'R-1' }],
       vehicles: [{ name: 'Van', mode: 'strict', startOdo: 45_210 }],
-      locks: [{ month: '2026-02' }],
+      locks: [{ month: '2026-02', asLocked: { name: 'Van', clients: {}, unexplained: [] } }],
     });
     expect(await tallyRecords(workspace, {})).toMatchObject({
       count: 3,

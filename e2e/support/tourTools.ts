@@ -36,6 +36,9 @@ export async function tourLogbook({ page, words, tap, tapRow, fill, look }: Tour
   await tap(editor.finalize);
   await button(page, logbook.gap.explain).or(page.getByText(logbook.gap.explain)).first().waitFor();
   await look('gap');
+  await tapRow(logbook.gap.add);
+  await look('gap-date');
+  await button(page, common.done).last().tap();
   await tapRow(logbook.gap.explain);
   await fill({ [editor.reason]: 'Garage' });
   await look('gap-reason');
@@ -44,6 +47,10 @@ export async function tourLogbook({ page, words, tap, tapRow, fill, look }: Tour
   await tap(common.delete);
   await look('void');
   await tap(common.cancel, common.back);
+  await tap(logbook.reading.action);
+  await fill({ [logbook.reading.field]: '45323' });
+  await look('note-reading');
+  await tap(common.save);
   await look('logbook');
   await tap(logbook.lock.action);
   await look('lock-question');
@@ -73,6 +80,9 @@ export async function tourExports({ page, words, tap, look }: Tour) {
   await tap(exports.run);
   await button(page, exports.download).waitFor();
   await look('export-file');
+  await tap(common.done, exports.title, exports.kind.billing, exports.run, exports.billed.mark);
+  await button(page, common.undo).waitFor();
+  await look('export-billed');
   await tap(common.done);
 }
 

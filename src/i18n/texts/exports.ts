@@ -281,7 +281,7 @@ export const exportTexts = bilingual(
     unconfirmed: 'Strecke nicht bestätigt',
     rounding:
       'Die Summe ist in Minuten gerechnet (Std:Min). Die Dezimalstunden jeder Zeile sind gerundet.',
-    byMonth: 'Monatssummen',
+    byMonth: 'Summen je Monat',
     byMonthHint: 'Eine Zeile je Monat, für beliebig viele Einträge',
     decimal: { mark: 'Dezimalzeichen', point: 'Punkt: 1.5', comma: 'Komma: 1,5' },
     checkTotal: 'Vor dem Abrechnen prüfen:',

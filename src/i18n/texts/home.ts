@@ -28,7 +28,7 @@ export const home = bilingual(
     toDate: 'Last day',
     since: 'From {{day}}',
     until: 'Until {{day}}',
-    stillOpen: 'Still open',
+
     unbilled: 'Unbilled',
     unsigned: 'Unsigned',
     noBackup: 'Some records are in no backup',
@@ -68,7 +68,7 @@ export const home = bilingual(
     toDate: 'Letzter Tag',
     since: 'Ab {{day}}',
     until: 'Bis {{day}}',
-    stillOpen: 'Noch offen',
+
     unbilled: 'Nicht abgerechnet',
     unsigned: 'Ohne Unterschrift',
     noBackup: 'Einige Einträge sind nicht gesichert',

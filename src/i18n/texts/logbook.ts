@@ -29,6 +29,7 @@ export const logbook = bilingual(
     },
     reading: {
       action: 'Note reading',
+      title: 'Note reading',
       field: 'Odometer',
       missing: 'Enter the reading.',
       noted: 'Noted reading',
@@ -105,7 +106,8 @@ export const logbook = bilingual(
       recordedShare: 'Anteil geschäftlich an der erfassten Strecke',
     },
     reading: {
-      action: 'Stand notieren',
+      action: 'Ablesen',
+      title: 'Tachostand notieren',
       field: 'Tachostand',
       missing: 'Bitte den Stand eingeben.',
       noted: 'Notierter Stand',

@@ -54,7 +54,7 @@ export const refusal = bilingual(
     notFound: 'Das existiert nicht mehr.',
     nothingToExport: 'Keine passenden Einträge. Weniger Filter oder andere Tage wählen.',
     tooManyForPdf:
-      'Ein PDF fasst höchstens {{limit}} Einträge. Filter eingrenzen, CSV oder die Monatssummen einer Übersicht wählen.',
+      'Ein PDF fasst höchstens {{limit}} Einträge. Filter eingrenzen, CSV oder bei Übersichten „Summen je Monat“ wählen.',
     recordFinal: 'Dieser Eintrag ist abgeschlossen. Änderungen gehen über Korrigieren.',
     recordNotFinal: 'Dieser Eintrag ist noch ein Entwurf.',
     recordVoided: 'Ein stornierter Eintrag lässt sich nicht ändern.',

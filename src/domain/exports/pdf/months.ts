@@ -1,52 +1,75 @@
 /** The summaries with a line for each month. */
 
-import { FIGURE_NAMES, figureLabel, figureText } from '../../display/figuresText';
-import { DIFFERENCES } from '../../logbook/figures';
+import { monthRange } from '../../days';
+import { figureLabel, type FigureName, figureText } from '../../display/figuresText';
+import { PARTS } from '../../logbook/figures';
 import { type Column, shownText } from '../cells';
 import type { ExportContext } from '../context';
 import type { CustomerCopy } from '../customerCopy';
 import {
   type DrivenMonth,
   drivenMonths,
-  monthColumn,
   type VehicleBooks,
   type WorkedMonth,
   workedMonthColumns,
   workedMonths,
 } from '../monthTables';
 import { isOwnCopy } from '../ownCopy';
-import type { Content, Markup } from './markup';
-import { figure, mark, note, type PrintedColumn, row, sums, table } from './parts';
+import { type Content, type Markup, markup } from './markup';
+import { figure, mark, note, type PrintedColumn, row, sums, table, tight } from './parts';
 import { ownCostLines, roundingNote, totalLines } from './summaryTotals';
 import { vehicleParts } from './vehicleParts';
+
+function drivenTable(months: readonly DrivenMonth[], context: ExportContext): Markup {
+  const { t, format } = context;
+  const texts = ({ figures }: DrivenMonth, ...names: FigureName[]): string[] =>
+    names.flatMap((name) => figureText(name, figures, format) || []);
+  const columns: PrintedColumn<DrivenMonth>[] = [
+    tight({
+      title: t('logbook.month'),
+      cell: ({ month }) =>
+        `${format.day(monthRange(month).from, 'monthShort')} ${month.slice(0, 4)}`,
+    }),
+    figure({
+      title: t('logbook.reading.field'),
+      cell: (line) => texts(line, 'first', 'last').join('–'),
+    }),
+    ...[...PARTS, 'total' as const].map((name) =>
+      figure<DrivenMonth>({
+        title: figureLabel(name, t),
+        cell: (line) => texts(line, name).join(),
+      }),
+    ),
+    figure({
+      title: figureLabel('share', t),
+      cell: (line) => texts(line, 'share', 'recordedShare').join(),
+    }),
+  ];
+  const filled = columns.filter(({ cell }) => months.some(cell));
+  return table(
+    filled,
+    months.map((line) => {
+      const remarks = [
+        mark(line.remark),
+        texts(line, 'recordedShare').length > 0 && note(figureLabel('recordedShare', t)),
+      ];
+      return [
+        row(filled, line, context),
+        remarks.some(Boolean) &&
+          markup`<tr class="aside attached"><td colspan="${String(filled.length)}" class="remarks">${remarks}</td></tr>`,
+      ];
+    }),
+  );
+}
 
 export function drivenMonthsBody(
   books: readonly VehicleBooks[],
   isExtract: boolean,
   context: ExportContext,
 ): Content {
-  const { t, format } = context;
-  const tableOf = (months: readonly DrivenMonth[]): Markup => {
-    const figures = FIGURE_NAMES.filter((name) => !DIFFERENCES.some((one) => one === name))
-      .map((name) =>
-        figure<DrivenMonth>({
-          title: figureLabel(name, t),
-          cell: (line) => figureText(name, line.figures, format),
-        }),
-      )
-      .filter(({ cell }) => months.some(cell));
-    const columns: PrintedColumn<DrivenMonth>[] = [
-      { ...monthColumn(context), below: ({ remark }) => mark(remark) },
-      ...figures,
-    ];
-    return table(
-      columns,
-      months.map((line) => row(columns, line, context)),
-    );
-  };
   const parts = books.map((one) => ({
     ...one,
-    content: tableOf(drivenMonths(one, isExtract, context)),
+    content: drivenTable(drivenMonths(one, isExtract, context), context),
   }));
   return vehicleParts(parts, isExtract, context);
 }

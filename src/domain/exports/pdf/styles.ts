@@ -36,7 +36,8 @@ dt, .beyond { font-size: 7.5pt; letter-spacing: 0.04em; text-transform: uppercas
 .note { display: block; font-size: 8pt; font-weight: 400; color: ${palette.muted}; }
 .flag { margin-top: 10pt; padding: 4pt 8pt; border: 1pt solid; border-radius: 4pt; font-weight: 700; color: ${palette.warning}; }
 .mark { display: block; font-size: 8pt; color: ${palette.warning}; }
-.caution { width: 55%; margin: 2pt 0 0 auto; break-before: avoid; }
+.remarks { text-align: right; }
+.caution { margin-top: 2pt; break-before: avoid; }
 .alarm { font-weight: 700; color: ${palette.danger}; }
 s { color: ${palette.muted}; }
 table { width: 100%; border-collapse: collapse; font-size: 9pt; }

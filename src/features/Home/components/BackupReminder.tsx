@@ -14,7 +14,7 @@ export function BackupReminder(): ReactElement | null {
   if (!useBackupOverdueQuery(useToday()).data) return null;
   return (
     <Tappable
-      className="min-h-target flex-row items-center gap-1.5 px-1"
+      className="-mb-1.5 -mt-2 min-h-target flex-row items-center gap-1.5 px-1"
       accessibilityHint={t('backup.create')}
       onPress={() => navigation.navigate('Backup')}
     >

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Pill } from '@/components/atoms/Pill';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
+import { ToggleRow } from '@/components/molecules/ListRow';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useHomeView } from '@/context/useHomeView';
@@ -46,17 +46,13 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
           chosen={filter.type}
           onChoose={(type) => setFilter({ ...filter, type })}
         />
-        <Txt variant="section">{t('home.stillOpen')}</Txt>
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="-mx-3">
           {(['unbilled', 'unsigned'] as const).map((name) => (
-            <Pill
+            <ToggleRow
               key={name}
-              role="checkbox"
-              aria-checked={!!filter[name]}
-              className="grow"
-              label={t(`home.${name}`)}
-              selected={!!filter[name]}
-              onPress={() => setFilter({ ...filter, [name]: !filter[name] || undefined })}
+              title={t(`home.${name}`)}
+              isOn={!!filter[name]}
+              onChange={(isOn) => setFilter({ ...filter, [name]: isOn || undefined })}
             />
           ))}
         </View>

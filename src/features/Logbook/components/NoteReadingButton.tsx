@@ -78,7 +78,7 @@ export function NoteReadingButton({
       />
       {isOpen && (
         <FormSheet<ReadingValues>
-          title={t('logbook.reading.action')}
+          title={t('logbook.reading.title')}
           initialValues={{
             readOn: to < today ? to : today,
             reading: { value: null, unread: null },
