@@ -1,3 +1,5 @@
+import { dismissTopOverlay, followOverlay } from './backButton.web';
+
 const TAB_STOPS = ':is(button, input, textarea, [tabindex]):not([tabindex="-1"], :disabled)';
 
 /** Where the last key was pressed, or null since a tap. A sheet blurs its field before it asks. */
