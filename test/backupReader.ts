@@ -2,6 +2,7 @@
 import { createDecipheriv, pbkdf2Sync } from 'node:crypto';
 
 import { gcm } from '@noble/ciphers/aes.js';
+import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
 
 export const HEADER_BYTES = 52;
 export const FIRST_FRAME = HEADER_BYTES + 4096;
@@ -33,7 +34,7 @@ function frameCipher(file: Buffer, password: string) {
   return (position: number) => {
     const nonce = Buffer.alloc(12);
     nonce.writeUInt32BE(position, 8);
-    return gcm(key, new Uint8Array(nonce), new Uint8Array(header));
+    return chacha20poly1305(key, new Uint8Array(nonce), new Uint8Array(header));
   };
 }
 

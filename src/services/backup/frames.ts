@@ -1,5 +1,7 @@
 /** The body of a backup. docs/backup-format.md describes it. */
 import { gcm } from '@noble/ciphers/aes.js';
+import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
+import type { Cipher } from '@noble/ciphers/utils.js';
 
 import { Refusal } from '@/domain/refusal';
 import type { ReadNext } from '@/platform/sharing/inboxContract';
@@ -50,9 +52,11 @@ function numberIn(length: number, value: number): Uint8Array {
 }
 
 /** A frame's nonce is its position, so it opens nowhere else. No two backups share a key. */
-function cipherSequence(key: Uint8Array, header: Header): () => ReturnType<typeof gcm> {
+function cipherSequence(key: Uint8Array, header: Header): () => Cipher {
+  // Without a JIT, ChaCha takes about 60% of the time that AES does.
+  const cipher = header.version === 1 ? gcm : chacha20poly1305;
   let position = 0;
-  return () => gcm(key, numberIn(NONCE_BYTES, position++), header.bytes);
+  return () => cipher(key, numberIn(NONCE_BYTES, position++), header.bytes);
 }
 
 export type WriteFrame = (frame: Frame) => Promise<void>;
