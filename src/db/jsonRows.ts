@@ -1,5 +1,5 @@
 /** Whole rows as JSON. One text passes from native code faster than its many values would. */
-import { getTableColumns, sql as raw, type SQL } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql as raw, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { decoderOf } from './rowMapper';
@@ -23,18 +23,20 @@ function asJson(table: SQLiteTable): { object: SQL; decode: (row: Row) => Row } 
 }
 
 /** In place of a table among a query's fields. */
-export function jsonRow<Table extends SQLiteTable>(table: Table): SQL<Table['$inferSelect']> {
+export function jsonRow<Table extends SQLiteTable>(
+  table: Table,
+): SQL.Aliased<Table['$inferSelect']> {
   const { object, decode } = asJson(table);
-  return object.mapWith((json: string) => decode(JSON.parse(json) as Row));
+  return object.mapWith((json: string) => decode(JSON.parse(json) as Row)).as(getTableName(table));
 }
 
 /** A table's matching rows, in no set order, as one field of an outer query. */
 export function jsonRows<Table extends SQLiteTable>(
   table: Table,
   where: SQL = raw`TRUE`,
-): SQL<Table['$inferSelect'][]> {
+): SQL.Aliased<Table['$inferSelect'][]> {
   const { object, decode } = asJson(table);
-  return raw`(SELECT json_group_array(${object}) FROM ${table} WHERE ${where})`.mapWith(
-    (json: string) => (JSON.parse(json) as Row[]).map(decode),
-  );
+  return raw`(SELECT json_group_array(${object}) FROM ${table} WHERE ${where})`
+    .mapWith((json: string) => (JSON.parse(json) as Row[]).map(decode))
+    .as(getTableName(table));
 }

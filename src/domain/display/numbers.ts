@@ -16,8 +16,12 @@ function groupPlaces({ country }: Region): RegExp {
 export function showScaled(value: number, decimals: number, region: Region, fewest = 0): string {
   const digits = String(Math.abs(value)).padStart(decimals + 1, '0');
   const split = digits.length - decimals;
-  const whole = digits.slice(0, split).replace(groupPlaces(region), region.groupMark);
-  const fraction = digits.slice(split).replace(/0+$/, '').padEnd(fewest, '0');
+  const units = digits.slice(0, split);
+  const whole =
+    split > 3 && region.groupMark ? units.replace(groupPlaces(region), region.groupMark) : units;
+  let end = digits.length;
+  while (end > split && digits[end - 1] === '0') end -= 1;
+  const fraction = digits.slice(split, end).padEnd(fewest, '0');
   return `${value < 0 ? '-' : ''}${whole}${fraction && region.decimalMark}${fraction}`;
 }
 

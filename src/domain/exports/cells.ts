@@ -76,10 +76,12 @@ export const rateCell = figure<number>(
 );
 
 export function moneyCell(minor: number | null | undefined, currency: string): Cell {
-  const digits = minorDigits(currency);
   return figure<number>(
     (value, format) => format.money(value, currency),
-    (value, region) => showScaled(value, digits, region, digits),
+    (value, region) => {
+      const digits = minorDigits(currency);
+      return showScaled(value, digits, region, digits);
+    },
   )(minor);
 }
 

@@ -1,6 +1,7 @@
 import { unparse } from 'papaparse';
 
 import type { Region } from '../region';
+import { remembering } from '../remembering';
 import type { Cell, Column } from './cells';
 import { guardedText } from './guardedText';
 
@@ -16,12 +17,16 @@ export interface CsvWriter<Line> {
 export function csvWriter<Line>(columns: Column<Line>[], region: Region): CsvWriter<Line> {
   const [decimalMark, delimiter] = region.decimalMark === ',' ? [',', ';'] : ['.', ','];
   const plain = { ...region, decimalMark, groupMark: '', hour12: false };
-  const text = (cell: Cell): string =>
-    typeof cell === 'string' ? guardedText(cell) : cell.plain(plain);
-  const write = (rows: string[][]): string =>
-    rows.length === 0 ? '' : unparse(rows, { delimiter, newline: NEWLINE }) + NEWLINE;
+  const field = (text: string): string => unparse([[guardedText(text)]], { delimiter });
+  const write = (rows: Cell[][]): string => {
+    // Names, places and units come on line after line. A figure never needs quotes.
+    const knownField = remembering(field);
+    const spelled = (cell: Cell): string =>
+      typeof cell === 'string' ? cell && knownField(cell) : cell.plain(plain);
+    return rows.map((cells) => cells.map(spelled).join(delimiter) + NEWLINE).join('');
+  };
   return {
     head: BYTE_ORDER_MARK + write([columns.map(({ title }) => title)]),
-    rows: (lines) => write(lines.map((line) => columns.map(({ cell }) => text(cell(line))))),
+    rows: (lines) => write(lines.map((line) => columns.map(({ cell }) => cell(line)))),
   };
 }

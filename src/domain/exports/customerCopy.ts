@@ -94,11 +94,14 @@ function lastCorrectedOn(history: readonly Correction[]): Day | null {
   return last ? dayOf(last.at) : null;
 }
 
-export function customerCopy(
-  stored: JobRecord,
+export function customerCopy(stored: JobRecord, terms: CopyTerms): CustomerCopy {
+  return copyOfTidied(tidied(stored), terms);
+}
+
+export function copyOfTidied(
+  record: JobRecord,
   { party, hidesPrices, history = [] }: CopyTerms,
 ): CustomerCopy {
-  const record = tidied(stored);
   const { date, quoteRef, orderRef, claimRef, workText, currency } = record;
   return {
     number: record.reportNumber ?? '',

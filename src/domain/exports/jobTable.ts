@@ -1,6 +1,7 @@
 /** The columns of the single report and the billing preparation. */
 
 import { kindSumsText, kindText } from '../display/timeText';
+import { remembering } from '../remembering';
 import { joined } from '../text';
 import { billedText, type BillingLine, doubtsText } from './billingLines';
 import {
@@ -43,6 +44,7 @@ type JobColumnName =
 
 export function jobColumns({ t }: Wording): Record<JobColumnName, Column<JobLine>> {
   const items = t('exports.item', { returnObjects: true });
+  const kindName = remembering((kind: string) => kindText(kind, t));
   const money =
     (field: 'unitPrice' | 'amount' | 'vat' | 'ownCost') =>
     (line: JobLine): Cell =>
@@ -53,7 +55,7 @@ export function jobColumns({ t }: Wording): Record<JobColumnName, Column<JobLine
     start: { title: t('field.start'), cell: ({ start }) => timeCell(start) },
     end: { title: t('field.end'), cell: ({ end }) => timeCell(end) },
     breakMin: { title: t('field.breakMin'), cell: ({ breakMin }) => wholeCell(breakMin) },
-    kind: { title: t('field.kind'), cell: ({ kind }) => (kind ? kindText(kind, t) : '') },
+    kind: { title: t('field.kind'), cell: ({ kind }) => (kind ? kindName(kind) : '') },
     length: { title: t('exports.column.length'), cell: ({ minutes }) => lengthCell(minutes) },
     minutes: { title: t('common.minutes'), cell: ({ minutes }) => wholeCell(minutes) },
     hours: { title: t('common.hours'), cell: ({ minutes }) => hoursCell(minutes) },

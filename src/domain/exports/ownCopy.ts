@@ -8,9 +8,9 @@ import {
   type CopiedExpense,
   copiedExpense,
   copiedSignature,
+  copyOfTidied,
   type CopyTerms,
   type CustomerCopy,
-  customerCopy,
 } from './customerCopy';
 
 /** The customer's copy, and all that it leaves out. */
@@ -25,8 +25,7 @@ export interface OwnCopy
 export function ownCopy(stored: JobRecord, { party, history = [] }: CopyTerms): OwnCopy {
   const record = tidied(stored);
   const { clientId, projectId, segments } = record;
-  return {
-    ...customerCopy(record, { party, history }),
+  return Object.assign(copyOfTidied(record, { party, history }), {
     clientId,
     projectId,
     segments,
@@ -34,7 +33,7 @@ export function ownCopy(stored: JobRecord, { party, history = [] }: CopyTerms): 
     signature: copiedSignature(record),
     headline: headlineOf(record),
     ownCosts: record.expenses.filter(({ ownCost }) => ownCost).map(copiedExpense),
-  };
+  });
 }
 
 export function isOwnCopy(copy: CustomerCopy): copy is OwnCopy {

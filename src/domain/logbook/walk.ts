@@ -83,8 +83,10 @@ export function walkChain(
         return { ...after, joint: null, reached: null };
       }
       const [found, reached] = readings;
-      const met = end.expected === null ? null : { ...end, expected: end.expected, found, after };
-      const joint = met && { ...met, isStrict: mustMeet(vehicle, met) };
+      const { expected, before, between } = end;
+      const joint =
+        expected === null ? null : { expected, before, between, found, after, isStrict: false };
+      if (joint) joint.isStrict = mustMeet(vehicle, joint);
       end = {
         expected: reached,
         before: after,

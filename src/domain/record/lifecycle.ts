@@ -136,5 +136,5 @@ export function headlineOf(record: JobRecord): string {
   const isRoundTrip = places.length === 3 && places[0] === places[2];
   const route = isRoundTrip ? places.slice(0, 2).join(' ↔ ') : places.join(' → ');
   const line = record.workText.trim().split('\n', 1)[0] || route;
-  return [...line].slice(0, HEADLINE_LENGTH).join('');
+  return line.length <= HEADLINE_LENGTH ? line : [...line].slice(0, HEADLINE_LENGTH).join('');
 }

@@ -29,7 +29,7 @@ export function routeOf(segment: Segment): Route {
 }
 
 export function samePlace(a: string, b: string): boolean {
-  return fold(a) === fold(b);
+  return a === b || fold(a) === fold(b);
 }
 
 export function routeLabel({ from, to }: Pick<Route, 'from' | 'to'>): string {
@@ -66,8 +66,13 @@ export function unevenWayThere({ segments }: JobRecord, back: Segment): Distance
 }
 
 /** The last of these drives with a distance, unless the two before it agree: then it was a detour. */
-export function usualDrive(newestFirst: readonly Segment[]): Route | undefined {
-  const [last, second, third] = newestFirst.map(routeOf).filter(({ distance }) => distance);
+export function usualDrive(newestFirst: Iterable<Segment>): Route | undefined {
+  const measured: Route[] = [];
+  for (const segment of newestFirst) {
+    const route = routeOf(segment);
+    if (route.distance && measured.push(route) === 3) break;
+  }
+  const [last, second, third] = measured;
   const isDetour =
     last &&
     second &&

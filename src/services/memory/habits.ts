@@ -17,13 +17,13 @@ import type { Sql } from '@/db/typedSql';
 import type { Day } from '@/domain/days';
 import type { Habits, Phrase, UsualRoute, Whereabouts } from '@/domain/habits';
 import { dayOf } from '@/domain/moments';
+import { blankSegment } from '@/domain/record/blankRows';
 import { TRAVEL, WORK } from '@/domain/record/hoursKinds';
 import { usualDrive } from '@/domain/record/routes';
 import type { Segment } from '@/domain/record/types';
 import { fold, tidyLine, uniqueBy } from '@/domain/text';
 
 import { NEWEST_FIRST } from '../records/filters';
-import { toSegment } from '../records/mapping';
 import type { Workspace } from '../workspace';
 import { otherRecords, TAUGHT_PRICE, TEACHES_PRICE, teaching } from './teaching';
 
@@ -47,25 +47,46 @@ const score = ({ today }: Slots<Scope>): SQL<number> =>
 
 // Beside max(), SQLite fills a group's other columns from that same row: here, the latest use.
 const latest = max(raw`${records.date} || ${records.createdAt}`);
-type Measure = Pick<Segment, 'odoStart' | 'odoEnd' | 'distance' | 'confirmedDistance' | 'unit'>;
 
-/** How far each of a group's segments went, and when. */
-const drives = raw`json_group_array(json_object(
-  'at', ${records.date} || ${records.createdAt}, 'unit', ${tripSegments.unit},
-  'odoStart', ${tripSegments.odoStart}, 'odoEnd', ${tripSegments.odoEnd},
-  'distance', ${tripSegments.distanceMilli}, 'confirmedDistance', ${tripSegments.confirmedMilli}))`.mapWith(
-  (json: string) => JSON.parse(json) as (Measure & { at: string })[],
+type Figure = number | null;
+type Measure = [
+  at: string,
+  Segment['unit'],
+  odoStart: Figure,
+  odoEnd: Figure,
+  distance: Figure,
+  confirmed: Figure,
+];
+
+/** When each of a group's segments was driven, and how far. */
+const drives = raw`json_group_array(json_array(
+  ${records.date} || ${records.createdAt}, ${tripSegments.unit}, ${tripSegments.odoStart},
+  ${tripSegments.odoEnd}, ${tripSegments.distanceMilli}, ${tripSegments.confirmedMilli}))`.mapWith(
+  (json: string) => JSON.parse(json) as Measure[],
 );
 
-function toPhrases<Row extends { text: string }>(rows: Row[]): (Row & Phrase)[] {
-  const phrases = rows.map((row) => ({ ...row, text: row.text.trim(), key: fold(row.text) }));
+/** One at a time, since only the first few of a daily route's drives are asked for. */
+function* newestFirst(way: Partial<Segment>, measures: Measure[]): Generator<Segment> {
+  const own = Object.assign(blankSegment(''), way);
+  measures.sort((a, b) => (a[0] < b[0] ? 1 : -1));
+  for (const [, unit, odoStart, odoEnd, distance, confirmedDistance] of measures)
+    yield { ...own, unit, odoStart, odoEnd, distance, confirmedDistance };
+}
+
+const { from, to, fromKey, toKey, purpose, tripClass, vehicleId } = tripSegments;
+const WAY = { from, to, fromKey, toKey, purpose, tripClass, vehicleId };
+
+function toPhrases<Row extends { text: string; key?: string }>(rows: Row[]): (Row & Phrase)[] {
+  const phrases = rows.map((row) =>
+    Object.assign(row, { text: row.text.trim(), key: row.key ?? fold(row.text) }),
+  );
   return uniqueBy(phrases, ({ key }) => key).filter(({ key }) => key !== '');
 }
 
 const selectWays = prepared((sql, scope: Slots<Scope>) =>
   sql
     .select({
-      segment: tripSegments,
+      segment: WAY,
       latest,
       drives,
       score: score(scope),
@@ -115,9 +136,7 @@ async function readDriving(
     routes: ways
       .filter(({ segment }) => segment.fromKey && segment.toKey)
       .flatMap(({ segment, drives: all, clientIds }): UsualRoute[] => {
-        const last = all.sort((a, b) => (a.at < b.at ? 1 : -1));
-        const own = toSegment(segment);
-        const route = usualDrive(last.map((measure) => ({ ...own, ...measure })));
+        const route = usualDrive(newestFirst(segment, all));
         return route ? [{ ...route, clientIds: clientIds?.split(',') ?? [] }] : [];
       }),
   };
@@ -139,6 +158,7 @@ const selectMaterials = prepared((sql, scope: Slots<Scope>) =>
   sql
     .select({
       text: materials.name,
+      key: materials.nameKey,
       unit: materials.unit,
       unitPrice: TAUGHT_PRICE,
       currency: records.currency,

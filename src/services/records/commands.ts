@@ -1,5 +1,5 @@
 import type { Sql } from '@/db/typedSql';
-import { byId } from '@/domain/directory';
+import { byId, type Vehicle } from '@/domain/directory';
 import { isSameBreak } from '@/domain/logbook/finalizing';
 import { withdrawalNotes } from '@/domain/logbook/notes';
 import { changesBetween } from '@/domain/record/changes';
@@ -38,10 +38,10 @@ export function checkedReason(reason: string): string {
 /** A correction answers only for the breaks in a chain that `uncorrected` did not have. */
 async function readProblems(
   sql: Sql,
+  fleet: readonly Vehicle[],
   record: JobRecord,
   uncorrected?: JobRecord,
 ): Promise<Problem[]> {
-  const fleet = await readFleet(sql);
   const problems = findProblems(record, fleet);
   if (problems.length > 0) return problems;
   const neighbours = uncorrected ? await readNeighbours(sql, uncorrected, record, fleet) : [];
@@ -59,7 +59,9 @@ export function loadCorrectionProblems(
   { db }: Workspace,
   corrected: JobRecord,
 ): Promise<Problem[]> {
-  return db.read(async (sql) => readProblems(sql, corrected, await readRecord(sql, corrected.id)));
+  return db.read(async (sql) =>
+    readProblems(sql, await readFleet(sql), corrected, await readRecord(sql, corrected.id)),
+  );
 }
 
 /** Writes what differs from `before`, the state that was last saved: null for a new record. */
@@ -75,7 +77,7 @@ export function saveDraft(
 export async function finalizeWithin(sql: Sql, id: string, at: number): Promise<Outcome> {
   const before = await readRecord(sql, id);
   if (before.status === 'final') throw new Refusal('recordFinal');
-  const problems = await readProblems(sql, before);
+  const problems = await readProblems(sql, await readFleet(sql), before);
   if (problems.length > 0) return { record: before, problems };
 
   const reportNumber = await takeReportNumber(sql, before.date);
@@ -110,10 +112,10 @@ export function correctRecord(
       voidedAt,
       reportNumber,
     };
-    // Before the problems: mending those would be work for nothing.
-    await assertLocksAllow(sql, before, after);
-    const problems = await readProblems(sql, after, before);
     const names = await readNamedBy(sql, [before, after]);
+    const problems = await readProblems(sql, names.vehicles, after, before);
+    // Mending them would be work for nothing.
+    if (problems.length > 0) await assertLocksAllow(sql, before, after);
     const changes = [
       ...changesBetween(before, after, names),
       ...withdrawalNotes(before, after, names.vehicles),

@@ -36,7 +36,7 @@ const headerColumns = Object.fromEntries(
 
 const rowsOf = <Table extends SQLiteTable & { recordId: SQLiteColumn }>(
   table: Table,
-): SQL<Table['$inferSelect'][]> => jsonRows(table, eq(table.recordId, records.id));
+): SQL.Aliased<Table['$inferSelect'][]> => jsonRows(table, eq(table.recordId, records.id));
 
 const selectRecords = prepared((sql, { ids }: Slots<{ ids: string }>) =>
   sql
