@@ -109,6 +109,19 @@ it("shows a drive's times, until it is corrected to private for a personal reaso
     expect((await csv({ kind: 'project', filter: { clientId }, ownCopy })).rows).toHaveLength(1);
 });
 
+it("keeps a private trip's reason from the neighbour whose reading follows it", async () => {
+  vehicleId = await addVehicle(workspace, { unit: 'mi', mode: 'strict', startOdo: 0 });
+  const trip = await addFinal(workspace, drive(0, 10, { tripClass: 'private' }));
+  await addFinal(workspace, drive(10, 30));
+  await correctRecord(
+    workspace,
+    patchRow(trip, 'segments', trip.segments[0].id, { odoEnd: 12 }),
+    'Oncologist',
+  );
+  expect(await pdf()).toContain('~20 mi~ → 18 mi');
+  expect(await pdf()).not.toContain('Oncologist');
+});
+
 it('prints a locked month with the names that it was locked with, in a year too', async () => {
   vehicleId = await addVehicle(workspace, {
     name: 'Bus',

@@ -132,7 +132,13 @@ export function correctRecord(
       await appendHistory(sql, {
         recordId: other.after.id,
         changes: changesBetween(other.before, other.after, names),
-        reason: checkedReason(reason),
+        // The reason for a change to a private trip must not be printed under its neighbour.
+        reason: after.segments.some(
+          ({ id, tripClass }) =>
+            tripClass === 'private' && changes.some(({ entityId }) => entityId === id),
+        )
+          ? ''
+          : checkedReason(reason),
         at,
       });
     }
