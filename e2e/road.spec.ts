@@ -75,7 +75,10 @@ test('a tour records itself within its tap budgets', async ({ page }) => {
   await inSheet(page, 'Other place').tap();
   await field(page, 'Name or address').fill('Wholesaler');
   await button(page, 'Save').tap();
-  await typeInto(field(page, 'Distance'), '4');
+  await typeInto(field(page, 'Distance'), '4x');
+  await button(page, 'Done').tap();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await field(page, 'Distance').fill('4');
   await page.getByRole('radio', { name: 'Business' }).tap();
   await button(page, 'Collect materials').tap();
   await button(page, 'Done').tap();

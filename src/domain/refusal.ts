@@ -25,6 +25,7 @@ const REFUSAL_CODES = [
   'driveOpen',
   'changedSince',
   'startNotPast',
+  'timeNotPast',
   'inUse',
   'builtInClient',
   'unitFixed',

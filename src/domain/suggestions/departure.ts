@@ -1,7 +1,7 @@
 /** In which vehicle, where and at which reading a record's first drive most likely began. */
 
 import type { Day } from '../days';
-import { byId, isStrictOn } from '../directory';
+import { byId } from '../directory';
 import { needsLongConfirmation } from '../distance';
 import { type Gap, inChainOrder } from '../logbook/chain';
 import type { LastReading } from '../record/readings';
@@ -64,12 +64,20 @@ function gapsIn(drives: readonly Segment[], opening: Departure, date: Day): DayG
 
 /** After the day's last drive, unless this one belongs into a gap before it. */
 export function departureOf(
-  { vehicleId, odoEnd, departure }: Pick<Segment, 'vehicleId' | 'odoEnd' | 'departure'>,
+  leg: Pick<Segment, 'vehicleId' | 'odoEnd' | 'departure'> & Partial<Pick<Segment, 'arrival'>>,
   road: RoadMemory,
 ): Departure {
+  const { vehicleId, odoEnd, departure } = leg;
+  const drivenAt = (leg.arrival ?? departure)?.at ?? Infinity;
+  const isLater = (drive: Segment): boolean =>
+    ((drive.arrival ?? drive.departure)?.at ?? 0) > drivenAt;
   const { opening, noted, nextStart } = road.odometers[vehicleId ?? ''] ?? {};
   const drives = road.drives.filter(
-    (drive) => vehicleId && drive.vehicleId === vehicleId && !needsLongConfirmation(drive),
+    (drive) =>
+      vehicleId &&
+      drive.vehicleId === vehicleId &&
+      !isLater(drive) &&
+      !needsLongConfirmation(drive),
   );
   const readings = drives.flatMap((drive) => drive.odoEnd ?? drive.odoStart ?? []);
   // A drive that ends at or below a noted reading came before it.
@@ -90,7 +98,7 @@ export function departureOf(
   const moved = road.earlierDrives.filter((drive) => [vehicleId, null].includes(drive.vehicleId));
   const isRead = drives.length > 0 ? drives.at(-1)?.odoEnd !== null : !!opening?.isCurrent;
   const isNoted = !!stated && drives.every(({ createdAt }) => createdAt <= stated.createdAt);
-  const isCurrent = isRead || isNoted || isStrictOn(byId(road.vehicles, vehicleId), road.date);
+  const isCurrent = isRead || isNoted;
   return {
     place: moved.at(-1)?.to || road.homePlace,
     last: reading === undefined ? undefined : { reading, isCurrent },

@@ -11,14 +11,10 @@ import { markOf, withMarks } from '../record/rows';
 import type { JobRecord, Segment } from '../record/types';
 import { isBlank } from '../text';
 import { departureOf, usualVehicle, vehicleOfRoute, vehicleOnTheRoad } from './departure';
+import { placeOfJob, siteOf } from './jobPlace';
 import { LEG_FIELDS, type LegField, placeInModel } from './marking';
-import { type JobMemory, type Memory, wayKey } from './memory';
+import { type Memory, wayKey } from './memory';
 import type { ModelDay } from './modelDay';
-
-/** Where this job is done. */
-export function siteOf({ projectId }: JobRecord, { client, projects }: JobMemory): string {
-  return byId(projects, projectId)?.site || (client?.address ?? '');
-}
 
 /** One-way streets make the two directions differ, so the one asked for wins. */
 export function usualWay(draft: JobRecord, leg: Segment, { ways }: Memory): Route | undefined {
@@ -87,7 +83,8 @@ function startFor({ memory: { road }, day, leg, previous, model, modelBefore }: 
   return places.find((start) => !isBlank(start) && !samePlace(start, model.to)) ?? '';
 }
 
-function destinationFor({ draft, memory: { job }, day, leg, earlier, model }: Scene): string {
+function destinationFor({ draft, memory, day, leg, earlier, model }: Scene): string {
+  const { job } = memory;
   const [first] = earlier;
   const site = siteOf(draft, job);
   const closesRound = model && day && isRound(day) && model === day.routes.at(-1);
@@ -97,6 +94,11 @@ function destinationFor({ draft, memory: { job }, day, leg, earlier, model }: Sc
   if (first && leadsBack) return first.from;
   if (model)
     return !day?.isRepeat && samePlace(model.to, job.client?.address ?? '') ? site : model.to;
+  // On a tour the user has named the client as the place, so it needs no address.
+  const called =
+    draft.stopRank === null ? '' : placeOfJob({ ...draft, segments: [...earlier] }, memory);
+  if (called && draft.clientId !== PRIVATE_CLIENT_ID)
+    return first && samePlace(leg.from, called) ? '' : called;
   return [...earlier, leg].some(({ from }) => samePlace(from, site)) ? '' : site;
 }
 

@@ -2,10 +2,12 @@
 
 import { type Day, daysFrom } from '../days';
 import { byId } from '../directory';
+import { samePlace } from '../record/routes';
 import { markOf } from '../record/rows';
 import { hasSection } from '../record/sections';
 import { type Shift, shiftsOf } from '../record/time';
 import type { JobRecord, QuickWay, Reference } from '../record/types';
+import { hasWork } from '../record/work';
 import type { Memory } from './memory';
 import { dayOfRecord, type UsualDay, usualHours, usualVisits } from './usualDay';
 
@@ -30,7 +32,13 @@ function standingReference(name: Reference, records: readonly JobRecord[], date:
   return isPerJob ? '' : newest[name];
 }
 
-export function modelDay(draft: JobRecord, way: QuickWay['name'], { job }: Memory): ModelDay {
+/** A tour also gives a client the drive home, errands and calls without work. None is their day. */
+function isModelFor(draft: JobRecord, record: JobRecord, homePlace: string): boolean {
+  if (record.stopRank === null || hasWork(record)) return true;
+  return draft.type === 'trip' && !samePlace(record.segments[0]?.to ?? '', homePlace);
+}
+
+export function modelDay(draft: JobRecord, way: QuickWay['name'], { job, road }: Memory): ModelDay {
   const { source, recent, projects } = job;
   const isProjectOpen = !!markOf(draft, draft.id, 'projectId');
   if (
@@ -45,7 +53,9 @@ export function modelDay(draft: JobRecord, way: QuickWay['name'], { job }: Memor
   const open = recent.filter((record) => !byId(projects, record.projectId)?.archived);
   const projectId = isProjectOpen ? usualProjectId(open) : draft.projectId;
   const onProject = recent.filter((record) => record.projectId === projectId);
-  const records = projectId ? onProject : open;
+  const records = (projectId ? onProject : open).filter((record) =>
+    isModelFor(draft, record, road.homePlace),
+  );
   const [visit] = hasSection(draft.type, 'trip') ? usualVisits(records) : [];
   const lastShifts = (): Shift[] => records.map(shiftsOf).find((shifts) => shifts.length > 0) ?? [];
   return {

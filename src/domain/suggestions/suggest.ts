@@ -7,6 +7,7 @@ import { byId } from '../directory';
 import { sameData } from '../equality';
 import type { Zone } from '../moments';
 import { BLANK_ROWS, blankTimeEntry } from '../record/blankRows';
+import { withTravelHours } from '../record/driveTimes';
 import { addRow, patchRow, rowsOf, withMarks } from '../record/rows';
 import { hasSection } from '../record/sections';
 import { signState } from '../record/signing';
@@ -93,6 +94,16 @@ function withPrices(draft: JobRecord, { prices }: Memory): JobRecord {
   return { ...draft, materials };
 }
 
+/** Whether a tour's drives count as hours goes with the client. */
+function withClientsTravel(draft: JobRecord, { job }: Memory): JobRecord {
+  const { stopRank, clientId, segments, suggested } = draft;
+  if (stopRank === null || suggested.basis?.startsWith(`${clientId},`) !== false) return draft;
+  return segments.reduce(
+    (next, { id }) => withTravelHours(next, id, !!job.client?.countsTravel),
+    draft,
+  );
+}
+
 const basisOf = (draft: JobRecord): string => `${jobKey(draft)} ${draft.type}`;
 
 /** Whether the app ended between a change of job and the suggestions that follow from it. */
@@ -109,6 +120,7 @@ export function withSuggestions(draft: JobRecord, memory: Memory, zone: Zone): J
   let next = isSigned ? draft : withPrices(draft, memory);
   if (day && !isSigned) next = withModelHeader(next, day);
   if (day && isOutdated(draft)) {
+    if (!isSigned) next = withClientsTravel(next, memory);
     if (!isSigned && hasSection(draft.type, 'work')) next = withModelHours(next, day, zone);
     next = withModelRows(next, 'segments', hasSection(draft.type, 'trip') ? day.routes.length : 0);
     next = { ...next, suggested: { ...next.suggested, basis: basisOf(draft) } };

@@ -5,37 +5,10 @@ import { type FieldName, findProblems } from '../record/problems';
 import { samePlace } from '../record/routes';
 import { patchRow } from '../record/rows';
 import type { JobRecord } from '../record/types';
-import { siteOf } from '../suggestions/legs';
-import type { Memory, RoadMemory } from '../suggestions/memory';
-import { isBlank } from '../text';
-import { hasWork } from './state';
+import { hasWork } from '../record/work';
 
 /** Purposes in the user's language, for drives that the history has none for. */
 export type StockPurposes = Record<'visit' | 'parts' | 'home', string>;
-
-/** The job's site or address, or else where the client's jobs were driven to, or else their name. */
-export function placeOfJob(
-  record: JobRecord,
-  { job, road }: Pick<Memory, 'job'> & { road: Pick<RoadMemory, 'homePlace'> },
-): string {
-  // A job that began without a drive was left by its first one.
-  const visited = [record, ...job.recent]
-    .filter(hasWork)
-    .map(
-      ({ segments: [leg], times }) =>
-        (times.some(({ start }) => start && leg?.departure && start.at < leg.departure.at)
-          ? leg?.from
-          : leg?.to) ?? '',
-    )
-    .find((place) => !isBlank(place) && !samePlace(place, road.homePlace));
-  return siteOf(record, job) || visited || (job.client?.name ?? '');
-}
-
-/** A leg to a client has no place until their job is known. */
-export function withJobsPlace(record: JobRecord, legId: string, memory: Memory): JobRecord {
-  const isOpen = record.type !== 'trip' && byId(record.segments, legId)?.to === '';
-  return isOpen ? patchRow(record, 'segments', legId, { to: placeOfJob(record, memory) }) : record;
-}
 
 export function withStockPurpose(
   record: JobRecord,

@@ -2,11 +2,11 @@
 
 import { clockSpan } from '../listing';
 import { dayOf, type Moment } from '../moments';
-import { mirrorsADrive } from '../record/driveTimes';
 import { samePlace } from '../record/routes';
 import { markOf } from '../record/rows';
 import { isNightOver, type TimedEntry, timedEntry } from '../record/timer';
 import type { JobRecord, Segment } from '../record/types';
+import { hasWork } from '../record/work';
 import { isBlank } from '../text';
 
 export interface TourFacts {
@@ -29,16 +29,6 @@ export function openLeg(record: JobRecord): Segment | undefined {
   return record.segments.find(({ id }) => markOf(record, id, 'arrival') === 'open');
 }
 
-export function hasWork(record: JobRecord): boolean {
-  const { times, materials, workText, signature } = record;
-  return (
-    times.some((entry) => !mirrorsADrive(record, entry)) ||
-    materials.length > 0 ||
-    !isBlank(workText) ||
-    !!signature
-  );
-}
-
 export function lastMoment({ segments, times }: JobRecord): Moment | null {
   return clockSpan({ entries: times, legs: segments }).end;
 }
@@ -59,7 +49,9 @@ export function tourState({ stop, timed, homePlace }: TourFacts, now: Moment): T
   const entry = timed && timedEntry(timed);
   if (entry) return { name: 'working', record: timed, entry };
   if (!stop || isBygone(stop, now) || endsAt(stop, homePlace)) return { name: 'idle' };
-  const awaitsWork = stop.status === 'draft' && stop.type === 'combined' && !hasWork(stop);
+  // Travel hours make an errand a combined record too, but only a call on a client has a usual day.
+  const isCall = stop.type === 'combined' && !!stop.suggested.way;
+  const awaitsWork = isCall && !hasWork(stop);
   return { name: awaitsWork ? 'arrived' : 'done', record: stop };
 }
 

@@ -16,9 +16,10 @@ import {
   timedEntry,
 } from '../record/timer';
 import type { JobRecord, Segment } from '../record/types';
+import { hasWork } from '../record/work';
 import { Refusal } from '../refusal';
 import { addLeg, withClient, withUsualHeader } from '../suggestions/marking';
-import { arrivesNow, hasWork, lastMoment, openLeg, type TourFacts, tourState } from './state';
+import { arrivesNow, lastMoment, openLeg, type TourFacts, tourState } from './state';
 
 export type Destination =
   | { kind: 'client'; clientId: string; projectId?: string }
@@ -102,7 +103,7 @@ function headedFor(
     const job = hasWork(record)
       ? record
       : withUsualHeader({ ...withClient(record, at.clientId), type: 'combined' }, at.projectId);
-    return patchRow(job, 'segments', legId, { to: '' });
+    return withMarks(job, legId, ['to'], 'suggested');
   }
   const [to, job] =
     at.kind === 'home'
@@ -148,8 +149,11 @@ function arriving(
   const arrival = isNow ? wholeMinute(now) : null;
   // A drive that ends in the minute of its start was not tapped when it began.
   const departure = leg.departure?.at === arrival?.at ? null : leg.departure;
-  const named =
-    at?.kind === 'client' && !record.clientId ? withClient(record, at.clientId) : record;
+  const named = {
+    ...(at?.kind === 'client' && !record.clientId ? withClient(record, at.clientId) : record),
+    // After a drive that was left open, the rest of its day is told afterwards.
+    ...(!isNow && !record.isRetold && !hasWork(record) && { isRetold: true, createdAt: now.at }),
+  };
   const after = withDriveMoments(at ? headedFor(named, leg.id, at, context) : record, leg.id, {
     departure,
     arrival,

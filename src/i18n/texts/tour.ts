@@ -37,9 +37,9 @@ export const tour = bilingual(
   {
     startDrive: 'Losfahren',
     arrive: 'Ankunft',
-    startWork: 'Arbeit starten',
+    startWork: 'Arbeiten',
     finishJob: 'Arbeit beenden',
-    nextStop: 'Weiter',
+    nextStop: 'Weiterfahrt',
     driveHome: 'Heimfahrt',
     elsewhere: 'Woanders',
     dropDrive: 'Fahrt verwerfen',

@@ -8,7 +8,7 @@ import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { dayOf } from '@/domain/moments';
 import type { JobRecord } from '@/domain/record/types';
 import type { Settings } from '@/domain/settings';
-import { placeOfJob } from '@/domain/tour/arrival';
+import { placeOfJob } from '@/domain/suggestions/jobPlace';
 import { endsAt, openLeg, type TourFacts } from '@/domain/tour/state';
 import type { StepContext } from '@/domain/tour/steps';
 

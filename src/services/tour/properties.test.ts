@@ -113,7 +113,12 @@ it.each(STARTS)(
             done: 'nextStop',
           } as const;
           if (name === 'main')
-            await take(state.name === 'driving' ? arrive : { name: main[state.name] }, pick + 1);
+            await take(
+              state.name === 'driving'
+                ? arrive
+                : { name: main[state.record?.isRetold ? 'idle' : state.name] },
+              pick + 1,
+            );
           if (name === 'arrive') await take(arrive, pick + 1);
           if (name === 'startDrive' || name === 'driveHome') await take({ name }, 0);
           if (name === 'night') clock.advanceMinutes(13 * 60);

@@ -2,11 +2,12 @@ import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { hoursByKind, TRAVEL, WORK } from '@/domain/record/hoursKinds';
 import { headlineOf } from '@/domain/record/lifecycle';
 import { recordTotals } from '@/domain/record/totals';
-import type { Segment } from '@/domain/record/types';
+import type { JobRecord, Segment } from '@/domain/record/types';
+import { withClient, withQuickWay } from '@/domain/suggestions/marking';
 import { stillToAsk } from '@/domain/tour/arrival';
 import type { Destination } from '@/domain/tour/steps';
 
-import { aSegment, aTimeEntry, TODAY } from '../../../test/builders';
+import { aRecord, aSegment, aTimeEntry, TODAY } from '../../../test/builders';
 import { everyRecord, touring } from '../../../test/touring';
 import {
   addClient,
@@ -17,6 +18,8 @@ import {
 } from '../../../test/workspace';
 import { localMoment } from '../../../test/zones';
 import { loadDirectory, setCountsTravel } from '../directory';
+import { readSuggested } from '../memory/recall';
+import { finalizeRecord } from '../records/commands';
 import { changeSettings } from '../settings';
 import { undoStep } from './steps';
 
@@ -165,7 +168,7 @@ it('never counts the night of a drive or a job that was left open', async () => 
   const [{ after }] = await tour.take({ name: 'arrive', at: miller }, 22 * 60);
   expect([after!.date, stillToAsk(after!, [])]).toEqual([TODAY, ['distance', 'arrival']]);
   await tour.answer({ distance: 12_000 });
-
+  expect(await tour.state()).toMatchObject({ name: 'arrived', record: { isRetold: true } });
   await driveTo(novak);
   await work(22 * 60);
   expect(await everyRecord(workspace)).toMatchObject([
@@ -198,4 +201,53 @@ it('takes a second tap for nothing, and leaves nothing of a discarded drive', as
   expect(await tour.take({ name: 'startDrive' })).toEqual([]);
   await tour.take({ name: 'dropDrive' });
   expect(await day()).toEqual([]);
+});
+
+const suggestedFor = async (draft: JobRecord) =>
+  (await workspace.db.read((sql) => readSuggested(sql, draft, workspace.clock.zone))).record;
+
+it('takes the place, distance and Travel hours along when the wrong client was tapped', async () => {
+  for (const [{ clientId }, to, distance] of [
+    [miller, 'Mill Lane', 22_000],
+    [novak, 'Novak', 14_000],
+  ] as const)
+    await addFinal(workspace, {
+      date: '2026-03-02',
+      clientId,
+      segments: [aSegment({ from: 'Yard', to, distance })],
+    });
+  await setCountsTravel(workspace, { id: miller.clientId, countsTravel: true });
+  await driveTo(novak);
+  await work(60);
+  const moved = await suggestedFor(withClient((await tour.state()).record!, miller.clientId));
+  expect(moved).toMatchObject({
+    segments: [{ to: 'Mill Lane', distance: 22_000 }],
+    times: [{ kind: TRAVEL }, { kind: WORK }],
+  });
+  expect(await suggestedFor(withClient(moved, novak.clientId))).toMatchObject({
+    segments: [{ to: 'Novak', distance: 14_000 }],
+    times: [{ kind: WORK }],
+  });
+});
+
+it("makes a usual day of the last client's call, and not of the drive home", async () => {
+  await driveTo(novak, { distance: 5_000 });
+  await driveTo(miller, { distance: 7_000 });
+  await work(60);
+  await finalizeRecord(workspace, (await tour.state()).record!.id);
+  await driveTo({ kind: 'home' }, { distance: 9_000 });
+  const blank = aRecord({ type: 'combined', date: '2026-03-11', clientId: miller.clientId });
+  expect(await suggestedFor(withQuickWay(blank, { name: 'usual' }))).toMatchObject({
+    segments: [{ from: 'Yard', to: 'Mill Lane', distance: 9_000, purpose: 'Visit' }],
+  });
+});
+
+it('neither guesses a reading that was left out, nor moves its drive behind a later one', async () => {
+  const defaultVehicleId = await addVehicle(workspace, { mode: 'strict', startOdo: 5_000 });
+  await changeSettings(workspace, { defaultVehicleId });
+  const [{ after: unread }] = await driveTo(depot);
+  const [{ after: home }] = await driveTo({ kind: 'home' });
+  expect(home!.segments[0].odoStart).toBeNull();
+  await tour.answer({ odoStart: 5_007, odoEnd: 5_017, tripClass: 'private' });
+  expect((await suggestedFor(unread!)).segments[0].odoStart).toBe(5_000);
 });

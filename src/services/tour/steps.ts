@@ -4,14 +4,13 @@ import { withTravelHours } from '@/domain/record/driveTimes';
 import { sameContent } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import { withSuggestions } from '@/domain/suggestions/suggest';
-import { type StockPurposes, withJobsPlace, withStockPurpose } from '@/domain/tour/arrival';
+import { type StockPurposes, withStockPurpose } from '@/domain/tour/arrival';
 import { openLeg, tourState } from '@/domain/tour/state';
 import { changesFor, type StepContext, type StopChange, type TourStep } from '@/domain/tour/steps';
 import type { StepReceipt } from '@/domain/tour/undo';
 import { newId } from '@/platform/crypto/ids';
 
-import { readMemory, readSuggested } from '../memory/recall';
+import { readSuggested } from '../memory/recall';
 import { finalizeWithin } from '../records/commands';
 import { commitRecord } from '../records/guard';
 import { readRecord } from '../records/read';
@@ -27,13 +26,11 @@ async function completed(
   purposes: StockPurposes,
 ): Promise<JobRecord> {
   if (!arrivedLegId) return openLeg(after) ? (await readSuggested(sql, after, zone)).record : after;
-  const known = await readMemory(sql, after);
-  const placed = withJobsPlace(withSuggestions(after, known, zone), arrivedLegId, known);
-  const { record } = await readSuggested(sql, placed, zone, known);
+  const { record, memory } = await readSuggested(sql, after, zone);
   return withTravelHours(
     withStockPurpose(record, arrivedLegId, homePlace, purposes),
     arrivedLegId,
-    !!known.job.client?.countsTravel,
+    !!memory.job.client?.countsTravel,
   );
 }
 

@@ -9,7 +9,13 @@ import { LabelledFigure } from '@/components/molecules/LabelledFigure';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useFormat } from '@/context/format';
 import { byId, isStrictOn, PRIVATE_CLIENT_ID } from '@/domain/directory';
-import { drivenIn, hasBothReadings, segmentDistance } from '@/domain/distance';
+import {
+  drivenIn,
+  hasBothReadings,
+  needsLongConfirmation,
+  segmentDistance,
+} from '@/domain/distance';
+import type { FieldName } from '@/domain/record/problems';
 import { routeLabel } from '@/domain/record/routes';
 import { markOf } from '@/domain/record/rows';
 import { usualDistanceIfFar } from '@/domain/suggestions/offers';
@@ -28,6 +34,9 @@ import { UsualDistance } from '@/features/Editor/Tabs/Trip/UsualDistance';
 import { VehicleField } from '@/features/Editor/Tabs/Trip/VehicleField';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
 import { useDirectory } from '@/store/api/directory';
+import { currentRecord } from '@/store/editing';
+import { useAppDispatch } from '@/store/hooks';
+import { suggestionsSettled } from '@/store/suggesting';
 
 /** Asks only for what the history could not tell about the drive that has just ended. */
 export function ArrivalDetails({
@@ -41,7 +50,8 @@ export function ArrivalDetails({
   const format = useFormat();
   const record = useRecord();
   const memory = useMemory();
-  const { goTo } = useEditor();
+  const dispatch = useAppDispatch();
+  const { goTo, showOmissions } = useEditor();
   const { vehicles } = useDirectory();
   const step = useTourStep();
   const confirmLength = useLengthCheck(legId);
@@ -52,9 +62,9 @@ export function ArrivalDetails({
     ...stillToAsk(record, vehicles),
   ]);
   const place: RowPlace = { section: 'trip', rowId: legId };
-  const focusFirst = useEffectEvent(() =>
-    goTo({ ...place, field: asked.find((field) => field !== 'tripClass') }),
-  );
+  const focusOn = (fields: readonly FieldName[]): void =>
+    goTo({ ...place, field: fields.find((field) => field !== 'tripClass') });
+  const focusFirst = useEffectEvent(() => focusOn(asked));
   useEffect(() => focusFirst(), []);
   if (!leg) return null;
 
@@ -64,16 +74,26 @@ export function ArrivalDetails({
   const isClassOpen = markOf(record, legId, 'tripClass') === 'open';
   const next = asked.includes('arrival') ? 'arrival' : undefined;
   const driven = drivenIn(leg);
-  const finish = async (): Promise<void> => {
+  const leave = async (): Promise<void> => {
     if (!(await confirmLength())) return;
     await step({ name: 'completeArrival' });
     onClose();
+  };
+  // Done insists on a whole drive, since the next one starts from it. Close leaves it for later.
+  const finish = async (): Promise<void> => {
+    await dispatch(suggestionsSettled(record.id));
+    const open = stillToAsk(dispatch(currentRecord(record.id)), vehicles).filter(
+      (field) => field !== 'arrival',
+    );
+    if (open.length === 0 || needsLongConfirmation(leg)) return leave();
+    showOmissions();
+    focusOn(open);
   };
 
   return (
     <Sheet
       title={routeLabel(leg)}
-      onClose={finish}
+      onClose={leave}
       actions={
         <>
           {driven && <LabelledFigure label={t('field.distance')} text={format.distance(driven)} />}

@@ -10,16 +10,18 @@ import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import { useNow, useToday } from '@/context/useToday';
+import { byId } from '@/domain/directory';
 import { clockOf } from '@/domain/moments';
 import { type DriveEnd, withDriveClock } from '@/domain/record/driveTimes';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord, Segment } from '@/domain/record/types';
+import { hasWork } from '@/domain/record/work';
+import { Refusal } from '@/domain/refusal';
 import { joined } from '@/domain/text';
-import { hasWork } from '@/domain/tour/state';
 import { canUndo } from '@/domain/tour/undo';
 import { figuresText } from '@/features/Records/components/recordLook';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
-import { editInBackground } from '@/store/editing';
+import { editInBackground, type RecordEdit } from '@/store/editing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { undoTourStep } from '@/store/tour';
 import { largeTextGrowth } from '@/theme/tokens';
@@ -33,7 +35,8 @@ export function UndoStepButton({ stop }: { stop: JobRecord | null }): ReactEleme
   const { attempt } = useFeedback();
   const now = useNow();
   const receipt = useAppSelector(({ tourUndo }) => tourUndo.at(-1));
-  if (!receipt || !canUndo(receipt, stop, now.at)) return null;
+  const held = useAppSelector(({ openRecords }) => openRecords[stop?.id ?? '']?.record);
+  if (!receipt || !canUndo(receipt, held ?? stop, now.at)) return null;
   return (
     <DockTool
       icon="undo"
@@ -68,8 +71,17 @@ function StepTime({
       target: { section: 'trip', rowId: leg.id, field: which },
     });
 
+  const moveTo =
+    (clock: number): RecordEdit =>
+    (draft, { now, zone }) => {
+      const moved = withDriveClock(draft, leg.id, which, clock, zone);
+      if ((byId(moved.segments, leg.id)?.[which]?.at ?? 0) > now().at)
+        throw new Refusal('timeNotPast');
+      return moved;
+    };
   return (
     <>
+      {' '}
       <Pill
         icon={moment ? undefined : 'clock-edit-outline'}
         label={label}
@@ -80,15 +92,7 @@ function StepTime({
         <ClockPicker
           title={t(`field.${which}`)}
           initial={clockOf(moment ?? leg.departure ?? now)}
-          onChoose={(clock) =>
-            attempt(() =>
-              dispatch(
-                editInBackground(record.id, (draft, { zone }) =>
-                  withDriveClock(draft, leg.id, which, clock, zone),
-                ),
-              ),
-            )
-          }
+          onChoose={(clock) => attempt(() => dispatch(editInBackground(record.id, moveTo(clock))))}
           onClose={() => setIsPicking(false)}
         />
       )}

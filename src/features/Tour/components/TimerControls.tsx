@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Callout } from '@/components/molecules/Callout';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
@@ -67,6 +68,7 @@ export function RunningJob({
 
   return (
     <>
+      {isForgotten && !entry.timer.pausedAt && <Callout tone="warning" text={t('tour.realEnd')} />}
       <TimerCard
         record={record}
         entry={entry}

@@ -6,16 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
+import { Callout } from '@/components/molecules/Callout';
 import { NoticeFloor } from '@/components/molecules/NoticeFloor';
 import { useNow } from '@/context/useToday';
 import type { JobRecord } from '@/domain/record/types';
-import { hasWork, type TourFacts, tourState } from '@/domain/tour/state';
+import { hasWork } from '@/domain/record/work';
+import { isBygone, type TourFacts, tourState } from '@/domain/tour/state';
 import { SendReportButton } from '@/features/Exports/components/SendReportButton';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
 
 import { useArrival } from '../hooks/useArrival';
 import { useTourFacts } from '../hooks/useTourFacts';
-import { DockTool } from './DockTool';
+import { DockTool, ToolRow } from './DockTool';
 import { StepLine, UndoStepButton } from './StepLine';
 import { type JobSeed, RunningJob, StartTimerTool } from './TimerControls';
 
@@ -35,7 +37,8 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
   const navigation = useNavigation();
   const step = useTourStep();
   const isLargeText = useIsLargeText();
-  const state = tourState(facts, useNow());
+  const now = useNow();
+  const state = tourState(facts, now);
   const { arrive, driveHome, sheets } = useArrival(facts, state);
 
   const openJob = (record: JobRecord | null): void => {
@@ -44,6 +47,9 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
   const startDrive = (): unknown => step({ name: 'startDrive' });
   const nextStop = (): unknown => step({ name: 'nextStop' });
   const homeTool = <DockTool icon="home-outline" label={t('tour.driveHome')} onPress={driveHome} />;
+  const liveDriveTool = (
+    <DockTool icon="van-utility" label={t('tour.startDrive')} onPress={startDrive} />
+  );
   const shortcuts = (
     <>
       <StartTimerTool seed={seed} />
@@ -55,17 +61,25 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
     switch (state.name) {
       case 'idle':
         return {
-          beside: (
-            <>
+          above:
+            facts.stop && !isBygone(facts.stop, now) ? (
+              <StepLine record={facts.stop} />
+            ) : (
               <UndoStepButton stop={facts.stop} />
-              {shortcuts}
-            </>
-          ),
+            ),
+          beside: shortcuts,
           main: [t('tour.startDrive'), startDrive],
         };
       case 'driving':
         return {
-          above: <StepLine record={state.record} leg={state.leg} />,
+          above: (
+            <>
+              {isBygone(state.record, now) && (
+                <Callout tone="warning" text={t('tour.realArrival')} />
+              )}
+              <StepLine record={state.record} leg={state.leg} />
+            </>
+          ),
           beside: (
             <>
               <DockTool
@@ -87,7 +101,12 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
         };
       case 'arrived':
         return {
-          above: <StepLine record={state.record} />,
+          above: (
+            <>
+              <StepLine record={state.record} />
+              {state.record.isRetold && <ToolRow>{liveDriveTool}</ToolRow>}
+            </>
+          ),
           beside: (
             <>
               {homeTool}
@@ -112,11 +131,7 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
             <>
               <StepLine record={record} />
               <View className="flex-row flex-wrap items-center gap-x-2">
-                {record.isRetold ? (
-                  <DockTool icon="van-utility" label={t('tour.startDrive')} onPress={startDrive} />
-                ) : (
-                  shortcuts
-                )}
+                {record.isRetold ? liveDriveTool : shortcuts}
                 {!hasWork(record) ? (
                   <PillButton
                     kind="soft"

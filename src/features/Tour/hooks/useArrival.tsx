@@ -7,6 +7,7 @@ import type { TourFacts, TourState } from '@/domain/tour/state';
 import type { Destination } from '@/domain/tour/steps';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
 import { useDirectory } from '@/store/api/directory';
+import { useSettings } from '@/store/api/settings';
 
 import { ArrivalDetails } from '../components/ArrivalDetails';
 import { ArriveSheet } from '../components/ArriveSheet';
@@ -25,6 +26,7 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
   const { t } = useTranslation();
   const { vehicles } = useDirectory();
   const saveSettings = useSaveSettings();
+  const { homeBase } = useSettings();
   const step = useTourStep();
   const [sheet, setSheet] = useState<'where' | 'homeBase' | { id: string; legId: string } | null>(
     null,
@@ -39,16 +41,21 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
     if (state.record?.isRetold && !leg.to) setSheet('where');
   }
 
+  // Heading there confirms a home base that was only guessed from where a day began.
+  const settleOn = async (place: string): Promise<void> => {
+    if (!homeBase) await saveSettings({ homeBase: place });
+  };
   const arriveAt = async (at?: Destination): Promise<void> => {
+    if (at?.kind === 'home') await settleOn(facts.homePlace);
     const record = await step({ name: 'arrive', at });
     const legId = record?.segments.at(-1)?.id;
     setSheet(
       record && legId && stillToAsk(record, vehicles).length > 0 ? { id: record.id, legId } : null,
     );
   };
-  const setOffHome = async (homeBase?: string): Promise<void> => {
-    if (homeBase) await saveSettings({ homeBase });
-    await step({ name: 'driveHome' });
+  const setOffHome = async (place = facts.homePlace): Promise<void> => {
+    await settleOn(place);
+    if ((await step({ name: 'driveHome' }))?.isRetold) await arriveAt();
   };
 
   return {
