@@ -11,6 +11,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
+import { sameData } from '@/domain/equality';
 import { clockSpan } from '@/domain/listing';
 import { joined } from '@/domain/text';
 import type { TourStop } from '@/domain/tour/dayAsTour';
@@ -68,6 +69,7 @@ function Misfits({
   ) : null;
 }
 
+/** A refresh makes all of a page's records anew, so they are compared by what they hold. */
 export const RecordCard = memo(function RecordCard({
   record,
   within,
@@ -145,4 +147,4 @@ export const RecordCard = memo(function RecordCard({
       </Card>
     </View>
   );
-});
+}, sameData);

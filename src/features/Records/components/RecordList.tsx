@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import type { LongListHandle } from '@/components/molecules/longListProps';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
 import { type Day, shiftDay } from '@/domain/days';
+import { sameData } from '@/domain/equality';
 import { groupBy } from '@/domain/grouping';
 import { isFiltering } from '@/domain/homeView';
 import { type RecordSummary, tally, type Tally } from '@/domain/listing';
@@ -17,9 +18,10 @@ import { timedEntry } from '@/domain/record/timer';
 import { dayAsTour, type TourStop } from '@/domain/tour/dayAsTour';
 import { openLeg } from '@/domain/tour/state';
 import type { ListQuery } from '@/services/records/lists';
-import { useRecordsInfiniteQuery, useTourQuery } from '@/store/api/records';
+import { useTourQuery } from '@/store/api/records';
 import { palette } from '@/theme/tokens';
 
+import { useRecordPages } from '../hooks/useRecordPages';
 import { RecordCard, type UnderWay } from './RecordCard';
 import { figuresText } from './recordLook';
 
@@ -39,7 +41,7 @@ function groupedByDay(records: readonly RecordSummary[], { filter, search }: Lis
   ]);
 }
 
-function DayHeading({ total }: { total: DayTotal }): ReactElement {
+const DayHeading = memo(function DayHeading({ total }: { total: DayTotal }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -63,7 +65,7 @@ function DayHeading({ total }: { total: DayTotal }): ReactElement {
       </Txt>
     </View>
   );
-}
+}, sameData);
 
 interface RecordListProps {
   query: ListQuery;
@@ -83,15 +85,13 @@ export function RecordList({
 }: RecordListProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useRecordsInfiniteQuery(query);
-  const items = groupedByDay(data?.pages.flatMap((page) => page.records) ?? [], query);
+  const { pages, isComplete, isError, isFetching, loadMore, retry } = useRecordPages(query);
+  const items = groupedByDay(pages?.flatMap((page) => page.records) ?? [], query);
   const { stop, timed } = useTourQuery().data ?? {};
   const underWay = (id: string): UnderWay | undefined => {
     if (id === stop?.id && openLeg(stop)) return 'driving';
     if (id === timed?.id) return timedEntry(timed)?.timer.pausedAt ? 'paused' : 'running';
   };
-  const isComplete = !!data && !hasNextPage;
 
   return (
     <LongList
@@ -106,7 +106,7 @@ export function RecordList({
           <RecordCard record={item} within={within} underWay={underWay(item.id)} />
         )
       }
-      onEndReached={() => hasNextPage && void fetchNextPage()}
+      onEndReached={loadMore}
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={{ paddingBottom: within ? bottom + CLEAR_OF_BUTTONS : 0 }}>
@@ -115,7 +115,7 @@ export function RecordList({
               tone="danger"
               className="m-4"
               text={t('common.loadFailed')}
-              action={{ label: t('common.retry'), run: refetch }}
+              action={{ label: t('common.retry'), run: retry }}
             />
           )}
           {items.length === 0 && isComplete && empty}
