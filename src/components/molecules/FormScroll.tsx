@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useRef,
   useState,
   type PropsWithChildren,
@@ -19,10 +20,20 @@ interface FormFocus {
 }
 
 const FocusContext = createContext<FormFocus | null>(null);
+const ScrollListeners = createContext<Set<() => void> | null>(null);
 const MARGIN = 12;
 
 export function useFormFocus(): FormFocus | null {
   return useContext(FocusContext);
+}
+
+/** Calls the listener whenever the column around the caller scrolls. */
+export function useFormScrolling(listener: () => void): void {
+  const listeners = useContext(ScrollListeners);
+  useEffect(() => {
+    listeners?.add(listener);
+    return () => void listeners?.delete(listener);
+  }, [listeners, listener]);
 }
 
 interface FormScrollProps extends PropsWithChildren {
@@ -37,6 +48,7 @@ export function FormScroll({ forReading, children }: FormScrollProps): ReactElem
   const activeField = useRef<RefObject<View | null>>(null);
   const viewport = useRef({ top: 0, height: 0 });
   const [activeId, setActiveId] = useState<string | null>(null);
+  const [listeners] = useState(() => new Set<() => void>());
 
   const reveal = (): void => {
     if (!content.current) return;
@@ -66,6 +78,7 @@ export function FormScroll({ forReading, children }: FormScrollProps): ReactElem
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => {
           viewport.current.top = nativeEvent.contentOffset.y;
+          listeners.forEach((listener) => listener());
         }}
         onLayout={({ nativeEvent: { layout } }) => {
           const hasShrunk = layout.height < viewport.current.height;
@@ -74,7 +87,7 @@ export function FormScroll({ forReading, children }: FormScrollProps): ReactElem
         }}
       >
         <View ref={content} collapsable={false} className="gap-2 px-4 pb-4 pt-2">
-          {children}
+          <ScrollListeners value={listeners}>{children}</ScrollListeners>
         </View>
       </ScrollView>
     </FocusContext>

@@ -40,10 +40,9 @@ export function PillTabs<Key extends string>({
   const lead = LEAD / useTextScale() ** 2;
 
   useEffect(() => {
-    scroller.current?.scrollTo({
-      x: Math.max(0, (lefts.current.get(active) ?? 0) - lead),
-      animated: false,
-    });
+    const left = lefts.current.get(active);
+    if (left !== undefined)
+      scroller.current?.scrollTo({ x: Math.max(0, left - lead), animated: false });
   }, [active, lead]);
 
   return (

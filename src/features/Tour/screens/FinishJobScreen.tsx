@@ -24,7 +24,7 @@ import { UnsavedNote } from '@/features/Editor/components/UnsavedNote';
 import { type EditorTarget, useRecord } from '@/features/Editor/hooks/editorContext';
 import { useHeldRecord } from '@/features/Editor/hooks/useHeldRecord';
 import { SignatureBlock } from '@/features/Editor/Report/SignatureBlock';
-import { ExpenseCard, OpenExpense } from '@/features/Editor/Tabs/Expenses/ExpensesPane';
+import { ExpenseCards, OpenExpense } from '@/features/Editor/Tabs/Expenses/ExpensesPane';
 import { KnownMaterials } from '@/features/Editor/Tabs/Materials/KnownMaterials';
 import { MaterialRows } from '@/features/Editor/Tabs/Materials/MaterialRows';
 import { AddMaterialButton, OpenMaterial } from '@/features/Editor/Tabs/Materials/MaterialsPane';
@@ -73,7 +73,6 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
     date,
     clientId,
     projectId,
-    currency,
     segments: [firstLeg],
   } = record;
   const directory = useDirectory();
@@ -108,9 +107,7 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
             <KnownMaterials />
             <MaterialRows />
             <AddMaterialButton />
-            {record.expenses.map((expense) => (
-              <ExpenseCard key={expense.id} expense={expense} currency={currency} />
-            ))}
+            <ExpenseCards />
             <RecordPhotos />
             {firstLeg && <TravelHoursSwitch leg={firstLeg} />}
             {record.signature && (

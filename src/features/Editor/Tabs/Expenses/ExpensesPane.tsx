@@ -5,6 +5,7 @@ import { GlyphDisc } from '@/components/atoms/Glyph';
 import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FormScroll } from '@/components/molecules/FormScroll';
+import { NearRows } from '@/components/molecules/NearRows';
 import { byId } from '@/domain/directory';
 import type { Expense } from '@/domain/record/types';
 import { useRowText } from '@/features/Records/hooks/useRowText';
@@ -15,7 +16,7 @@ import { useRecord, useTarget } from '../../hooks/editorContext';
 import { ExpenseSheet } from './ExpenseSheet';
 import { useAddExpense } from './useAddExpense';
 
-export const ExpenseCard = memo(function ExpenseCard({
+const ExpenseCard = memo(function ExpenseCard({
   expense,
   currency,
 }: {
@@ -33,9 +34,20 @@ export const ExpenseCard = memo(function ExpenseCard({
   return <RowCard section="expenses" rowId={expense.id} leading={disc} {...line} />;
 });
 
+export function ExpenseCards(): ReactElement {
+  const { expenses, currency } = useRecord();
+  return (
+    <NearRows
+      rows={expenses}
+      lineHeight={66}
+      renderRow={(expense) => <ExpenseCard expense={expense} currency={currency} />}
+    />
+  );
+}
+
 function ExpenseRows(): ReactElement {
   const { t } = useTranslation();
-  const { expenses, currency } = useRecord();
+  const { expenses } = useRecord();
   const addExpense = useAddExpense();
 
   return (
@@ -47,9 +59,7 @@ function ExpenseRows(): ReactElement {
           help={t('money.noExpensesHelp')}
         />
       )}
-      {expenses.map((expense) => (
-        <ExpenseCard key={expense.id} expense={expense} currency={currency} />
-      ))}
+      <ExpenseCards />
       <PillButton kind="soft" icon="plus" label={t('money.addExpense')} onPress={addExpense} />
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/atoms/Card';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
+import { NearRows } from '@/components/molecules/NearRows';
 import { unreadKey } from '@/domain/record/rows';
 import type { Material } from '@/domain/record/types';
 import { joined } from '@/domain/text';
@@ -58,15 +59,16 @@ const MaterialCard = memo(function MaterialCard({
 export function MaterialRows(): ReactElement {
   const { materials, currency, unread } = useRecord();
   return (
-    <>
-      {materials.map((material) => (
+    <NearRows
+      rows={materials}
+      lineHeight={66}
+      renderRow={(material) => (
         <MaterialCard
-          key={material.id}
           material={material}
           currency={currency}
           unreadQuantity={unread[unreadKey(material.id, 'quantity')]}
         />
-      ))}
-    </>
+      )}
+    />
   );
 }

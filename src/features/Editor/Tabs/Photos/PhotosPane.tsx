@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
 import { FormScroll } from '@/components/molecules/FormScroll';
+import { NearRows } from '@/components/molecules/NearRows';
 import { useFeedback } from '@/context/feedback';
 import { byId } from '@/domain/directory';
 import { LIMITS } from '@/domain/limits';
@@ -76,9 +77,14 @@ export function RecordPhotos({ help }: { help?: string }): ReactElement {
         onPress={add}
       />
       <TileGrid>
-        {photos.map((photo, index) => (
-          <PhotoTile key={photo.id} photo={photo} number={index + 1} onOpen={setOpenId} />
-        ))}
+        <NearRows
+          rows={photos}
+          lineHeight={108}
+          perLine={3}
+          renderRow={(photo, index) => (
+            <PhotoTile photo={photo} number={index + 1} onOpen={setOpenId} />
+          )}
+        />
       </TileGrid>
       {isChoosing && (
         <ImageSourceSheet

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,6 +18,8 @@ import { useHabits } from '../../hooks/useMemory';
 import { useTripActions } from './useTripActions';
 
 const MOST_ROUTES = 12;
+/** What a small phone shows. The others follow a frame later. */
+const FIRST_ROUTES = 6;
 
 /** The ways to add a segment: by hand, as the way back, or from a usual route. */
 export function NextSegment({ road }: { road: RoadMemory }): ReactElement {
@@ -28,6 +30,7 @@ export function NextSegment({ road }: { road: RoadMemory }): ReactElement {
   const actions = useTripActions();
   const { start, home } = placesBack(record, road);
   const routes = routeOffers(record, road, useHabits().routes).slice(0, MOST_ROUTES);
+  const shown = useDeferredValue(routes.length > 0 ? MOST_ROUTES : FIRST_ROUTES, FIRST_ROUTES);
   const isBare = record.segments.length + routes.length === 0;
 
   return (
@@ -71,7 +74,7 @@ export function NextSegment({ road }: { road: RoadMemory }): ReactElement {
           {t('trip.usualRoutes')}
         </Txt>
       )}
-      {routes.map((route) => (
+      {routes.slice(0, shown).map((route) => (
         <OfferCard
           key={routeLabel(route)}
           title={routeLabel(route)}

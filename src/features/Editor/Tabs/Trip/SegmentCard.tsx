@@ -30,7 +30,7 @@ interface SegmentCardProps {
   index: number;
   count: number;
   isDragged: boolean;
-  onDrag: () => void;
+  onDrag?: () => void;
 }
 
 export function SegmentCard({

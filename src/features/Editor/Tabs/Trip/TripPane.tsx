@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { byId } from '@/domain/directory';
@@ -33,38 +33,52 @@ function SegmentList({ memory }: { memory: Memory }): ReactElement {
   const outsideOf = (leg: Segment): LastReading | undefined =>
     record.status === 'draft' ? departureOf(leg, memory.road).last : undefined;
 
+  const card = (item: Segment, isDragged = false, onDrag?: () => void): ReactElement => (
+    <SegmentCard
+      segment={item}
+      date={date}
+      warnings={warnings.ofSegment(record, item, outsideOf(item))}
+      usual={usualDistanceIfFar(record, item, memory)}
+      isFilledIn={
+        isSuggested(record, item.id, 'distance') && item.distance !== null && item.odoEnd === null
+      }
+      isFixed={locked.includes(item)}
+      index={segments.indexOf(item)}
+      count={segments.length}
+      isDragged={isDragged}
+      onDrag={onDrag}
+    />
+  );
+  const header = (
+    <View className="px-4 pt-2">
+      <ClassParts segments={segments} />
+    </View>
+  );
+  const footer = <NextSegment road={memory.road} />;
+
+  // With nothing to reorder, a trip opens without the cost of a list that can.
+  if (segments.length < 2)
+    return (
+      <ScrollView>
+        {header}
+        {segments[0] && card(segments[0])}
+        {footer}
+      </ScrollView>
+    );
   return (
     <DraggableFlatList
       data={segments}
       keyExtractor={({ id }) => id}
       containerStyle={{ flex: 1 }}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={7}
       // Phones begin to scroll at about 10 points. A drag that begins sooner takes every swipe.
       activationDistance={20}
       onDragEnd={({ from, to }) => void edit((draft) => moveRow(draft, 'segments', from, to))}
-      renderItem={({ item, drag, isActive }) => (
-        <SegmentCard
-          segment={item}
-          date={date}
-          warnings={warnings.ofSegment(record, item, outsideOf(item))}
-          usual={usualDistanceIfFar(record, item, memory)}
-          isFilledIn={
-            isSuggested(record, item.id, 'distance') &&
-            item.distance !== null &&
-            item.odoEnd === null
-          }
-          isFixed={locked.includes(item)}
-          index={segments.indexOf(item)}
-          count={segments.length}
-          isDragged={isActive}
-          onDrag={drag}
-        />
-      )}
-      ListHeaderComponent={
-        <View className="px-4 pt-2">
-          <ClassParts segments={segments} />
-        </View>
-      }
-      ListFooterComponent={<NextSegment road={memory.road} />}
+      renderItem={({ item, drag, isActive }) => card(item, isActive, drag)}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
     />
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { FormScroll } from '@/components/molecules/FormScroll';
+import { NearRows } from '@/components/molecules/NearRows';
 import { blankTimeEntry } from '@/domain/record/blankRows';
 import { hoursByKind } from '@/domain/record/hoursKinds';
 import { addRow } from '@/domain/record/rows';
@@ -12,7 +13,7 @@ import { KindSums } from '@/features/Records/components/HoursFigure';
 import { TimerCard } from '@/features/Records/components/TimerCard';
 
 import { QuickWayCard } from '../../components/QuickWayCard';
-import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useEditor, useRecord, useTarget } from '../../hooks/editorContext';
 import { useAddRow } from '../../hooks/useRowActions';
 import { ChangeStartButton } from './ChangeStartButton';
 import { StartTimerButton } from './StartTimerButton';
@@ -24,6 +25,7 @@ export function TimeEntries(): ReactElement {
 
   const record = useRecord();
   const { edit, goTo } = useEditor();
+  const { rowId } = useTarget();
   const add = useAddRow('work');
 
   const running = timedEntry(record);
@@ -31,19 +33,24 @@ export function TimeEntries(): ReactElement {
   return (
     <>
       <QuickWayCard name="last" />
-      {record.times.map((entry, index) =>
-        entry === running ? (
-          <TimerCard
-            key={entry.id}
-            record={record}
-            entry={running}
-            edit={edit}
-            onFixEnd={() => goTo({ section: 'work', rowId: entry.id, field: 'end' })}
-          />
-        ) : (
-          <TimeEntryCard key={entry.id} entry={entry} number={index + 1} />
-        ),
-      )}
+      <NearRows
+        rows={record.times}
+        lineHeight={180}
+        wantedId={rowId}
+        renderRow={(entry, index) =>
+          entry === running ? (
+            <TimerCard
+              key={entry.id}
+              record={record}
+              entry={running}
+              edit={edit}
+              onFixEnd={() => goTo({ section: 'work', rowId: entry.id, field: 'end' })}
+            />
+          ) : (
+            <TimeEntryCard key={entry.id} entry={entry} number={index + 1} />
+          )
+        }
+      />
       <KindSums sums={hoursByKind([record])} />
       <View className="flex-row flex-wrap gap-2">
         <PillButton
