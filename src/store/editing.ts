@@ -27,7 +27,7 @@ import { followEdit, suggestionsSettled } from './suggesting';
 
 export type RecordEdit = (record: JobRecord, clock: Clock) => JobRecord;
 export type NewRecord = Pick<RecordSeed, 'type' | 'clientId' | 'projectId'> &
-  Partial<Pick<RecordSeed, 'date'>>;
+  Partial<Pick<RecordSeed, 'id' | 'date'>>;
 
 export const refreshLists = (): AppThunk => (dispatch) => {
   dispatch(serviceApi.util.invalidateTags(['Records']));
@@ -44,14 +44,14 @@ export const showInLists =
 
 /** Begins a record in memory and returns its id. It is stored with its first change. */
 export const beginRecord =
-  ({ type, date, clientId, projectId }: NewRecord): AppThunk<string> =>
+  ({ id = newId(), type, date, clientId, projectId }: NewRecord): AppThunk<string> =>
   (dispatch, getState, { workspace, drafts }) => {
     const now = workspace.clock.now();
     const settings = settingsApi.endpoints.settings.select()(getState()).data;
     const directory = directoryApi.endpoints.directory.select()(getState()).data;
     if (!settings || !directory) throw new Refusal('notFound');
     const record = blankRecord({
-      id: newId(),
+      id,
       type,
       date: date ?? dayOf(now),
       currency: settings.currency,

@@ -10,6 +10,7 @@ import type { JobRecord } from '@/domain/record/types';
 import { asRefusal, Refusal, toFailure } from '@/domain/refusal';
 import { withLegsLinked } from '@/domain/suggestions/marking';
 import { newId } from '@/platform/crypto/ids';
+import { afterPaint } from '@/platform/screen/afterPaint';
 import { loadDirectory } from '@/services/directory';
 import { loadOverlaps } from '@/services/logbook/breaks';
 import {
@@ -45,7 +46,7 @@ const showStored =
   (record: JobRecord): AppThunk =>
   (dispatch) => {
     dispatch(changed({ id: record.id, record, blank: null, uncorrected: null, failure: null }));
-    dispatch(refreshLists());
+    afterPaint(() => dispatch(refreshLists()));
   };
 
 const finalizeAsItStands =

@@ -2,6 +2,7 @@ import type { JobRecord } from '@/domain/record/types';
 import type { StockPurposes } from '@/domain/tour/arrival';
 import type { TourStep } from '@/domain/tour/steps';
 import type { StepReceipt } from '@/domain/tour/undo';
+import { afterPaint } from '@/platform/screen/afterPaint';
 import { loadTourFacts } from '@/services/tour/facts';
 import { takeStep, undoStep } from '@/services/tour/steps';
 
@@ -33,7 +34,9 @@ const showWritten =
     }
     const facts = await loadTourFacts(workspace);
     dispatch(recordsApi.util.updateQueryData('tour', undefined, () => facts));
-    dispatch(refreshLists());
+    // By itself, RTK Query would tell the dock a frame later.
+    dispatch({ type: 'tour/shown' });
+    afterPaint(() => dispatch(refreshLists()));
   };
 
 /** Resolves to the record that the step ended on. */

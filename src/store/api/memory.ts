@@ -1,4 +1,5 @@
 import type { Habits, KnownMaterial, NearbyEntry, Phrase, Whereabouts } from '@/domain/habits';
+import { afterPaint } from '@/platform/screen/afterPaint';
 import { loadHabits, loadWhereabouts } from '@/services/memory/habits';
 import { findLastSigner } from '@/services/memory/job';
 import { findMaterials, findPlaces, type PhraseQuery } from '@/services/memory/olderPhrases';
@@ -10,7 +11,9 @@ import { serviceApi } from './base';
 const memoryApi = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     habits: build.query<Habits, string>({
-      query: (recordId) => (workspace) => loadHabits(workspace, recordId),
+      // The longest of these reads, so the screen that asks is shown first.
+      query: (recordId) => (workspace) =>
+        new Promise<void>(afterPaint).then(() => loadHabits(workspace, recordId)),
     }),
     whereabouts: build.query<Whereabouts, void>({ query: () => loadWhereabouts }),
     lastSigner: build.query<string, string>({

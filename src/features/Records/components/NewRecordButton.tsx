@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,10 +9,42 @@ import { Txt } from '@/components/atoms/Txt';
 import { Layer } from '@/components/molecules/Layer';
 import { useFormat } from '@/context/format';
 import { RECORD_TYPES } from '@/domain/record/types';
+import { newId } from '@/platform/crypto/ids';
+import { useHabitsQuery } from '@/store/api/memory';
 import type { NewRecord } from '@/store/editing';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { TYPE_GLYPHS } from './recordLook';
+
+function TypeChoices({
+  seed,
+  onChosen,
+}: {
+  seed: Omit<NewRecord, 'type'>;
+  onChosen: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const links = useRecordLinks();
+  const [id] = useState(newId);
+  // The new record's offers are read while the user chooses.
+  useHabitsQuery(id);
+  return (
+    <>
+      {RECORD_TYPES.map((type) => (
+        <FloatingButton
+          key={type}
+          icon={TYPE_GLYPHS[type]}
+          label={t(`common.type.${type}`)}
+          ground="white"
+          onPress={() => {
+            onChosen();
+            links.start({ ...seed, id, type });
+          }}
+        />
+      ))}
+    </>
+  );
+}
 
 interface NewRecordButtonProps {
   /** It stands in a row with other controls, and does not float in the corner. */
@@ -34,7 +66,6 @@ export function NewRecordButton({
 }: NewRecordButtonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const links = useRecordLinks();
   const corner = { bottom: useSafeAreaInsets().bottom + 16 };
   const close = (): void => onOpenChange(false);
 
@@ -58,18 +89,7 @@ export function NewRecordButton({
                   </Txt>
                 </View>
               )}
-              {RECORD_TYPES.map((type) => (
-                <FloatingButton
-                  key={type}
-                  icon={TYPE_GLYPHS[type]}
-                  label={t(`common.type.${type}`)}
-                  ground="white"
-                  onPress={() => {
-                    close();
-                    links.start({ ...seed, type });
-                  }}
-                />
-              ))}
+              <TypeChoices seed={seed} onChosen={close} />
               <FloatingButton icon="close" label={t('common.cancel')} onPress={close} />
             </Rise>
           </View>
