@@ -1,10 +1,10 @@
 import './global.css';
 
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/atoms/TapShield';
@@ -20,7 +20,9 @@ import { UnlockGate } from '@/features/Unlock/screens/UnlockGate';
 import { startTranslations } from '@/i18n';
 import { ScreenStack } from '@/navigation/ScreenStack';
 import { deviceLanguage, deviceRegion } from '@/platform/locale/deviceLocale';
+import { useReducedMotion } from '@/platform/screen/useReducedMotion';
 
+void SplashScreen.preventAutoHideAsync();
 startTranslations(deviceLanguage(), deviceRegion().country);
 
 export default function App(): ReactElement {

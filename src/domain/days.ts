@@ -1,13 +1,11 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  endOfMonth,
-  lightFormat,
-  parseISO,
-  startOfWeek,
-  subMonths,
-  type Day as Weekday,
-} from 'date-fns';
+import type { Day as Weekday } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { subMonths } from 'date-fns/subMonths';
 
 /** A calendar date as YYYY-MM-DD. It belongs to no time zone. */
 export type Day = string;

@@ -51,20 +51,21 @@ export function ScreenStack(): ReactElement {
         screenListeners={({ route }) => ({ focus: () => noteVisit(route.key) })}
         screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
       >
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
-        <Stack.Screen name="Signature" component={SignatureScreen} />
-        <Stack.Screen name="FinishJob" component={FinishJobScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="Exports" component={ExportsScreen} />
-        <Stack.Screen name="ReportExport" component={ReportExportScreen} />
-        <Stack.Screen name="ExportResult" component={ExportResultScreen} />
-        <Stack.Screen name="Clients" component={ClientsScreen} />
-        <Stack.Screen name="Client" component={ClientScreen} />
-        <Stack.Screen name="Project" component={ClientScreen} />
-        <Stack.Screen name="Logbook" component={LogbookScreen} />
-        <Stack.Screen name="Vehicles" component={VehiclesScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        {/* Imports are lazy, so a screen's code first runs when it is asked for. */}
+        <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+        <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
+        <Stack.Screen name="Signature" getComponent={() => SignatureScreen} />
+        <Stack.Screen name="FinishJob" getComponent={() => FinishJobScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="Exports" getComponent={() => ExportsScreen} />
+        <Stack.Screen name="ReportExport" getComponent={() => ReportExportScreen} />
+        <Stack.Screen name="ExportResult" getComponent={() => ExportResultScreen} />
+        <Stack.Screen name="Clients" getComponent={() => ClientsScreen} />
+        <Stack.Screen name="Client" getComponent={() => ClientScreen} />
+        <Stack.Screen name="Project" getComponent={() => ClientScreen} />
+        <Stack.Screen name="Logbook" getComponent={() => LogbookScreen} />
+        <Stack.Screen name="Vehicles" getComponent={() => VehiclesScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

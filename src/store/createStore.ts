@@ -24,7 +24,15 @@ export function createAppStore(workspace: Workspace): AppStore {
     devTools: false,
     middleware: (getDefault) =>
       getDefault({
-        thunk: { extraArgument: { workspace, drafts, recalls: new Map(), arrivals: new Map() } },
+        thunk: {
+          extraArgument: {
+            workspace,
+            drafts,
+            preloads: [],
+            recalls: new Map(),
+            arrivals: new Map(),
+          },
+        },
         serializableCheck: false,
         immutableCheck: false,
       }).concat(serviceApi.middleware),

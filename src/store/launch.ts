@@ -6,10 +6,9 @@ import { type Obstacle, type OnUpgrade, openWorkspace, startEmpty } from '@/serv
 import { deviceClock, type Workspace } from '@/services/workspace';
 
 import { directoryApi } from './api/directory';
-import { recordsApi } from './api/records';
 import { settingsApi } from './api/settings';
 import { createAppStore } from './createStore';
-import { recallHomeView } from './homeView';
+import { preloadHome } from './homePreload';
 import { tidyImages } from './images';
 import { refreshPro } from './pro';
 import type { AppStore, AppThunk, StoreTools } from './state';
@@ -42,15 +41,11 @@ function afterLastLaunch(open: () => Promise<Workspace | Obstacle>): Promise<App
 async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obstacle> {
   if (typeof workspace === 'string') return workspace;
   const store = createAppStore(workspace);
-  // These subscriptions are never ended. Every screen relies on the first two being loaded.
+  // The first two subscriptions are never ended, since every screen relies on them.
   const [settings, directory] = await Promise.all([
     store.dispatch(settingsApi.endpoints.settings.initiate()),
     store.dispatch(directoryApi.endpoints.directory.initiate()),
-    // With these, Home is drawn once and nothing on it jumps.
-    store.dispatch(recordsApi.endpoints.hasRecords.initiate()),
-    store.dispatch(recordsApi.endpoints.draftCount.initiate({ filter: {}, search: '' })),
-    store.dispatch(recordsApi.endpoints.tour.initiate()),
-    store.dispatch(recallHomeView()),
+    store.dispatch(preloadHome()),
     resumeCorrections(store, workspace),
   ]);
   if (settings.isSuccess && directory.isSuccess) {
@@ -69,9 +64,9 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
   return 'failed';
 }
 
-export async function launch(onUpgrade?: OnUpgrade): Promise<AppStore | Obstacle> {
+export function launch(onUpgrade?: OnUpgrade): Promise<AppStore | Obstacle> {
   // Exports are plaintext, so they go even if the data will not open. The next launch tries again.
-  await outbox.sweep().catch(noting('launch'));
+  void outbox.sweep().catch(noting('launch'));
   return afterLastLaunch(() => openWorkspace(deviceClock, onUpgrade));
 }
 

@@ -26,6 +26,8 @@ export const appReducer = combineReducers({
 export interface StoreTools {
   workspace: Workspace;
   drafts: DraftQueue;
+  /** What the launch read for Home, until Home takes it over. */
+  preloads: { unsubscribe(): void }[];
   /** By record: the reading of the history that its suggestions still wait for. */
   recalls: Map<string, Promise<void>>;
   /** The picks whose images are still on their way, and where those belong. */

@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { palette, typefaces } from './tokens';
 
@@ -8,7 +8,7 @@ const baseFonts = configureFonts({
 
 export function paperTheme(reduceMotion: boolean): MD3Theme {
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     animation: { scale: reduceMotion ? 0 : 1 },
     fonts: {
       ...baseFonts,
@@ -20,7 +20,7 @@ export function paperTheme(reduceMotion: boolean): MD3Theme {
       },
     },
     colors: {
-      ...MD3LightTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.action,
       onPrimary: palette.white,
       primaryContainer: palette.action,

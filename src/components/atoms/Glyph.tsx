@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { palette, tones, type ColorName, type Tone } from '@/theme/tokens';
 
@@ -12,9 +12,31 @@ interface GlyphProps {
   color?: ColorName;
 }
 
+/** One text, where the set's own component takes three. The launch has loaded its font. */
+function iconText({
+  name,
+  size,
+  color,
+}: {
+  name: string;
+  size: number;
+  color?: string;
+}): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: size, color }}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name as GlyphName]))}
+    </Text>
+  );
+}
+
 /** An icon. It is hidden from screen readers, so whatever holds it needs its own name. */
 export function Glyph({ name, size = 24, color = 'navy' }: GlyphProps): ReactElement {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={palette[color]} />;
+  return iconText({ name, size, color: palette[color] });
 }
 
 export function GlyphDisc({
@@ -42,8 +64,4 @@ export const TONE_GLYPHS: Record<Tone, GlyphName> = {
 };
 
 /** Makes Paper's controls draw their icons hidden from screen readers too. */
-export const PAPER_SETTINGS = {
-  icon: ({ name, size, color }: { name: string; size: number; color?: string }): ReactElement => (
-    <MaterialCommunityIcons aria-hidden name={name as GlyphName} size={size} color={color} />
-  ),
-};
+export const PAPER_SETTINGS = { icon: iconText };

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import { sumOf } from '../arithmetic';

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,8 @@ import { RecordList } from '@/features/Records/components/RecordList';
 import { TourDock } from '@/features/Tour/components/TourDock';
 import { useDirectory } from '@/store/api/directory';
 import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
+import { releasePreloads } from '@/store/homePreload';
+import { useAppDispatch } from '@/store/hooks';
 
 import { BackupReminder } from '../components/BackupReminder';
 import { CalendarLegend } from '../components/CalendarLegend';
@@ -52,6 +54,8 @@ export function HomeScreen(): ReactElement {
   );
   const linkedTo = activeLinks(filter, useDirectory());
   const latestDay = query.filter.to && query.filter.to < today ? query.filter.to : today;
+  const dispatch = useAppDispatch();
+  useEffect(() => dispatch(releasePreloads()), [dispatch]);
 
   const selectDay = (day: Day): void => {
     const isAgain = day === calendar?.day;

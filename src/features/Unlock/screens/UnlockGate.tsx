@@ -15,8 +15,6 @@ import { ObstacleScreen } from './ObstacleScreen';
 import { UpgradeScreen } from './UpgradeScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
-void SplashScreen.preventAutoHideAsync();
-
 function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
   const { i18n } = useTranslation();
   const { data: settings } = useSettingsQuery();
