@@ -17,7 +17,7 @@ export interface Database {
 }
 
 /** The most that is kept decrypted. Below this, a search decrypts its pages anew for each letter. */
-const CACHE_KIB = 32_768;
+const CACHE_KIB = 49_152;
 
 function queued(connection: SqlConnection): Database {
   const sql = typedSql(connection);

@@ -33,6 +33,7 @@ import { correctRecord, deleteRecord } from './records/commands';
 import { loadHistory } from './records/history';
 import { countDrafts, listRecords, markDays, tallyMatches, tallyRecords } from './records/lists';
 import { loadNearbyEntries } from './records/nearby';
+import { sumOtherDriving } from './records/otherDriving';
 import { repeatRecord } from './records/repeat';
 import { sumSpending } from './records/spending';
 import { loadTourFacts } from './tour/facts';
@@ -119,6 +120,7 @@ beforeAll(async () => {
     await tallyMatches(workspace, { filter: month, search: 'word' });
     await countDrafts(workspace, { filter });
     await sumSpending(workspace, month);
+    await sumOtherDriving(workspace, month);
   }
   for (const statement of statements) {
     plans.push([statement, await workspace.plan(statement)]);
@@ -147,6 +149,7 @@ it.each([
   'records_signed_for_client',
   'segments_with_readings',
   'corrections_by_entity',
+  'segments_not_business',
   'one_timer',
 ])('uses the index %s', (index) =>
   expect(statementsWith(new RegExp(`INDEX ${index}`))).not.toEqual([]),

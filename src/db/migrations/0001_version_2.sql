@@ -70,4 +70,5 @@ ALTER TABLE `time_entries` DROP COLUMN `paused_ms`;--> statement-breakpoint
 ALTER TABLE `trip_segments` ADD `departure_at` integer;--> statement-breakpoint
 ALTER TABLE `trip_segments` ADD `departure_offset` integer;--> statement-breakpoint
 ALTER TABLE `trip_segments` ADD `arrival_at` integer;--> statement-breakpoint
-ALTER TABLE `trip_segments` ADD `arrival_offset` integer;
+ALTER TABLE `trip_segments` ADD `arrival_offset` integer;--> statement-breakpoint
+CREATE INDEX `segments_not_business` ON `trip_segments` (`record_id`) WHERE trip_class <> 'business';

@@ -119,6 +119,9 @@ export const tripSegments = sqliteTable(
     index('segments_with_readings')
       .on(table.vehicleId, table.date)
       .where(sql`coalesce(odo_end, odo_start) IS NOT NULL`),
+    index('segments_not_business')
+      .on(table.recordId)
+      .where(sql`trip_class <> 'business'`),
     index('segments_by_places').on(table.toKey, table.fromKey, table.date),
   ],
 );

@@ -1,12 +1,16 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, sql as raw } from 'drizzle-orm';
 
+import { jsonRow } from '@/db/jsonRows';
 import { records, tripSegments } from '@/db/schema';
-import { addDistances, sumSegments, type DistanceSum } from '@/domain/distance';
+import { addDistances, type DistanceSum, sumSegments } from '@/domain/distance';
 import type { RecordFilter } from '@/domain/listing';
 
 import type { Workspace } from '../workspace';
 import { toSegment } from './mapping';
 import { inStrides } from './strides';
+
+/** Worded as its index is, which spares reading every business segment. */
+const IS_OTHER = raw`${tripSegments.tripClass} <> 'business'`;
 
 /** The commute and private part of a tally's distance, which no customer's document shows. */
 export async function sumOtherDriving(
@@ -17,16 +21,11 @@ export async function sumOtherDriving(
   const parts: DistanceSum[] = [];
   await inStrides(workspace, { filter, shouldStop: isAbandoned }, async (sql, inStride) => {
     const rows = await sql
-      .select({ segment: tripSegments })
+      .select({ segment: jsonRow(tripSegments) })
       .from(records)
       .crossJoin(tripSegments)
       .where(
-        and(
-          inStride,
-          isNull(records.voidedAt),
-          eq(tripSegments.recordId, records.id),
-          ne(tripSegments.tripClass, 'business'),
-        ),
+        and(inStride, isNull(records.voidedAt), eq(tripSegments.recordId, records.id), IS_OTHER),
       );
     parts.push(sumSegments(rows.map(({ segment }) => toSegment(segment))));
   });
