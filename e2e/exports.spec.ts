@@ -321,7 +321,7 @@ test.describe('in Germany', () => {
     await button(page, 'Los geht’s').tap();
     await button(page, 'Neuer Eintrag').tap();
     await button(page, 'Arbeitsbericht').tap();
-    await field(page, 'Ausgeführte Arbeiten').fill(workText);
+    await field(page, 'Geleistete Arbeit').fill(workText);
     await button(page, 'Zeit eintragen').tap();
     await field(page, 'Beginn').fill('8');
     await field(page, 'Ende').fill('1230');

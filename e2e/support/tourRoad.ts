@@ -36,7 +36,7 @@ export async function tourRoad({ page, words, tap, tapRow, fill, look }: Tour) {
   await look('other-place');
   await tap(common.save, common.tripClass.business);
   await look('arrival-class');
-  await tap(common.done, common.undo);
+  await tap(common.close, common.undo);
 
   await tap(common.repeat);
   await button(page, editor.finalize).waitFor();

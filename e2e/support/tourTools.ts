@@ -80,7 +80,7 @@ export async function tourExports({ page, words, tap, look }: Tour) {
   await tap(exports.run);
   await button(page, exports.download).waitFor();
   await look('export-file');
-  await tap(common.done, exports.title, exports.kind.billing, exports.run, exports.billed.mark);
+  await tap(common.done, exports.title, exports.kind.billing, exports.run, words.billed.mark);
   await button(page, common.undo).waitFor();
   await look('export-billed');
   await tap(common.done);
@@ -96,12 +96,12 @@ export async function tourSettings({ page, words, tap, fill, look }: Tour) {
   await look('default-vat');
   await tap(common.cancel, settings.homeBase);
   await look('home-base');
-  await tap(common.cancel, exports.company.name);
-  await fill({ [exports.company.name]: 'Sample Electrics' });
+  await tap(common.cancel, words.company.name);
+  await fill({ [words.company.name]: 'Sample Electrics' });
   await look('company');
   await tap(common.save);
-  await chooseFile(page, exports.company.logo, await sampleImage(page, 'logo.png', 200, 80));
-  await button(page, exports.company.removeLogo).scrollIntoViewIfNeeded();
+  await chooseFile(page, words.company.logo, await sampleImage(page, 'logo.png', 200, 80));
+  await button(page, words.company.removeLogo).scrollIntoViewIfNeeded();
   await look('settings-logo');
   await page.getByText(settings.disclaimer).scrollIntoViewIfNeeded();
   await look('settings-end');

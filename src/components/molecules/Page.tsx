@@ -39,6 +39,9 @@ export function Page({ isDrawnOn, children }: PageProps): ReactElement {
   );
 }
 
+/** At this size a record's type still fits between Back and three actions. */
+const TITLE_GROWTH = 1.35;
+
 interface TopBarProps extends PropsWithChildren {
   title: string;
   subtitle?: ReactNode;
@@ -58,7 +61,11 @@ export function TopBar({ title, subtitle, children }: TopBarProps): ReactElement
         onPress={() => navigation.isFocused() && navigation.goBack()}
       />
       <View className="flex-1 pl-1">
-        <Txt role="heading" variant={subtitle ? 'strong' : 'title'}>
+        <Txt
+          role="heading"
+          variant={subtitle ? 'strong' : 'title'}
+          maxFontSizeMultiplier={TITLE_GROWTH}
+        >
           {title}
         </Txt>
         {subtitle}

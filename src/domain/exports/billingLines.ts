@@ -106,7 +106,7 @@ export function doubtsText(line: BillingLine, { t }: Wording): string {
 }
 
 export function billedText({ billedOn, changes }: Billed, { t, format }: Wording): string {
-  return t(changes.length > 0 ? 'exports.billed.changed' : 'exports.billed.on', {
+  return t(changes.length > 0 ? 'billed.changed' : 'billed.on', {
     day: format.day(billedOn, 'numeric'),
   });
 }

@@ -49,7 +49,7 @@ export const field = bilingual(
     quoteRef: 'Angebotsnr.',
     orderRef: 'Auftragsnr.',
     claimRef: 'Schadennr.',
-    workText: 'Ausgeführte Arbeiten',
+    workText: 'Geleistete Arbeit',
     start: 'Beginn',
     end: 'Ende',
     breakMin: 'Pause (Min.)',

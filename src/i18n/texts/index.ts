@@ -1,6 +1,8 @@
 export { backup } from './backup';
+export { billed } from './billed';
 export { clients } from './clients';
 export { common } from './common';
+export { company } from './company';
 export { editor } from './editor';
 export { errors } from './errors';
 export { exportTexts as exports } from './exports';

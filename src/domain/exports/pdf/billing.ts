@@ -45,7 +45,7 @@ function cautions(
         [t(`exports.doubt.${doubt}`), doubts.filter((one) => one === doubt).length] as const,
     ),
     [t('common.badge.draft'), copies.filter(({ isDraft }) => isDraft).length] as const,
-    [t('exports.billed.inTotal'), copies.filter(({ billed }) => billed).length] as const,
+    [t('billed.inTotal'), copies.filter(({ billed }) => billed).length] as const,
   ];
   return counts.flatMap(([label, count]) => (count > 0 ? `${label} (${count})` : []));
 }

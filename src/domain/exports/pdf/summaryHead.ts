@@ -34,7 +34,7 @@ export function summaryHead(
         value: t('common.records', { count: count - voided }),
         detail: joined(
           voided > 0 && t('exports.besidesVoided', { number: voided }),
-          billed > 0 && t('exports.billed.leftOut', { count: billed }),
+          billed > 0 && t('billed.leftOut', { count: billed }),
           isFinalOnly && t('exports.finalOnly'),
         ),
       },

@@ -20,8 +20,8 @@ export function BilledChoice({ scope, onChange }: BilledChoiceProps): ReactEleme
   return (
     <Card>
       <ToggleRow
-        title={t('exports.billed.include')}
-        hint={t('exports.billed.includeHint', { count })}
+        title={t('billed.include')}
+        hint={t('billed.includeHint', { count })}
         isOn={!!scope.withBilled}
         onChange={onChange}
       />

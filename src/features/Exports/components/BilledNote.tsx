@@ -20,7 +20,7 @@ export function BilledNote({ recordId }: { recordId: string }): ReactElement | n
       tone={billed.changes.length > 0 ? 'warning' : 'neutral'}
       text={billedText(billed, { t, format })}
       action={{
-        label: t('exports.billed.unmark'),
+        label: t('billed.unmark'),
         run: () => attempt(() => unmark({ recordId }).unwrap()),
       }}
     />

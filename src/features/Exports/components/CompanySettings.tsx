@@ -27,17 +27,17 @@ export function CompanySettings(): ReactElement {
 
   return (
     <>
-      <SettingsGroup title={t('exports.company.title')}>
+      <SettingsGroup title={t('company.title')}>
         <SenderRow />
         <ListRow
           icon="image-outline"
-          title={t('exports.company.logo')}
-          aria-label={t('exports.company.logo')}
-          hint={t(logo ? 'exports.company.logoChange' : 'exports.company.logoHint')}
+          title={t('company.logo')}
+          aria-label={t('company.logo')}
+          hint={t(logo ? 'company.logoChange' : 'company.logoHint')}
           trailing={
             logo && (
               <View className="h-10 w-16">
-                <SealedImage image={logo} size="full" label={t('exports.company.logo')} />
+                <SealedImage image={logo} size="full" label={t('company.logo')} />
               </View>
             )
           }
@@ -46,7 +46,7 @@ export function CompanySettings(): ReactElement {
         {logo && (
           <ListRow
             icon="trash-can-outline"
-            title={t('exports.company.removeLogo')}
+            title={t('company.removeLogo')}
             trailing={false}
             onPress={() => attempt(() => setLogo(null).unwrap())}
           />

@@ -25,7 +25,7 @@ export function FirstExportSheet({ onConfirm, onClose }: FirstExport): ReactElem
       </Txt>
       {lacksSender && (
         <>
-          <Txt variant="section">{t('exports.company.offer')}</Txt>
+          <Txt variant="section">{t('company.offer')}</Txt>
           <SenderFields />
         </>
       )}

@@ -21,11 +21,11 @@ export function MarkBilled({ filter }: { filter: RecordFilter }): ReactElement {
         kind="soft"
         className="w-full"
         icon="check"
-        label={t('exports.billed.mark')}
+        label={t('billed.mark')}
         onPress={() => attempt(async () => setBatch(await mark(filter).unwrap()))}
       />
     );
-  if (batch.count === 0) return <Callout className="w-full" text={t('exports.billed.none')} />;
+  if (batch.count === 0) return <Callout className="w-full" text={t('billed.none')} />;
   const undo = async (): Promise<void> => {
     await unmark(batch).unwrap();
     setBatch(null);
@@ -34,7 +34,7 @@ export function MarkBilled({ filter }: { filter: RecordFilter }): ReactElement {
     <Callout
       className="w-full"
       tone="success"
-      text={t('exports.billed.marked', { count: batch.count })}
+      text={t('billed.marked', { count: batch.count })}
       action={{ label: t('common.undo'), run: () => attempt(undo) }}
     />
   );

@@ -50,39 +50,34 @@ export function SenderFields({ autoFocus }: { autoFocus?: boolean }): ReactEleme
     <>
       <FormText
         name="name"
-        label={t('exports.company.name')}
+        label={t('company.name')}
         autoCapitalize="words"
         autoFocus={autoFocus}
         onNext={() => address.current?.focus()}
       />
       <FormText
         name="address"
-        label={t('exports.company.address')}
+        label={t('company.address')}
         autoCapitalize="words"
         inputRef={address}
         onNext={() => phone.current?.focus()}
       />
       <FormText
         name="phone"
-        label={t('exports.company.phone')}
+        label={t('company.phone')}
         inputMode="tel"
         inputRef={phone}
         onNext={() => email.current?.focus()}
       />
       <FormText
         name="email"
-        label={t('exports.company.email')}
+        label={t('company.email')}
         inputMode="email"
         autoCapitalize="none"
         inputRef={email}
         onNext={() => other.current?.focus()}
       />
-      <FormText
-        name="other"
-        label={t('exports.company.other')}
-        autoCapitalize="none"
-        inputRef={other}
-      />
+      <FormText name="other" label={t('company.other')} autoCapitalize="none" inputRef={other} />
     </>
   );
 }
@@ -93,10 +88,10 @@ export function SenderRow(): ReactElement {
   return (
     <SheetRow
       icon="domain"
-      title={t('exports.company.name')}
-      hint={joined(companyName, companyAddress) || t('exports.company.nameHint')}
+      title={t('company.name')}
+      hint={joined(companyName, companyAddress) || t('company.nameHint')}
       sheet={(close) => (
-        <SenderSheet title={t('exports.company.title')} onClose={close}>
+        <SenderSheet title={t('company.title')} onClose={close}>
           <SenderFields autoFocus={companyName === ''} />
         </SenderSheet>
       )}

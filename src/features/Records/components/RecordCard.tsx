@@ -112,9 +112,10 @@ export const RecordCard = memo(function RecordCard({
                 {title ?? t(`common.type.${record.type}`)}
               </Txt>
               <View className="max-w-full flex-row flex-wrap gap-1">
-                {soleClass && soleClass !== 'business' && !otherClass && (
-                  <Badge tone="info" label={t(`common.tripClass.${soleClass}`)} />
-                )}
+                {record.status === 'final' &&
+                  soleClass &&
+                  soleClass !== 'business' &&
+                  !otherClass && <Badge tone="info" label={t(`common.tripClass.${soleClass}`)} />}
                 {underWay ? (
                   <Badge tone="info" label={t(`home.underWay.${underWay}`)} />
                 ) : (
@@ -138,12 +139,16 @@ export const RecordCard = memo(function RecordCard({
             </View>
           </View>
         </Tappable>
-        <GlyphButton
-          icon="repeat"
-          color="action"
-          label={t('common.repeat')}
-          onPress={() => links.repeat(record.id)}
-        />
+        {underWay ? (
+          <View className="w-2" />
+        ) : (
+          <GlyphButton
+            icon="repeat"
+            color="action"
+            label={t('common.repeat')}
+            onPress={() => links.repeat(record.id)}
+          />
+        )}
       </Card>
     </View>
   );

@@ -74,7 +74,6 @@ export function JobHeading({ record, children }: PropsWithChildren<SectionProps>
 
 export function WorkSection({ record }: SectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
   const text = useRowText();
   if (record.times.length === 0 && isBlank(record.workText)) return null;
   return (

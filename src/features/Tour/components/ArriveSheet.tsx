@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/atoms/Glyph';
-import { Pill } from '@/components/atoms/Pill';
 import { PillButton } from '@/components/atoms/PillButton';
+import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import { ListRow } from '@/components/molecules/ListRow';
 import { PickerSheet } from '@/components/molecules/PickerSheet';
@@ -105,13 +105,15 @@ export function ArriveSheet({ facts, from, onChoose, onClose }: ArriveSheetProps
         )}
       />
       {!facts.timed && activeClients(directory.clients).length > 0 && (
-        <Pill
-          className="mx-4 self-start"
-          label={t('tour.placeIsFor', { name: nameOf(givenTo ?? PRIVATE_CLIENT_ID) ?? '' })}
-          selected={!!givenTo}
-          trailing={<Glyph name="chevron-down" size={18} />}
+        <Tappable
+          className="min-h-target flex-row items-center gap-1 px-5"
           onPress={() => setForm('job')}
-        />
+        >
+          <Txt variant="control" color="action">
+            {t('tour.placeIsFor', { name: nameOf(givenTo ?? PRIVATE_CLIENT_ID) ?? '' })}
+          </Txt>
+          <Glyph name="chevron-down" size={18} color="action" />
+        </Tappable>
       )}
       {form === 'job' && (
         <PickerSheet

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Pill } from '@/components/atoms/Pill';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
+import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
@@ -112,6 +113,7 @@ export function StepLine({
   const format = useFormat();
   const nameOf = useNames();
   const links = useRecordLinks();
+  const lines = useIsLargeText() ? 2 : 1;
   const leg = open ?? record.segments.at(-1);
   const isJob = hasWork(record) && !open;
   const name = (record.type === 'trip' ? leg?.to : nameOf(record.clientId)) ?? t('common.noClient');
@@ -133,12 +135,12 @@ export function StepLine({
         <Txt
           variant="strong"
           color="navy"
-          numberOfLines={1}
+          numberOfLines={lines}
           maxFontSizeMultiplier={largeTextGrowth}
         >
           {title}
         </Txt>
-        <Txt variant="caption" numberOfLines={1}>
+        <Txt variant="caption" numberOfLines={lines}>
           {detail}
         </Txt>
       </Tappable>

@@ -77,7 +77,9 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
   } = record;
   const directory = useDirectory();
   const [target, goTo] = useState(() => firstTarget(record));
-  const [asksForEnd] = useState(target.field === 'end' && !record.isRetold);
+  const [wasLeftOpen] = useState(target.field === 'end' && !record.isRetold);
+  const asksForEnd = wasLeftOpen && record.times.some(({ start, end }) => start && !end);
+  const isSigned = signState(record) === 'signed';
 
   return (
     <RecordScope record={record} target={target} goTo={goTo}>
@@ -89,10 +91,15 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
             onPress={() => navigation.dispatch(StackActions.replace('Editor', { id }))}
           />
         </TopBar>
-        <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
+        {!isSigned && (
+          <ContextBar type={type} date={date} clientId={clientId} projectId={projectId} />
+        )}
+        {asksForEnd && !isSigned && (
+          <Callout tone="warning" className="mx-4 my-2" text={t('tour.realEnd')} />
+        )}
         {failure && <UnsavedNote failure={failure} />}
         {/* After Accept the phone is in the customer's hands, who must see no trip or own cost. */}
-        {signState(record) === 'signed' ? (
+        {isSigned ? (
           <>
             <SigningSummary copy={copyToSign(record, directory)} />
             <View className="border-t border-divider bg-white px-4 py-2">
@@ -101,7 +108,6 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
           </>
         ) : (
           <FormScroll>
-            {asksForEnd && <Callout tone="warning" text={t('tour.realEnd')} />}
             <JobTimes />
             <WorkTextField />
             <KnownMaterials />
