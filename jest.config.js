@@ -47,8 +47,8 @@ function phoneProject(preset, ignoredPaths) {
 }
 
 module.exports = {
-  // The first render of a screen also compiles its libraries.
-  testTimeout: 60_000,
+  // It only ends a hang. A screen's first render also compiles its libraries.
+  testTimeout: 180_000,
   projects: [
     phoneProject(iosPreset, []),
     // These layers hold nothing that differs between the two phones.

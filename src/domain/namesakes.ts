@@ -13,3 +13,8 @@ export function distinctNames(clients: readonly Client[]): Map<string, string> {
     ]),
   );
 }
+
+export function withDistinctNames(clients: readonly Client[]): Client[] {
+  const names = distinctNames(clients);
+  return clients.map((client) => ({ ...client, name: names.get(client.id) ?? client.name }));
+}

@@ -17,7 +17,7 @@ export interface LoggedGap extends Joint {
 export interface LogbookLine extends ChainStep {
   /** The gap or overlap that stands before this segment. */
   gap: LoggedGap | null;
-  /** Oldest first: changes to the segment and to its record's date, and the record's voiding. */
+  /** Oldest first: changes to the segment, its record's date and client, and its voiding. */
   corrections: Correction[];
 }
 
@@ -44,7 +44,10 @@ export function concerns(
   { segment }: Drive,
   { entity, entityId, kind, field }: Correction,
 ): boolean {
-  return entity === 'record' ? kind === 'void' || field === 'date' : entityId === segment.id;
+  if (entity !== 'record') return entityId === segment.id;
+  return (
+    kind === 'void' || field === 'date' || (field === 'clientId' && segment.tripClass !== 'private')
+  );
 }
 
 export function assembleLogbook(sources: LogbookSources): Logbook {

@@ -13,6 +13,7 @@ import {
   PATIENT,
   press,
   restartApp,
+  settle,
   type,
 } from '../../../test/phoneApp';
 import { scanForBytes } from '../../../test/scanForBytes';
@@ -44,6 +45,7 @@ test('the photo arrives, no plaintext stays, and the camera opens again', async 
 test('the new window is hidden in the app switcher too', async () => {
   await installApp();
   await press('App lock', 'switch');
+  await settle();
   await press('Get started');
   await waitFor(() => expect(device.isHiddenInSwitcher).toBe(true), PATIENT);
   destroyActivity();

@@ -4,7 +4,14 @@ import { patchRow } from '@/domain/record/rows';
 import type { JobRecord } from '@/domain/record/types';
 
 import { allRows } from '../../../test/allRows';
-import { aMaterial, aRecord, aSegment, aTimeEntry, signedBy } from '../../../test/builders';
+import {
+  aMaterial,
+  anExpense,
+  aRecord,
+  aSegment,
+  aTimeEntry,
+  signedBy,
+} from '../../../test/builders';
 import { exportCsv, exportPdf } from '../../../test/exporting';
 import {
   addClient,
@@ -121,4 +128,33 @@ it("keeps a tour's Undo from taking back a billed or locked trip", async () => {
   await unmarkBilled(workspace, batch);
   await addLock(workspace, vehicleId, '2026-03');
   await expect(undoStep(workspace, [{ before: null, after }])).rejects.toThrow('periodLocked');
+});
+
+it('tells two clients of one name apart', async () => {
+  for (const address of ['Oak Road', 'Elm Street'])
+    await addFinal(workspace, {
+      ...job('8:00', '9:00'),
+      clientId: await addClient(workspace, 'Baker', address),
+    });
+  const text = await pdf();
+  for (const name of ['Baker · Oak Road', 'Baker · Elm Street']) expect(text).toContain(name);
+});
+
+it("brings a change into a later period's preparation, unless it concerns an own cost", async () => {
+  const lunch = anExpense({ category: 'Meals', ownCost: true });
+  const billed = await addFinal(workspace, { ...job('8:00', '9:00'), expenses: [lunch] });
+  await markBilled(workspace, {});
+  const dearer = patchRow(billed, 'expenses', lunch.id, { amount: 1_300 });
+  await correctRecord(workspace, dearer, 'Misread');
+  expect(await listed({ unbilled: true })).toEqual([]);
+
+  await correctRecord(
+    workspace,
+    patchRow(dearer, 'expenses', lunch.id, { ownCost: false }),
+    'Agreed',
+  );
+  const filter = { from: '2026-04-01', to: '2026-04-30' };
+  expect(await pdf({ filter })).toContain('Changed since it was billed');
+  await markBilled(workspace, filter);
+  await expect(pdf({ filter })).rejects.toThrow('nothingToExport');
 });

@@ -177,3 +177,18 @@ it('totals more than 500 records by month', async () => {
     { Minutes: '25050' },
   ]);
 }, 60_000);
+
+it("prints the correction of a strict trip's client", async () => {
+  const vehicleId = await addVehicle(workspace, { name: 'Truck', mode: 'strict', startOdo: 100 });
+  const trip = await addFinal(workspace, {
+    clientId: await addClient(workspace, 'Adler'),
+    segments: [aSegment({ vehicleId, odoStart: 100, odoEnd: 120 })],
+  });
+  await correctRecord(
+    workspace,
+    { ...trip, clientId: await addClient(workspace, 'Zeller') },
+    'Mixed up',
+  );
+  const { text } = await exportPdf(workspace, { kind: 'mileage', filter: { vehicleId } });
+  expect(text).toMatch(/Adler.*Zeller.*Mixed up/);
+});

@@ -21,6 +21,7 @@ import {
   hasMonthlyForm,
   MOST_RECORDS_IN_A_PDF,
 } from '@/domain/exports/request';
+import { withDistinctNames } from '@/domain/namesakes';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import { joined } from '@/domain/text';
@@ -101,7 +102,9 @@ export async function readPlan(
   const span = { from: filter.from ?? found.from, to: filter.to ?? found.to };
   const today = await readDirectory(sql);
   const isMileage = kind === 'mileage';
-  const directory = isMileage ? withLockedNames(today, span.to, filter) : today;
+  const isOfOneClient = isSingle || !!(filter.clientId ?? filter.projectId);
+  const named = isOfOneClient ? today : { ...today, clients: withDistinctNames(today.clients) };
+  const directory = isMileage ? withLockedNames(named, span.to, filter) : named;
   const unit = (isMileage && (await readSoleUnit(sql, request))) || settings.unit;
   const context = exportContext({ ...wording, filter, unit }, directory);
   const report = isSingle ? await readReport(sql, request, context) : null;

@@ -7,7 +7,7 @@ import type { ExportScope } from '@/domain/exports/request';
 import type { RecordSummary } from '@/domain/listing';
 import type { JobRecord } from '@/domain/record/types';
 
-import { IS_UNBILLED } from '../records/billed';
+import { HAS_CHANGED_SINCE_BILLED, IS_UNBILLED } from '../records/billed';
 import { matchesFilter, NEWEST_FIRST } from '../records/filters';
 import { readRecords } from '../records/read';
 import type { Workspace } from '../workspace';
@@ -30,7 +30,15 @@ export function inScope({ kind, filter, recordId, withBilled }: ExportScope): SQ
     mileage: hasRow(tripSegments),
     billing: or(withBilled ? and(counts, eq(records.billable, true)) : undefined, IS_UNBILLED),
   };
-  return and(recordId ? eq(records.id, recordId) : matchesFilter(filter), ofKind[kind]);
+  // Whoever bills by the month never asks for an earlier one again, so its changes come to them.
+  const comesBack =
+    kind === 'billing' && filter.from
+      ? and(HAS_CHANGED_SINCE_BILLED, matchesFilter({ ...filter, from: undefined }))
+      : undefined;
+  return or(
+    and(recordId ? eq(records.id, recordId) : matchesFilter(filter), ofKind[kind]),
+    comesBack,
+  );
 }
 
 export function countMatches({ db }: Workspace, scope: ExportScope): Promise<number> {

@@ -1,15 +1,17 @@
-import { eq, inArray, min } from 'drizzle-orm';
+import { eq, min } from 'drizzle-orm';
 
-import { clients, notedReadings, periodLocks } from '@/db/schema';
+import { notedReadings, periodLocks } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { type Day, type Month, monthOf, monthRange } from '@/domain/days';
 import { type AsLocked, isStrictOn, type Vehicle } from '@/domain/directory';
 import { groupBy } from '@/domain/grouping';
 import { type LogbookLine, openDrafts, unexplainedGaps } from '@/domain/logbook/logbook';
 import { monthsSpanning } from '@/domain/logbook/months';
+import { withDistinctNames } from '@/domain/namesakes';
 import { Refusal } from '@/domain/refusal';
 import { newId } from '@/platform/crypto/ids';
 
+import { readDirectory } from '../directory';
 import type { Workspace } from '../workspace';
 import { ALL_TIME } from './chain';
 import { readDrives } from './drives';
@@ -70,17 +72,13 @@ export function lockMonth({ db, clock }: Workspace, asked: VehicleMonth): Promis
     if (count > 0) throw new Refusal('openDrafts', { count });
 
     const { id: vehicleId, name, plate } = plan.vehicle;
-    const clientIds = new Set(plan.lines.flatMap(({ clientId }) => clientId ?? []));
-    const visited = await sql
-      .select()
-      .from(clients)
-      .where(inArray(clients.id, [...clientIds]));
+    const named = withDistinctNames((await readDirectory(sql)).clients);
     const byMonth = new Map(groupBy(plan.lines, ({ date }) => monthOf(date)));
     const asLocked = (lines: LogbookLine[] = []): AsLocked => ({
       name,
       plate,
       clients: Object.fromEntries(
-        visited
+        named
           .filter(({ id, builtIn }) => !builtIn && lines.some(({ clientId }) => clientId === id))
           .map((client) => [client.id, client.name]),
       ),

@@ -10,7 +10,11 @@ import type { Workspace } from '../workspace';
 import { noteChange } from './changedDays';
 import { toCorrection } from './history';
 
-const BEARS_ON_BILL = raw`corrections.entity IN ('record', 'time', 'material', 'expense', 'segment')`;
+const WAS_ALWAYS_OWN_COST = raw`EXISTS (SELECT 1 FROM expenses WHERE id = corrections.entity_id AND own_cost)
+  AND NOT EXISTS (SELECT 1 FROM corrections AS switched WHERE switched.record_id = corrections.record_id
+    AND switched.entity_id = corrections.entity_id AND switched.field = 'ownCost')`;
+const BEARS_ON_BILL = raw`corrections.entity IN ('record', 'time', 'material', 'expense', 'segment')
+  AND NOT (${WAS_ALWAYS_OWN_COST})`;
 
 /** These two are for a query on `records`. */
 export const BILL_CHANGES = raw<number>`(SELECT count(*) FROM corrections
@@ -21,6 +25,9 @@ export const IS_UNBILLED = raw`coalesce(
   (SELECT changes_seen < ${BILL_CHANGES} FROM billed_marks
     WHERE billed_marks.record_id = records.id ORDER BY changes_seen DESC LIMIT 1),
   records.billable AND records.voided_at IS NULL)`;
+
+export const HAS_CHANGED_SINCE_BILLED = raw`records.id IN (SELECT record_id FROM corrections
+  WHERE record_id IN (SELECT record_id FROM billed_marks)) AND ${IS_UNBILLED}`;
 
 /** The latest marks of the matching records, by record. */
 export async function readBilled(sql: Sql, where: SQL | undefined): Promise<Map<string, Billed>> {

@@ -163,7 +163,7 @@ describe('the timer', () => {
     workspace.clock.advanceMinutes(90);
     const paused = pauseTimer(running, workspace.clock.now());
     await saveDraft(workspace, null, paused);
-    expect(await loadTourFacts(await reopenWorkspace())).toEqual(paused);
+    expect((await loadTourFacts(await reopenWorkspace())).timed).toEqual(paused);
   });
 
   it('runs in one record at a time', async () => {

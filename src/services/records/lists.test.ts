@@ -1,5 +1,5 @@
 import { shiftDay } from '@/domain/days';
-import type { RecordFilter, RecordSummary } from '@/domain/listing';
+import { clockSpan, type RecordFilter, type RecordSummary } from '@/domain/listing';
 import type { TripClass } from '@/domain/record/types';
 
 import {
@@ -15,19 +15,19 @@ import {
   aTimeEntry,
   freshWorkspace,
   signedBy,
-  TODAY,
   type TestWorkspace,
+  TODAY,
 } from '../../../test/workspace';
 import { saveClient } from '../directory';
 import { correctRecord, voidRecord } from './commands';
 import { commitRecord } from './guard';
 import {
   countDrafts,
+  type ListQuery,
   listRecords,
   markDays,
   tallyMatches,
   tallyRecords,
-  type ListQuery,
 } from './lists';
 import { sumOtherDriving } from './otherDriving';
 import { sumSpending } from './spending';
@@ -138,12 +138,11 @@ describe('a few records', () => {
 it('spans a record from its first start to its last end', async () => {
   workspace = await freshWorkspace();
   const [late, early] = [aTimeEntry('13:00', '15:00'), aTimeEntry('08:00', '09:00')];
-  await addDraft(workspace, {
-    times: [late, early, { ...aTimeEntry('06:00', '07:00'), end: null }],
-  });
+  const open = { ...aTimeEntry('06:00', '07:00'), end: null };
+  await addDraft(workspace, { times: [late, early, open] });
   await addDraft(workspace, { date: '2026-01-01', workText: 'No time yet' });
-  expect((await pagesOf({ filter: {} }))[0]).toMatchObject([
-    { start: early.start, end: late.end },
+  expect((await pagesOf({ filter: {} }))[0].map(clockSpan)).toEqual([
+    { start: open.start, end: late.end },
     { start: null, end: null },
   ]);
 });
@@ -245,5 +244,10 @@ it('tells commute and private driving from business', async () => {
   ] as const)
     expect(await idsOf({ filter: {}, search })).toHaveLength(count);
   const [rows] = await pagesOf({ filter: {} });
-  expect(rows!.map(({ soleClass }) => soleClass)).toEqual(['business', 'commute', 'private', null]);
+  expect(rows!.map(({ legs }) => legs.map(({ tripClass }) => tripClass).join())).toEqual([
+    'business',
+    'commute',
+    'private,private',
+    'business,commute',
+  ]);
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
+import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { dayOf, deviceZone, momentAt } from '@/domain/moments';
 import type { SectionProps } from '@/features/Records/components/ReportSections';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
@@ -17,7 +18,9 @@ export function NextFreeDay({ record }: SectionProps): ReactElement | null {
   const today = useToday();
   const links = useRecordLinks();
   const isCatchingUp =
-    record.date < today && dayOf(momentAt(record.createdAt, deviceZone)) === today;
+    record.clientId !== PRIVATE_CLIENT_ID &&
+    record.date < today &&
+    dayOf(momentAt(record.createdAt, deviceZone)) === today;
   const day = useFreeDayAfterQuery(isCatchingUp ? record.date : skipToken).currentData;
   if (!day) return null;
 

@@ -9,7 +9,7 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { FormSheet, FormValue, readableValue } from '@/components/molecules/FormSheet';
 import type { Typed } from '@/components/molecules/ValueField';
 import { useToday } from '@/context/useToday';
-import { type Day, type Month, monthOf, monthRange } from '@/domain/days';
+import { type Day, type Month, monthOf } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
 import { odometerKind } from '@/domain/input/kinds';
 import { useNoteReadingMutation } from '@/store/api/logbook';
@@ -47,21 +47,16 @@ function ReadingFields({ unit }: Pick<Vehicle, 'unit'>): ReactElement {
 
 interface NoteReadingButtonProps {
   vehicle: Vehicle;
-  /** The month in view. One that is over is offered its last day. */
-  month: Month;
+
   onNoted: (month: Month) => void;
 }
 
-export function NoteReadingButton({
-  vehicle,
-  month,
-  onNoted,
-}: NoteReadingButtonProps): ReactElement {
+export function NoteReadingButton({ vehicle, onNoted }: NoteReadingButtonProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [noteReading] = useNoteReadingMutation();
   const [isOpen, setIsOpen] = useState(false);
-  const { to } = monthRange(month);
+
   const save = async ({ readOn, reading: { value } }: ReadingValues): Promise<void> => {
     if (value !== null)
       onNoted(
@@ -80,7 +75,7 @@ export function NoteReadingButton({
         <FormSheet<ReadingValues>
           title={t('logbook.reading.title')}
           initialValues={{
-            readOn: to < today ? to : today,
+            readOn: today,
             reading: { value: null, unread: null },
           }}
           rules={{

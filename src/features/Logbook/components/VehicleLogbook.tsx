@@ -70,7 +70,7 @@ export function VehicleLogbook({ vehicle }: { vehicle: Vehicle }): ReactElement 
         )}
       </View>
       <LockButton logbook={logbook} month={month}>
-        <NoteReadingButton vehicle={vehicle} month={month} onNoted={choose} />
+        <NoteReadingButton vehicle={vehicle} onNoted={choose} />
       </LockButton>
     </>
   );
