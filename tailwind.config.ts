@@ -1,6 +1,13 @@
 import type { Config } from 'tailwindcss';
 
-import { largeTextGrowth, palette, radii, sizes, typefaces } from './src/theme/tokens';
+import {
+  barTitleGrowth,
+  largeTextGrowth,
+  palette,
+  radii,
+  sizes,
+  typefaces,
+} from './src/theme/tokens';
 
 const inPixels = (values: Record<string, number>): Record<string, string> =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [name, `${value}px`]));
@@ -10,8 +17,8 @@ const steps = Object.fromEntries(
 );
 
 /** Browsers have no `maxFontSizeMultiplier`. */
-const cappedSize = (size: number, line: number): [string, string] => [
-  `min(${size / 16}rem, ${size * largeTextGrowth}px)`,
+const cappedSize = (size: number, line: number, growth = largeTextGrowth): [string, string] => [
+  `min(${size / 16}rem, ${size * growth}px)`,
   String(line / size),
 ];
 
@@ -27,7 +34,7 @@ export default {
     // As on a phone, a browser's text size then enlarges text and not the gaps around it.
     spacing: inPixels({ ...steps, ...sizes, px: 1 }),
     extend: {
-      fontSize: { large: cappedSize(20, 28), hero: cappedSize(30, 36) },
+      fontSize: { large: cappedSize(20, 28), bar: cappedSize(20, 28, barTitleGrowth) },
       borderRadius: inPixels(radii),
     },
   },

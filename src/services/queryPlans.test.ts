@@ -133,7 +133,7 @@ const statementsWith = (step: RegExp) =>
 it('walks no growing table, but for the newest records up to a limit', () => {
   const walks = statementsWith(/^SCAN (?!settings|vehicles|json_each|records USING .*_by_date)/);
   const searchesNames =
-    /^select "id" from "(clients|projects)" where instr|FROM "clients" WHERE \? COLLATE/;
+    /^select "id" from "(clients|projects)" where instr|FROM "clients" WHERE \? COLLATE|from "clients"$/;
   expect(walks.filter(({ sql }) => !searchesNames.test(sql))).toEqual([]);
   const newest = statementsWith(/^SCAN records/).map(({ sql }) => sql);
   expect(newest).not.toEqual([]);

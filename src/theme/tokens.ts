@@ -43,6 +43,8 @@ export const sizes = { target: 48, field: 56, column: 560 } as const;
 
 /** How far titles and large figures follow the user's text size. */
 export const largeTextGrowth = 1.5;
+/** At this size a record's type still fits between Back and three actions. */
+export const barTitleGrowth = 1.3;
 
 export const shadows = {
   card: '0 1px 2px rgba(16, 24, 40, 0.06)',

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { largeTextGrowth, palette, type ColorName } from '@/theme/tokens';
+import { barTitleGrowth, type ColorName, largeTextGrowth, palette } from '@/theme/tokens';
 
 const VARIANTS = {
   title: ['font-bold text-xl web:text-large', 'ink'],
+  barTitle: ['font-bold text-xl web:text-bar', 'ink'],
   strong: ['font-bold text-base', 'ink'],
   body: ['font-regular text-base', 'ink'],
   control: ['font-medium text-sm', 'heading'],
@@ -19,6 +20,7 @@ const VARIANTS = {
 /** Text that is large already grows less, as it does in the phones' own apps. */
 const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
   title: largeTextGrowth,
+  barTitle: barTitleGrowth,
   total: largeTextGrowth,
 };
 

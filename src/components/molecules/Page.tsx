@@ -39,9 +39,6 @@ export function Page({ isDrawnOn, children }: PageProps): ReactElement {
   );
 }
 
-/** At this size a record's type still fits between Back and three actions. */
-const TITLE_GROWTH = 1.35;
-
 interface TopBarProps extends PropsWithChildren {
   title: string;
   subtitle?: ReactNode;
@@ -61,11 +58,7 @@ export function TopBar({ title, subtitle, children }: TopBarProps): ReactElement
         onPress={() => navigation.isFocused() && navigation.goBack()}
       />
       <View className="flex-1 pl-1">
-        <Txt
-          role="heading"
-          variant={subtitle ? 'strong' : 'title'}
-          maxFontSizeMultiplier={TITLE_GROWTH}
-        >
+        <Txt role="heading" variant={subtitle ? 'strong' : 'barTitle'}>
           {title}
         </Txt>
         {subtitle}

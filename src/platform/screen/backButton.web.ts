@@ -3,6 +3,8 @@
  * each, with nothing in it but its depth, so no address gives a record away.
  */
 
+import { afterPaint } from './afterPaint';
+
 const overlays: (() => void)[] = [];
 let screens = { aboveHome: 0, goBack: (): void => undefined };
 
@@ -16,7 +18,7 @@ function coverEveryLevel(): void {
   lastDepth = historyDepth();
 }
 
-window.addEventListener('popstate', () => {
+function followHistory(): void {
   const isBack = historyDepth() < lastDepth;
   lastDepth = historyDepth();
   if (!isBack) return;
@@ -24,7 +26,10 @@ window.addEventListener('popstate', () => {
   else if (screens.aboveHome > 0) screens.goBack();
   // The app's own Back leaves its entries behind, and from Home they are all passed at once.
   else history.go(-lastDepth - 1);
-});
+}
+
+// It queues behind a key that has not reached its record yet.
+addEventListener('popstate', () => afterPaint(followHistory));
 
 export function followScreens(aboveHome: number, goBack: () => void): void {
   screens = { aboveHome, goBack };

@@ -1,6 +1,6 @@
 import { eq, min } from 'drizzle-orm';
 
-import { notedReadings, periodLocks } from '@/db/schema';
+import { clients, notedReadings, periodLocks } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { type Day, type Month, monthOf, monthRange } from '@/domain/days';
 import { type AsLocked, isStrictOn, type Vehicle } from '@/domain/directory';
@@ -11,7 +11,6 @@ import { withDistinctNames } from '@/domain/namesakes';
 import { Refusal } from '@/domain/refusal';
 import { newId } from '@/platform/crypto/ids';
 
-import { readDirectory } from '../directory';
 import type { Workspace } from '../workspace';
 import { ALL_TIME } from './chain';
 import { readDrives } from './drives';
@@ -72,7 +71,7 @@ export function lockMonth({ db, clock }: Workspace, asked: VehicleMonth): Promis
     if (count > 0) throw new Refusal('openDrafts', { count });
 
     const { id: vehicleId, name, plate } = plan.vehicle;
-    const named = withDistinctNames((await readDirectory(sql)).clients);
+    const named = withDistinctNames(await sql.select().from(clients));
     const byMonth = new Map(groupBy(plan.lines, ({ date }) => monthOf(date)));
     const asLocked = (lines: LogbookLine[] = []): AsLocked => ({
       name,

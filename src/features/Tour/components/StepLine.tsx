@@ -135,7 +135,7 @@ export function StepLine({
         <Txt
           variant="strong"
           color="navy"
-          numberOfLines={lines}
+          numberOfLines={open ? lines : 1}
           maxFontSizeMultiplier={largeTextGrowth}
         >
           {title}
