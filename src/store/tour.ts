@@ -9,7 +9,7 @@ import { takeStep, undoStep } from '@/services/tour/steps';
 import { recordsApi } from './api/records';
 import { ensureSaved, refreshLists } from './editing';
 import { imagesArrived } from './images';
-import { changed, closed } from './openRecords';
+import { changed, closed, opened } from './openRecords';
 import type { AppThunk } from './state';
 import { stepCompleted, stepTaken, stepUndone } from './tourUndo';
 
@@ -42,12 +42,15 @@ const showWritten =
 /** Resolves to the record that the step ended on. */
 export const stepTour =
   (step: TourStep, purposes: StockPurposes): AppThunk<Promise<JobRecord | null>> =>
-  async (dispatch, _getState, { workspace }) => {
+  async (dispatch, getState, { workspace }) => {
     await dispatch(allStored());
     const receipt = await takeStep(workspace, step, purposes);
     const last = receipt.at(-1)?.after ?? null;
     if (step.name !== 'completeArrival' && receipt.length > 0) dispatch(stepTaken(receipt));
     else if (last) dispatch(stepCompleted(last));
+    // Its screen follows, and need not read what was just written.
+    if (step.name === 'finishJob' && last && !getState().openRecords[last.id])
+      dispatch(opened({ record: last, blank: null }));
     await dispatch(showWritten(receipt));
     return last;
   };

@@ -15,7 +15,10 @@ const memoryApi = serviceApi.injectEndpoints({
       query: (recordId) => (workspace) =>
         new Promise<void>(afterPaint).then(() => loadHabits(workspace, recordId)),
     }),
-    whereabouts: build.query<Whereabouts, void>({ query: () => loadWhereabouts }),
+    whereabouts: build.query<Whereabouts, void>({
+      query: () => (workspace) =>
+        new Promise<void>(afterPaint).then(() => loadWhereabouts(workspace)),
+    }),
     lastSigner: build.query<string, string>({
       query: (clientId) => (workspace) => findLastSigner(workspace, clientId),
     }),

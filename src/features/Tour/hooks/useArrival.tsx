@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import type { TourFacts, TourState } from '@/domain/tour/state';
 import type { Destination } from '@/domain/tour/steps';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
 import { useDirectory } from '@/store/api/directory';
+import { useWhereaboutsQuery } from '@/store/api/memory';
 import { useSettings } from '@/store/api/settings';
 
 import { ArrivalDetails } from '../components/ArrivalDetails';
@@ -32,6 +34,8 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
     null,
   );
   const leg = state.name === 'driving' ? state.leg : undefined;
+  // Read during the drive, so that Arrive opens with its list.
+  useWhereaboutsQuery(leg ? undefined : skipToken, { selectFromResult: () => ({}) });
   const close = (): void => setSheet(null);
 
   // A drive that is told afterwards is over already, so its question comes at once.
