@@ -87,7 +87,7 @@ export async function tourExports({ page, words, tap, look }: Tour) {
 }
 
 export async function tourSettings({ page, words, tap, fill, look }: Tour) {
-  const { settings, exports, common } = words;
+  const { settings, common } = words;
   await tap(settings.title);
   await look('settings');
   await tap(settings.currency);
