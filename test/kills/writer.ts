@@ -13,11 +13,12 @@ import {
   finalizeRecord,
   saveDraft,
 } from '@/services/records/commands';
+import { createSettings } from '@/services/settings';
 import { openWorkspace } from '@/services/startup';
 import type { Workspace } from '@/services/workspace';
 
 import { aMaterial, aRecord, aSegment, aTimeEntry } from '../builders';
-import { randomFor, type Random } from '../random';
+import { type Random, randomFor } from '../random';
 
 /** What a write will leave: the record, or null once deleted, and the length of its history. */
 export interface Intent {
@@ -77,6 +78,7 @@ export async function writeUntilKilled(name: string, journal: string) {
   console.log('opening');
   const workspace = await openWorkspace(CLOCK);
   if (typeof workspace === 'string') throw new Error(`The data did not open: ${workspace}.`);
+  await createSettings(workspace, { currency: 'EUR', unit: 'km' });
   const random = randomFor(name);
   await writeOneRecord(workspace, random, journal);
   console.log('writing');
