@@ -2,14 +2,13 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import i18next from 'i18next';
 import { parse } from 'papaparse';
 
 import { createFormatter } from '@/domain/display/formatter';
 import type { ExportRequest } from '@/domain/exports/request';
 import type { Region } from '@/domain/region';
 import type { Language } from '@/domain/settings';
-import { startTranslations } from '@/i18n';
+import { startTranslations, translationIn } from '@/i18n';
 import { makeExport } from '@/services/exports/makeExport';
 import type { Workspace } from '@/services/workspace';
 
@@ -19,7 +18,12 @@ startTranslations('en');
 
 function wording(language: Language, region: Omit<Region, 'weekStartsOn' | 'hour12'>) {
   const format = createFormatter({ ...region, hour12: false, weekStartsOn: 1 }, language, 'km');
-  return { t: i18next.getFixedT(language), format };
+  return {
+    get t() {
+      return translationIn(language).t;
+    },
+    format,
+  };
 }
 
 const POINT = { decimalMark: '.', groupMark: ',' };

@@ -14,7 +14,10 @@ declare global {
 
 async function bundle() {
   const { outputFiles } = await build({
-    entryPoints: { twins: 'e2e/support/twinsEntry.ts' },
+    entryPoints: {
+      twins: 'e2e/support/twinsEntry.ts',
+      wasmWorker: 'src/platform/database/wasmWorker.ts',
+    },
     bundle: true,
     write: false,
     outdir: FOLDER,
@@ -40,7 +43,8 @@ export async function openTwins(context: BrowserContext): Promise<Page> {
   const files = await (bundled ??= bundle());
   const page = await context.newPage();
   await page.route(`${FOLDER}/*`, (route) => {
-    const name = basename(route.request().url());
+    // Only Metro gives the worker's address its extension.
+    const name = basename(route.request().url()).replace(/Worker$/, '$&.js');
     if (!files.has(name)) return route.fulfill({ body: PAGE, contentType: 'text/html' });
     const contentType = name.endsWith('.wasm') ? 'application/wasm' : 'text/javascript';
     return route.fulfill({ body: files.get(name), contentType });

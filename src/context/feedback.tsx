@@ -7,9 +7,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Failure } from '@/domain/refusal';
+import { useTranslation } from '@/i18n';
 import { noteFailure } from '@/store/errorLog';
 import type { Tone } from '@/theme/tokens';
 

@@ -1,9 +1,8 @@
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createFormatter, type Formatter } from '@/domain/display/formatter';
 import type { DistanceUnit } from '@/domain/distanceUnits';
-import type { Language } from '@/domain/settings';
+import { useTranslation } from '@/i18n';
 import { deviceRegion } from '@/platform/locale/deviceLocale';
 
 import { requiredContext } from './requiredContext';
@@ -16,7 +15,7 @@ export function FormatProvider({
   unit,
   children,
 }: PropsWithChildren<{ unit: DistanceUnit }>): ReactElement {
-  const language = useTranslation().i18n.language as Language;
+  const { language } = useTranslation();
   const formatter = useMemo(
     () => createFormatter(deviceRegion(), language, unit),
     [language, unit],

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { type Directory, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { distinctNames } from '@/domain/namesakes';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 /** Looks up a client, project or vehicle by its id. Undefined for none. */

@@ -20,6 +20,7 @@ const KNOWN_WORDS = new RegExp(
     /no such (table|column): [a-z_.]+|duplicate column name|already exists|syntax error/,
     /disk I\/O error|database disk image is malformed|file is not a database|database is locked/,
     /unable to open database file|readonly database|out of memory/,
+    /(Abort|InvalidState|NotFound|NotReadable|Security|Unknown)Error/,
     /the period is locked|history is append-only|a lock is permanent|a final record stays final/,
     /Cannot (read|set) propert(y|ies)|of (undefined|null)|is not (a function|defined|iterable)/,
     /Invalid (time value|array length)|Maximum (call stack size|update depth)|React error #\d+/,

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import type { Day } from './days';
+import { remembering } from './remembering';
 
 /** An instant with the UTC offset, in minutes, of the clock that showed it. */
 export interface Moment {
@@ -14,25 +15,33 @@ export type Zone = (at: number) => number;
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const WEEKDAY_AND_TIME = { weekday: 'short', hour: 'numeric', minute: 'numeric' } as const;
 
-let systemClock: { second: number; format: Intl.DateTimeFormat } | undefined;
+let systemZone: { second: number; atMinute: (minute: number) => number } | undefined;
 
-/** Such as "Tue 7:30 PM". A format asks the system for its zone when it is made, which is slow. */
-function systemTimeAt(at: number): string {
-  const second = Math.floor(Date.now() / 1000);
-  if (systemClock?.second !== second)
-    systemClock = { second, format: new Intl.DateTimeFormat('en-US', WEEKDAY_AND_TIME) };
-  return systemClock.format.format(at);
-}
-
-/** Not from `Date`, which on Hermes keeps the zone that the app was started in. */
-export const deviceZone: Zone = (at) => {
-  const text = systemTimeAt(at);
+/** `clock` writes such as "Tue 7:30 PM". */
+function offsetOn(clock: Intl.DateTimeFormat, at: number): number {
+  const text = clock.format(at);
   const [hour = 0, minute = 0] = text.match(/\d+/g)!.map(Number);
   // An iPhone's 24-hour setting may overrule the locale.
   const hours = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour;
   const ahead = hours * 60 + minute - clockOf({ at, offset: 0 });
   const isSameDay = text.includes(WEEKDAYS[new Date(at).getUTCDay()]!);
   return isSameDay ? ahead : ahead - Math.sign(ahead) * minutesInDay;
+}
+
+/**
+ * Not from `Date`, which on Hermes keeps the zone that the app was started in. A format asks the
+ * system for its zone when it is made. That is slow, so its answers are kept for a second.
+ */
+export const deviceZone: Zone = (at) => {
+  const second = Math.floor(Date.now() / 1000);
+  if (systemZone?.second !== second) {
+    const clock = new Intl.DateTimeFormat('en-US', WEEKDAY_AND_TIME);
+    const atMinute = remembering((minute: number) =>
+      offsetOn(clock, minute * millisecondsInMinute),
+    );
+    systemZone = { second, atMinute };
+  }
+  return systemZone.atMinute(Math.floor(at / millisecondsInMinute));
 };
 
 export function momentAt(at: number, zone: Zone): Moment {

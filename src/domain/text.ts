@@ -1,3 +1,6 @@
+import { LIMITS } from './limits';
+import { remembering } from './remembering';
+
 const WITHOUT_DECOMPOSITION: Record<string, string> = {
   ß: 'ss',
   ł: 'l',
@@ -12,8 +15,7 @@ const WITHOUT_DECOMPOSITION: Record<string, string> = {
 
 const MARKS = /['/-]/g;
 
-/** Text as search and suggestions compare it: without case, accents or stray spaces. */
-export function fold(text: string): string {
+function foldAfresh(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -21,6 +23,14 @@ export function fold(text: string): string {
     .replace(/[ßłøđıæœς’]/g, (letter) => WITHOUT_DECOMPOSITION[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+const foldName = remembering(foldAfresh);
+
+/** Text as search and suggestions compare it: without case, accents or stray spaces. */
+export function fold(text: string): string {
+  // The same places and names are compared again and again.
+  return text.length > LIMITS.nameLength ? foldAfresh(text) : foldName(text);
 }
 
 /** Folded text, and then its words once more without their marks: "r410a" is to find R-410A. */

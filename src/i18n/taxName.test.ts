@@ -1,5 +1,3 @@
-import i18next from 'i18next';
-
 import { AMERICAN, exportCsv, exportPdf } from '../../test/exporting';
 import {
   addClient,
@@ -9,7 +7,7 @@ import {
   aTimeEntry,
   freshWorkspace,
 } from '../../test/workspace';
-import { startTranslations } from '.';
+import { startTranslations, translationIn } from '.';
 
 it.each([
   ['en', 'GB', 'VAT rate', 'Default VAT'],
@@ -21,7 +19,8 @@ it.each([
   ['de', 'CH', 'MWST-Satz', 'Standard-MWST'],
 ])('names the tax in %s for %s', (language, country, ...expected) => {
   startTranslations(language, country);
-  expect([i18next.t('field.vatRate'), i18next.t('settings.defaultVat')]).toEqual(expected);
+  const { t } = translationIn(language);
+  expect([t('field.vatRate'), t('settings.defaultVat')]).toEqual(expected);
 });
 
 it.each(['report', 'billing'] as const)(

@@ -64,17 +64,22 @@ export const beginRecord =
     return record.id;
   };
 
-/** Loads a record unless it is open already. Each call needs its `releaseRecord`. */
-export const holdRecord =
+/** Loads a record unless it is open already, for a screen that is about to hold it. */
+export const openRecord =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { workspace, drafts }) => {
-    if (!getState().openRecords[id]) {
-      const record = await loadRecord(workspace, id);
-      if (!getState().openRecords[id]) {
-        if (record.status === 'draft') drafts.track(id, record);
-        dispatch(opened({ record, blank: null }));
-      }
-    }
+    if (getState().openRecords[id]) return;
+    const record = await loadRecord(workspace, id);
+    if (getState().openRecords[id]) return;
+    if (record.status === 'draft') drafts.track(id, record);
+    dispatch(opened({ record, blank: null }));
+  };
+
+/** Each call needs its `releaseRecord`. An open record is held at once. */
+export const holdRecord =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (!getState().openRecords[id]) await dispatch(openRecord(id));
     dispatch(held({ id, by: 1 }));
   };
 

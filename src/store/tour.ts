@@ -21,10 +21,10 @@ const allStored = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   }
 };
 
-/** Brings open records in line with what was written. The dock comes first, and the lists follow. */
+/** Brings open records in line with what was written. */
 const showWritten =
   (receipt: StepReceipt): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { workspace, drafts }) => {
+  async (dispatch, getState, { drafts }) => {
     for (const { before, after } of receipt) {
       const id = (after ?? before)?.id ?? '';
       if (!getState().openRecords[id]) continue;
@@ -32,6 +32,12 @@ const showWritten =
       if (after?.status === 'draft') drafts.track(id, after);
       dispatch(after ? changed({ id, record: after, blank: null }) : closed(id));
     }
+  };
+
+/** The dock comes first, and the lists follow. */
+const showDay =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { workspace }) => {
     const facts = await loadTourFacts(workspace);
     dispatch(recordsApi.util.updateQueryData('tour', undefined, () => facts));
     // By itself, RTK Query would tell the dock a frame later.
@@ -42,16 +48,21 @@ const showWritten =
 /** Resolves to the record that the step ended on. */
 export const stepTour =
   (step: TourStep, purposes: StockPurposes): AppThunk<Promise<JobRecord | null>> =>
-  async (dispatch, getState, { workspace }) => {
+  async (dispatch, getState, { workspace, drafts }) => {
     await dispatch(allStored());
     const receipt = await takeStep(workspace, step, purposes);
     const last = receipt.at(-1)?.after ?? null;
     if (step.name !== 'completeArrival' && receipt.length > 0) dispatch(stepTaken(receipt));
     else if (last) dispatch(stepCompleted(last));
-    // Its screen follows, and need not read what was just written.
-    if (step.name === 'finishJob' && last && !getState().openRecords[last.id])
-      dispatch(opened({ record: last, blank: null }));
     await dispatch(showWritten(receipt));
+    if (step.name === 'finishJob' && last) {
+      // Its screen comes before Home, and need not read what was just written.
+      if (!getState().openRecords[last.id]) {
+        drafts.track(last.id, last);
+        dispatch(opened({ record: last, blank: null }));
+      }
+      afterPaint(() => dispatch(refreshLists()));
+    } else await dispatch(showDay());
     return last;
   };
 
@@ -66,4 +77,5 @@ export const undoTourStep =
     await dispatch(
       showWritten(receipt.map(({ before, after }) => ({ before: after, after: before }))),
     );
+    await dispatch(showDay());
   };

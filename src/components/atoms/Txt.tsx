@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { remembering } from '@/domain/remembering';
 import { barTitleGrowth, type ColorName, largeTextGrowth, palette } from '@/theme/tokens';
 
 const VARIANTS = {
@@ -24,6 +25,12 @@ const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
   total: largeTextGrowth,
 };
 
+/** A browser works a style from a sheet out once, and any other for each text. */
+const inkOf = remembering(
+  (color: ColorName) =>
+    StyleSheet.create({ ink: { color: palette[color], fontVariant: ['tabular-nums'] } }).ink,
+);
+
 interface TxtProps extends TextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
@@ -41,7 +48,7 @@ export function Txt({
     <Text
       className={`max-w-full ${classes} ${className}`}
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
-      style={[{ color: palette[color ?? usualColor], fontVariant: ['tabular-nums'] }, style]}
+      style={[inkOf(color ?? usualColor), style]}
       {...props}
     />
   );

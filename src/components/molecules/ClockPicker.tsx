@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { useFormat } from '@/context/format';
+import { useTranslation } from '@/i18n';
 
 import { PillButton } from '../atoms/PillButton';
 import type { ClockPickerProps } from './clockPickerProps';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/context/format';
+import { useTranslation } from '@/i18n';
 
 import { Txt } from '../atoms/Txt';
 import type { ClockPickerProps } from './clockPickerProps';

@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { noteFailure } from '@/store/errorLog';
 
 import { PillButton } from '../atoms/PillButton';

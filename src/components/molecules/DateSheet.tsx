@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/context/useToday';
 import { type Day, type DayRange, isWithin, monthOf, shiftDay } from '@/domain/days';
+import { useTranslation } from '@/i18n';
 
 import { FormScroll } from './FormScroll';
 import { MonthCalendar } from './MonthCalendar';

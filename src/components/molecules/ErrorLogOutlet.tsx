@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback, useShownFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 import { outbox } from '@/platform/sharing/outbox';
 import { errorLogText, shareErrorLog } from '@/store/errorLog';
 

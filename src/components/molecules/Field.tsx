@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useId, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
 
 import { useFormat } from '@/context/format';
 import { LIMITS } from '@/domain/limits';
 import { withoutControls } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 import { Txt } from '../atoms/Txt';
 import { useFormFocus } from './FormScroll';

@@ -1,9 +1,9 @@
 import { FormikProvider, useField, useFormik, type FormikValues } from 'formik';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { object, string, type ObjectShape, type Schema } from 'yup';
 
 import { useFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 
 import { PillButton } from '../atoms/PillButton';
 import { Field, type FieldProps } from './Field';

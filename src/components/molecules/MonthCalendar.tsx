@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
@@ -16,6 +15,7 @@ import {
   periodRange,
   shiftDay,
 } from '@/domain/days';
+import { useTranslation } from '@/i18n';
 import { palette } from '@/theme/tokens';
 
 import { GlyphButton } from '../atoms/GlyphButton';

@@ -1,8 +1,9 @@
 import { NavigationContext, useNavigation } from '@react-navigation/native';
 import { use, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/i18n';
 
 import { GlyphButton } from '../atoms/GlyphButton';
 import { Txt } from '../atoms/Txt';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { fold, matching, tidyLine } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 import { Glyph } from '../atoms/Glyph';
 import { PillButton } from '../atoms/PillButton';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useTranslation } from '@/i18n';
 import { useTextScale } from '@/platform/screen/textScale';
 
 import { Glyph } from '../atoms/Glyph';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useShownFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 
 import { Rise } from '../animations/Rise';
 import { GlyphDisc, TONE_GLYPHS } from '../atoms/Glyph';

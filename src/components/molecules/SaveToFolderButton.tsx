@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 import { outbox } from '@/platform/sharing/outbox';
 import type { OutgoingFile } from '@/platform/sharing/outboxContract';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { LIMITS } from '@/domain/limits';
 import { withoutControls } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { palette } from '@/theme/tokens';
 
 import { Glyph } from '../atoms/Glyph';

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/i18n';
 
 import { Rise } from '../animations/Rise';
 import { GlyphButton } from '../atoms/GlyphButton';

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/context/format';
 import type { ValueKind } from '@/domain/input/kinds';
 import type { InputFault } from '@/domain/input/reading';
+import { useTranslation } from '@/i18n';
 
 import { GlyphButton } from '../atoms/GlyphButton';
 import { Txt } from '../atoms/Txt';

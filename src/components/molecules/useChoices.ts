@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { CURRENCIES } from '@/domain/currencies';
 import { DISTANCE_UNITS, type DistanceUnit } from '@/domain/distanceUnits';
+import { useTranslation } from '@/i18n';
 
 import type { Choice } from './PickerSheet';
 
 const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP', 'CHF', 'CAD', 'AUD'];
 
 export function useCurrencyChoices(): Choice<string>[] {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   return [...new Set([...COMMON_CURRENCIES, ...CURRENCIES])].map((currency) => ({
     value: currency,
     label: currency,

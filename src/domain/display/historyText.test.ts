@@ -1,6 +1,4 @@
-import i18next from 'i18next';
-
-import { startTranslations } from '@/i18n';
+import { startTranslations, translationIn } from '@/i18n';
 
 import { anAttachment, aRecord, aSegment } from '../../../test/builders';
 import { US } from '../../../test/zones';
@@ -10,7 +8,7 @@ import { createFormatter } from './formatter';
 import { changeTexts, changeTitle } from './historyText';
 
 startTranslations('en');
-const t = i18next.getFixedT('en');
+const t = translationIn('en').t;
 const directory = { clients: [], projects: [], vehicles: [] };
 
 it('puts the rows of an order on numbered lines', () => {

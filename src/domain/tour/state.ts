@@ -62,3 +62,10 @@ export function arrivesNow(record: JobRecord, { departure }: Segment, now: Momen
     !departure || (now.at >= departure.at && !isNightOver(dayOf(departure), departure.at, now))
   );
 }
+
+export type UnderWay = 'driving' | 'running' | 'paused';
+
+export function underWayIn({ stop, timed }: TourFacts, recordId: string): UnderWay | undefined {
+  if (recordId === stop?.id && openLeg(stop)) return 'driving';
+  if (recordId === timed?.id) return timedEntry(timed)?.timer.pausedAt ? 'paused' : 'running';
+}

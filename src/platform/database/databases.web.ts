@@ -1,58 +1,11 @@
 import { deleteDB } from 'idb';
 
-import type { EncryptedDatabases, SqlConnection } from './contract';
-import { keyedConnection, keyPragma } from './keyedConnection';
-import { openBlockStorage } from './wasmBlockStorage';
-import { AS_SQLCIPHER, openWasmConnection, STORAGE_FAULT } from './wasmConnection';
+import type { EncryptedDatabases } from './contract';
+import { inWorker } from './wasmThread';
 
 /** Each SQLite file has an IndexedDB database to itself. */
 function storageName(name: string): string {
   return `sqlite-${name}`;
-}
-
-async function openKeyed(name: string, key: string): Promise<SqlConnection | null> {
-  const giveKey = keyPragma(key);
-  const connection = await openWasmConnection(storageName(name), openBlockStorage);
-  return keyedConnection(connection, async () => {
-    await connection.execute(`${AS_SQLCIPHER}; ${giveKey}`);
-    // Keeping the lock saves each statement a trip to IndexedDB. The block storage undoes an
-    // interrupted transaction by itself, so the journal need not be stored.
-    await connection.execute('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY');
-  });
-}
-
-/** One refused write disables the block storage for good, so the next call opens it afresh. */
-function reopeningAfterFault(
-  first: SqlConnection,
-  reopen: () => Promise<SqlConnection | null>,
-): SqlConnection {
-  let current: SqlConnection | null = first;
-  let foreignKeys = 0;
-
-  async function attempt<Result>(task: (live: SqlConnection) => Promise<Result>): Promise<Result> {
-    if (!current) {
-      current = await reopen();
-      if (!current) throw new Error('file is not a database');
-      await current.execute(`PRAGMA foreign_keys = ${foreignKeys}`);
-    }
-    try {
-      return await task(current);
-    } catch (error) {
-      if (String(error).includes(STORAGE_FAULT)) {
-        const faulty = current;
-        current = null;
-        foreignKeys = Number((await faulty.query('PRAGMA foreign_keys', []))[0]?.[0]);
-        await faulty.close();
-      }
-      throw error;
-    }
-  }
-
-  return {
-    query: (sql, params) => attempt((live) => live.query(sql, params)),
-    execute: (script) => attempt((live) => live.execute(script)),
-    close: async () => current?.close(),
-  };
 }
 
 export const databases: EncryptedDatabases = {
@@ -61,10 +14,7 @@ export const databases: EncryptedDatabases = {
     return stored.some((entry) => entry.name === storageName(name));
   },
 
-  async open(name, key): Promise<SqlConnection | null> {
-    const connection = await openKeyed(name, key);
-    return connection && reopeningAfterFault(connection, () => openKeyed(name, key));
-  },
+  open: (name, key) => inWorker((sqlite) => sqlite.open(storageName(name), key)),
 
   remove: (name) => deleteDB(storageName(name)),
 };

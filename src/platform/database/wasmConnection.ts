@@ -79,10 +79,13 @@ export async function openWasmConnection(
     }
   }
 
-  /** SQLite takes a page that the storage failed to deliver for a damaged database. */
+  /**
+   * SQLite takes a page that the storage failed to deliver for a damaged database. The reason goes
+   * into the message, since a cause does not leave the worker.
+   */
   async function explained(error: unknown): Promise<never> {
     throw storage.lastError || String(error).includes(STORAGE_FAULT)
-      ? new Error(STORAGE_FAULT, { cause: await whyRefused(storage.lastError ?? error) })
+      ? new Error(`${STORAGE_FAULT}: ${await whyRefused(storage.lastError ?? error)}`)
       : error;
   }
 

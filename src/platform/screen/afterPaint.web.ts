@@ -12,11 +12,13 @@ for (const type of [
   'beforeinput',
   'pointerdown',
   'click',
-  'blur',
   'popstate',
   'visibilitychange',
 ])
   addEventListener(type, catchUp, true);
+
+// A button also loses the focus when a redraw removes it, which is no act of the user's.
+addEventListener('blur', ({ target }) => target instanceof HTMLButtonElement || catchUp(), true);
 
 /** A browser paints on the thread that runs the app, so the task waits for one frame. */
 export function afterPaint(task: () => void): void {

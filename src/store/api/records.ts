@@ -3,7 +3,7 @@ import type { DistanceSum } from '@/domain/distance';
 import type { RecordFilter, Spending, Tally } from '@/domain/listing';
 import type { Correction } from '@/domain/record/history';
 import type { KindSum } from '@/domain/record/hoursKinds';
-import type { TourFacts } from '@/domain/tour/state';
+import { type TourFacts, type UnderWay, underWayIn } from '@/domain/tour/state';
 import { isBackupOverdue } from '@/services/backup/overdue';
 import { isCorrected, loadHistory } from '@/services/records/history';
 import {
@@ -21,6 +21,7 @@ import { type LoadedPage, loadPage, refreshPage } from '@/services/records/pages
 import { sumSpending } from '@/services/records/spending';
 import { loadTourFacts } from '@/services/tour/facts';
 
+import { useAppSelector } from '../hooks';
 import type { AppState } from '../state';
 import { serviceApi } from './base';
 
@@ -120,3 +121,13 @@ export const {
   useIsCorrectedQuery,
   useHistoryQuery,
 } = recordsApi;
+
+const selectTour = recordsApi.endpoints.tour.select();
+
+/** A row asks for itself, so that a step redraws it alone. Home keeps the facts up to date. */
+export function useUnderWay(recordId: string): UnderWay | undefined {
+  return useAppSelector((state) => {
+    const facts = selectTour(state).data;
+    return facts && underWayIn(facts, recordId);
+  });
+}

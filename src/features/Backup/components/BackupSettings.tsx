@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import { SettingsGroup } from '@/components/molecules/SettingsGroup';
+import { useTranslation } from '@/i18n';
 
 import { useLastBackupText } from '../hooks/useLastBackupText';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Callout } from '@/components/molecules/Callout';
 import { failureText } from '@/context/feedback';
 import { MIN_PASSWORD_LENGTH } from '@/domain/backup';
+import { useTranslation } from '@/i18n';
 import { backUp, type ReadyBackup } from '@/store/backup';
 import { useAppDispatch } from '@/store/hooks';
 

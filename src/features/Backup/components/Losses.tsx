@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useFormat } from '@/context/format';
@@ -7,6 +6,7 @@ import type { Permanent } from '@/domain/backup';
 import { monthsText } from '@/domain/display/monthsText';
 import { groupBy } from '@/domain/grouping';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 const MOST_NAMED = 5;
 

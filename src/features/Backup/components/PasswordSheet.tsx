@@ -1,6 +1,5 @@
 import { FormikProvider, useFormik } from 'formik';
 import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
 import { object, string } from 'yup';
 
@@ -17,6 +16,7 @@ import {
   type Watcher,
 } from '@/domain/backup';
 import type { Failure } from '@/domain/refusal';
+import { useTranslation } from '@/i18n';
 
 import { useWatchedTask } from '../hooks/useWatchedTask';
 import { ProgressDialog } from './ProgressDialog';

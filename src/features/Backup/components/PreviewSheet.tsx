@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -10,6 +9,7 @@ import { Sheet } from '@/components/molecules/Sheet';
 import { useFormat } from '@/context/format';
 import { COUNTED } from '@/domain/backup';
 import { deviceZone, momentAt } from '@/domain/moments';
+import { useTranslation } from '@/i18n';
 import type { StagedRestore } from '@/store/restore';
 
 import { Losses } from './Losses';

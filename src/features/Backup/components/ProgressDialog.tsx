@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -8,6 +7,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { DialogArea } from '@/components/molecules/DialogArea';
 import { Layer } from '@/components/molecules/Layer';
 import type { Progress } from '@/domain/backup';
+import { useTranslation } from '@/i18n';
 
 interface ProgressDialogProps {
   title: string;

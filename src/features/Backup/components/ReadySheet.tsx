@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
@@ -9,6 +8,7 @@ import { SaveToFolderButton } from '@/components/molecules/SaveToFolderButton';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useFeedback } from '@/context/feedback';
 import { useSaveSettings } from '@/context/useSaveSettings';
+import { useTranslation } from '@/i18n';
 import { outbox } from '@/platform/sharing/outbox';
 import type { ReadyBackup } from '@/store/backup';
 

@@ -1,5 +1,4 @@
 import { type ComponentProps, type ReactElement, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReactReduxContext } from 'react-redux';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -7,6 +6,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { failureText, useFeedback } from '@/context/feedback';
 import { useRelaunch } from '@/context/useLaunch';
 import type { Failure } from '@/domain/refusal';
+import { useTranslation } from '@/i18n';
 import type { IncomingFile } from '@/platform/sharing/inboxContract';
 import { noteFailure } from '@/store/errorLog';
 import {

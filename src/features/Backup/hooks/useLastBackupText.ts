@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/context/format';
 import { deviceZone, momentAt } from '@/domain/moments';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 
 export function useLastBackupText(): string {

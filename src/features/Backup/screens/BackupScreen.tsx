@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -8,6 +7,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { HomeBarGap, Page, TopBar } from '@/components/molecules/Page';
+import { useTranslation } from '@/i18n';
 import { useTextScale } from '@/platform/screen/textScale';
 
 import { CreateButton } from '../components/CreateButton';

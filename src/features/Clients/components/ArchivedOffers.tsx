@@ -1,11 +1,11 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useFeedback } from '@/context/feedback';
 import type { DirectoryKind } from '@/domain/directory';
 import { fold, joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useSetArchivedMutation } from '@/store/api/directory';
 
 interface ArchivedOffersProps {

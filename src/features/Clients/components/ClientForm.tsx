@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { FormSheet, FormText } from '@/components/molecules/FormSheet';
 import type { Client } from '@/domain/directory';
+import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/crypto/ids';
 import { useDirectory, useSaveClientMutation } from '@/store/api/directory';
 

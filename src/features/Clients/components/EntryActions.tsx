@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { useFeedback } from '@/context/feedback';
 import type { DirectoryKind } from '@/domain/directory';
+import { useTranslation } from '@/i18n';
 import {
   useDeleteEntryMutation,
   useLazyUsageQuery,

@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import type { RecordFilter } from '@/domain/listing';
+import { useTranslation } from '@/i18n';
 import { useOtherDrivingQuery } from '@/store/api/records';
 
 /** Explains why the page's distance is more than the customer's documents show. */

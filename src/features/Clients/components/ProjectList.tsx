@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { ListRow } from '@/components/molecules/ListRow';
 import { archivedLast } from '@/domain/directory';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 import { ProjectForm } from './ProjectForm';

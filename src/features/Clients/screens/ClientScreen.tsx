@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -16,6 +15,7 @@ import { byId } from '@/domain/directory';
 import { NewRecordButton } from '@/features/Records/components/NewRecordButton';
 import { RecordList } from '@/features/Records/components/RecordList';
 import { TallyFigures } from '@/features/Records/components/TallyFigures';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useTallyQuery } from '@/store/api/records';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
@@ -15,6 +14,7 @@ import { SearchBox } from '@/components/molecules/SearchBox';
 import { archivedLast } from '@/domain/directory';
 import { withClient } from '@/domain/suggestions/marking';
 import { fold, matching, tidyLine } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { editInBackground } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';

@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFormat } from '@/context/format';
@@ -9,6 +8,7 @@ import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { dayOf, deviceZone, momentAt } from '@/domain/moments';
 import type { SectionProps } from '@/features/Records/components/ReportSections';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { useTranslation } from '@/i18n';
 import { useFreeDayAfterQuery } from '@/store/api/records';
 
 /** For catching up: a record that was written up late leads to the next day that has none. */

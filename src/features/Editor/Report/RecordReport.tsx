@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -25,6 +24,7 @@ import {
   WorkSection,
 } from '@/features/Records/components/ReportSections';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 import { useHistoryQuery, useIsCorrectedQuery } from '@/store/api/records';
 
 import { ClassParts } from '../components/ClassParts';

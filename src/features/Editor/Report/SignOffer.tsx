@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { hasSection } from '@/domain/record/sections';
 import { signState } from '@/domain/record/signing';
 import type { SectionProps } from '@/features/Records/components/ReportSections';
+import { useTranslation } from '@/i18n';
 
 /** The customer often turns up only after the record is final. */
 export function SignOffer({ record }: SectionProps): ReactElement | null {

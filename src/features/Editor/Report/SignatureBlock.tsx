@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -9,6 +8,7 @@ import { byId } from '@/domain/directory';
 import { signState } from '@/domain/record/signing';
 import type { JobRecord } from '@/domain/record/types';
 import { SealedImage } from '@/features/Images/components/SealedImage';
+import { useTranslation } from '@/i18n';
 
 export function SignatureBlock({ record }: { record: JobRecord }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useFormat } from '@/context/format';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 
 interface ChangedTotalsProps {
   before: JobRecord;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { useFormat } from '@/context/format';
 import { distanceByClass } from '@/domain/record/totals';
 import type { Segment } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 
 /** The business, commute and private parts of the total, when there is more than one. */
 export function ClassParts({ segments }: { segments: readonly Segment[] }): ReactElement | null {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
@@ -15,6 +14,7 @@ import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import type { JobRecord } from '@/domain/record/types';
 import { patchHeader, withClient } from '@/domain/suggestions/marking';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 import { useEditor } from '../hooks/editorContext';

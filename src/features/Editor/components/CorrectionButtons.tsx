@@ -1,6 +1,5 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { PillButton } from '@/components/atoms/PillButton';
@@ -13,6 +12,7 @@ import { sameContent, tidied } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
 import { ChangeLine } from '@/features/Records/components/ChangeLine';
 import { ReasonSheet } from '@/features/Records/components/ReasonSheet';
+import { useTranslation } from '@/i18n';
 import type { Neighbour } from '@/services/records/neighbours';
 import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';

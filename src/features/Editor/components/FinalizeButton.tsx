@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { finalize } from '@/store/recordCommands';

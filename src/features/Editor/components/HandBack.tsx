@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Page } from '@/components/molecules/Page';
+import { useTranslation } from '@/i18n';
 
 /** What the customer holds after signing. Its button lies away from where Accept was. */
 export function HandBack(): ReactElement {

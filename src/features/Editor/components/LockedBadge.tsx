@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import type { Drive } from '@/domain/logbook/chain';
 import { isLockedOn } from '@/domain/record/protection';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 /** Marks a segment of a locked month, and shows nothing for any other. */

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import type { SectionProps } from '@/features/Records/components/ReportSections';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
+import { useTranslation } from '@/i18n';
 
 /** Goes on from a typed record with the next stop of its day, which Home then asks for. */
 export function NextStopButton({ record }: SectionProps): ReactElement | null {

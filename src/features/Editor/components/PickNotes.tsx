@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
+import { useTranslation } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { complaintsRead } from '@/store/imagePicks';
 

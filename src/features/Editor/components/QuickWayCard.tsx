@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OfferCard } from '@/components/molecules/OfferCard';
 import { useFormat } from '@/context/format';
@@ -13,6 +12,7 @@ import { isMemoryFor } from '@/domain/suggestions/memory';
 import { quickWayOffer } from '@/domain/suggestions/offers';
 import { joined } from '@/domain/text';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../hooks/editorContext';
 import { useMemory } from '../hooks/useMemory';

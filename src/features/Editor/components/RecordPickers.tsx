@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DateSheet } from '@/components/molecules/DateSheet';
 import { PickerSheet } from '@/components/molecules/PickerSheet';
@@ -8,6 +7,7 @@ import { activeClients, byId, PRIVATE_CLIENT_ID, type Project } from '@/domain/d
 import { uniqueBy } from '@/domain/text';
 import { ClientForm } from '@/features/Clients/components/ClientForm';
 import { ProjectForm } from '@/features/Clients/components/ProjectForm';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 import { useRecord } from '../hooks/editorContext';

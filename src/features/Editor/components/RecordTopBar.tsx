@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { Txt } from '@/components/atoms/Txt';
@@ -11,6 +10,7 @@ import { Refusal } from '@/domain/refusal';
 import { ExportReportButton } from '@/features/Exports/components/ExportReportButton';
 import { ReasonSheet } from '@/features/Records/components/ReasonSheet';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { useTranslation } from '@/i18n';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { findRemoval, markVoid, removeRecord, restoreDraft } from '@/store/recordCommands';

@@ -1,5 +1,4 @@
 import type { ReactElement, RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/molecules/Field';
@@ -8,6 +7,7 @@ import type { FieldName } from '@/domain/record/problems';
 import { patchRow, unreadKey, withUnread } from '@/domain/record/rows';
 import type { JobRecord } from '@/domain/record/types';
 import { isSuggested } from '@/domain/suggestions/marking';
+import { useTranslation } from '@/i18n';
 import type { Clock } from '@/services/workspace';
 
 import { useEditor, useProblems, useRecord } from '../hooks/editorContext';

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { PillButton } from '@/components/atoms/PillButton';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Sheet } from '@/components/molecules/Sheet';
 import { removeRow, rowsOf, withoutEmptyRows } from '@/domain/record/rows';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../hooks/editorContext';
 import { listOf, useProblemText } from '../hooks/useProblemText';

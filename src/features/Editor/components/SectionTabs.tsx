@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillTabs } from '@/components/molecules/PillTabs';
 import { photosOf } from '@/domain/record/rows';
 import { type Section, SECTIONS } from '@/domain/record/sections';
 import { type SignState, signState } from '@/domain/record/signing';
 import type { RecordType } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useProblems, useRecord, useTarget } from '../hooks/editorContext';
 

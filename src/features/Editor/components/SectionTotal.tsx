@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -7,6 +6,7 @@ import { LabelledFigure } from '@/components/molecules/LabelledFigure';
 import { useFormat } from '@/context/format';
 import { recordTotals } from '@/domain/record/totals';
 import { HoursFigure } from '@/features/Records/components/HoursFigure';
+import { useTranslation } from '@/i18n';
 
 import { useRecord, useTarget } from '../hooks/editorContext';
 

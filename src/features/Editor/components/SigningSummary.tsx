@@ -1,5 +1,4 @@
 import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Pill } from '@/components/atoms/Pill';
@@ -19,6 +18,7 @@ import { namesKinds, sumAmounts, sumKinds, sumMinutes } from '@/domain/exports/s
 import { joined } from '@/domain/text';
 import { KindSums } from '@/features/Records/components/HoursFigure';
 import type { RowLine } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 
 /** The padding under the last line, which may stay out of view. */
 const END_PADDING = 8;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
 import { Txt } from '@/components/atoms/Txt';
+import { useTranslation } from '@/i18n';
 
 /** Marks what the app filled in, where no field shows that. */
 export function SuggestedBadge(): ReactElement {

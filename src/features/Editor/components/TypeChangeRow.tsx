@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import { withType } from '@/domain/record/retyping';
 import type { RecordType } from '@/domain/record/types';
 import { TYPE_GLYPHS } from '@/features/Records/components/recordLook';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../hooks/editorContext';
 

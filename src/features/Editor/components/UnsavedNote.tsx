@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { ErrorLogButton } from '@/components/molecules/ErrorLogOutlet';
 import { failureText, useFeedback } from '@/context/feedback';
 import type { Failure } from '@/domain/refusal';
+import { useTranslation } from '@/i18n';
 import { ensureSaved } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFeedback } from '@/context/feedback';
 import type { Day } from '@/domain/days';
 import { leavesJob } from '@/domain/record/lifecycle';
@@ -9,6 +7,7 @@ import { type JobRecord, REFERENCES } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import { isSuggested, patchHeader, withClient } from '@/domain/suggestions/marking';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 

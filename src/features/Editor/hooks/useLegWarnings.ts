@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/context/format';
 import { byId, isStrictOn } from '@/domain/directory';
 import { gapText } from '@/domain/display/gapText';
 import { type LastReading, passedReading, skippedReading } from '@/domain/record/readings';
 import { routeLabel, unevenWayThere, unjoinedPlace } from '@/domain/record/routes';
 import type { JobRecord, Segment } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useAppDispatch } from '@/store/hooks';
 import { checkOverlaps } from '@/store/recordCommands';

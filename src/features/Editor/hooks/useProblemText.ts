@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
 import { LIMITS } from '@/domain/limits';
 import { largestAmount } from '@/domain/money';
 import type { Problem } from '@/domain/record/problems';
 import type { JobRecord } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 
 const ROWS = {
   trip: { list: 'segments', label: 'trip.segment' },

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/context/feedback';
 import { signState } from '@/domain/record/signing';
+import { useTranslation } from '@/i18n';
 import { applyEdit, currentRecord, tryEdit } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFeedback } from '@/context/feedback';
 import type { FieldName } from '@/domain/record/problems';
 import { removeRow, restoreRow } from '@/domain/record/rows';
 import type { JobRecord, RowList } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/crypto/ids';
 import type { Clock } from '@/services/workspace';
 import type { RecordEdit } from '@/store/editing';

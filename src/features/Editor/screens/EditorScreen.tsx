@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Page } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
 import { SendReportButton } from '@/features/Exports/components/SendReportButton';
+import { useTranslation } from '@/i18n';
 import { useAppDispatch } from '@/store/hooks';
 import { beginCorrection } from '@/store/recordCommands';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -16,6 +15,7 @@ import type { CustomerCopy } from '@/domain/exports/customerCopy';
 import { clientsSignature } from '@/domain/record/signing';
 import type { Attachment, JobRecord } from '@/domain/record/types';
 import { isBlank } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import type { SignaturePadHandle } from '@/platform/signature/contract';
 import { SignaturePad } from '@/platform/signature/SignaturePad';
 import { useDirectory } from '@/store/api/directory';

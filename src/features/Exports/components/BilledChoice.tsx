@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { ToggleRow } from '@/components/molecules/ListRow';
 import type { ExportScope } from '@/domain/exports/request';
+import { useTranslation } from '@/i18n';
 import { useExportCountQuery } from '@/store/api/exports';
 
 interface BilledChoiceProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { billedText } from '@/domain/exports/billingLines';
+import { useTranslation } from '@/i18n';
 import { useBilledQuery, useUnmarkBilledMutation } from '@/store/api/exports';
 
 /** Says on a record that it was billed, and shows nothing for any other. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/molecules/ListRow';
@@ -8,6 +7,7 @@ import { useFeedback } from '@/context/feedback';
 import { PickMessages } from '@/features/Images/components/ImageSourceSheet';
 import { SealedImage } from '@/features/Images/components/SealedImage';
 import { useImagePick } from '@/features/Images/hooks/useImagePick';
+import { useTranslation } from '@/i18n';
 import { useLogoQuery, useSetLogoMutation } from '@/store/api/exports';
 
 import { SenderRow } from './SenderSheet';

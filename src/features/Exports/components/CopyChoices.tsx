@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { ToggleRow } from '@/components/molecules/ListRow';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 
 import { PricesRow } from './PricesRow';

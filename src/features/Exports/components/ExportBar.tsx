@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -13,6 +12,7 @@ import {
   type ExportRequest,
   MOST_RECORDS_IN_A_PDF,
 } from '@/domain/exports/request';
+import { useTranslation } from '@/i18n';
 
 import { useExportRun } from '../hooks/useExportRun';
 import { FirstExportSheet } from './FirstExportSheet';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { ChoiceField } from '@/components/molecules/ChoiceField';
@@ -10,6 +9,7 @@ import {
   DateFilterFields,
   type FilterFieldsProps,
 } from '@/features/Records/components/FilterFields';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 export function ExportFilters({ filter, onChange }: FilterFieldsProps): ReactElement {

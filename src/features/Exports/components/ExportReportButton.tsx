@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
+import { useTranslation } from '@/i18n';
 
 /** Leads to the single report's choices: its format, its prices and the own copy. */
 export function ExportReportButton({ id }: { id: string }): ReactElement {

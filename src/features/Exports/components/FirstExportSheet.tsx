@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 
 import type { FirstExport } from '../hooks/useExportRun';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
 import { EXPORT_FORMATS, type ExportRequest } from '@/domain/exports/request';
+import { useTranslation } from '@/i18n';
 
 export type FileChoice = Pick<ExportRequest, 'fileFormat' | 'decimalMark'>;
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Callout } from '@/components/molecules/Callout';
 import { useFeedback } from '@/context/feedback';
 import type { RecordFilter } from '@/domain/listing';
+import { useTranslation } from '@/i18n';
 import type { BilledBatch } from '@/services/exports/billing';
 import { useMarkBilledMutation, useUnmarkBilledMutation } from '@/store/api/exports';
 

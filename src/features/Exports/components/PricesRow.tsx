@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ToggleRow } from '@/components/molecules/ListRow';
 import { useFeedback } from '@/context/feedback';
 import { byId } from '@/domain/directory';
+import { useTranslation } from '@/i18n';
 import { useDirectory, useSetHidesPricesMutation } from '@/store/api/directory';
 
 /** Whether a client sees material prices. The choice is kept with the client. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
+import { useTranslation } from '@/i18n';
 
 import { useExportRun } from '../hooks/useExportRun';
 import { FirstExportSheet } from './FirstExportSheet';

@@ -1,11 +1,11 @@
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { FormSheet, FormText } from '@/components/molecules/FormSheet';
 import { SheetRow } from '@/components/molecules/SettingRows';
 import { useSaveSettings } from '@/context/useSaveSettings';
 import { joined, tidyLine } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 
 interface SenderSheetProps extends PropsWithChildren {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import type { ExportRequest } from '@/domain/exports/request';
+import { useTranslation } from '@/i18n';
 import { outbox } from '@/platform/sharing/outbox';
 import { preferences } from '@/platform/storage/preferences';
 import { exportFile } from '@/store/exporting';

@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useTranslation } from 'react-i18next';
 
 import type { Choice } from '@/components/molecules/PickerSheet';
 import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import type { ExportScope } from '@/domain/exports/request';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useReportChoicesQuery } from '@/store/api/exports';
 
 /** The records that a single report can be made of, newest first. Other kinds have none. */

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -14,6 +13,7 @@ import { SaveToFolderButton } from '@/components/molecules/SaveToFolderButton';
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { paperFor } from '@/domain/exports/pdf/paper';
+import { useTranslation } from '@/i18n';
 import type { PdfPreviewHandle } from '@/platform/printing/contract';
 import { PdfPreview } from '@/platform/printing/PdfPreview';
 import { outbox } from '@/platform/sharing/outbox';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Txt } from '@/components/atoms/Txt';
@@ -16,6 +15,7 @@ import {
   hasMonthlyForm,
 } from '@/domain/exports/request';
 import type { ChosenFilter } from '@/domain/homeView';
+import { useTranslation } from '@/i18n';
 import { useExportCountQuery } from '@/store/api/exports';
 
 import { BilledChoice } from '../components/BilledChoice';

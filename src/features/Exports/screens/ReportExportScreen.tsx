@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Page, TopBar } from '@/components/molecules/Page';
 import { JobHeading } from '@/features/Records/components/ReportSections';
+import { useTranslation } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 
 import { CopyChoices } from '../components/CopyChoices';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Glyph } from '@/components/atoms/Glyph';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import { useToday } from '@/context/useToday';
+import { useTranslation } from '@/i18n';
 import { useBackupOverdueQuery } from '@/store/api/records';
 
 export function BackupReminder(): ReactElement | null {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
 import { MARK_LOOKS } from '@/components/molecules/MonthCalendar';
+import { useTranslation } from '@/i18n';
 
 /** Hidden from screen readers, which hear each day's mark with the day. */
 export function CalendarLegend(): ReactElement {

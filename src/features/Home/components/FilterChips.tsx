@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
@@ -9,6 +8,7 @@ import { useFormat } from '@/context/format';
 import { useHomeView } from '@/context/useHomeView';
 import { useNames } from '@/context/useNames';
 import type { ChosenFilter } from '@/domain/homeView';
+import { useTranslation } from '@/i18n';
 import type { ListQuery } from '@/services/records/lists';
 import { useDraftCountQuery } from '@/store/api/records';
 

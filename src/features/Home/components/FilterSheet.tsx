@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -12,6 +11,7 @@ import { useHomeView } from '@/context/useHomeView';
 import { isFiltering } from '@/domain/homeView';
 import { RECORD_TYPES } from '@/domain/record/types';
 import { ClientFilterFields, DateFilterFields } from '@/features/Records/components/FilterFields';
+import { useTranslation } from '@/i18n';
 
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

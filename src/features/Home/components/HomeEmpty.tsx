@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { useFormat } from '@/context/format';
+import { useTranslation } from '@/i18n';
 
 import type { CalendarState } from '../hooks/useHomeQuery';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
+import { useTranslation } from '@/i18n';
 
 const ACTIONS = [
   { screen: 'Clients', icon: 'account-group-outline', label: 'clients.short' },

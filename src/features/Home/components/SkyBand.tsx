@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
@@ -11,6 +10,7 @@ import { useHomeView } from '@/context/useHomeView';
 import { useToday } from '@/context/useToday';
 import { joined } from '@/domain/text';
 import { TallyFigures } from '@/features/Records/components/TallyFigures';
+import { useTranslation } from '@/i18n';
 import { useRecordsInfiniteQuery, useTallyQuery } from '@/store/api/records';
 
 import type { HomeQuery } from '../hooks/useHomeQuery';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { useTranslation } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { isBeingCorrected } from '@/store/openRecords';
 

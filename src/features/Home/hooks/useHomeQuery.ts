@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { useSettled } from '@/components/molecules/useSettled';
 import { useFormat } from '@/context/format';
 import { useHomeView } from '@/context/useHomeView';
 import { monthRange, type Day, type DayRange, type Month } from '@/domain/days';
 import { isFiltering } from '@/domain/homeView';
 import type { RecordFilter } from '@/domain/listing';
+import { useTranslation } from '@/i18n';
 import type { ListQuery } from '@/services/records/lists';
 
 export interface CalendarState {

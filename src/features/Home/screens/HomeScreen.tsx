@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +17,7 @@ import { activeLinks } from '@/domain/record/links';
 import { NewRecordButton } from '@/features/Records/components/NewRecordButton';
 import { RecordList } from '@/features/Records/components/RecordList';
 import { TourDock } from '@/features/Tour/components/TourDock';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useDayMarksQuery, useHasRecordsQuery } from '@/store/api/records';
 import { releasePreloads } from '@/store/homePreload';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Callout } from '@/components/molecules/Callout';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Sheet } from '@/components/molecules/Sheet';
+import { useTranslation } from '@/i18n';
 import { imageSource } from '@/platform/images/imageSource';
 
 import type { ImageOrigin, ImagePick } from '../hooks/useImagePick';

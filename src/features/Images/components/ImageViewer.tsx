@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { AboveKeyboard } from '@/components/molecules/AboveKeyboard';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Layer } from '@/components/molecules/Layer';
+import { useTranslation } from '@/i18n';
 import type { StoredImage } from '@/services/attachments';
 
 import { SealedImage } from './SealedImage';

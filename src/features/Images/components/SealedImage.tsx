@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
 import { Txt } from '@/components/atoms/Txt';
+import { useTranslation } from '@/i18n';
 import type { ImageSize, StoredImage } from '@/services/attachments';
 import { useImageQuery } from '@/store/api/images';
 

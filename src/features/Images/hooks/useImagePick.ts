@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { failureText, useFeedback } from '@/context/feedback';
 import { LIMITS } from '@/domain/limits';
+import { useTranslation } from '@/i18n';
 import type { PickRequest, PreparedImage } from '@/platform/images/contract';
 import { imageSource } from '@/platform/images/imageSource';
 import { noteFailure } from '@/store/errorLog';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -10,6 +9,7 @@ import { type Month, monthRange } from '@/domain/days';
 import { FIGURE_NAMES, figureLabel, figureText } from '@/domain/display/figuresText';
 import type { Figures } from '@/domain/logbook/figures';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 interface FiguresCardProps {
   month: Month;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { useFormat } from '@/context/format';
@@ -7,6 +6,7 @@ import { gapText } from '@/domain/display/gapText';
 import { isOverlap } from '@/domain/logbook/chain';
 import type { LoggedGap } from '@/domain/logbook/logbook';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 export function GapLine({
   gap,

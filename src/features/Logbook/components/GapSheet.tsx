@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -18,6 +17,7 @@ import { openDaysOf, unfinishedIn } from '@/domain/logbook/finalizing';
 import { joined } from '@/domain/text';
 import { ReasonSheet } from '@/features/Records/components/ReasonSheet';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useExplainGapMutation } from '@/store/api/logbook';
 import { useAppDispatch } from '@/store/hooks';

@@ -1,5 +1,4 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -22,6 +21,7 @@ import {
 import { Paywall } from '@/features/Pro/components/Paywall';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 import { useLazyLockPlanQuery, useLockMonthMutation } from '@/store/api/logbook';
 import { useSettings } from '@/store/api/settings';
 

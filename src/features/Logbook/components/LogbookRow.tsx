@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -12,6 +11,7 @@ import type { LogbookLine } from '@/domain/logbook/logbook';
 import { HistoryList } from '@/features/Records/components/HistoryList';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 
 interface LogbookRowProps {
   /** Of the line's record. */

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
@@ -9,6 +8,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { PickerSheet } from '@/components/molecules/PickerSheet';
 import { useFormat } from '@/context/format';
 import { monthRange, type Month } from '@/domain/days';
+import { useTranslation } from '@/i18n';
 
 interface MonthBarProps {
   /** Newest first. */

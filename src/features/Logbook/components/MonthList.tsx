@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -16,6 +15,7 @@ import { type Logbook, type LoggedGap, unexplainedGaps } from '@/domain/logbook/
 import { dayOf, deviceZone, momentAt } from '@/domain/moments';
 import { HistoryList } from '@/features/Records/components/HistoryList';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
+import { useTranslation } from '@/i18n';
 
 import { FiguresCard } from './FiguresCard';
 import { GapLine } from './GapLine';

@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
@@ -12,6 +11,7 @@ import { useToday } from '@/context/useToday';
 import { type Day, type Month, monthOf } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
 import { odometerKind } from '@/domain/input/kinds';
+import { useTranslation } from '@/i18n';
 import { useNoteReadingMutation } from '@/store/api/logbook';
 
 interface ReadingValues {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -10,6 +9,7 @@ import { useFormat } from '@/context/format';
 import { readingTitle } from '@/domain/display/gapText';
 import type { LogbookLine } from '@/domain/logbook/logbook';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useRemoveReadingMutation } from '@/store/api/logbook';
 
 /** A reading without a drive. */

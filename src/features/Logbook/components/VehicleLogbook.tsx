@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Callout } from '@/components/molecules/Callout';
@@ -8,6 +7,7 @@ import { useToday } from '@/context/useToday';
 import { type Month, monthOf, monthRange, yearRange } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
 import { monthsSpanning } from '@/domain/logbook/months';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useDrivenMonthsQuery, useFiguresQuery, useLogbookQuery } from '@/store/api/logbook';
 import { palette } from '@/theme/tokens';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
@@ -16,6 +15,7 @@ import { monthOf } from '@/domain/days';
 import { archivedLast, byId } from '@/domain/directory';
 import { joined } from '@/domain/text';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useSettings } from '@/store/api/settings';
 

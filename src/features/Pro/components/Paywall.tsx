@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { GlyphDisc } from '@/components/atoms/Glyph';
@@ -9,6 +8,7 @@ import { Callout } from '@/components/molecules/Callout';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 import { isTestStore } from '@/platform/billing/billing';
 import { useAppDispatch } from '@/store/hooks';
 import { buyPro, restorePro, type StoreAnswer } from '@/store/pro';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { AmountRow } from '@/components/molecules/AmountRow';
 import { ListRow } from '@/components/molecules/ListRow';
 import { SettingsGroup } from '@/components/molecules/SettingsGroup';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 
 import { Paywall } from './Paywall';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
@@ -7,6 +6,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import { changeTexts, changeTitle } from '@/domain/display/historyText';
 import type { Change } from '@/domain/record/history';
+import { useTranslation } from '@/i18n';
 
 /** One change, with the old value struck out beside the new one. */
 export function ChangeLine({ change }: { change: Change }): ReactElement {

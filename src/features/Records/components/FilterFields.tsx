@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { ChoiceField } from '@/components/molecules/ChoiceField';
@@ -11,6 +10,7 @@ import { useNames } from '@/context/useNames';
 import { type Day, PERIODS } from '@/domain/days';
 import { archivedLast, byId } from '@/domain/directory';
 import type { ChosenFilter } from '@/domain/homeView';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 export interface FilterFieldsProps {

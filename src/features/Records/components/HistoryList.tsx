@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import type { Correction } from '@/domain/record/history';
 import { joined, uniqueBy } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 import { ChangeLine } from './ChangeLine';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import { kindSumsText } from '@/domain/display/timeText';
 import type { KindSum } from '@/domain/record/hoursKinds';
+import { useTranslation } from '@/i18n';
 
 interface HoursFigureProps {
   minutes: number;

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import { Txt } from '@/components/atoms/Txt';
 import { Layer } from '@/components/molecules/Layer';
 import { useFormat } from '@/context/format';
 import { RECORD_TYPES } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/crypto/ids';
 import { useHabitsQuery } from '@/store/api/memory';
 import type { NewRecord } from '@/store/editing';

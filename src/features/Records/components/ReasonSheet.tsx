@@ -1,10 +1,10 @@
 import { useField } from 'formik';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FormSheet, FormText, requiredText } from '@/components/molecules/FormSheet';
 import { phraseOffers, stockPhrases } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
+import { useTranslation } from '@/i18n';
 
 function ReasonField({ stock }: { stock: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -15,17 +14,16 @@ import { sameData } from '@/domain/equality';
 import { clockSpan } from '@/domain/listing';
 import { joined } from '@/domain/text';
 import type { TourStop } from '@/domain/tour/dayAsTour';
+import { useTranslation } from '@/i18n';
+import { useUnderWay } from '@/store/api/records';
 
 import { useRecordLinks } from '../hooks/useRecordLinks';
 import { figuresText, StateBadges, TYPE_GLYPHS } from './recordLook';
-
-export type UnderWay = 'driving' | 'running' | 'paused';
 
 interface RecordCardProps {
   record: TourStop;
   /** What the page itself is about, which its rows do not repeat. */
   within?: 'client' | 'project';
-  underWay?: UnderWay;
 }
 
 /** The type's icon, over the time at which the record begins. */
@@ -51,7 +49,7 @@ function StopMark({ record }: Pick<RecordCardProps, 'record'>): ReactElement {
 
 function Misfits({
   record: { overlapsEarlier, hole },
-}: Pick<RecordCardProps, 'record'>): ReactElement | null {
+}: Pick<RecordCardProps, 'record'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const distance = hole ? format.distance({ ...hole, milli: Math.abs(hole.milli) }) : '';
@@ -59,27 +57,27 @@ function Misfits({
     overlapsEarlier && t('tour.overlap'),
     hole && t(hole.milli > 0 ? 'tour.hole' : 'tour.countedTwice', { distance }),
   );
-  return text ? (
+  return (
     <View className="flex-row items-center gap-1 px-2 pb-1">
       <Glyph name="alert-outline" size={16} color="warning" />
       <Txt variant="caption" color="warning" className="flex-1">
         {text}
       </Txt>
     </View>
-  ) : null;
+  );
 }
 
 /** A refresh makes all of a page's records anew, so they are compared by what they hold. */
 export const RecordCard = memo(function RecordCard({
   record,
   within,
-  underWay,
 }: RecordCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
   const links = useRecordLinks();
   const isLargeText = useIsLargeText();
+  const underWay = useUnderWay(record.id);
   const struck = record.isVoided ? 'line-through' : '';
   const client =
     nameOf(record.clientId) ?? t(underWay === 'driving' ? 'common.type.trip' : 'common.noClient');
@@ -94,7 +92,7 @@ export const RecordCard = memo(function RecordCard({
 
   return (
     <View className="px-4 pb-1.5">
-      <Misfits record={record} />
+      {(record.overlapsEarlier || record.hole) && <Misfits record={record} />}
       <Card testID="record-row" className="flex-row items-center">
         <Tappable
           className="min-h-target flex-1 flex-row py-1"

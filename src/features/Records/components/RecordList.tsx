@@ -1,5 +1,4 @@
 import { memo, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,15 +13,13 @@ import { sameData } from '@/domain/equality';
 import { groupBy } from '@/domain/grouping';
 import { isFiltering } from '@/domain/homeView';
 import { type RecordSummary, tally, type Tally } from '@/domain/listing';
-import { timedEntry } from '@/domain/record/timer';
 import { dayAsTour, type TourStop } from '@/domain/tour/dayAsTour';
-import { openLeg } from '@/domain/tour/state';
+import { useTranslation } from '@/i18n';
 import type { ListQuery } from '@/services/records/lists';
-import { useTourQuery } from '@/store/api/records';
 import { palette } from '@/theme/tokens';
 
 import { useRecordPages } from '../hooks/useRecordPages';
-import { RecordCard, type UnderWay } from './RecordCard';
+import { RecordCard } from './RecordCard';
 import { figuresText } from './recordLook';
 
 interface DayTotal extends Tally {
@@ -85,13 +82,8 @@ export function RecordList({
 }: RecordListProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { pages, isComplete, isError, isFetching, loadMore, retry } = useRecordPages(query);
+  const { pages, isComplete, isError, isLoadingMore, loadMore, retry } = useRecordPages(query);
   const items = groupedByDay(pages?.flatMap((page) => page.records) ?? [], query);
-  const { stop, timed } = useTourQuery().data ?? {};
-  const underWay = (id: string): UnderWay | undefined => {
-    if (id === stop?.id && openLeg(stop)) return 'driving';
-    if (id === timed?.id) return timedEntry(timed)?.timer.pausedAt ? 'paused' : 'running';
-  };
 
   return (
     <LongList
@@ -100,11 +92,7 @@ export function RecordList({
       keyExtractor={(item) => ('day' in item ? item.day : item.id)}
       getItemType={(item) => ('day' in item ? 'day' : 'record')}
       renderItem={({ item }) =>
-        'day' in item ? (
-          <DayHeading total={item} />
-        ) : (
-          <RecordCard record={item} within={within} underWay={underWay(item.id)} />
-        )
+        'day' in item ? <DayHeading total={item} /> : <RecordCard record={item} within={within} />
       }
       onEndReached={loadMore}
       ListHeaderComponent={header}
@@ -119,7 +107,7 @@ export function RecordList({
             />
           )}
           {items.length === 0 && isComplete && empty}
-          {isFetching && !isComplete && (
+          {isLoadingMore && (
             <ActivityIndicator aria-hidden color={palette.action} className="p-4" />
           )}
         </View>

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -11,6 +10,7 @@ import { hoursByKind } from '@/domain/record/hoursKinds';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
 import { isBlank, joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 import { useRowText } from '../hooks/useRowText';
 import { HoursFigure, KindSums } from './HoursFigure';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import { NO_DISTANCE } from '@/domain/distance';
 import type { Tally } from '@/domain/listing';
+import { useTranslation } from '@/i18n';
 
 export function TallyFigures({
   tally,

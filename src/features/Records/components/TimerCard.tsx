@@ -1,6 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
@@ -23,6 +22,7 @@ import {
 } from '@/domain/record/timer';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 import type { RecordEdit } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 import { resumeOnNewDay } from '@/store/timer';

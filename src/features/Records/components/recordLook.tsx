@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import type { GlyphName } from '@/components/atoms/Glyph';
 import type { Formatter } from '@/domain/display/formatter';
 import type { RecordSummary, Tally } from '@/domain/listing';
 import type { RecordType } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 
 export const TYPE_GLYPHS: Record<RecordType, GlyphName> = {
   trip: 'van-utility',

@@ -7,7 +7,8 @@ import { useRecordsInfiniteQuery } from '@/store/api/records';
 interface RecordPages {
   pages: LoadedPage[] | undefined;
   isComplete: boolean;
-  isFetching: boolean;
+  /** A refresh of the rows in view does not count, so it redraws nothing until they change. */
+  isLoadingMore: boolean;
   isError: boolean;
   loadMore: () => void;
   retry: () => unknown;
@@ -15,7 +16,7 @@ interface RecordPages {
 
 /** A list reports its end once, and RTK Query drops a request made during another. So the wish is kept. */
 export function useRecordPages(query: ListQuery): RecordPages {
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch, requestId } =
+  const { data, currentData, isError, isFetching, hasNextPage, fetchNextPage, refetch, requestId } =
     useRecordsInfiniteQuery(query);
   const loaded = data?.pages.length ?? 0;
   const [endedAt, setEndedAt] = useState<number>();
@@ -28,7 +29,7 @@ export function useRecordPages(query: ListQuery): RecordPages {
   return {
     pages: data?.pages,
     isComplete: !!data && !hasNextPage,
-    isFetching,
+    isLoadingMore: isFetching && (!currentData || (hasNextPage && endedAt === loaded)),
     isError,
     loadMore: () => setEndedAt(loaded),
     retry: refetch,

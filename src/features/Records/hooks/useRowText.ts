@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import { endText } from '@/domain/display/endText';
@@ -12,6 +10,7 @@ import { routeLabel } from '@/domain/record/routes';
 import { netMinutes, type Shift } from '@/domain/record/time';
 import type { Expense, JobRecord, Material, Segment } from '@/domain/record/types';
 import { isBlank, joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 export interface RowLine {
   title: string;

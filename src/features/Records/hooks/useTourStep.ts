@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFeedback } from '@/context/feedback';
 import type { JobRecord } from '@/domain/record/types';
 import type { TourStep } from '@/domain/tour/steps';
+import { useTranslation } from '@/i18n';
 import { useAppDispatch } from '@/store/hooks';
 import { stepTour } from '@/store/tour';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { Txt } from '@/components/atoms/Txt';
 import { useSaveSettings } from '@/context/useSaveSettings';
 import { AppLockRow } from '@/features/Unlock/components/AppLockRow';
+import { useTranslation } from '@/i18n';
 import { screenLock } from '@/platform/lock/screenLock';
 import { useSettings } from '@/store/api/settings';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FormSheet, FormText, FormValue, readableValue } from '@/components/molecules/FormSheet';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -11,6 +10,7 @@ import { useFormat } from '@/context/format';
 import { useSaveSettings } from '@/context/useSaveSettings';
 import { rateKind } from '@/domain/input/kinds';
 import { tidyLine } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 
 export function RecordingSettings(): ReactElement {

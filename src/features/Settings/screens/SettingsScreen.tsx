@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { FormScroll } from '@/components/molecules/FormScroll';
@@ -12,6 +11,7 @@ import { LANGUAGES } from '@/domain/settings';
 import { BackupSettings } from '@/features/Backup/components/BackupSettings';
 import { CompanySettings } from '@/features/Exports/components/CompanySettings';
 import { ProSettings } from '@/features/Pro/components/ProSettings';
+import { useTranslation } from '@/i18n';
 
 import { AppLockSetting } from '../components/AppLockSetting';
 import { RecordingSettings } from '../components/RecordingSettings';

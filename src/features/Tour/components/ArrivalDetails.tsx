@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { Callout } from '@/components/molecules/Callout';
@@ -33,6 +32,7 @@ import { useLengthCheck } from '@/features/Editor/Tabs/Trip/useLengthCheck';
 import { UsualDistance } from '@/features/Editor/Tabs/Trip/UsualDistance';
 import { VehicleField } from '@/features/Editor/Tabs/Trip/VehicleField';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Glyph, type GlyphName } from '@/components/atoms/Glyph';
@@ -17,6 +16,7 @@ import { destinationsFrom } from '@/domain/tour/destinations';
 import type { TourFacts } from '@/domain/tour/state';
 import type { Destination } from '@/domain/tour/steps';
 import { ClientForm } from '@/features/Clients/components/ClientForm';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useWhereaboutsQuery } from '@/store/api/memory';
 

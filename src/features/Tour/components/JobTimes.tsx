@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Glyph } from '@/components/atoms/Glyph';
@@ -13,6 +12,7 @@ import { RowProblem } from '@/features/Editor/components/RowProblem';
 import { useEditor, useRecord, useTarget } from '@/features/Editor/hooks/editorContext';
 import { TimeEntries } from '@/features/Editor/Tabs/Work/WorkPane';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 
 /** The job's drives and hours, a line each. The hours unfold into their fields when asked. */
 export function JobTimes(): ReactElement {

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { FormScroll } from '@/components/molecules/FormScroll';
@@ -13,6 +12,7 @@ import { KnownMaterials } from '@/features/Editor/Tabs/Materials/KnownMaterials'
 import { MaterialRows } from '@/features/Editor/Tabs/Materials/MaterialRows';
 import { AddMaterialButton, OpenMaterial } from '@/features/Editor/Tabs/Materials/MaterialsPane';
 import { ImageSourceSheet } from '@/features/Images/components/ImageSourceSheet';
+import { useTranslation } from '@/i18n';
 import { useHabitsQuery } from '@/store/api/memory';
 
 import { DockTool } from './DockTool';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FormSheet, FormText, requiredText } from '@/components/molecules/FormSheet';
 import { tidyLine } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 interface PlaceFormProps {
   title: string;

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/atoms/Pill';
@@ -22,6 +21,7 @@ import { joined } from '@/domain/text';
 import { canUndo } from '@/domain/tour/undo';
 import { figuresText } from '@/features/Records/components/recordLook';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
+import { useTranslation } from '@/i18n';
 import { editInBackground, type RecordEdit } from '@/store/editing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { undoTourStep } from '@/store/tour';
@@ -65,7 +65,7 @@ function StepTime({
   const [isPicking, setIsPicking] = useState(false);
   const moment = leg[which];
   const label = moment ? format.time(moment) : '';
-  const correct = (): void =>
+  const correct = (): unknown =>
     links.open({
       id: record.id,
       correct: true,

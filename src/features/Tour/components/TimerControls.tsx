@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
@@ -14,6 +13,7 @@ import { PickNotes } from '@/features/Editor/components/PickNotes';
 import { TimerCard } from '@/features/Records/components/TimerCard';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
+import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/crypto/ids';
 import { useTourQuery } from '@/store/api/records';
 import { beginRecord, type NewRecord } from '@/store/editing';

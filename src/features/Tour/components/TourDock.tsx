@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +13,7 @@ import { hasWork } from '@/domain/record/work';
 import { isBygone, type TourFacts, tourState } from '@/domain/tour/state';
 import { SendReportButton } from '@/features/Exports/components/SendReportButton';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
+import { useTranslation } from '@/i18n';
 
 import { useArrival } from '../hooks/useArrival';
 import { useTourFacts } from '../hooks/useTourFacts';

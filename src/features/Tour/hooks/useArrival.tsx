@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSaveSettings } from '@/context/useSaveSettings';
 import { stillToAsk } from '@/domain/tour/arrival';
 import type { TourFacts, TourState } from '@/domain/tour/state';
 import type { Destination } from '@/domain/tour/steps';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { useWhereaboutsQuery } from '@/store/api/memory';
 import { useSettings } from '@/store/api/settings';
@@ -50,12 +50,12 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
     if (!homeBase) await saveSettings({ homeBase: place });
   };
   const arriveAt = async (at?: Destination): Promise<void> => {
+    close();
     if (at?.kind === 'home') await settleOn(facts.homePlace);
     const record = await step({ name: 'arrive', at });
     const legId = record?.segments.at(-1)?.id;
-    setSheet(
-      record && legId && stillToAsk(record, vehicles).length > 0 ? { id: record.id, legId } : null,
-    );
+    if (record && legId && stillToAsk(record, vehicles).length > 0)
+      setSheet({ id: record.id, legId });
   };
   const setOffHome = async (place = facts.homePlace): Promise<void> => {
     await settleOn(place);

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -33,6 +32,7 @@ import { useGetSignature } from '@/features/Editor/Tabs/Signature/useGetSignatur
 import { TravelHoursSwitch } from '@/features/Editor/Tabs/Trip/DriveTimeFields';
 import { OpenSegment } from '@/features/Editor/Tabs/Trip/TripPane';
 import { WorkTextField } from '@/features/Editor/Tabs/Work/WorkTextField';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import type { OpenRecord } from '@/store/openRecords';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ToggleRow } from '@/components/molecules/ListRow';
 import { useFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 import { screenLock } from '@/platform/lock/screenLock';
 
 interface AppLockRowProps {

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { useFeedback } from '@/context/feedback';
+import { useTranslation } from '@/i18n';
 import { screenLock } from '@/platform/lock/screenLock';
 import { isSystemScreenOpen } from '@/platform/lock/systemScreens';
 

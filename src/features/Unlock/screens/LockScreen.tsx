@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { PillButton } from '@/components/atoms/PillButton';
 import { Txt } from '@/components/atoms/Txt';
+import { useTranslation } from '@/i18n';
 import { takeKeys } from '@/platform/screen/overlay';
 
 /** Without `onUnlock` it only hides the app, which is away but not locked yet. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +11,7 @@ import { useFeedback } from '@/context/feedback';
 import { FormatProvider } from '@/context/format';
 import { useRelaunch } from '@/context/useLaunch';
 import { RestoreButton } from '@/features/Backup/components/RestoreButton';
+import { useTranslation } from '@/i18n';
 import { launchEmpty, type Obstacle } from '@/store/launch';
 
 const ICONS: Record<Obstacle, GlyphName> = {

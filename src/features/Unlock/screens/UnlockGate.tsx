@@ -1,11 +1,11 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactElement, useEffect, useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 
 import { FormatProvider } from '@/context/format';
 import { RelaunchContext, useLaunch } from '@/context/useLaunch';
+import { speak } from '@/i18n';
 import { deviceLanguage } from '@/platform/locale/deviceLocale';
 import { useSettingsQuery } from '@/store/api/settings';
 import { bundledFonts } from '@/theme/fonts';
@@ -16,7 +16,6 @@ import { UpgradeScreen } from './UpgradeScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
-  const { i18n } = useTranslation();
   const { data: settings } = useSettingsQuery();
   const language = settings?.locale ?? deviceLanguage();
   // Settings that are being read again say nothing about the lock, least of all that it is off.
@@ -28,9 +27,7 @@ function FirstLaunchGate({ children }: PropsWithChildren): ReactElement {
     if (isLockOn !== undefined) reportLockSetting(isLockOn);
   }, [isLockOn, reportLockSetting]);
 
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [i18n, language]);
+  useLayoutEffect(() => speak(language), [language]);
 
   return (
     <FormatProvider unit={settings?.unit ?? 'km'}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ShareBar } from '@/components/atoms/ShareBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { useTranslation } from '@/i18n';
 
 export function UpgradeScreen({ share }: { share: number }): ReactElement {
   const { t } = useTranslation();

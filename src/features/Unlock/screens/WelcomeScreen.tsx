@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +13,7 @@ import { PillChoice } from '@/components/molecules/PillRow';
 import { useCurrencyChoices, useUnitChoices } from '@/components/molecules/useChoices';
 import { useFeedback } from '@/context/feedback';
 import { RestoreButton } from '@/features/Backup/components/RestoreButton';
+import { useTranslation } from '@/i18n';
 import { deviceUnits } from '@/platform/locale/deviceLocale';
 import { screenLock } from '@/platform/lock/screenLock';
 import { useCreateSettingsMutation } from '@/store/api/settings';

@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { DateField } from '@/components/molecules/DateField';
@@ -11,6 +10,7 @@ import { useFormat } from '@/context/format';
 import { useToday } from '@/context/useToday';
 import { odometerKind } from '@/domain/input/kinds';
 import { Paywall } from '@/features/Pro/components/Paywall';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 
 import { useReadingError, type VehicleValues } from './vehicleValues';

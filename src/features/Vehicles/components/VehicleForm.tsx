@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useFormikContext } from 'formik';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -15,6 +14,7 @@ import type { DistanceUnit } from '@/domain/distanceUnits';
 import { odometerKind } from '@/domain/input/kinds';
 import { EntryActions } from '@/features/Clients/components/EntryActions';
 import { nameRule } from '@/features/Clients/components/nameRule';
+import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/crypto/ids';
 import { useDirectory, useSaveVehicleMutation, useUsageQuery } from '@/store/api/directory';
 import { useIsLogbookFixedQuery } from '@/store/api/logbook';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { useIsLargeText } from '@/components/atoms/useIsLargeText';
 import { ListRow } from '@/components/molecules/ListRow';
 import type { Vehicle } from '@/domain/directory';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 interface VehicleRowProps {
   vehicle: Vehicle;

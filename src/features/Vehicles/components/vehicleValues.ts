@@ -1,11 +1,11 @@
 import { useFormikContext } from 'formik';
-import { useTranslation } from 'react-i18next';
 import { object, type ObjectShape } from 'yup';
 
 import { readableValue } from '@/components/molecules/FormSheet';
 import type { Typed } from '@/components/molecules/ValueField';
 import type { Day } from '@/domain/days';
 import type { Vehicle } from '@/domain/directory';
+import { useTranslation } from '@/i18n';
 
 export interface VehicleValues extends Pick<Vehicle, 'name' | 'plate' | 'unit'> {
   startOdo: Typed;

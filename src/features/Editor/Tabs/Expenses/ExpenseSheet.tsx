@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { LabelledFigure } from '@/components/molecules/LabelledFigure';
@@ -13,6 +12,7 @@ import { moneyKind, rateKind } from '@/domain/input/kinds';
 import { containedVat } from '@/domain/money';
 import { withCategory } from '@/domain/record/ownCost';
 import { patchRow } from '@/domain/record/rows';
+import { useTranslation } from '@/i18n';
 import { useSettings } from '@/store/api/settings';
 import { useAppDispatch } from '@/store/hooks';
 import { imagesArrived } from '@/store/images';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlyphDisc } from '@/components/atoms/Glyph';
 import { PillButton } from '@/components/atoms/PillButton';
@@ -9,6 +8,7 @@ import { NearRows } from '@/components/molecules/NearRows';
 import { byId } from '@/domain/directory';
 import type { Expense } from '@/domain/record/types';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { RowCard } from '../../components/RowCard';

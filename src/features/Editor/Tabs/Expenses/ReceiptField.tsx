@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { byId } from '@/domain/directory';
 import { withImage, withReceipt } from '@/domain/record/images';
@@ -7,6 +6,7 @@ import type { Attachment, Expense } from '@/domain/record/types';
 import { ImageSourceSheet } from '@/features/Images/components/ImageSourceSheet';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { DashedTile, ImageRow } from '@/features/Images/components/Tiles';
+import { useTranslation } from '@/i18n';
 
 import { PickNotes } from '../../components/PickNotes';
 import { useRecord } from '../../hooks/editorContext';

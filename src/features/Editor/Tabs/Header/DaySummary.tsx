@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/atoms/Tappable';
@@ -15,6 +14,7 @@ import type { JobRecord } from '@/domain/record/types';
 import { isSuggested } from '@/domain/suggestions/marking';
 import { joined } from '@/domain/text';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 
 import { SuggestedBadge } from '../../components/SuggestedBadge';
 

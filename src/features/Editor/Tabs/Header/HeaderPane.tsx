@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Callout } from '@/components/molecules/Callout';
@@ -10,6 +9,7 @@ import { useFormat } from '@/context/format';
 import { useNames } from '@/context/useNames';
 import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { otherTypeFor } from '@/domain/record/retyping';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 
 import { NextStopButton } from '../../components/NextStopButton';

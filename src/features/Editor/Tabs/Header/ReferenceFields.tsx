@@ -1,5 +1,4 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Txt } from '@/components/atoms/Txt';
@@ -9,6 +8,7 @@ import { Offers } from '@/components/molecules/PillRow';
 import { type Reference, REFERENCES } from '@/domain/record/types';
 import { isSuggested, patchHeader } from '@/domain/suggestions/marking';
 import { referenceOffers } from '@/domain/suggestions/offers';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useMemory } from '../../hooks/useMemory';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph } from '@/components/atoms/Glyph';
@@ -11,6 +10,7 @@ import type { KnownMaterial } from '@/domain/habits';
 import { rowFinder, withOneMore } from '@/domain/record/materials';
 import { withSuggestedPrice } from '@/domain/suggestions/marking';
 import { materialOffers } from '@/domain/suggestions/offers';
+import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/crypto/ids';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';

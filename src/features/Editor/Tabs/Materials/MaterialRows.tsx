@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Tappable } from '@/components/atoms/Tappable';
@@ -9,6 +8,7 @@ import { unreadKey } from '@/domain/record/rows';
 import type { Material } from '@/domain/record/types';
 import { joined } from '@/domain/text';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 import { useTextScale } from '@/platform/screen/textScale';
 
 import { RowProblem } from '../../components/RowProblem';

@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/atoms/Pill';
@@ -16,6 +15,7 @@ import { withUnit } from '@/domain/input/quantity';
 import { lineTotal } from '@/domain/money';
 import type { Material } from '@/domain/record/types';
 import { uniqueBy } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { useOlderMaterialsQuery } from '@/store/api/memory';
 import { useSettings } from '@/store/api/settings';
 

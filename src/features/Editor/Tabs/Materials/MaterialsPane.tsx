@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -8,6 +7,7 @@ import { byId } from '@/domain/directory';
 import { blankMaterial } from '@/domain/record/blankRows';
 import { addRow } from '@/domain/record/rows';
 import { withSuggestedPrice } from '@/domain/suggestions/marking';
+import { useTranslation } from '@/i18n';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { useRecord, useTarget } from '../../hooks/editorContext';

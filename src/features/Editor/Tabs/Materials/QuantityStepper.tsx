@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
@@ -7,6 +6,7 @@ import { Tappable } from '@/components/atoms/Tappable';
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import { reachesZero, type Step, withQuantityStepped } from '@/domain/record/materials';
+import { useTranslation } from '@/i18n';
 
 import { useEditor } from '../../hooks/editorContext';
 import { useRemoveRow } from '../../hooks/useRowActions';

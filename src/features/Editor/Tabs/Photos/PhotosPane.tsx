@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
 import { FormScroll } from '@/components/molecules/FormScroll';
@@ -12,6 +11,7 @@ import type { Attachment } from '@/domain/record/types';
 import { ImageSourceSheet } from '@/features/Images/components/ImageSourceSheet';
 import { ImageViewer } from '@/features/Images/components/ImageViewer';
 import { DashedTile, ImageTile, TileGrid } from '@/features/Images/components/Tiles';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useRecordImages } from '../../hooks/useRecordImages';

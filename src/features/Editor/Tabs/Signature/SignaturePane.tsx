@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -9,6 +8,7 @@ import { FormScroll } from '@/components/molecules/FormScroll';
 import { byId } from '@/domain/directory';
 import { withoutSignature, withSignature } from '@/domain/record/signing';
 import { PricesRow } from '@/features/Exports/components/PricesRow';
+import { useTranslation } from '@/i18n';
 
 import { useRecord } from '../../hooks/editorContext';
 import { useRemoval } from '../../hooks/useRowActions';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/context/feedback';
 import { problemsBeforeSigning } from '@/domain/record/signing';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useProblemText } from '../../hooks/useProblemText';

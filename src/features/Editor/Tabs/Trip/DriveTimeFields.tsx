@@ -1,6 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { ToggleRow } from '@/components/molecules/ListRow';
@@ -18,6 +17,7 @@ import {
 } from '@/domain/record/driveTimes';
 import { bareEnd, bareStart } from '@/domain/record/typedClock';
 import type { Segment } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 import { useSetCountsTravelMutation } from '@/store/api/directory';
 
 import { RowValue } from '../../components/RowFields';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from '@/components/molecules/Field';
 import type { DistanceUnit } from '@/domain/distanceUnits';
@@ -9,6 +8,7 @@ import type { FieldName } from '@/domain/record/problems';
 import { withMarks } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 import { withMeasure } from '@/domain/suggestions/marking';
+import { useTranslation } from '@/i18n';
 
 import { type RowPlace, RowValue } from '../../components/RowFields';
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -12,6 +11,7 @@ import { routeLabel } from '@/domain/record/routes';
 import type { RoadMemory } from '@/domain/suggestions/memory';
 import { placesBack, routeOffers } from '@/domain/suggestions/offers';
 import { joined } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 import { useRecord } from '../../hooks/editorContext';
 import { useHabits } from '../../hooks/useMemory';

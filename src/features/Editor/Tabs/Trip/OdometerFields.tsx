@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { FieldPair } from '@/components/molecules/FieldPair';
@@ -10,6 +9,7 @@ import type { FieldName } from '@/domain/record/problems';
 import { patchRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 import { withMeasure } from '@/domain/suggestions/marking';
+import { useTranslation } from '@/i18n';
 
 import { type RowPlace, RowValue } from '../../components/RowFields';
 import { useEditor } from '../../hooks/editorContext';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { phraseOffers, stockPhrases } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
@@ -7,6 +6,7 @@ import { byId } from '@/domain/directory';
 import { patchRow } from '@/domain/record/rows';
 import { isSuggested } from '@/domain/suggestions/marking';
 import { fold, isBlank } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 
 import { AfterPaint } from '../../components/AfterPaint';
 import { type RowPlace, RowText } from '../../components/RowFields';

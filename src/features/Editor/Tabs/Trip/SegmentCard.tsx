@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -12,6 +11,7 @@ import type { Distance } from '@/domain/distance';
 import { moveRow } from '@/domain/record/rows';
 import type { Segment } from '@/domain/record/types';
 import { useRowText } from '@/features/Records/hooks/useRowText';
+import { useTranslation } from '@/i18n';
 
 import { LockedBadge } from '../../components/LockedBadge';
 import { RowProblem } from '../../components/RowProblem';

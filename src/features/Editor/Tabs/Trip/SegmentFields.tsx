@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { FieldPair } from '@/components/molecules/FieldPair';
@@ -13,6 +12,7 @@ import { TRIP_CLASSES, type TripClass } from '@/domain/record/types';
 import { departureOf, usualVehicle } from '@/domain/suggestions/departure';
 import { isSuggested } from '@/domain/suggestions/marking';
 import { usualDistanceIfFar } from '@/domain/suggestions/offers';
+import { useTranslation } from '@/i18n';
 
 import type { RowPlace } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Txt } from '@/components/atoms/Txt';
 import { useFormat } from '@/context/format';
 import type { Distance } from '@/domain/distance';
+import { useTranslation } from '@/i18n';
 
 /** A quiet word, for a distance that is far from the known route's. */
 export function UsualDistance({

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '@/components/molecules/PickerField';
 import { PickerSheet } from '@/components/molecules/PickerSheet';
@@ -10,6 +9,7 @@ import { drivenIn, hasBothReadings } from '@/domain/distance';
 import { patchRow } from '@/domain/record/rows';
 import { isSuggested } from '@/domain/suggestions/marking';
 import { VehicleForm } from '@/features/Vehicles/components/VehicleForm';
+import { useTranslation } from '@/i18n';
 import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';

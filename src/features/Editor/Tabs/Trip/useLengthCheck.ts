@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { byId } from '@/domain/directory';
 import { needsLongConfirmation, segmentDistance } from '@/domain/distance';
 import { patchRow } from '@/domain/record/rows';
+import { useTranslation } from '@/i18n';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 

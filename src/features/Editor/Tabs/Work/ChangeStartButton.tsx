@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
 import { clockOf } from '@/domain/moments';
 import { moveTimerStart, type TimedEntry } from '@/domain/record/timer';
+import { useTranslation } from '@/i18n';
 
 import { useEditor } from '../../hooks/editorContext';
 

@@ -1,6 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
@@ -18,6 +17,7 @@ import {
   withTypedClock,
 } from '@/domain/record/typedClock';
 import type { TimeEntry } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 
 import { RowValue } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';

@@ -1,6 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Callout } from '@/components/molecules/Callout';
 import { ToggleRow } from '@/components/molecules/ListRow';
@@ -14,6 +13,7 @@ import { clashes } from '@/domain/record/hoursKinds';
 import { clockChange, endsLater, setEndsNextDay, spanMinutes } from '@/domain/record/time';
 import { mayBeSameNight, shownClock, withSameNight } from '@/domain/record/typedClock';
 import type { JobRecord, TimeEntry } from '@/domain/record/types';
+import { useTranslation } from '@/i18n';
 import { useNearbyEntriesQuery } from '@/store/api/memory';
 
 import { useEditor, useProblems, useRecord } from '../../hooks/editorContext';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Glyph } from '@/components/atoms/Glyph';
 import { Pill } from '@/components/atoms/Pill';
@@ -11,6 +10,7 @@ import { isBuiltInKind, TRAVEL, WORK } from '@/domain/record/hoursKinds';
 import { withKind } from '@/domain/record/typedClock';
 import type { TimeEntry } from '@/domain/record/types';
 import { fold, tidyLine, uniqueBy } from '@/domain/text';
+import { useTranslation } from '@/i18n';
 import { work } from '@/i18n/texts/work';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
@@ -9,6 +8,7 @@ import { useToday } from '@/context/useToday';
 import { deviceZone, momentAt } from '@/domain/moments';
 import { doubtAboutEnd, startTimer, stopTimer } from '@/domain/record/timer';
 import { withoutSuggestedHours } from '@/domain/suggestions/marking';
+import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/crypto/ids';
 import { useTourQuery } from '@/store/api/records';
 import { editInBackground, type RecordEdit } from '@/store/editing';

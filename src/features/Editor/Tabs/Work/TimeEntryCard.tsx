@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -14,6 +13,7 @@ import { unreadKey } from '@/domain/record/rows';
 import { netMinutes, setBreak, setLength } from '@/domain/record/time';
 import type { TimeEntry } from '@/domain/record/types';
 import { HoursFigure } from '@/features/Records/components/HoursFigure';
+import { useTranslation } from '@/i18n';
 import { useTextScale } from '@/platform/screen/textScale';
 
 import { RowValue } from '../../components/RowFields';

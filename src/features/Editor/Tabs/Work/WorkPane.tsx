@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
@@ -11,6 +10,7 @@ import { addRow } from '@/domain/record/rows';
 import { timedEntry } from '@/domain/record/timer';
 import { KindSums } from '@/features/Records/components/HoursFigure';
 import { TimerCard } from '@/features/Records/components/TimerCard';
+import { useTranslation } from '@/i18n';
 
 import { QuickWayCard } from '../../components/QuickWayCard';
 import { useEditor, useRecord, useTarget } from '../../hooks/editorContext';

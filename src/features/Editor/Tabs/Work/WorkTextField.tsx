@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
 import { phraseOffers } from '@/components/molecules/phraseOffers';
@@ -7,6 +6,7 @@ import { Offers } from '@/components/molecules/PillRow';
 import type { Phrase } from '@/domain/habits';
 import { LIMITS } from '@/domain/limits';
 import { workTextOffers } from '@/domain/suggestions/offers';
+import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useFocusWhen } from '../../hooks/useFocusWhen';
