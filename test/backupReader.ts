@@ -76,3 +76,11 @@ export function rewritten(file: Buffer, password: string, change: (parts: Part[]
   });
   return Buffer.concat([file.subarray(0, FIRST_FRAME), ...body]);
 }
+
+export function rowsIn({ frame }: Part): unknown[][] {
+  const cell = ({ values, picks }: { values: unknown[]; picks?: number[] }, row: number) =>
+    values[picks ? picks[row] : values.length === 1 ? 0 : row];
+  return Array.from({ length: frame.count }, (_, row) =>
+    frame.columns.map((column: never) => cell(column, row)),
+  );
+}

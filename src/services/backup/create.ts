@@ -15,12 +15,13 @@ import { type ImageSize, sealedFile } from '../attachments';
 import { pacer } from '../pace';
 import type { Workspace } from '../workspace';
 import { newArchiveKey } from './archiveKey';
+import { packed } from './columns';
 import { frameWriter, type Table, type WriteFrame } from './frames';
 import { newHeader, ROUNDS } from './header';
 import { describeTables, eachPage } from './tables';
 
-/** Characters in a frame of rows. A phone encrypts this many in about a fortieth of a second. */
-const FRAME_CHARACTERS = 65_536;
+/** Characters of rows in a frame. Once packed, a phone encrypts them in about a fortieth of a second. */
+const FRAME_CHARACTERS = 196_608;
 /** For the progress bar: an image takes about as long as this many rows. */
 const IMAGE_WEIGHT = 200;
 
@@ -44,15 +45,20 @@ async function writeTable(sql: Sql, { writeFrame, advance }: Output, table: Tabl
   let rows: unknown[][] = [];
   let characters = 0;
   const flush = async (): Promise<void> => {
-    await writeFrame({ kind: 'rows', table: table.name, rows });
+    await writeFrame({
+      kind: 'columns',
+      table: table.name,
+      count: rows.length,
+      columns: packed(rows),
+    });
     await advance(rows.length);
     rows = [];
     characters = 0;
   };
   await eachPage(sql, table, async (page) => {
     for (const row of page) {
-      rows.push(row);
-      characters += JSON.stringify(row).length;
+      rows.push(JSON.parse(row) as unknown[]);
+      characters += row.length;
       if (characters >= FRAME_CHARACTERS) await flush();
     }
   });

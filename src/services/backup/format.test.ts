@@ -1,6 +1,6 @@
 import { pbkdf2Sync } from 'node:crypto';
 
-import { archiveKey, openImage, readParts } from '../../../test/backupReader';
+import { archiveKey, openImage, readParts, rowsIn } from '../../../test/backupReader';
 import { backupOf, contentsOf, PASSWORD, stage, UNWATCHED } from '../../../test/backups';
 import { fc } from '../../../test/properties';
 import { addSampleData, SAMPLE_IMAGES } from '../../../test/sampleData';
@@ -35,7 +35,7 @@ it('can be read whole by a reader that follows the documentation', async () => {
   const read: Record<string, object[]> = {};
   for (const { name, columns } of manifest.tables as { name: string; columns: string[] }[]) {
     read[name] = parts
-      .flatMap(({ frame }) => (frame.table === name ? frame.rows : []))
+      .flatMap((part) => (part.frame.table === name ? rowsIn(part) : []))
       .map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
   }
   expect(read).toEqual({

@@ -8,6 +8,7 @@ import type { ReadNext } from '@/platform/sharing/inboxContract';
 import type { Append } from '@/platform/sharing/outboxContract';
 
 import type { ImageSize } from '../attachments';
+import type { PackedColumn } from './columns';
 import type { Header } from './header';
 
 export interface Table {
@@ -28,6 +29,8 @@ export interface Manifest {
 
 export type Frame =
   | Manifest
+  | { kind: 'columns'; table: string; count: number; columns: PackedColumn[] }
+  /** In place of `columns`, in version 1. */
   | { kind: 'rows'; table: string; rows: unknown[][] }
   /** The sealed image follows this frame directly. */
   | { kind: 'image'; id: string; size: ImageSize; length: number }
@@ -53,7 +56,7 @@ function numberIn(length: number, value: number): Uint8Array {
 
 /** A frame's nonce is its position, so it opens nowhere else. No two backups share a key. */
 function cipherSequence(key: Uint8Array, header: Header): () => Cipher {
-  // Without a JIT, ChaCha takes about 60% of the time that AES does.
+  // Without a JIT, ChaCha is the faster of the two.
   const cipher = header.version === 1 ? gcm : chacha20poly1305;
   let position = 0;
   return () => cipher(key, numberIn(NONCE_BYTES, position++), header.bytes);

@@ -42,20 +42,20 @@ export async function describeTables(sql: Sql): Promise<Table[]> {
   return tables;
 }
 
-/** Hands over a table's rows in the order in which they were written, which the history needs. */
+/** Hands over a table's rows as JSON, in the order in which they were written, which the history needs. */
 export async function eachPage(
   sql: Sql,
   { name: table, columns }: Table,
-  receive: (rows: unknown[][]) => Promise<void>,
+  receive: (rows: string[]) => Promise<void>,
 ): Promise<void> {
   let after: unknown = 0;
   for (;;) {
-    const page: unknown[][] = await sql.values(raw`
-      SELECT rowid, ${listOf(columns)} FROM ${raw.identifier(table)}
+    const page = await sql.values<[number, string]>(raw`
+      SELECT rowid, json_array(${listOf(columns)}) FROM ${raw.identifier(table)}
       WHERE rowid > ${after} AND ${wantedFrom(table)} ORDER BY rowid LIMIT ${ROWS_PER_READ}`);
     if (page.length === 0) return;
     after = page.at(-1)?.[0];
-    await receive(page.map((row) => row.slice(1)));
+    await receive(page.map((row) => row[1]));
   }
 }
 

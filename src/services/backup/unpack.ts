@@ -10,6 +10,7 @@ import { files } from '@/platform/storage/files';
 
 import { sealedFile } from '../attachments';
 import type { Pace } from '../pace';
+import { unpacked } from './columns';
 import { damaged, type Frame, type FrameReader, type Manifest, type Table } from './frames';
 import { describeTables, fillTable } from './tables';
 
@@ -62,13 +63,23 @@ export async function unpack(sql: Sql, unpacking: Unpacking): Promise<number> {
   while (frame.kind !== 'end') {
     if (frame.kind === 'manifest') throw damaged();
     if (frame.kind === 'image') await unpackImage(sql, unpacking, frame);
-    else await fillTable(sql, tableNamed(frame.table, manifest), frame.rows, pathPrefix);
-    await pace('data', reader.share());
-    frame = await reader.frame();
+    // SQLite stores these rows on its own thread, while the next are decrypted.
+    const storing =
+      frame.kind === 'image' ||
+      fillTable(
+        sql,
+        tableNamed(frame.table, manifest),
+        frame.kind === 'rows' ? frame.rows : unpacked(frame.columns, frame.count),
+        pathPrefix,
+      );
+    const reading: Promise<Frame> = pace('data', reader.share()).then(reader.frame);
+    await Promise.allSettled([storing, reading]);
+    await storing;
+    frame = await reading;
   }
 
-  const unpacked = await describeTables(sql);
-  const isWhole = unpacked.every(({ name, rows }) => rows === tableNamed(name, manifest).rows);
+  const filled = await describeTables(sql);
+  const isWhole = filled.every(({ name, rows }) => rows === tableNamed(name, manifest).rows);
   const orphans = await sql.values(raw`PRAGMA foreign_key_check`);
   if (!isWhole || orphans.length > 0 || reader.share() !== 1) throw damaged();
   return frame.unreadableImages;
