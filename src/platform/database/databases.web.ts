@@ -1,6 +1,6 @@
 import { deleteDB } from 'idb';
 
-import type { EncryptedDatabases } from './contract';
+import type { EncryptedDatabases, SqlConnection } from './contract';
 import { inWorker } from './wasmThread';
 
 /** Each SQLite file has an IndexedDB database to itself. */
@@ -14,7 +14,11 @@ export const databases: EncryptedDatabases = {
     return stored.some((entry) => entry.name === storageName(name));
   },
 
-  open: (name, key) => inWorker((sqlite) => sqlite.open(storageName(name), key)),
+  async open(name, key): Promise<SqlConnection | null> {
+    const remote = await inWorker((sqlite) => sqlite.open(storageName(name), key));
+    // The worker's proxy has no keys of its own, so it is no plain connection.
+    return remote && { query: remote.query, execute: remote.execute, close: remote.close };
+  },
 
   remove: (name) => deleteDB(storageName(name)),
 };
