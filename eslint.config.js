@@ -78,6 +78,12 @@ const colourLiterals = [
   `TemplateElement[value.raw=${HEX_COLOUR}]`,
 ].map((selector) => ({ selector, message: 'Take colours from src/theme/tokens.ts.' }));
 
+const strayText = {
+  selector:
+    "JSXElement[openingElement.name.name!='Txt'] > JSXExpressionContainer > Literal[value=' '], JSXFragment > JSXExpressionContainer > Literal[value=' ']",
+  message: 'A phone takes text only inside Txt.',
+};
+
 const restrictImports = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { paths: hermesImports, patterns }],
 });
@@ -128,7 +134,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'no-restricted-properties': ['error', ...hermesProperties],
-      'no-restricted-syntax': ['error', ...hermesSyntax, ...colourLiterals],
+      'no-restricted-syntax': ['error', ...hermesSyntax, ...colourLiterals, strayText],
       ...restrictImports(),
     },
   },

@@ -82,7 +82,6 @@ function StepTime({
     };
   return (
     <>
-      {' '}
       <Pill
         icon={moment ? undefined : 'clock-edit-outline'}
         label={label}
@@ -127,9 +126,9 @@ export function StepLine({
   );
 
   return (
-    <View testID="tour-step" className="flex-row items-center gap-1 pl-1">
+    <View testID="tour-step" className="flex-row flex-wrap items-center gap-x-1 pl-1">
       <Tappable
-        className="min-h-target flex-1 justify-center"
+        className="min-h-target min-w-[55%] flex-1 justify-center"
         onPress={() => links.open({ id: record.id })}
       >
         <Txt
@@ -144,10 +143,12 @@ export function StepLine({
           {detail}
         </Txt>
       </Tappable>
-      {leg && !isJob && (
-        <StepTime record={record} leg={leg} which={open ? 'departure' : 'arrival'} />
-      )}
-      <UndoStepButton stop={record} />
+      <View className="flex-row items-center gap-1">
+        {leg && !isJob && (
+          <StepTime record={record} leg={leg} which={open ? 'departure' : 'arrival'} />
+        )}
+        <UndoStepButton stop={record} />
+      </View>
     </View>
   );
 }
