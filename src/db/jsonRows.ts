@@ -1,42 +1,47 @@
-/** Whole rows as JSON. One text passes from native code faster than its many values would. */
-import { getTableColumns, getTableName, sql as raw, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+/**
+ * Rows as JSON, in the shape that the domain uses. One text passes from native code faster than its
+ * many values would, and parsing it leaves nothing to convert.
+ */
+import { type AnyColumn, Column, getTableColumns, type SQL, sql as raw } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { decoderOf } from './rowMapper';
+/** Where each of an object's fields comes from. */
+type Shape<Row> = {
+  [Name in keyof Row]: AnyColumn<{ data: NonNullable<Row[Name]> }> | SQL<Row[Name]>;
+};
 
-type Row = Record<string, unknown>;
-
-function asJson(table: SQLiteTable): { object: SQL; decode: (row: Row) => Row } {
-  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const pairs = columns.map(([name, column]) => raw`'${raw.raw(name)}', ${column}`);
-  const encoded = columns
-    .filter(([, column]) => decoderOf(column))
-    .map(([name, column]) => ({ name, column }));
-  return {
-    object: raw`json_object(${raw.join(pairs, raw`, `)})`,
-    decode(row): Row {
-      for (const { name, column } of encoded)
-        if (row[name] !== null) row[name] = column.mapFromDriverValue(row[name]);
-      return row;
-    },
-  };
+function asJsonValue(field: AnyColumn | SQL): AnyColumn | SQL {
+  if (!(field instanceof Column)) return field;
+  if (field.dataType === 'boolean') return raw`json(iif(${field}, 'true', 'false'))`;
+  return field.dataType === 'json' ? raw`json(${field})` : field;
 }
 
-/** In place of a table among a query's fields. */
-export function jsonRow<Table extends SQLiteTable>(
-  table: Table,
-): SQL.Aliased<Table['$inferSelect']> {
-  const { object, decode } = asJson(table);
-  return object.mapWith((json: string) => decode(JSON.parse(json) as Row)).as(getTableName(table));
+export function jsonObject<Row>(shape: Shape<NoInfer<Row>>): SQL<Row> {
+  const pairs = Object.entries<AnyColumn | SQL>(shape).map(
+    ([name, field]) => raw`'${raw.raw(name)}', ${asJsonValue(field)}`,
+  );
+  return raw`json_object(${raw.join(pairs, raw`, `)})`.mapWith(JSON.parse);
 }
 
-/** A table's matching rows, in no set order, as one field of an outer query. */
-export function jsonRows<Table extends SQLiteTable>(
-  table: Table,
+export function nullWithout<Row>(column: AnyColumn, object: SQL<Row>): SQL<Row | null> {
+  return raw`iif(${column} IS NULL, NULL, ${object})`.mapWith(JSON.parse);
+}
+
+/** A table's matching rows, as one field of an outer query. */
+export function jsonRows<Row>(
+  object: SQL<Row>,
+  table: SQLiteTable,
   where: SQL = raw`TRUE`,
-): SQL.Aliased<Table['$inferSelect'][]> {
-  const { object, decode } = asJson(table);
-  return raw`(SELECT json_group_array(${object}) FROM ${table} WHERE ${where})`
-    .mapWith((json: string) => (JSON.parse(json) as Row[]).map(decode))
-    .as(getTableName(table));
+  order?: AnyColumn,
+): SQL<Row[]> {
+  const rows = raw`json_group_array(${object} ${order && raw`ORDER BY ${order}`})`;
+  return raw`json((SELECT ${rows} FROM ${table} WHERE ${where}))`.mapWith(JSON.parse);
+}
+
+/** For a table whose columns are the domain's fields already. */
+export function wholeRows<Table extends SQLiteTable>(
+  table: Table,
+  where?: SQL,
+): SQL<Table['$inferSelect'][]> {
+  return jsonRows(jsonObject<SQLiteTable['$inferSelect']>(getTableColumns(table)), table, where);
 }

@@ -1,6 +1,5 @@
 import type { Day as Weekday } from 'date-fns';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -31,11 +30,11 @@ export type Period = (typeof PERIODS)[number];
 const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
 export function shiftDay(day: Day, days: number): Day {
-  return toDay(addDays(parseISO(day), days));
+  return new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function daysFrom(earlier: Day, later: Day): number {
-  return differenceInCalendarDays(parseISO(later), parseISO(earlier));
+  return (Date.parse(later) - Date.parse(earlier)) / millisecondsInDay;
 }
 
 export function isWithin(day: Day, { from = day, to = day }: Partial<DayRange>): boolean {

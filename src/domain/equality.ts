@@ -2,9 +2,10 @@
 export function sameData(a: unknown, b: unknown): boolean {
   if (a === b) return true;
   if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
-  const entries = Object.entries(a);
+  const [left, right] = [a, b] as [Record<string, unknown>, Record<string, unknown>];
+  const keys = Object.keys(left);
   return (
-    entries.length === Object.keys(b).length &&
-    entries.every(([key, value]) => sameData(value, (b as Record<string, unknown>)[key]))
+    keys.length === Object.keys(right).length &&
+    keys.every((key) => sameData(left[key], right[key]))
   );
 }

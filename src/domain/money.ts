@@ -16,13 +16,14 @@ function uncappedTotal({ quantity, unitPrice }: Priced): number | null {
   return quantity === null || unitPrice === null ? null : scaleRounded(quantity, unitPrice, MILLI);
 }
 
-export function isLineTooLarge(material: Priced, currency: string): boolean {
-  return Math.abs(uncappedTotal(material) ?? 0) > largestAmount(currency);
-}
-
 /** In minor units. Null while a factor is missing or the line is over the limit. */
 export function lineTotal(material: Priced, currency: string): number | null {
-  return isLineTooLarge(material, currency) ? null : uncappedTotal(material);
+  const total = uncappedTotal(material);
+  return Math.abs(total ?? 0) > largestAmount(currency) ? null : total;
+}
+
+export function isLineTooLarge(material: Priced, currency: string): boolean {
+  return uncappedTotal(material) !== lineTotal(material, currency);
 }
 
 /** The VAT that a gross amount contains, in minor units. */

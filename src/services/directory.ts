@@ -1,7 +1,7 @@
 import { and, count, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
-import { jsonRows } from '@/db/jsonRows';
+import { wholeRows } from '@/db/jsonRows';
 import { inList, prepared, type Slots } from '@/db/prepared';
 import {
   clients,
@@ -64,9 +64,9 @@ const selectNamed = prepared(
   (sql, { clientIds, projectIds }: Slots<{ clientIds: string; projectIds: string }>) =>
     sql
       .select({
-        clients: jsonRows(clients, inList(clients.id, clientIds)),
-        projects: jsonRows(projects, inList(projects.id, projectIds)),
-        vehicles: jsonRows(vehicles),
+        clients: wholeRows(clients, inList(clients.id, clientIds)),
+        projects: wholeRows(projects, inList(projects.id, projectIds)),
+        vehicles: wholeRows(vehicles),
       })
       .from(settings),
 );

@@ -15,6 +15,6 @@ export function gapText(gap: Joint, format: Formatter, t: TFunction): string {
   });
 }
 
-export function readingTitle({ status }: LoggedDrive, t: TFunction): string {
+export function readingTitle({ status }: Pick<LoggedDrive, 'status'>, t: TFunction): string {
   return t(status === 'strictStart' ? 'logbook.reading.strictStart' : 'logbook.reading.noted');
 }

@@ -51,16 +51,15 @@ export function billingCopies(
   return records.map((record) => {
     const billed = facts.billed.get(record.id);
     const isWithdrawn = billed && (record.voidedAt !== null || !isBillable(record));
-    const rows = isWithdrawn
-      ? { times: [], segments: [], materials: [], expenses: [], signature: null }
-      : {};
-    return {
-      ...summarizedCopy({ ...record, ...rows }, context),
+    const billable = isWithdrawn
+      ? { ...record, times: [], segments: [], materials: [], expenses: [], signature: null }
+      : record;
+    return Object.assign(summarizedCopy(billable, context), {
       billed,
       overlappingKinds: record.times
         .filter(({ id }) => facts.overlapping.has(id))
         .map(({ kind }) => fold(kind)),
-    };
+    });
   });
 }
 
@@ -79,7 +78,7 @@ export function billingLines(copies: readonly BillingCopy[], wording: Wording): 
       ...(copy.billed?.changes ?? []).map((change) =>
         correctionLine({ ...change, reason: '' }, wording),
       ),
-    ].map((line) => ({ copy, ...line })),
+    ].map((line) => Object.assign(line, { copy })),
   );
 }
 
@@ -94,7 +93,7 @@ export function doubtsAbout({
 }: BillingLine): Doubt[] {
   const found: Record<Doubt, boolean> = {
     unpriced: unitPrice === null,
-    incomplete: unitPrice !== null && [minutes, distance, amount].includes(null),
+    incomplete: unitPrice !== null && (minutes === null || distance === null || amount === null),
     overlapping: copy.overlappingKinds.includes(fold(kind)),
     changedAfterSigning: !!copy.signature?.isOutdated && (item === 'time' || item === 'material'),
   };

@@ -6,14 +6,15 @@ import { convertDistance, convertFinely, type Distance } from '../distance';
 import type { DistanceUnit } from '../distanceUnits';
 import { clockOf, dayOf, type Moment } from '../moments';
 import type { Region } from '../region';
+import { remembering } from '../remembering';
 
-/** One value with its two spellings: for people in a PDF, and for spreadsheets in a CSV. */
-interface Figure {
-  shown(format: Formatter): string;
-  plain(region: Region): string;
+/** A kind of value's two spellings: for people in a PDF, and for spreadsheets in a CSV. */
+export interface Spelling<Value = unknown> {
+  shown(value: Value, format: Formatter): string;
+  plain(value: Value, region: Region): string;
 }
 
-export type Cell = string | Figure;
+export type Cell = string | { value: unknown; spelling: Spelling };
 
 export interface Column<Line> {
   title: string;
@@ -21,7 +22,7 @@ export interface Column<Line> {
 }
 
 export function shownText(cell: Cell, format: Formatter): string {
-  return typeof cell === 'string' ? cell : cell.shown(format);
+  return typeof cell === 'string' ? cell : cell.spelling.shown(cell.value, format);
 }
 
 /** A missing value makes an empty cell, never a zero. */
@@ -29,10 +30,8 @@ function figure<Value>(
   shown: (value: Value, format: Formatter) => string,
   plain: (value: Value, region: Region) => string,
 ): (value: Value | null | undefined) => Cell {
-  return (value) =>
-    value === null || value === undefined
-      ? ''
-      : { shown: (format) => shown(value, format), plain: (region) => plain(value, region) };
+  const spelling: Spelling<Value> = { shown, plain };
+  return (value) => (value === null || value === undefined ? '' : { value, spelling });
 }
 
 export const dayCell = figure<Day>(
@@ -75,14 +74,16 @@ export const rateCell = figure<number>(
   (millionths, region) => showScaled(millionths, 4, region),
 );
 
-export function moneyCell(minor: number | null | undefined, currency: string): Cell {
+const moneyIn = remembering((currency: string) => {
+  const digits = minorDigits(currency);
   return figure<number>(
     (value, format) => format.money(value, currency),
-    (value, region) => {
-      const digits = minorDigits(currency);
-      return showScaled(value, digits, region, digits);
-    },
-  )(minor);
+    (value, region) => showScaled(value, digits, region, digits),
+  );
+});
+
+export function moneyCell(minor: number | null | undefined, currency: string): Cell {
+  return moneyIn(currency)(minor);
 }
 
 /** Such as "0.83 h (0:50)". */

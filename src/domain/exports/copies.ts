@@ -3,6 +3,7 @@
 import { byId, type Directory } from '../directory';
 import { wasDriven } from '../distance';
 import type { Correction } from '../record/history';
+import { tidied } from '../record/lifecycle';
 import type { JobRecord, Party } from '../record/types';
 import type { ExportContext } from './context';
 import { type CopyTerms, type CustomerCopy, customerCopy } from './customerCopy';
@@ -27,15 +28,17 @@ export function reportTerms(
 }
 
 /** A summary counts business trips, and with a vehicle filter only those made in that vehicle. */
-function withCountedTrips(record: JobRecord, { filter: { vehicleId } }: ExportContext): JobRecord {
+function asSummarized(stored: JobRecord, { filter: { vehicleId } }: ExportContext): JobRecord {
+  // A final record was tidied when it was stored.
+  const record = stored.status === 'final' ? stored : tidied(stored);
   const segments = record.segments.filter(
     (row) => row.tripClass === 'business' && (!vehicleId || row.vehicleId === vehicleId),
   );
-  return { ...record, segments };
+  return segments.length === record.segments.length ? record : { ...record, segments };
 }
 
 export function summarizedCopy(record: JobRecord, context: ExportContext): OwnCopy {
-  return ownCopy(withCountedTrips(record, context), termsToday(record, context));
+  return ownCopy(asSummarized(record, context), termsToday(record, context));
 }
 
 function holdsJob({ workText, times, materials, expenses, distance }: CustomerCopy): boolean {
@@ -57,7 +60,7 @@ export function customerCopies(
   context: ExportContext,
 ): CustomerCopy[] {
   return records
-    .map((record) => customerCopy(withCountedTrips(record, context), termsToday(record, context)))
+    .map((record) => customerCopy(asSummarized(record, context), termsToday(record, context)))
     .filter(holdsJob);
 }
 
@@ -69,7 +72,7 @@ export function filteredParty({ filter, client, project }: ExportContext): Party
 
 export function copyToSign(record: JobRecord, { clients, projects }: Directory): CustomerCopy {
   return customerCopy(
-    record,
+    tidied(record),
     termsToday(record, { client: (id) => byId(clients, id), project: (id) => byId(projects, id) }),
   );
 }

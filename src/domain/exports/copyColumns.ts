@@ -27,11 +27,10 @@ export function copyColumns({
     currency: { title: t('settings.currency'), cell: ({ copy }) => copy.currency },
     status: {
       title: t('exports.column.status'),
-      cell: ({ copy }) =>
-        joined(
-          copy.isDraft ? badges.draft : badges.final,
-          copy.signature?.isOutdated && badges.changed,
-        ),
+      cell({ copy }): string {
+        const status = copy.isDraft ? badges.draft : badges.final;
+        return copy.signature?.isOutdated ? joined(status, badges.changed) : status;
+      },
     },
     number: { title: t('exports.column.number'), cell: ({ copy }) => copy.number },
   };

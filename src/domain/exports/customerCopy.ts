@@ -8,7 +8,6 @@ import { type DistanceSum, sumSegments } from '../distance';
 import { dayOf } from '../moments';
 import { containedVat, lineTotal } from '../money';
 import type { Correction } from '../record/history';
-import { tidied } from '../record/lifecycle';
 import { photosOf } from '../record/rows';
 import { clientsSignature, signState } from '../record/signing';
 import { netMinutes } from '../record/time';
@@ -94,11 +93,8 @@ function lastCorrectedOn(history: readonly Correction[]): Day | null {
   return last ? dayOf(last.at) : null;
 }
 
-export function customerCopy(stored: JobRecord, terms: CopyTerms): CustomerCopy {
-  return copyOfTidied(tidied(stored), terms);
-}
-
-export function copyOfTidied(
+/** `record` has been through `tidied`. */
+export function customerCopy(
   record: JobRecord,
   { party, hidesPrices, history = [] }: CopyTerms,
 ): CustomerCopy {

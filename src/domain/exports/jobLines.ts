@@ -3,6 +3,7 @@
 import { changeTitle, valueText } from '../display/historyText';
 import { countedDistance, type Distance, inUnit, unitFor, wasDriven } from '../distance';
 import type { DistanceUnit } from '../distanceUnits';
+import { groupBy } from '../grouping';
 import type { Moment } from '../moments';
 import type { Correction } from '../record/history';
 import type { JobRecord } from '../record/types';
@@ -128,7 +129,10 @@ export function inPartyOrder<Item extends Pick<JobRecord, 'clientId' | 'projectI
   items: readonly Item[],
   { rank }: ExportContext,
 ): Item[] {
-  return [...items].sort(
-    (a, b) => rank(a.clientId) - rank(b.clientId) || rank(a.projectId) - rank(b.projectId),
-  );
+  return groupBy(items, ({ clientId, projectId }) => projectId ?? clientId)
+    .map(([, party]) => party)
+    .sort(
+      ([a], [b]) => rank(a.clientId) - rank(b.clientId) || rank(a.projectId) - rank(b.projectId),
+    )
+    .flat();
 }

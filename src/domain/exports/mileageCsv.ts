@@ -3,27 +3,23 @@
 import { gapText, readingTitle } from '../display/gapText';
 import { driveTimesText } from '../display/timeText';
 import { countedDistance, type Distance, needsLongConfirmation } from '../distance';
-import { groupBy } from '../grouping';
 import type { Drive } from '../logbook/chain';
 import { concerns, type LoggedGap } from '../logbook/logbook';
 import type { Correction } from '../record/history';
-import type { JobRecord } from '../record/types';
 import { joined } from '../text';
 import { type Column, dayCell, distanceCell, oneUnitColumn, wholeCell } from './cells';
 import type { ExportContext, Wording } from './context';
 import {
-  discreetHistory,
   mileageColumns,
   mileageEntries,
   type MileageLine,
   type MileageSources,
   reportNumberOf,
 } from './mileageTable';
-import { recordColumns } from './recordColumns';
 
 interface CsvLine extends Drive {
-  /** Null for a noted reading. */
-  record: JobRecord | null;
+  /** Missing for a noted reading. */
+  trip?: MileageLine;
   note: string;
   /** Before this line, in thousandths. */
   unrecorded: number;
@@ -42,32 +38,31 @@ function correctionRemark({ kind, reason }: Correction, { t }: Wording): string 
   return reason ? `${what}: ${reason}` : what;
 }
 
-export function mileageCsvLines(
-  sources: MileageSources,
-  vehicleId: string | null,
-  context: ExportContext,
-): CsvLine[] {
-  const histories = new Map(groupBy(sources.history, ({ recordId }) => recordId));
-  const remarks = (line: MileageLine): (string | false)[] => [
-    needsLongConfirmation(line.segment) && context.t('exports.unconfirmed'),
-    ...new Set(
-      discreetHistory(histories.get(line.record.id) ?? [], line)
-        .filter((change) => concerns(line, change))
-        .map((change) => correctionRemark(change, context)),
-    ),
-  ];
-  return mileageEntries(sources, vehicleId, context).flatMap(
+function remarksOn(line: MileageLine, wording: Wording): string {
+  const corrected =
+    line.history.length > 0 &&
+    joined(
+      ...new Set(
+        line.history
+          .filter((change) => concerns(line, change))
+          .map((change) => correctionRemark(change, wording)),
+      ),
+    );
+  return joined(needsLongConfirmation(line.segment) && wording.t('exports.unconfirmed'), corrected);
+}
+
+export function mileageCsvLines(sources: MileageSources, context: ExportContext): CsvLine[] {
+  return mileageEntries(sources, context).flatMap(
     ({ line, reading, gap, unrecorded }): CsvLine | [] => {
-      const before = gap && gapRemark(gap, context);
-      if (line) return { ...line, unrecorded, note: joined(before, ...remarks(line)) };
-      if (!reading) return [];
-      const { segment, date, readOn = date } = reading;
+      const drive = line ?? reading;
+      if (!drive) return [];
+      const own = line ? remarksOn(line, context) : readingTitle(drive, context.t);
       return {
-        date: readOn,
-        segment,
-        record: null,
+        date: drive.readOn ?? drive.date,
+        segment: drive.segment,
+        trip: line,
         unrecorded,
-        note: joined(before, readingTitle(reading, context.t)),
+        note: gap ? joined(gapRemark(gap, context), own) : own,
       };
     },
   );
@@ -83,11 +78,11 @@ export function mileageCsvColumns(context: ExportContext): Column<CsvLine>[] {
   });
   const ofTrip = ({ title, cell }: Column<MileageLine>): Column<CsvLine> => ({
     title,
-    cell: ({ record, date, segment }) => (record ? cell({ record, date, segment }) : ''),
+    cell: ({ trip }) => (trip ? cell(trip) : ''),
   });
   // A CSV cannot strike a line out, so a voided one gives a spreadsheet nothing to add up.
-  const distanceOf = ({ record, segment }: CsvLine): Distance | null =>
-    record?.voidedAt === null ? countedDistance(segment) : null;
+  const distanceOf = ({ trip, segment }: CsvLine): Distance | null =>
+    trip && trip.status !== 'voided' ? countedDistance(segment) : null;
   return [
     ofVehicle(t('field.vehicleId'), 'name'),
     ofVehicle(t('field.plate'), 'plate'),
@@ -99,7 +94,7 @@ export function mileageCsvColumns(context: ExportContext): Column<CsvLine>[] {
     })),
     { title: columns.distance.title, cell: (line) => distanceCell(distanceOf(line)) },
     { title: t('field.unit'), cell: ({ segment }) => segment.unit },
-    ...[columns.tripClass, recordColumns(context).status].map(ofTrip),
+    ...[columns.tripClass, columns.status].map(ofTrip),
     { title: t('exports.column.note'), cell: ({ note }) => note },
     ofTrip({ title: t('exports.column.number'), cell: reportNumberOf }),
     { title: t('exports.column.times'), cell: ({ segment }) => driveTimesText(segment, format) },

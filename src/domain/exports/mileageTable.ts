@@ -1,27 +1,32 @@
 /** The table behind the mileage summary: a line for each segment. */
 import { byId } from '../directory';
 import { countedDistance } from '../distance';
-import { type Drive, inChainOrder, isOverlap, unrecordedIn } from '../logbook/chain';
+import { groupBy } from '../grouping';
+import { inChainOrder, isOverlap, type LoggedDrive, unrecordedIn } from '../logbook/chain';
 import type { Logbook, LogbookLine, LoggedGap } from '../logbook/logbook';
 import type { ChangedField, Correction, HistoryValue } from '../record/history';
-import { tidied } from '../record/lifecycle';
-import type { JobRecord, Segment } from '../record/types';
-import { type Column, distanceCell, wholeCell } from './cells';
+import { tidiedSegment } from '../record/lifecycle';
+import { isEmptySegment } from '../record/rows';
+import type { Segment } from '../record/types';
+import { type Column, dayCell, distanceCell, wholeCell } from './cells';
 import type { ExportContext } from './context';
-import { recordColumns } from './recordColumns';
 
+/** One vehicle's part of the summary, for some days. */
 export interface MileageSources {
-  records: JobRecord[];
-  /** The history of those records. */
-  history: Correction[];
-
-  logbooks: Logbook[];
+  /** Null for the trips without a vehicle. */
+  vehicleId: string | null;
+  /** Those that the filters let through. */
+  drives: LoggedDrive[];
+  /** By record. */
+  histories: Map<string | null, Correction[]>;
+  logbook: Logbook | null;
   /** The filters leave out some of the period's trips. */
   isExtract: boolean;
 }
 
-export interface MileageLine extends Drive {
-  record: JobRecord;
+export interface MileageLine extends Omit<LoggedDrive, 'recordId' | 'createdAt'> {
+  /** Of its record, as far as this summary may tell it. */
+  history: readonly Correction[];
 }
 
 function discreet(segment: Segment): Segment {
@@ -30,20 +35,26 @@ function discreet(segment: Segment): Segment {
     : segment;
 }
 
-/** One vehicle's segments in the order of its logbook. Null stands for no vehicle. */
-export function mileageLines(
-  records: readonly JobRecord[],
-  vehicleId: string | null,
-): MileageLine[] {
-  return inChainOrder(
-    records
-      .filter(({ segments }) => segments.some((segment) => segment.vehicleId === vehicleId))
-      .flatMap((record) =>
-        tidied(record)
-          .segments.filter((segment) => segment.vehicleId === vehicleId)
-          .map((segment) => ({ record, date: record.date, segment: discreet(segment) })),
-      ),
+function mileageLines({ drives, histories }: MileageSources): MileageLine[] {
+  const corrected = new Map(
+    groupBy(
+      drives.filter(({ recordId }) => histories.has(recordId)),
+      ({ recordId }) => recordId,
+    ),
   );
+  return drives
+    .filter(({ status, segment }) => status !== 'draft' || !isEmptySegment(segment))
+    .map(({ date, segment, recordId, clientId, reportNumber, status }) => {
+      const own = corrected.get(recordId)?.map((drive) => drive.segment);
+      return {
+        date,
+        clientId,
+        reportNumber,
+        status,
+        segment: discreet(status === 'draft' ? tidiedSegment(segment) : segment),
+        history: own ? discreetHistory(histories.get(recordId) ?? [], own) : [],
+      };
+    });
 }
 
 /** A place in the chain: a trip or a reading, and the gap that stands before it. */
@@ -56,14 +67,10 @@ export interface MileageEntry {
 }
 
 /** An extract says nothing of the distance around its trips, but hides no fault in the chain. */
-export function mileageEntries(
-  { records, logbooks, isExtract }: MileageSources,
-  vehicleId: string | null,
-  { filter }: ExportContext,
-): MileageEntry[] {
-  const lines = mileageLines(records, vehicleId);
-  const logbook = logbooks.find(({ vehicle }) => vehicle.id === vehicleId);
-  if (!logbook) return lines.map((line) => ({ line, gap: null, unrecorded: 0 }));
+export function mileageEntries(sources: MileageSources, { filter }: ExportContext): MileageEntry[] {
+  const { logbook, isExtract } = sources;
+  const lines = mileageLines(sources);
+  if (!logbook) return inChainOrder(lines).map((line) => ({ line, gap: null, unrecorded: 0 }));
   const bySegment = new Map(lines.map((line) => [line.segment.id, line]));
   return logbook.lines.map((step) => {
     const { segment, gap, joint, recordId } = step;
@@ -89,11 +96,7 @@ const namesPrivate = (value: HistoryValue): boolean =>
  * A record's history for one vehicle's summary. It gives away no more of a private segment than its
  * line does: no places, purpose or times, and no reason that was given for a change to it.
  */
-export function discreetHistory(
-  history: readonly Correction[],
-  { record, segment: { vehicleId } }: MileageLine,
-): Correction[] {
-  const own = record.segments.filter((row) => row.vehicleId === vehicleId);
+function discreetHistory(history: readonly Correction[], own: readonly Segment[]): Correction[] {
   const isPrivate = ({ entity, entityId, field, oldValue, newValue }: Correction): boolean =>
     entity === 'record'
       ? own.every(({ tripClass }) => tripClass === 'private')
@@ -118,26 +121,40 @@ export function discreetHistory(
 }
 
 type MileageColumnName =
-  'from' | 'to' | 'purpose' | 'client' | 'odoStart' | 'odoEnd' | 'distance' | 'tripClass';
+  | 'date'
+  | 'status'
+  | 'from'
+  | 'to'
+  | 'purpose'
+  | 'client'
+  | 'odoStart'
+  | 'odoEnd'
+  | 'distance'
+  | 'tripClass';
 
 export function mileageColumns(
   context: ExportContext,
 ): Record<MileageColumnName, Column<MileageLine>> {
   const { t } = context;
-  const { client } = recordColumns(context);
+  const badges = t('common.badge', { returnObjects: true });
   const classes = t('common.tripClass', { returnObjects: true });
   return {
+    date: { title: t('field.date'), cell: ({ date }) => dayCell(date) },
+    status: {
+      title: t('exports.column.status'),
+      cell: ({ status }) => (status === 'noted' || status === 'strictStart' ? '' : badges[status]),
+    },
     from: { title: t('field.from'), cell: ({ segment }) => segment.from },
     to: { title: t('field.to'), cell: ({ segment }) => segment.to },
     purpose: { title: t('field.purpose'), cell: ({ segment }) => segment.purpose },
     client: {
-      title: client.title,
-      cell: (line) =>
-        line.segment.tripClass === 'private'
+      title: t('field.clientId'),
+      cell: ({ date, segment, clientId }) =>
+        segment.tripClass === 'private'
           ? ''
-          : (context.asLocked(line.segment.vehicleId, line.date)?.clients[
-              line.record.clientId ?? ''
-            ] ?? client.cell(line)),
+          : (context.asLocked(segment.vehicleId, date)?.clients[clientId ?? ''] ??
+            context.client(clientId)?.name ??
+            ''),
     },
     odoStart: { title: t('field.odoStart'), cell: ({ segment }) => wholeCell(segment.odoStart) },
     odoEnd: { title: t('field.odoEnd'), cell: ({ segment }) => wholeCell(segment.odoEnd) },
@@ -151,6 +168,6 @@ export function mileageColumns(
 }
 
 /** Left off a private segment, which shows only its date, readings and distance. */
-export function reportNumberOf({ record, segment }: MileageLine): string {
-  return segment.tripClass === 'private' ? '' : (record.reportNumber ?? '');
+export function reportNumberOf({ reportNumber, segment }: MileageLine): string {
+  return segment.tripClass === 'private' ? '' : (reportNumber ?? '');
 }

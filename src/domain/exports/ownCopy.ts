@@ -1,37 +1,34 @@
 import type { Correction } from '../record/history';
-import { headlineOf, tidied } from '../record/lifecycle';
+import { headlineOf } from '../record/lifecycle';
 import { routeLabel } from '../record/routes';
 import type { JobRecord, Segment } from '../record/types';
 import { joined } from '../text';
 import type { Wording } from './context';
 import {
-  type CopiedExpense,
   copiedExpense,
+  type CopiedExpense,
   copiedSignature,
-  copyOfTidied,
   type CopyTerms,
+  customerCopy,
   type CustomerCopy,
 } from './customerCopy';
 
 /** The customer's copy, and all that it leaves out. */
 export interface OwnCopy
   extends CustomerCopy, Pick<JobRecord, 'clientId' | 'projectId' | 'segments'> {
-  /** The first line of the work text, or else the route. */
-  headline: string;
   ownCosts: CopiedExpense[];
   history: readonly Correction[];
 }
 
-export function ownCopy(stored: JobRecord, { party, history = [] }: CopyTerms): OwnCopy {
-  const record = tidied(stored);
+/** `record` has been through `tidied`. */
+export function ownCopy(record: JobRecord, { party, history = [] }: CopyTerms): OwnCopy {
   const { clientId, projectId, segments } = record;
-  return Object.assign(copyOfTidied(record, { party, history }), {
+  return Object.assign(customerCopy(record, { party, history }), {
     clientId,
     projectId,
     segments,
     history,
     signature: copiedSignature(record),
-    headline: headlineOf(record),
     ownCosts: record.expenses.filter(({ ownCost }) => ownCost).map(copiedExpense),
   });
 }
@@ -41,8 +38,9 @@ export function isOwnCopy(copy: CustomerCopy): copy is OwnCopy {
 }
 
 /** The start of the work text, marked where more follows. Without one, the route. */
-export function shortDescription({ headline, workText }: OwnCopy): string {
-  return headline.length < workText.length ? `${headline.trimEnd()} …` : headline;
+export function shortDescription(copy: OwnCopy): string {
+  const headline = headlineOf(copy);
+  return headline.length < copy.workText.length ? `${headline.trimEnd()} …` : headline;
 }
 
 export function tripText(segment: Segment, { t }: Wording): string {

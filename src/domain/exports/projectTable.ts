@@ -5,6 +5,7 @@ import { entryTimesText, kindText } from '../display/timeText';
 import { type Distance, inUnit, unitFor } from '../distance';
 import type { DistanceUnit } from '../distanceUnits';
 import { addKindSums, type KindSum } from '../record/hoursKinds';
+import { headlineOf } from '../record/lifecycle';
 import { joined } from '../text';
 import {
   type Column,
@@ -118,7 +119,7 @@ export function projectCsvColumns<Copy extends CustomerCopy>(
 
 export function ownProjectCsvColumns(wording: ExportContext): Column<ProjectLine<OwnCopy>>[] {
   return [
-    ...projectCsvColumns<OwnCopy>(wording, (copy) => copy.workText || copy.headline),
+    ...projectCsvColumns<OwnCopy>(wording, (copy) => copy.workText || headlineOf(copy)),
     {
       title: wording.t('field.ownCost'),
       cell: ({ copy }) => moneyCell(sumAmounts(copy.ownCosts), copy.currency),

@@ -16,6 +16,7 @@ export interface LoggedDrive extends Drive {
   /** Null for a reading. */
   recordId: string | null;
   clientId: string | null;
+  reportNumber: string | null;
   status: 'draft' | 'final' | 'voided' | 'noted' | 'strictStart';
   createdAt: number;
   /** The day that the user gave for a reading. */
@@ -80,11 +81,11 @@ export function readingEntry(
   >,
 ): LoggedDrive {
   const segment = { ...blankSegment(id), vehicleId, unit, odoStart: reading, odoEnd: reading };
-  return { ...entry, segment, recordId: null, clientId: null };
+  return { ...entry, segment, recordId: null, clientId: null, reportNumber: null };
 }
 
 export function drivesOf(
-  { id, clientId, date, createdAt, status, voidedAt, segments }: JobRecord,
+  { id, clientId, reportNumber, date, createdAt, status, voidedAt, segments }: JobRecord,
   vehicleId: string | null,
 ): LoggedDrive[] {
   return segments
@@ -94,6 +95,7 @@ export function drivesOf(
       segment,
       recordId: id,
       clientId,
+      reportNumber,
       createdAt,
       status: voidedAt === null ? status : 'voided',
     }));

@@ -34,6 +34,7 @@ export interface Logbook {
 
 export interface LogbookSources extends Pick<Logbook, 'vehicle' | 'locks'> {
   range: DayRange;
+  /** They become the lines. */
   steps: ChainStep[];
   /** The history of the drives' records. */
   corrections: Correction[];
@@ -62,11 +63,12 @@ export function assembleLogbook(sources: LogbookSources): Logbook {
       explanation: (gap.isStrict && !isSealed && reasonFor(gap, notes)) || null,
     };
   };
-  const lines = steps.map((step): LogbookLine => ({
-    ...step,
-    gap: step.joint && isBreak(step.joint) ? logged(step.joint) : null,
-    corrections: (histories.get(step.recordId) ?? []).filter((entry) => concerns(step, entry)),
-  }));
+  const lines = steps.map((step): LogbookLine =>
+    Object.assign(step, {
+      gap: step.joint && isBreak(step.joint) ? logged(step.joint) : null,
+      corrections: (histories.get(step.recordId) ?? []).filter((entry) => concerns(step, entry)),
+    }),
+  );
   const withdrawals = notes.filter((note) => {
     const day = withdrawnFrom(note);
     return day !== undefined && day >= range.from && day <= range.to;

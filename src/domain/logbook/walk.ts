@@ -17,6 +17,23 @@ export interface ChainEnd extends Pick<Joint, 'before' | 'between'> {
   expected: number | null;
 }
 
+/** Spelled out, since a spread takes a third of the walk's time. */
+function stepOf(drive: LoggedDrive, joint: Joint | null, reached: number | null): ChainStep {
+  const { date, segment, recordId, clientId, reportNumber, status, createdAt, readOn } = drive;
+  return {
+    date,
+    segment,
+    recordId,
+    clientId,
+    reportNumber,
+    status,
+    createdAt,
+    readOn,
+    joint,
+    reached,
+  };
+}
+
 /** Outside a strict logbook, a start reading with a distance is a reading too. */
 function readingsOf(
   vehicle: Vehicle,
@@ -80,7 +97,7 @@ export function walkChain(
       const readings = readingsOf(vehicle, after);
       if (!readings) {
         if (after.status !== 'voided') end.between.push(after);
-        return { ...after, joint: null, reached: null };
+        return stepOf(after, null, null);
       }
       const [found, reached] = readings;
       const { expected, before, between } = end;
@@ -94,7 +111,7 @@ export function walkChain(
       };
       // A simple vehicle's start odometer has no date, so older trips may be entered below it.
       const isOlder = joint && !joint.before && !joint.isStrict && isOverlap(joint);
-      return { ...after, joint: isOlder ? null : joint, reached };
+      return stepOf(after, isOlder ? null : joint, reached);
     });
   return { steps, end };
 }

@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 import { fold, isBlank, tidyLine, withUnmarkedWords } from '../text';
 import { isBuiltInKind } from './hoursKinds';
 import { photosOf, withoutEmptyRows } from './rows';
-import { type JobRecord, type RecordType, REFERENCES } from './types';
+import { type JobRecord, type RecordType, REFERENCES, type Segment } from './types';
 
 export interface RecordSeed {
   id: string;
@@ -51,6 +51,16 @@ export function leavesJob(before: JobRecord, after: JobRecord): boolean {
   );
 }
 
+export function tidiedSegment(row: Segment): Segment {
+  return {
+    ...row,
+    from: tidyLine(row.from),
+    to: tidyLine(row.to),
+    purpose: tidyLine(row.purpose),
+    distance: hasBothReadings(row) ? null : row.distance,
+  };
+}
+
 /** The record as it is stored when final: without empty rows, stray spaces or overruled distances. */
 export function tidied(draft: JobRecord): JobRecord {
   const record = withoutEmptyRows(draft);
@@ -68,13 +78,7 @@ export function tidied(draft: JobRecord): JobRecord {
     })),
     expenses: record.expenses.map((row) => ({ ...row, category: tidyLine(row.category) })),
     attachments: record.attachments.map((row) => ({ ...row, caption: tidyLine(row.caption) })),
-    segments: record.segments.map((row) => ({
-      ...row,
-      from: tidyLine(row.from),
-      to: tidyLine(row.to),
-      purpose: tidyLine(row.purpose),
-      distance: hasBothReadings(row) ? null : row.distance,
-    })),
+    segments: record.segments.map(tidiedSegment),
   };
 }
 
@@ -127,7 +131,7 @@ export function assertWithinLimits(record: JobRecord): void {
 const HEADLINE_LENGTH = 120;
 
 /** One line that tells a record from its neighbours: the work done, or else the places visited. */
-export function headlineOf(record: JobRecord): string {
+export function headlineOf(record: Pick<JobRecord, 'segments' | 'workText'>): string {
   // A lone place would be joined to the next segment's, as if that way had been driven.
   const whole = record.segments.filter(({ from, to }) => !isBlank(from) && !isBlank(to));
   const places = (whole.length > 0 ? whole : record.segments.slice(0, 1))

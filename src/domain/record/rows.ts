@@ -141,6 +141,11 @@ export function photosOf(record: JobRecord): Attachment[] {
 const allEmpty = (...values: (string | number | object | null)[]): boolean =>
   values.every((value) => value === null || (typeof value === 'string' && isBlank(value)));
 
+export function isEmptySegment(row: Segment): boolean {
+  const { from, to, purpose, distance, odoStart, odoEnd, departure, arrival } = row;
+  return allEmpty(from, to, purpose, distance, odoStart, odoEnd, departure, arrival);
+}
+
 /** Drops the rows that hold nothing beyond their defaults. */
 export function withoutEmptyRows(record: JobRecord): JobRecord {
   const keep = (rowId: string, isEmpty: boolean): boolean =>
@@ -159,20 +164,6 @@ export function withoutEmptyRows(record: JobRecord): JobRecord {
     expenses: record.expenses.filter((row) =>
       keep(row.id, allEmpty(row.category, row.amount, row.receiptId)),
     ),
-    segments: record.segments.filter((row) =>
-      keep(
-        row.id,
-        allEmpty(
-          row.from,
-          row.to,
-          row.purpose,
-          row.distance,
-          row.odoStart,
-          row.odoEnd,
-          row.departure,
-          row.arrival,
-        ),
-      ),
-    ),
+    segments: record.segments.filter((row) => keep(row.id, isEmptySegment(row))),
   };
 }

@@ -1,4 +1,3 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import { sumOf } from '../arithmetic';
@@ -19,7 +18,7 @@ export interface Shift extends Pick<TimeEntry, 'kind' | 'breakMin' | 'length'> {
 
 /** Elapsed minutes. Negative while an end before the start is unconfirmed. */
 export function spanMinutes({ start, end }: Pick<TimeEntry, TimeEnd>): number | null {
-  return start && end ? differenceInMinutes(end.at, start.at) : null;
+  return start && end ? Math.trunc((end.at - start.at) / millisecondsInMinute) || 0 : null;
 }
 
 /** Null while the entry counts for nothing: incomplete, unconfirmed or with an impossible break. */

@@ -1,10 +1,10 @@
 import { and, between, eq, isNull, not, sql as raw } from 'drizzle-orm';
 
-import { jsonRow } from '@/db/jsonRows';
 import { billedMarks, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { shiftDay } from '@/domain/days';
 import type { BillingFacts } from '@/domain/exports/billingLines';
+import { inPartyOrder } from '@/domain/exports/jobLines';
 import type { RecordFilter } from '@/domain/listing';
 import { dayOf } from '@/domain/moments';
 import { clashingIds } from '@/domain/record/hoursKinds';
@@ -12,11 +12,11 @@ import { newId } from '@/platform/crypto/ids';
 
 import { BILL_CHANGES, readBilled } from '../records/billed';
 import { noteChange } from '../records/changedDays';
-import { toTimeEntry } from '../records/mapping';
 import { LONGEST_SHIFT_DAYS } from '../records/nearby';
+import { TIME_ENTRY } from '../records/shapes';
 import type { Workspace } from '../workspace';
 import type { ExportPlan } from './plan';
-import { hasRow, inScope } from './selection';
+import { hasRow, inScope, PAGE_SIZE } from './selection';
 
 export async function readBillingFacts(
   sql: Sql,
@@ -28,14 +28,31 @@ export async function readBillingFacts(
     shiftDay(span.to, LONGEST_SHIFT_DAYS),
   );
   const rows = await sql
-    .select({ entry: jsonRow(timeEntries) })
+    .select({ entry: TIME_ENTRY })
     .from(records)
     .crossJoin(timeEntries)
     .where(and(around, eq(timeEntries.recordId, records.id), isNull(records.voidedAt)));
   return {
     billed: await readBilled(sql, inScope(request)),
-    overlapping: clashingIds(rows.map(({ entry }) => toTimeEntry(entry))),
+    overlapping: clashingIds(rows.map(({ entry }) => entry)),
   };
+}
+
+/** The ids of a billing preparation's records, a page at a time: by client and project, then by date. */
+export async function readBillingPages(
+  sql: Sql,
+  { request, context }: ExportPlan,
+): Promise<string[][]> {
+  const { id, clientId, projectId, date, createdAt } = records;
+  const found = await sql
+    .select({ id, clientId, projectId })
+    .from(records)
+    .where(inScope(request))
+    .orderBy(date, createdAt);
+  const ids = inPartyOrder(found, context).map((record) => record.id);
+  return Array.from({ length: Math.ceil(ids.length / PAGE_SIZE) }, (_, page) =>
+    ids.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
+  );
 }
 
 export interface BilledBatch {

@@ -1,12 +1,11 @@
-import { sql as raw, type SQL } from 'drizzle-orm';
-
-import { records, tripSegments } from '@/db/schema';
-import type { DayRange } from '@/domain/days';
+import type { Sql } from '@/db/typedSql';
 import { billingCopies, billingLines } from '@/domain/exports/billingLines';
 import type { Column } from '@/domain/exports/cells';
+import type { ExportContext } from '@/domain/exports/context';
 import { customerCopies, ownCopies } from '@/domain/exports/copies';
 import { csvWriter } from '@/domain/exports/csv';
-import { customerLines, inPartyOrder, ownLines } from '@/domain/exports/jobLines';
+import type { CustomerCopy } from '@/domain/exports/customerCopy';
+import { customerLines, ownLines } from '@/domain/exports/jobLines';
 import { billingCsvColumns, jobColumns, reportCsvColumns } from '@/domain/exports/jobTable';
 import { mileageCsvColumns, mileageCsvLines } from '@/domain/exports/mileageCsv';
 import {
@@ -27,18 +26,16 @@ import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import type { Append } from '@/platform/sharing/outboxContract';
 
+import { readRecords } from '../records/read';
 import type { Workspace } from '../workspace';
-import { readBillingFacts } from './billing';
+import { readBillingFacts, readBillingPages } from './billing';
 import { loadVehicleBooks, readMileage } from './mileage';
 import type { ExportPlan, Step } from './plan';
 import { loadProjectFigures } from './project';
-import { forEachPage, hasRow, inScope, readKindsIn } from './selection';
+import { readKindsIn, readMatches, readStretches } from './selection';
 
-/** A stretch of the file: some of the records, oldest first, and the lines that they make. */
-interface Part<Line> {
-  where?: SQL;
-  lines(page: JobRecord[], days: Partial<DayRange>): Line[] | Promise<Line[]>;
-}
+/** Reads the next lines of the file. */
+type Page<Line> = (sql: Sql) => Promise<Line[]>;
 
 export async function writeCsv(
   workspace: Workspace,
@@ -46,7 +43,7 @@ export async function writeCsv(
   append: Append,
   step: Step,
 ): Promise<void> {
-  const { request, context, count, report } = plan;
+  const { request, context, report } = plan;
   const { db } = workspace;
   const { decimalMark = context.format.region.decimalMark } = request;
   const region = { ...context.format.region, decimalMark };
@@ -57,19 +54,15 @@ export async function writeCsv(
     return append(writer.head + writer.rows(lines));
   };
 
-  const write = async <Line>(columns: Column<Line>[], parts: Part<Line>[]): Promise<void> => {
+  const write = async <Line>(columns: Column<Line>[], pages: Page<Line>[]): Promise<void> => {
     const writer = csvWriter(columns, region);
-    let [done, written] = [0, 0];
+    let written = 0;
     await append(writer.head);
-    for (const { where, lines } of parts) {
-      await forEachPage(workspace, request, where, async (page, days) => {
-        const own = await lines(page, days);
-        await append(writer.rows(own));
-        written += own.length;
-        // A record that was driven in two vehicles comes twice.
-        done = Math.min(done + page.length, count);
-        await step(done, count);
-      });
+    for (const [index, page] of pages.entries()) {
+      const lines = await db.read(page);
+      await append(writer.rows(lines));
+      written += lines.length;
+      await step(index + 1, pages.length);
     }
     // Drafts whose rows are all empty match, and still make no line.
     if (written === 0) throw new Refusal('nothingToExport');
@@ -96,46 +89,46 @@ export async function writeCsv(
   switch (request.kind) {
     case 'project': {
       const kinds = kindsCsvColumns(await db.read((sql) => readKindsIn(sql, request)), context);
-      if (plan.isForCustomer)
-        return write(
-          [...projectCsvColumns(context), ...kinds],
-          [{ lines: (page) => projectLines(customerCopies(page, context), context.unit) }],
+      const stretches = await db.read((sql) => readStretches(sql, request));
+      const pagesOf = <Copy extends CustomerCopy>(
+        copies: (page: JobRecord[], context: ExportContext) => Copy[],
+      ): Page<ProjectLine<Copy>>[] =>
+        stretches.map(
+          ({ where }) =>
+            async (sql) =>
+              projectLines(copies(await readMatches(sql, where), context), context.unit),
         );
-      return write<ProjectLine<OwnCopy>>(
-        [...ownProjectCsvColumns(context), ...kinds],
-        [{ lines: (page) => projectLines(ownCopies(page, context), context.unit) }],
-      );
+      return plan.isForCustomer
+        ? write([...projectCsvColumns(context), ...kinds], pagesOf(customerCopies))
+        : write<ProjectLine<OwnCopy>>(
+            [...ownProjectCsvColumns(context), ...kinds],
+            pagesOf(ownCopies),
+          );
     }
     case 'billing': {
-      const { clientId, projectId } = records;
-      const parties = await db.read((sql) =>
-        sql.selectDistinct({ clientId, projectId }).from(records).where(inScope(request)),
-      );
       const facts = await db.read((sql) => readBillingFacts(sql, plan));
+      const pages = await db.read((sql) => readBillingPages(sql, plan));
       return write(
         billingCsvColumns(context),
-        inPartyOrder(parties, context).map((party) => ({
-          // The plus keeps SQLite among the client's records, not all those without a project.
-          where: party.projectId
-            ? raw`${projectId} = ${party.projectId}`
-            : raw`${clientId} IS ${party.clientId} AND +${projectId} IS NULL`,
-          lines: (page) => billingLines(billingCopies(page, facts, context), context),
-        })),
+        pages.map(
+          (ids) => async (sql) =>
+            billingLines(billingCopies(await readRecords(sql, ids), facts, context), context),
+        ),
       );
     }
-    case 'mileage':
+    case 'mileage': {
+      // One client's records may be few among years of driving.
+      const filter = { ...request.filter, ...(plan.isExtract && plan.span) };
+      const stretches = await db.read((sql) => readStretches(sql, { ...request, filter }));
       return write(
         mileageCsvColumns(context),
-        plan.vehicleIds.map((id) => ({
-          where: hasRow(tripSegments, raw`+${tripSegments.vehicleId} IS ${id}`),
-          lines: async (page, stretch) => {
-            if (plan.isExtract && page.length === 0) return [];
-            // One client's records may be few among years of driving.
-            const days = plan.isExtract ? { from: page[0]?.date, to: page.at(-1)?.date } : stretch;
-            const sources = await db.read((sql) => readMileage(sql, page, [id], days, plan));
-            return mileageCsvLines(sources, id, context);
-          },
-        })),
+        plan.vehicleIds.flatMap((id) =>
+          stretches.map(
+            (stretch) => async (sql: Sql) =>
+              mileageCsvLines(await readMileage(sql, plan, id, stretch), context),
+          ),
+        ),
       );
+    }
   }
 }

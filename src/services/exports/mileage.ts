@@ -1,40 +1,50 @@
-import { sql as raw } from 'drizzle-orm';
+import { and, between, type SQL, sql as raw } from 'drizzle-orm';
 
-import { inList } from '@/db/prepared';
-import { corrections } from '@/db/schema';
+import { inList, prepared, type Slots } from '@/db/prepared';
+import { corrections, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { DayRange } from '@/domain/days';
 import type { MileageSources } from '@/domain/exports/mileageTable';
 import type { VehicleBooks } from '@/domain/exports/monthTables';
-import type { Logbook } from '@/domain/logbook/logbook';
-import type { JobRecord } from '@/domain/record/types';
+import { groupBy } from '@/domain/grouping';
 
+import { ALL_TIME } from '../logbook/chain';
 import { readDrives } from '../logbook/drives';
 import { readLocksIn, readLogbook } from '../logbook/read';
 import { toCorrection } from '../records/history';
 import type { Workspace } from '../workspace';
 import type { ExportPlan } from './plan';
-import { inScope } from './selection';
+import { inScope, type Stretch } from './selection';
 
-/** The records' history, and the logbooks of these vehicles. */
-export async function readMileage(
-  sql: Sql,
-  records: JobRecord[],
-  vehicleIds: (string | null)[],
-  { from, to }: Partial<DayRange>,
-  { isExtract }: ExportPlan,
-): Promise<MileageSources> {
-  const ids = records.map(({ id }) => id);
-  const history = await sql
+const selectHistory = prepared((sql, { ids }: Slots<{ ids: string }>) =>
+  sql
     .select()
     .from(corrections)
-    .where(inList(corrections.recordId, JSON.stringify(ids)))
-    .orderBy(raw`rowid`);
-  const logbooks: Logbook[] = [];
-  for (const vehicleId of vehicleIds) {
-    if (vehicleId) logbooks.push(await readLogbook(sql, { vehicleId, from, to }));
-  }
-  return { records, history: history.map(toCorrection), logbooks, isExtract };
+    .where(inList(corrections.recordId, ids))
+    .orderBy(raw`rowid`),
+);
+
+const drivenWithin = ({ from = ALL_TIME.from, to = ALL_TIME.to }: Partial<DayRange>): SQL =>
+  between(tripSegments.date, from, to);
+
+/** One vehicle's part of the summary. `where` picks the records, and `days` are those that it covers. */
+export async function readMileage(
+  sql: Sql,
+  { isExtract }: ExportPlan,
+  vehicleId: string | null,
+  { where, days }: Stretch,
+): Promise<MileageSources> {
+  const logbook = vehicleId
+    ? await readLogbook(sql, { vehicleId, from: days.from, to: days.to })
+    : null;
+  const drives =
+    logbook && !isExtract
+      ? logbook.lines.filter(({ recordId }) => recordId)
+      : await readDrives(sql, vehicleId, and(where, drivenWithin(days)));
+  const ids = JSON.stringify([...new Set(drives.map(({ recordId }) => recordId))]);
+  const history = (await selectHistory(sql, { ids })).map(toCorrection);
+  const histories = new Map(groupBy(history, ({ recordId }) => recordId));
+  return { vehicleId, drives, histories, logbook, isExtract };
 }
 
 /** Each vehicle's drives without their records, which totals have no need of. */

@@ -5,7 +5,7 @@ import { Refusal } from '@/domain/refusal';
 
 import type { Workspace } from '../workspace';
 import type { ExportPlan, Step } from './plan';
-import { forEachPage } from './selection';
+import { readMatches, readStretches } from './selection';
 
 /** The records as the project summary's reader may see them. */
 function projectCopies(
@@ -17,15 +17,16 @@ function projectCopies(
 
 /** For totals, which need none of the long texts. */
 export async function loadProjectFigures(
-  workspace: Workspace,
+  { db }: Workspace,
   plan: ExportPlan,
   step: Step,
 ): Promise<CustomerCopy[]> {
   const copies: CustomerCopy[] = [];
-  await forEachPage(workspace, plan.request, undefined, (page) => {
+  for (const { where } of await db.read((sql) => readStretches(sql, plan.request))) {
+    const page = await db.read((sql) => readMatches(sql, where));
     copies.push(...projectCopies(page, plan).map((copy) => ({ ...copy, workText: '' })));
-    return step(copies.length, plan.count);
-  });
+    await step(copies.length, plan.count);
+  }
   if (copies.length === 0) throw new Refusal('nothingToExport');
   return copies;
 }

@@ -4,6 +4,7 @@ import { reportTerms } from '@/domain/exports/copies';
 import { type CustomerCopy, customerCopy } from '@/domain/exports/customerCopy';
 import { ownCopy } from '@/domain/exports/ownCopy';
 import type { ExportRequest } from '@/domain/exports/request';
+import { tidied } from '@/domain/record/lifecycle';
 
 import { readHistory } from '../records/history';
 import { readRecord } from '../records/read';
@@ -16,5 +17,5 @@ export async function readReport(
 ): Promise<CustomerCopy> {
   const record = await readRecord(sql, request.recordId ?? '');
   const terms = reportTerms(record, await readHistory(sql, record), context);
-  return (request.ownCopy ? ownCopy : customerCopy)(record, terms);
+  return (request.ownCopy ? ownCopy : customerCopy)(tidied(record), terms);
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lte, or, sql as raw, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql as raw, type SQL } from 'drizzle-orm';
 
 import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
@@ -12,7 +12,8 @@ import { matchesFilter, NEWEST_FIRST } from '../records/filters';
 import { readRecords } from '../records/read';
 import type { Workspace } from '../workspace';
 
-const PAGE_SIZE = 250;
+/** Records that are read at a time. Other jobs reach the database in between. */
+export const PAGE_SIZE = 250;
 /** The picker of a single report offers this many. Filters reach the older ones. */
 const MOST_CHOICES = 200;
 
@@ -86,46 +87,29 @@ export async function readMatches(sql: Sql, where: SQL | undefined): Promise<Job
   );
 }
 
-/**
- * Hands over the matching records oldest first, in pages of whole days, so that a day's segments
- * can be put in order. Other jobs reach the database between the pages.
- */
-export async function forEachPage(
-  { db }: Workspace,
-  scope: ExportScope,
-  part: SQL | undefined,
-  visit: (page: JobRecord[], days: Partial<DayRange>) => Promise<void>,
-): Promise<void> {
-  // SQLite walks an index between one pair of bounds only, so a page's own replace the filter's.
-  const between = (after: Day | null, last: Day | undefined): SQL | undefined => {
-    const { from, to } = scope.filter;
-    const filter = { ...scope.filter, from: after ? undefined : from, to: last ? undefined : to };
-    return and(
-      inScope({ ...scope, filter }),
-      part,
-      after ? gt(records.date, after) : undefined,
-      last ? lte(records.date, last) : undefined,
-    );
-  };
-  const readAfter = (after: Day | null): Promise<{ page: JobRecord[]; last?: Day }> =>
-    db.read(async (sql) => {
-      const [end] = await sql
-        .select({ date: records.date })
-        .from(records)
-        .where(between(after, undefined))
-        .orderBy(records.date)
-        .limit(1)
-        .offset(PAGE_SIZE - 1);
-      return { page: await readMatches(sql, between(after, end?.date)), last: end?.date };
-    });
+/** Some whole days of a document. */
+export interface Stretch {
+  /** Picks their records. */
+  where: SQL | undefined;
+  days: Partial<DayRange>;
+}
 
-  let after: Day | null = null;
-  do {
-    const { page, last } = await readAfter(after);
-    await visit(page, {
-      from: after ? shiftDay(after, 1) : scope.filter.from,
-      to: last ?? scope.filter.to,
-    });
-    after = last ?? null;
-  } while (after);
+/** Cuts a document into stretches of about a page of records, oldest first. */
+export async function readStretches(sql: Sql, scope: ExportScope): Promise<Stretch[]> {
+  const { date } = records;
+  const stretches: Stretch[] = [];
+  for (let { from, to } = scope.filter; ;) {
+    const within = (last?: Day): SQL | undefined =>
+      inScope({ ...scope, filter: { ...scope.filter, from, to: last } });
+    const [end] = await sql
+      .select({ date })
+      .from(records)
+      .where(within(to))
+      .orderBy(date)
+      .limit(1)
+      .offset(PAGE_SIZE - 1);
+    stretches.push({ where: within(end?.date ?? to), days: { from, to: end?.date ?? to } });
+    if (!end || end.date === to) return stretches;
+    from = shiftDay(end.date, 1);
+  }
 }

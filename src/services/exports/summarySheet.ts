@@ -6,6 +6,7 @@ import { records as recordTable } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { billingCopies } from '@/domain/exports/billingLines';
 import { customerCopies, filteredParty, ownCopies } from '@/domain/exports/copies';
+import type { MileageSources } from '@/domain/exports/mileageTable';
 import { billingBody } from '@/domain/exports/pdf/billing';
 import type { Content } from '@/domain/exports/pdf/markup';
 import { mileageBody } from '@/domain/exports/pdf/mileage';
@@ -41,19 +42,12 @@ function sheetOf(
 }
 
 async function readLineByLine(sql: Sql, plan: ExportPlan): Promise<Sheet> {
-  const { request, context, span, vehicleIds, count } = plan;
+  const { request, context, count } = plan;
   const records = await readMatches(sql, inScope(request));
   if (request.kind === 'billing') {
     const copies = billingCopies(records, await readBillingFacts(sql, plan), context);
     const all = await sql.$count(recordTable, inScope({ ...request, withBilled: true }));
     return sheetOf(plan, { count, billed: all - count }, billingBody(copies, context));
-  }
-  if (request.kind === 'mileage') {
-    // One client's records may be few among years of driving.
-    const range = context.filter.clientId ? span : context.filter;
-    const sources = await readMileage(sql, records, vehicleIds, range, plan);
-    const voided = records.filter(({ voidedAt }) => voidedAt !== null).length;
-    return sheetOf(plan, { count, voided }, mileageBody(sources, vehicleIds, context));
   }
   if (plan.isForCustomer) {
     const copies = customerCopies(records, context);
@@ -64,21 +58,36 @@ async function readLineByLine(sql: Sql, plan: ExportPlan): Promise<Sheet> {
   return sheetOf(plan, { count: copies.length }, layout(copies, context));
 }
 
+async function loadMileageBody(workspace: Workspace, plan: ExportPlan): Promise<Content> {
+  const { request, context, span, vehicleIds, isExtract } = plan;
+  if (request.byMonth)
+    return drivenMonthsBody(await loadVehicleBooks(workspace, plan), isExtract, context);
+  // One client's records may be few among years of driving.
+  const stretch = {
+    where: inScope(request),
+    days: context.filter.clientId ? span : context.filter,
+  };
+  return workspace.db.read(async (sql) => {
+    const vehicles: MileageSources[] = [];
+    for (const id of vehicleIds) vehicles.push(await readMileage(sql, plan, id, stretch));
+    return mileageBody(vehicles, isExtract, context);
+  });
+}
+
 export async function loadSummary(
   workspace: Workspace,
   plan: ExportPlan,
   step: Step,
 ): Promise<Sheet> {
   const { db } = workspace;
-  const { request, context, count, isExtract } = plan;
-  if (!request.byMonth) return db.read((sql) => readLineByLine(sql, plan));
-  if (request.kind === 'project') {
-    const copies = await loadProjectFigures(workspace, plan, step);
-    return sheetOf(plan, { count: copies.length }, workedMonthsBody(copies, context));
+  const { request, context, count } = plan;
+  if (request.kind === 'mileage') {
+    const voided = await db.read(async (sql) =>
+      sql.$count(recordTable, and(inScope(request), isNotNull(recordTable.voidedAt))),
+    );
+    return sheetOf(plan, { count, voided }, await loadMileageBody(workspace, plan));
   }
-  const books = await loadVehicleBooks(workspace, plan);
-  const voided = await db.read(async (sql) =>
-    sql.$count(recordTable, and(inScope(request), isNotNull(recordTable.voidedAt))),
-  );
-  return sheetOf(plan, { count, voided }, drivenMonthsBody(books, isExtract, context));
+  if (!request.byMonth) return db.read((sql) => readLineByLine(sql, plan));
+  const copies = await loadProjectFigures(workspace, plan, step);
+  return sheetOf(plan, { count: copies.length }, workedMonthsBody(copies, context));
 }

@@ -62,10 +62,10 @@ function notedEntry(
 /** Reads stretches of one vehicle's chain, each of whole days. */
 interface ChainReader {
   within(range: DayRange): Promise<LoggedDrive[]>;
-  /** From the last earlier day that has a reading. */
-  before(day: Day): Promise<LoggedDrive[]>;
-  /** The next later day that has a reading. */
-  after(day: Day): Promise<LoggedDrive[]>;
+  /** The last earlier day that has a reading, or else where the chain begins. */
+  lastBefore(day: Day): Promise<Day>;
+  /** The next later day that has a reading, or else the day itself. */
+  nextAfter(day: Day): Promise<Day>;
 }
 
 async function chainReader(sql: Sql, vehicle: Vehicle, exceptId = ''): Promise<ChainReader> {
@@ -89,16 +89,15 @@ async function chainReader(sql: Sql, vehicle: Vehicle, exceptId = ''): Promise<C
   };
   return {
     within,
-    async before(day): Promise<LoggedDrive[]> {
-      if (day === ALL_TIME.from) return [];
+    async lastBefore(day): Promise<Day> {
+      if (day === ALL_TIME.from) return day;
       const earlier = { from: ALL_TIME.from, to: shiftDay(day, -1) };
-      const from = (await readDays(earlier, lastReadingDays)).at(-1);
-      if (from) return within({ ...earlier, from });
-      return vehicle.startOdo === null ? [] : within(earlier);
+      const last = (await readDays(earlier, lastReadingDays)).at(-1);
+      return last ?? (vehicle.startOdo === null ? day : ALL_TIME.from);
     },
-    async after(day): Promise<LoggedDrive[]> {
+    async nextAfter(day): Promise<Day> {
       const [next] = await readDays({ from: shiftDay(day, 1), to: ALL_TIME.to }, firstReadingDays);
-      return next ? within({ from: next, to: next }) : [];
+      return next ?? day;
     },
   };
 }
@@ -111,11 +110,7 @@ export async function readAround(
   exceptId?: string,
 ): Promise<LoggedDrive[]> {
   const chain = await chainReader(sql, vehicle, exceptId);
-  return [
-    ...(await chain.before(day)),
-    ...(await chain.within({ from: day, to: day })),
-    ...(await chain.after(day)),
-  ];
+  return chain.within({ from: await chain.lastBefore(day), to: await chain.nextAfter(day) });
 }
 
 /** Where the chain stands as a day begins. */
@@ -125,7 +120,9 @@ export async function readChainEnd(
   day: Day,
   exceptId?: string,
 ): Promise<ChainEnd> {
-  return walkChain(vehicle, await (await chainReader(sql, vehicle, exceptId)).before(day)).end;
+  const chain = await chainReader(sql, vehicle, exceptId);
+  const earlier = { from: await chain.lastBefore(day), to: shiftDay(day, -1) };
+  return walkChain(vehicle, await chain.within(earlier)).end;
 }
 
 /** A step is the same whichever range it is read in. */
@@ -133,7 +130,9 @@ export async function readSteps(sql: Sql, vehicle: Vehicle, range: DayRange): Pr
   const chain = await chainReader(sql, vehicle);
   const drives = await chain.within(range);
   const isRead = drives.some(({ segment }) => segment.odoStart !== null);
-  const earlier = isRead ? await chain.before(range.from) : [];
+  const from = isRead ? await chain.lastBefore(range.from) : range.from;
+  const earlier =
+    from < range.from ? await chain.within({ from, to: shiftDay(range.from, -1) }) : [];
   return walkChain(vehicle, [...earlier, ...drives]).steps.filter(
     (step) => step.date >= range.from,
   );

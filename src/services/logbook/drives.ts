@@ -1,7 +1,7 @@
 /** The queries that a vehicle's chain is read with. */
 import { and, asc, between, desc, eq, isNull, ne, sql as raw, type SQL } from 'drizzle-orm';
 
-import { jsonRow } from '@/db/jsonRows';
+import { jsonObject } from '@/db/jsonRows';
 import { prepared, type PreparedQuery, type Slot, type Slots } from '@/db/prepared';
 import { notedReadings, records, tripSegments, vehicles } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
@@ -10,7 +10,7 @@ import type { Day, DayRange } from '@/domain/days';
 import { LIMITS } from '@/domain/limits';
 import type { LoggedDrive } from '@/domain/logbook/chain';
 
-import { toSegment } from '../records/mapping';
+import { SEGMENT } from '../records/shapes';
 
 const { date, odoStart, odoEnd, distanceMilli, confirmedMilli, seq } = tripSegments;
 
@@ -21,31 +21,27 @@ export interface Stretch extends DayRange {
   exceptId: string;
 }
 
+const DRIVE = jsonObject<LoggedDrive>({
+  date,
+  segment: SEGMENT,
+  recordId: records.id,
+  clientId: records.clientId,
+  reportNumber: records.reportNumber,
+  status: raw`iif(${records.voidedAt} IS NULL, ${records.status}, 'voided')`,
+  createdAt: records.createdAt,
+});
+
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
 function drivesQuery(sql: Sql, vehicleId: string | null | Slot<string>, where: SQL | undefined) {
-  const { status, voidedAt, clientId, createdAt } = records;
   return (
     sql
-      .select({ row: jsonRow(tripSegments), status, voidedAt, clientId, createdAt })
+      .select({ drive: DRIVE })
       .from(tripSegments)
       .innerJoin(records, eq(records.id, tripSegments.recordId))
       .where(and(raw`${tripSegments.vehicleId} IS ${vehicleId}`, where))
       // The chain keeps this order among the segments that its own rule cannot tell apart.
-      .orderBy(date, createdAt, records.id, seq)
+      .orderBy(date, records.createdAt, records.id, seq)
   );
-}
-
-type StoredDrive = Awaited<ReturnType<typeof drivesQuery>>[number];
-
-function toDrive({ row, status, voidedAt, clientId, createdAt }: StoredDrive): LoggedDrive {
-  return {
-    clientId,
-    createdAt,
-    date: row.date,
-    segment: toSegment(row),
-    recordId: row.recordId,
-    status: voidedAt === null ? status : 'voided',
-  };
 }
 
 export async function readDrives(
@@ -54,7 +50,7 @@ export async function readDrives(
   where: SQL | undefined,
   { limit = Number.MAX_SAFE_INTEGER } = {},
 ): Promise<LoggedDrive[]> {
-  return (await drivesQuery(sql, vehicleId, where).limit(limit)).map(toDrive);
+  return (await drivesQuery(sql, vehicleId, where).limit(limit)).map(({ drive }) => drive);
 }
 
 const isDrivenIn = ({ from, to, exceptId }: Slots<Stretch>): SQL | undefined =>
@@ -68,7 +64,7 @@ const selectDrives = prepared((sql, stretch: Slots<Stretch>) =>
 );
 
 export async function readDrivesIn(sql: Sql, stretch: Stretch): Promise<LoggedDrive[]> {
-  return (await selectDrives(sql, stretch)).map(toDrive);
+  return (await selectDrives(sql, stretch)).map(({ drive }) => drive);
 }
 
 export const readNotedIn = prepared((sql, stretch: Slots<Stretch>) =>

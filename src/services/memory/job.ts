@@ -1,7 +1,7 @@
 import { and, eq, sql as raw } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { jsonRows } from '@/db/jsonRows';
+import { wholeRows } from '@/db/jsonRows';
 import { prepared, type PreparedQuery, type Slots } from '@/db/prepared';
 import { clients, projects, records, signatures } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
@@ -35,7 +35,7 @@ const latestOfProject = latestBy(records.projectId);
 
 const selectClient = prepared((sql, { clientId }: Slots<{ clientId: string }>) =>
   sql
-    .select({ client: clients, projects: jsonRows(projects, eq(projects.clientId, clients.id)) })
+    .select({ client: clients, projects: wholeRows(projects, eq(projects.clientId, clients.id)) })
     .from(clients)
     .where(eq(clients.id, clientId)),
 );

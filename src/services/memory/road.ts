@@ -1,6 +1,5 @@
-import { and, between, desc, eq, lt, ne, or, sql as raw, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, exists, lt, ne, or, type SQL, sql as raw } from 'drizzle-orm';
 
-import { jsonRow } from '@/db/jsonRows';
 import { prepared, type PreparedQuery, type Slots } from '@/db/prepared';
 import { clients, notedReadings, projects, records, settings, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
@@ -14,7 +13,7 @@ import { fold } from '@/domain/text';
 import { readFleet } from '../fleet';
 import { readChainEnd } from '../logbook/chain';
 import { readLocksFrom } from '../logbook/lockGuard';
-import { toSegment } from '../records/mapping';
+import { SEGMENT } from '../records/shapes';
 import { readSettings } from '../settings';
 import { otherRecords, teaching } from './teaching';
 
@@ -40,7 +39,8 @@ function drivesWhere<Values>(
   const select = prepared((sql, slots: Slots<Values>) =>
     sql
       .select({
-        row: jsonRow(tripSegments),
+        segment: SEGMENT,
+        date: tripSegments.date,
         clientId: records.clientId,
         createdAt: records.createdAt,
       })
@@ -51,8 +51,8 @@ function drivesWhere<Values>(
       .limit(limit),
   );
   return async (sql, values) =>
-    (await select(sql, values)).map(({ row, clientId, createdAt }) =>
-      Object.assign(toSegment(row), { clientId, createdAt, date: row.date }),
+    (await select(sql, values)).map(({ segment, clientId, createdAt, date }) =>
+      Object.assign(segment, { clientId, createdAt, date }),
     );
 }
 
@@ -74,6 +74,9 @@ const selectAround = prepared((sql, { vehicleId, id, date }: Slots<VehicleDay>) 
     .select({
       isRead: raw<number | null>`(${isRead})`,
       nextStart: raw<number | null>`(${nextStart})`,
+      hasNoted: exists(
+        sql.select().from(notedReadings).where(eq(notedReadings.vehicleId, vehicleId)),
+      ),
     })
     .from(settings);
 });
@@ -110,7 +113,9 @@ async function readOdometer(
   const latest = await readLastReadings(sql, { vehicleId, id, date });
   // A slipped digit that waits in a draft is no reading to go on from.
   const read = latest.find((drive) => !needsLongConfirmation(drive));
-  const noted = await selectLastNoted(sql, { vehicleId, from: read?.date ?? '', to: date });
+  const noted = around?.hasNoted
+    ? await selectLastNoted(sql, { vehicleId, from: read?.date ?? '', to: date })
+    : [];
   const driveEnd = read?.odoEnd ?? read?.odoStart;
   const stated = noted.find((note) => note.date < date && note.reading >= (driveEnd ?? 0));
   const last = stated ?? read;

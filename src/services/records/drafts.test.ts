@@ -110,7 +110,10 @@ describe('saving', () => {
   it('writes one column of one row for one changed price', async () => {
     expect(
       await writesFor(patchRow(draft, 'materials', draft.materials[7].id, { unitPrice: 1 })),
-    ).toEqual(['update records set updated_at, sign_state', 'update materials set unit_price']);
+    ).toEqual([
+      `update records set updated_at, net_minutes, km_milli, mi_milli, sign_state, headline, billable, search_text`,
+      'update materials set unit_price',
+    ]);
   });
 
   it('writes only the order of two rows that swapped', async () => {

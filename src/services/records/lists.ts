@@ -1,22 +1,21 @@
 import { and, count, eq, isNull, sql as raw, type SQL } from 'drizzle-orm';
 
-import { records } from '@/db/schema';
+import { records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { type Day, shiftDay } from '@/domain/days';
 import {
   addTallies,
-  type LegSummary,
   type RecordFilter,
   type RecordPage,
   type RecordSummary,
   type Tally,
 } from '@/domain/listing';
 import { dayOf } from '@/domain/moments';
-import type { ClockedEntry } from '@/domain/record/hoursKinds';
 
 import type { Workspace } from '../workspace';
 import { dateOfNth, matchesFilter, matchesSearch, NEWEST_FIRST } from './filters';
 import { IS_CORRECTED } from './history';
+import { CLOCKED_ENTRY, LEG_SUMMARY, ownRows } from './shapes';
 import { earlierThan, inStrides } from './strides';
 
 export interface ListQuery {
@@ -25,28 +24,6 @@ export interface ListQuery {
 }
 
 const PAGE_SIZE = 30;
-
-const moment = (name: string): string =>
-  `'${name}', iif(${name}_at IS NULL, NULL, json_object('at', ${name}_at, 'offset', ${name}_offset))`;
-
-/** A record's rows as one JSON value, so that a page takes one query. */
-function rowsAsJson<Row>(table: string, fields: string): SQL<Row[]> {
-  return raw
-    .raw(
-      `(SELECT json_group_array(json_object(${fields})) FROM ${table} WHERE record_id = records.id)`,
-    )
-    .mapWith((json: string) => JSON.parse(json) as Row[]);
-}
-
-const ENTRIES = rowsAsJson<ClockedEntry>(
-  'time_entries',
-  `'kind', kind, ${moment('start')}, ${moment('end')}`,
-);
-const LEGS = rowsAsJson<LegSummary>(
-  'trip_segments',
-  `'vehicleId', vehicle_id, 'tripClass', trip_class, 'odoStart', odo_start, 'odoEnd', odo_end,
-    'distance', distance_milli, 'unit', unit, ${moment('departure')}, ${moment('arrival')}`,
-);
 
 async function readSummaries(
   sql: Sql,
@@ -63,8 +40,8 @@ async function readSummaries(
       projectId: records.projectId,
       headline: records.headline,
       minutes: records.netMinutes,
-      entries: ENTRIES,
-      legs: LEGS,
+      entries: ownRows(CLOCKED_ENTRY, timeEntries),
+      legs: ownRows(LEG_SUMMARY, tripSegments),
       distance: { km: records.kmMilli, mi: records.miMilli },
       status: records.status,
       signState: records.signState,

@@ -1,5 +1,4 @@
 import type {
-  attachments,
   expenses,
   materials,
   records,
@@ -7,13 +6,11 @@ import type {
   timeEntries,
   tripSegments,
 } from '@/db/schema';
-import type { Moment } from '@/domain/moments';
 import { isBillable } from '@/domain/record/billing';
 import { headlineOf, searchTextOf } from '@/domain/record/lifecycle';
 import { signState } from '@/domain/record/signing';
 import { recordTotals } from '@/domain/record/totals';
 import type {
-  Attachment,
   Expense,
   JobRecord,
   Material,
@@ -28,14 +25,10 @@ type StoredTime = typeof timeEntries.$inferSelect;
 type StoredMaterial = typeof materials.$inferSelect;
 type StoredExpense = typeof expenses.$inferSelect;
 type StoredSegment = typeof tripSegments.$inferSelect;
-type StoredAttachment = typeof attachments.$inferSelect;
 type StoredSignature = typeof signatures.$inferSelect;
 
 /** The columns that place a row in its record are added by the writer. */
 type Own<Row> = Omit<Row, 'recordId' | 'seq'>;
-
-const toMoment = (at: number | null, offset: number | null): Moment | null =>
-  at === null ? null : { at, offset: offset ?? 0 };
 
 /** What lists and sums read in place of a record's rows. A change of rule needs a new version. */
 export const DERIVED_COLUMNS = [
@@ -62,9 +55,9 @@ export function derivedColumns(record: JobRecord): Pick<StoredRecord, DerivedCol
   };
 }
 
-export function recordColumns(record: JobRecord): Omit<StoredRecord, 'updatedAt'> {
+export function headerColumns(record: JobRecord): Omit<StoredRecord, 'updatedAt' | DerivedColumn> {
   const { times, materials, expenses, segments, attachments, signature, ...header } = record;
-  return { ...header, ...derivedColumns(record) };
+  return header;
 }
 
 export function timeColumns({
@@ -92,47 +85,12 @@ export function timeColumns({
   };
 }
 
-export function toTimeEntry(row: StoredTime): TimeEntry {
-  return {
-    id: row.id,
-    start: toMoment(row.startAt, row.startOffset),
-    end: toMoment(row.endAt, row.endOffset),
-    breakMin: row.breakMin,
-    kind: row.kind,
-    length: row.lengthMin,
-    timer: row.timed ? { pausedAt: row.pausedAt } : null,
-    pauses: row.pauses,
-  };
-}
-
 export function materialColumns({ quantity, ...row }: Material, date: string): Own<StoredMaterial> {
   return { ...row, qtyMilli: quantity, nameKey: fold(row.name), date };
 }
 
-export function toMaterial({ id, name, qtyMilli, unit, unitPrice }: StoredMaterial): Material {
-  return { id, name, quantity: qtyMilli, unit, unitPrice };
-}
-
 export function expenseColumns({ amount, receiptId, ...row }: Expense): Own<StoredExpense> {
   return { ...row, amountMinor: amount, receiptAttachmentId: receiptId };
-}
-
-export function toExpense({
-  id,
-  category,
-  amountMinor,
-  vatRate,
-  receiptAttachmentId,
-  ownCost,
-}: StoredExpense): Expense {
-  return {
-    id,
-    category,
-    amount: amountMinor,
-    vatRate,
-    receiptId: receiptAttachmentId,
-    ownCost: ownCost ?? false,
-  };
 }
 
 export function segmentColumns(
@@ -153,38 +111,6 @@ export function segmentColumns(
   };
 }
 
-export function toSegment(row: StoredSegment): Segment {
-  const { id, vehicleId, from, to, purpose, tripClass, odoStart, odoEnd, unit } = row;
-  return {
-    id,
-    vehicleId,
-    from,
-    to,
-    purpose,
-    tripClass,
-    odoStart,
-    odoEnd,
-    unit,
-    distance: row.distanceMilli,
-    confirmedDistance: row.confirmedMilli,
-    departure: toMoment(row.departureAt, row.departureOffset),
-    arrival: toMoment(row.arrivalAt, row.arrivalOffset),
-  };
-}
-
-export function toAttachment({ recordId, seq, ...own }: StoredAttachment): Attachment {
-  return own;
-}
-
 export function signatureColumns({ signedAt, ...row }: Signature): Own<StoredSignature> {
   return { ...row, signedAt: signedAt.at, signedOffset: signedAt.offset };
-}
-
-export function toSignature({
-  recordId,
-  signedAt,
-  signedOffset,
-  ...own
-}: StoredSignature): Signature {
-  return { ...own, signedAt: { at: signedAt, offset: signedOffset } };
 }

@@ -1,6 +1,5 @@
 import { and, between, eq } from 'drizzle-orm';
 
-import { jsonRow } from '@/db/jsonRows';
 import { prepared, type Slots } from '@/db/prepared';
 import { records, timeEntries } from '@/db/schema';
 import { type Day, type DayRange, shiftDay } from '@/domain/days';
@@ -8,7 +7,7 @@ import type { NearbyEntry } from '@/domain/habits';
 
 import { otherRecords } from '../memory/teaching';
 import type { Workspace } from '../workspace';
-import { toTimeEntry } from './mapping';
+import { TIME_ENTRY } from './shapes';
 
 export interface RecordDay {
   recordId: string;
@@ -21,7 +20,7 @@ export const LONGEST_SHIFT_DAYS = 3;
 const selectEntries = prepared(
   (sql, { recordId, from, to }: Slots<DayRange & { recordId: string }>) =>
     sql
-      .select({ entry: jsonRow(timeEntries), clientId: records.clientId })
+      .select({ entry: TIME_ENTRY, clientId: records.clientId })
       .from(records)
       .crossJoin(timeEntries)
       .where(
@@ -40,5 +39,5 @@ export async function loadNearbyEntries(
 ): Promise<NearbyEntry[]> {
   const [from, to] = [shiftDay(date, -LONGEST_SHIFT_DAYS), shiftDay(date, LONGEST_SHIFT_DAYS)];
   const rows = await db.read((sql) => selectEntries(sql, { recordId, from, to }));
-  return rows.map(({ entry, clientId }) => ({ ...toTimeEntry(entry), clientId }));
+  return rows.map(({ entry, clientId }) => ({ ...entry, clientId }));
 }

@@ -1,12 +1,11 @@
 import { and, eq, isNull, sql as raw } from 'drizzle-orm';
 
-import { jsonRow } from '@/db/jsonRows';
 import { records, tripSegments } from '@/db/schema';
 import { addDistances, type DistanceSum, sumSegments } from '@/domain/distance';
 import type { RecordFilter } from '@/domain/listing';
 
 import type { Workspace } from '../workspace';
-import { toSegment } from './mapping';
+import { SEGMENT } from './shapes';
 import { inStrides } from './strides';
 
 /** Worded as its index is, which spares reading every business segment. */
@@ -21,13 +20,13 @@ export async function sumOtherDriving(
   const parts: DistanceSum[] = [];
   await inStrides(workspace, { filter, shouldStop: isAbandoned }, async (sql, inStride) => {
     const rows = await sql
-      .select({ segment: jsonRow(tripSegments) })
+      .select({ segment: SEGMENT })
       .from(records)
       .crossJoin(tripSegments)
       .where(
         and(inStride, isNull(records.voidedAt), eq(tripSegments.recordId, records.id), IS_OTHER),
       );
-    parts.push(sumSegments(rows.map(({ segment }) => toSegment(segment))));
+    parts.push(sumSegments(rows.map(({ segment }) => segment)));
   });
   return addDistances(parts);
 }

@@ -5,7 +5,7 @@ import type { RecordFilter } from '@/domain/listing';
 import { addKindSums, hoursByKind, type KindSum, WORK } from '@/domain/record/hoursKinds';
 
 import type { Workspace } from '../workspace';
-import { toTimeEntry } from './mapping';
+import { TIME_ENTRY } from './shapes';
 import { inStrides } from './strides';
 
 /** The hours of every kind but Work, which is the rest of a tally. */
@@ -17,7 +17,7 @@ export async function sumOtherHours(
   const parts: KindSum[] = [];
   await inStrides(workspace, { filter, shouldStop: isAbandoned }, async (sql, inStride) => {
     const rows = await sql
-      .select({ entry: timeEntries, unread: records.unread })
+      .select({ entry: TIME_ENTRY, unread: records.unread })
       .from(records)
       .crossJoin(timeEntries)
       .where(
@@ -28,9 +28,7 @@ export async function sumOtherHours(
           ne(timeEntries.kind, WORK),
         ),
       );
-    parts.push(
-      ...hoursByKind(rows.map(({ entry, unread }) => ({ times: [toTimeEntry(entry)], unread }))),
-    );
+    parts.push(...hoursByKind(rows.map(({ entry, unread }) => ({ times: [entry], unread }))));
   });
   return addKindSums(parts);
 }

@@ -1,7 +1,6 @@
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq, getTableColumns } from 'drizzle-orm';
 
-import { jsonRows } from '@/db/jsonRows';
+import { jsonObject, nullWithout } from '@/db/jsonRows';
 import { inList, prepared, type Slots } from '@/db/prepared';
 import {
   attachments,
@@ -17,16 +16,8 @@ import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 
 import type { Workspace } from '../workspace';
-import {
-  DERIVED_COLUMNS,
-  type DerivedColumn,
-  toAttachment,
-  toExpense,
-  toMaterial,
-  toSegment,
-  toSignature,
-  toTimeEntry,
-} from './mapping';
+import { DERIVED_COLUMNS, type DerivedColumn } from './mapping';
+import { ATTACHMENT, EXPENSE, MATERIAL, ownRows, SEGMENT, SIGNATURE, TIME_ENTRY } from './shapes';
 
 const allColumns = getTableColumns(records);
 const UNREAD: readonly string[] = ['updatedAt', ...DERIVED_COLUMNS];
@@ -34,42 +25,29 @@ const headerColumns = Object.fromEntries(
   Object.entries(allColumns).filter(([name]) => !UNREAD.includes(name)),
 ) as Omit<typeof allColumns, 'updatedAt' | DerivedColumn>;
 
-const rowsOf = <Table extends SQLiteTable & { recordId: SQLiteColumn }>(
-  table: Table,
-): SQL.Aliased<Table['$inferSelect'][]> => jsonRows(table, eq(table.recordId, records.id));
-
 const selectRecords = prepared((sql, { ids }: Slots<{ ids: string }>) =>
   sql
     .select({
-      ...headerColumns,
-      times: rowsOf(timeEntries),
-      materials: rowsOf(materials),
-      expenses: rowsOf(expenses),
-      segments: rowsOf(tripSegments),
-      attachments: rowsOf(attachments),
-      signature: rowsOf(signatures),
+      record: jsonObject<JobRecord>({
+        ...headerColumns,
+        times: ownRows(TIME_ENTRY, timeEntries),
+        materials: ownRows(MATERIAL, materials),
+        expenses: ownRows(EXPENSE, expenses),
+        segments: ownRows(SEGMENT, tripSegments),
+        attachments: ownRows(ATTACHMENT, attachments),
+        signature: nullWithout(signatures.id, SIGNATURE),
+      }),
     })
     .from(records)
+    .leftJoin(signatures, eq(signatures.recordId, records.id))
     .where(inList(records.id, ids)),
 );
-
-const bySeq = (a: { seq: number }, b: { seq: number }): number => a.seq - b.seq;
 
 /** Whole records in the order of `ids`, in one query however many they are. */
 export async function readRecords(sql: Sql, ids: string[]): Promise<JobRecord[]> {
   if (ids.length === 0) return [];
-  const found = new Map<string, JobRecord>();
-  for (const row of await selectRecords(sql, { ids: JSON.stringify(ids) })) {
-    found.set(row.id, {
-      ...row,
-      times: row.times.sort(bySeq).map(toTimeEntry),
-      materials: row.materials.sort(bySeq).map(toMaterial),
-      expenses: row.expenses.sort(bySeq).map(toExpense),
-      segments: row.segments.sort(bySeq).map(toSegment),
-      attachments: row.attachments.sort(bySeq).map(toAttachment),
-      signature: row.signature.map(toSignature)[0] ?? null,
-    });
-  }
+  const rows = await selectRecords(sql, { ids: JSON.stringify(ids) });
+  const found = new Map(rows.map(({ record }) => [record.id, record]));
   return ids.flatMap((id) => found.get(id) ?? []);
 }
 

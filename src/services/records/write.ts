@@ -14,9 +14,10 @@ import { sameData } from '@/domain/equality';
 import type { JobRecord } from '@/domain/record/types';
 
 import {
+  derivedColumns,
   expenseColumns,
+  headerColumns,
   materialColumns,
-  recordColumns,
   segmentColumns,
   signatureColumns,
   timeColumns,
@@ -31,9 +32,9 @@ interface RowChanges {
   removed: string[];
 }
 
-function differing(before: Columns, after: Columns): Record<string, unknown> {
+function differing<Row extends object>(before: Row, after: Row): Record<string, unknown> {
   return Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => !sameData(before[name], value)),
+    Object.entries(after).filter(([name, value]) => !sameData(before[name as keyof Row], value)),
   );
 }
 
@@ -52,7 +53,7 @@ function rowChanges(
       const old = olds.get(row.id);
       olds.delete(row.id);
       // Edits keep the rows that they do not touch, so most are passed over here.
-      if (old?.row === row && old.seq === seq && before?.date === after.date) return;
+      if (old?.seq === seq && before?.date === after.date && sameData(old.row, row)) return;
       const columns = { ...toColumns(row, after.date), seq };
       if (!old || !before) {
         changes.added.push({ ...columns, recordId: after.id });
@@ -103,9 +104,10 @@ export async function writeDifference(
   after: JobRecord,
   now: number,
 ): Promise<void> {
-  const header = { ...recordColumns(after), updatedAt: now };
-  if (before) await updateRow(sql, records, after.id, differing(recordColumns(before), header));
-  else await insertRows(sql, records, [header]);
+  const header = headerColumns(after);
+  const derived = Object.assign(derivedColumns(after), { updatedAt: now });
+  if (before) await updateRow(sql, records, after.id, { ...differing(before, header), ...derived });
+  else await insertRows(sql, records, [{ ...header, ...derived }]);
 
   // Expenses and signatures point to attachments, which therefore come first and go last.
   const { files, others } = rowChanges(before, after);

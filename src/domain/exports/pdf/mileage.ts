@@ -4,8 +4,7 @@ import { gapText, readingTitle } from '../../display/gapText';
 import { titleUnderSegment, valueText } from '../../display/historyText';
 import { driveTimesText } from '../../display/timeText';
 import { needsLongConfirmation } from '../../distance';
-import { groupBy } from '../../grouping';
-import { drivesOf, isOverlap } from '../../logbook/chain';
+import { isOverlap } from '../../logbook/chain';
 import { concerns, type LogbookLine, type LoggedGap } from '../../logbook/logbook';
 import type { Correction } from '../../record/history';
 import { routeLabel } from '../../record/routes';
@@ -13,7 +12,6 @@ import { joined } from '../../text';
 import { shownText } from '../cells';
 import type { ExportContext } from '../context';
 import {
-  discreetHistory,
   mileageColumns,
   mileageEntries,
   type MileageEntry,
@@ -21,21 +19,18 @@ import {
   type MileageSources,
   reportNumberOf,
 } from '../mileageTable';
-import { recordColumns } from '../recordColumns';
 import { type Content, markup, type Markup } from './markup';
 import { changes, figure, mark, note, type PrintedColumn, row, table, tight } from './parts';
 import { type VehiclePart, vehicleParts } from './vehicleParts';
 
 function printedColumns(context: ExportContext): PrintedColumn<MileageLine>[] {
   const { t, format } = context;
-  const { purpose, client, odoStart, odoEnd, distance, tripClass } = mileageColumns(context);
-  const state = ({ record }: MileageLine): string | false =>
-    record.voidedAt === null
-      ? record.status === 'draft' && t('common.badge.draft')
-      : t('common.badge.voided');
+  const { date, purpose, client, odoStart, odoEnd, distance, tripClass } = mileageColumns(context);
+  const state = ({ status }: MileageLine): string | false =>
+    (status === 'draft' || status === 'voided') && t(`common.badge.${status}`);
   return [
     {
-      ...tight(recordColumns(context).date),
+      ...tight(date),
       below: (line) => [note(reportNumberOf(line)), mark(state(line))],
     },
     {
@@ -77,11 +72,7 @@ function withdrawalLines(
   });
 }
 
-function entryRows(
-  entries: readonly MileageEntry[],
-  histories: Map<string | null, Correction[]>,
-  context: ExportContext,
-): Markup {
+function entryRows(entries: readonly MileageEntry[], context: ExportContext): Markup {
   const { t, format } = context;
   const columns = printedColumns(context);
   const wide = (look: string, content: Content): Markup =>
@@ -89,7 +80,9 @@ function entryRows(
   const told = new Set<string>();
   const lineRow = (line: MileageLine): Content => {
     const { vehicleId } = line.segment;
-    const history = discreetHistory(histories.get(line.record.id) ?? [], line);
+    const history = line.history.filter(
+      ({ entity }) => entity === 'segment' || entity === 'record',
+    );
     // A strict logbook lists its removed segments itself. Others stand under their record, once.
     const removed = isStrictOn(context.vehicle(vehicleId), monthRange(monthOf(line.date)).to)
       ? []
@@ -100,7 +93,7 @@ function entryRows(
       .map((one) => ({ ...one, subject: '' }));
     const shown = [...own, ...removed];
     return [
-      row(columns, line, context, line.record.voidedAt === null ? '' : 'voided'),
+      row(columns, line, context, line.status === 'voided' ? 'voided' : ''),
       shown.length > 0 && wide('aside attached', changes(shown, context, titleUnderSegment)),
     ];
   };
@@ -117,16 +110,13 @@ function entryRows(
 }
 
 export function mileageBody(
-  sources: MileageSources,
-  vehicleIds: (string | null)[],
+  vehicles: readonly MileageSources[],
+  isExtract: boolean,
   context: ExportContext,
 ): Content {
-  const { records, history, logbooks, isExtract } = sources;
-  const aboutTrips = history.filter(({ entity }) => entity === 'segment' || entity === 'record');
-  const histories = new Map(groupBy(aboutTrips, ({ recordId }) => recordId));
-  const parts = vehicleIds.flatMap((vehicleId): VehiclePart | [] => {
-    const entries = mileageEntries(sources, vehicleId, context);
-    const logbook = logbooks.find(({ vehicle }) => vehicle.id === vehicleId);
+  const parts = vehicles.flatMap((sources): VehiclePart | [] => {
+    const { vehicleId, drives, logbook } = sources;
+    const entries = mileageEntries(sources, context);
     const withdrawals = (!context.filter.clientId && logbook?.withdrawals) || [];
     if (
       withdrawals.length === 0 &&
@@ -137,12 +127,9 @@ export function mileageBody(
       return [];
     return {
       vehicleId,
-      steps:
-        logbook && !isExtract
-          ? logbook.lines
-          : records.flatMap((record) => drivesOf(record, vehicleId)),
+      steps: logbook && !isExtract ? logbook.lines : drives,
       locks: logbook?.locks ?? [],
-      content: [entryRows(entries, histories, context), withdrawalLines(withdrawals, context)],
+      content: [entryRows(entries, context), withdrawalLines(withdrawals, context)],
     };
   });
   return vehicleParts(parts, isExtract, context);

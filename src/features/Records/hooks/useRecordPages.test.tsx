@@ -20,7 +20,7 @@ async function showFirstPage() {
   });
   const restsAt = (pages: number) =>
     waitFor(() => {
-      expect(result.current.isFetching).toBe(false);
+      expect(result.current.isLoadingMore).toBe(false);
       expect(result.current.pages?.length).toBe(pages);
     }, PATIENT);
   await restsAt(1);
