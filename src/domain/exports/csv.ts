@@ -2,7 +2,7 @@ import { unparse } from 'papaparse';
 
 import type { Region } from '../region';
 import { remembering } from '../remembering';
-import type { Cell, Column, Spelling } from './cells';
+import type { Column, Spelling } from './cells';
 import { guardedText } from './guardedText';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -22,18 +22,19 @@ export function csvWriter<Line>(columns: Column<Line>[], region: Region): CsvWri
   const spellers = remembering((spelling: Spelling) =>
     remembering((value: number) => spelling.plain(value, plain)),
   );
-  const spelled = (cell: Cell): string => {
-    if (typeof cell === 'string') return field(cell);
-    const { spelling, value } = cell;
-    return typeof value === 'number' ? spellers(spelling)(value) : spelling.plain(value, plain);
+  const cells = columns.map(({ cell }) => cell);
+  // A plain loop, since it runs for every cell of the file.
+  const row = (line: Line): string => {
+    const texts = new Array<string>(cells.length);
+    let index = 0;
+    for (const cellOf of cells) {
+      const cell = cellOf(line);
+      if (typeof cell === 'string') texts[index++] = cell && field(cell);
+      else if (typeof cell.value === 'number') texts[index++] = spellers(cell.spelling)(cell.value);
+      else texts[index++] = cell.spelling.plain(cell.value, plain);
+    }
+    return texts.join(delimiter) + NEWLINE;
   };
-  const row = (line: Line): string =>
-    columns
-      .map((column) => {
-        const cell = column.cell(line);
-        return cell && spelled(cell);
-      })
-      .join(delimiter) + NEWLINE;
   return {
     head: BYTE_ORDER_MARK + columns.map(({ title }) => field(title)).join(delimiter) + NEWLINE,
     rows: (lines) => lines.map(row).join(''),

@@ -8,15 +8,17 @@ import { inPartyOrder } from '@/domain/exports/jobLines';
 import type { RecordFilter } from '@/domain/listing';
 import { dayOf } from '@/domain/moments';
 import { clashingIds } from '@/domain/record/hoursKinds';
+import type { JobRecord } from '@/domain/record/types';
 import { newId } from '@/platform/crypto/ids';
 
 import { BILL_CHANGES, readBilled } from '../records/billed';
 import { noteChange } from '../records/changedDays';
 import { LONGEST_SHIFT_DAYS } from '../records/nearby';
+import { readRecords } from '../records/read';
 import { TIME_ENTRY } from '../records/shapes';
 import type { Workspace } from '../workspace';
 import type { ExportPlan } from './plan';
-import { hasRow, inScope, PAGE_SIZE } from './selection';
+import { hasRow, inScope, type Page, PAGE_SIZE } from './selection';
 
 export async function readBillingFacts(
   sql: Sql,
@@ -38,11 +40,11 @@ export async function readBillingFacts(
   };
 }
 
-/** The ids of a billing preparation's records, a page at a time: by client and project, then by date. */
+/** A billing preparation's records, by client and project, then by date. */
 export async function readBillingPages(
   sql: Sql,
   { request, context }: ExportPlan,
-): Promise<string[][]> {
+): Promise<Page<JobRecord[]>[]> {
   const { id, clientId, projectId, date, createdAt } = records;
   const found = await sql
     .select({ id, clientId, projectId })
@@ -50,8 +52,9 @@ export async function readBillingPages(
     .where(inScope(request))
     .orderBy(date, createdAt);
   const ids = inPartyOrder(found, context).map((record) => record.id);
-  return Array.from({ length: Math.ceil(ids.length / PAGE_SIZE) }, (_, page) =>
-    ids.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
+  return Array.from(
+    { length: Math.ceil(ids.length / PAGE_SIZE) },
+    (_, page) => (on) => readRecords(on, ids.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)),
   );
 }
 

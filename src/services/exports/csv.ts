@@ -1,10 +1,8 @@
 import type { Sql } from '@/db/typedSql';
 import { billingCopies, billingLines } from '@/domain/exports/billingLines';
 import type { Column } from '@/domain/exports/cells';
-import type { ExportContext } from '@/domain/exports/context';
 import { customerCopies, ownCopies } from '@/domain/exports/copies';
 import { csvWriter } from '@/domain/exports/csv';
-import type { CustomerCopy } from '@/domain/exports/customerCopy';
 import { customerLines, ownLines } from '@/domain/exports/jobLines';
 import { billingCsvColumns, jobColumns, reportCsvColumns } from '@/domain/exports/jobTable';
 import { mileageCsvColumns, mileageCsvLines } from '@/domain/exports/mileageCsv';
@@ -14,28 +12,25 @@ import {
   workedMonthColumns,
   workedMonths,
 } from '@/domain/exports/monthTables';
-import { isOwnCopy, type OwnCopy } from '@/domain/exports/ownCopy';
+import { isOwnCopy } from '@/domain/exports/ownCopy';
 import {
   kindsCsvColumns,
   ownProjectCsvColumns,
   projectCsvColumns,
-  type ProjectLine,
   projectLines,
 } from '@/domain/exports/projectTable';
-import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
 import type { Append } from '@/platform/sharing/outboxContract';
 
-import { readRecords } from '../records/read';
 import type { Workspace } from '../workspace';
 import { readBillingFacts, readBillingPages } from './billing';
 import { loadVehicleBooks, readMileage } from './mileage';
 import type { ExportPlan, Step } from './plan';
 import { loadProjectFigures } from './project';
-import { readKindsIn, readMatches, readStretches } from './selection';
+import { type Page, readKindsIn, readRecordPages, readStretches } from './selection';
 
-/** Reads the next lines of the file. */
-type Page<Line> = (sql: Sql) => Promise<Line[]>;
+/** A line needs no whole record, and each vehicle takes its own queries. */
+const MILEAGE_PAGE_SIZE = 1_000;
 
 export async function writeCsv(
   workspace: Workspace,
@@ -54,16 +49,25 @@ export async function writeCsv(
     return append(writer.head + writer.rows(lines));
   };
 
-  const write = async <Line>(columns: Column<Line>[], pages: Page<Line>[]): Promise<void> => {
+  const write = async <Content, Line>(
+    columns: Column<Line>[],
+    pages: Page<Content>[],
+    linesOf: (content: Content) => Line[],
+  ): Promise<void> => {
     const writer = csvWriter(columns, region);
     let written = 0;
     await append(writer.head);
-    for (const [index, page] of pages.entries()) {
-      const lines = await db.read(page);
-      await append(writer.rows(lines));
+    let content: Content | undefined;
+    const writeLast = async (done: number): Promise<void> => {
+      await step(done, pages.length);
+      const lines = content ? linesOf(content) : [];
       written += lines.length;
-      await step(index + 1, pages.length);
-    }
+      await append(writer.rows(lines));
+    };
+    // SQLite reads a page on its own thread, while the one before it is written.
+    for (const [index, page] of pages.entries())
+      [content] = await Promise.all([db.read(page), writeLast(index)]);
+    await writeLast(pages.length);
     // Drafts whose rows are all empty match, and still make no line.
     if (written === 0) throw new Refusal('nothingToExport');
   };
@@ -89,46 +93,32 @@ export async function writeCsv(
   switch (request.kind) {
     case 'project': {
       const kinds = kindsCsvColumns(await db.read((sql) => readKindsIn(sql, request)), context);
-      const stretches = await db.read((sql) => readStretches(sql, request));
-      const pagesOf = <Copy extends CustomerCopy>(
-        copies: (page: JobRecord[], context: ExportContext) => Copy[],
-      ): Page<ProjectLine<Copy>>[] =>
-        stretches.map(
-          ({ where }) =>
-            async (sql) =>
-              projectLines(copies(await readMatches(sql, where), context), context.unit),
-        );
+      const pages = await db.read((sql) => readRecordPages(sql, request));
       return plan.isForCustomer
-        ? write([...projectCsvColumns(context), ...kinds], pagesOf(customerCopies))
-        : write<ProjectLine<OwnCopy>>(
-            [...ownProjectCsvColumns(context), ...kinds],
-            pagesOf(ownCopies),
+        ? write([...projectCsvColumns(context), ...kinds], pages, (page) =>
+            projectLines(customerCopies(page, context), context.unit),
+          )
+        : write([...ownProjectCsvColumns(context), ...kinds], pages, (page) =>
+            projectLines(ownCopies(page, context), context.unit),
           );
     }
     case 'billing': {
       const facts = await db.read((sql) => readBillingFacts(sql, plan));
       const pages = await db.read((sql) => readBillingPages(sql, plan));
-      return write(
-        billingCsvColumns(context),
-        pages.map(
-          (ids) => async (sql) =>
-            billingLines(billingCopies(await readRecords(sql, ids), facts, context), context),
-        ),
+      return write(billingCsvColumns(context), pages, (page) =>
+        billingLines(billingCopies(page, facts, context), context),
       );
     }
     case 'mileage': {
       // One client's records may be few among years of driving.
       const filter = { ...request.filter, ...(plan.isExtract && plan.span) };
-      const stretches = await db.read((sql) => readStretches(sql, { ...request, filter }));
-      return write(
-        mileageCsvColumns(context),
-        plan.vehicleIds.flatMap((id) =>
-          stretches.map(
-            (stretch) => async (sql: Sql) =>
-              mileageCsvLines(await readMileage(sql, plan, id, stretch), context),
-          ),
-        ),
+      const stretches = await db.read((sql) =>
+        readStretches(sql, { ...request, filter }, MILEAGE_PAGE_SIZE),
       );
+      const pages = plan.vehicleIds.flatMap((id) =>
+        stretches.map((stretch) => (sql: Sql) => readMileage(sql, plan, id, stretch)),
+      );
+      return write(mileageCsvColumns(context), pages, (page) => mileageCsvLines(page, context));
     }
   }
 }

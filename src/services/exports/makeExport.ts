@@ -17,17 +17,11 @@ export interface ExportWatch {
   signal?: AbortSignal;
 }
 
-/** The screen gets a turn this often, to show progress and to take a tap on Cancel. */
-const TURN_MS = 50;
-
 function stepper({ onProgress, signal }: ExportWatch): Step {
-  let lastTurn = Date.now();
   return async (done, total) => {
-    if (Date.now() - lastTurn >= TURN_MS) {
-      onProgress?.(done / total);
-      await new Promise((resolve) => setTimeout(resolve));
-      lastTurn = Date.now();
-    }
+    onProgress?.(done / total);
+    // The screen gets a turn, to show progress and to take a tap on Cancel.
+    await new Promise((resolve) => setTimeout(resolve));
     if (signal?.aborted) throw new Refusal('cancelled');
   };
 }

@@ -5,7 +5,7 @@ import { Refusal } from '@/domain/refusal';
 
 import type { Workspace } from '../workspace';
 import type { ExportPlan, Step } from './plan';
-import { readMatches, readStretches } from './selection';
+import { readRecordPages } from './selection';
 
 /** The records as the project summary's reader may see them. */
 function projectCopies(
@@ -22,9 +22,9 @@ export async function loadProjectFigures(
   step: Step,
 ): Promise<CustomerCopy[]> {
   const copies: CustomerCopy[] = [];
-  for (const { where } of await db.read((sql) => readStretches(sql, plan.request))) {
-    const page = await db.read((sql) => readMatches(sql, where));
-    copies.push(...projectCopies(page, plan).map((copy) => ({ ...copy, workText: '' })));
+  for (const page of await db.read((sql) => readRecordPages(sql, plan.request))) {
+    const found = projectCopies(await db.read(page), plan);
+    copies.push(...found.map((copy) => ({ ...copy, workText: '' })));
     await step(copies.length, plan.count);
   }
   if (copies.length === 0) throw new Refusal('nothingToExport');

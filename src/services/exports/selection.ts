@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql as raw, type SQL } from 'drizzle-orm';
+import { and, between, eq, isNull, or, sql as raw, type SQL } from 'drizzle-orm';
 
 import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
@@ -7,9 +7,10 @@ import type { ExportScope } from '@/domain/exports/request';
 import type { RecordSummary } from '@/domain/listing';
 import type { JobRecord } from '@/domain/record/types';
 
+import { ALL_TIME } from '../logbook/chain';
 import { HAS_CHANGED_SINCE_BILLED, IS_UNBILLED } from '../records/billed';
 import { matchesFilter, NEWEST_FIRST } from '../records/filters';
-import { readRecords } from '../records/read';
+import { recordsWhere } from '../records/read';
 import type { Workspace } from '../workspace';
 
 /** Records that are read at a time. Other jobs reach the database in between. */
@@ -74,19 +75,6 @@ export function readKindsIn(sql: Sql, scope: ExportScope): Promise<{ kind: strin
     .orderBy(timeEntries.kind);
 }
 
-/** Oldest first. */
-export async function readMatches(sql: Sql, where: SQL | undefined): Promise<JobRecord[]> {
-  const found = await sql
-    .select({ id: records.id })
-    .from(records)
-    .where(where)
-    .orderBy(records.date, records.createdAt);
-  return readRecords(
-    sql,
-    found.map(({ id }) => id),
-  );
-}
-
 /** Some whole days of a document. */
 export interface Stretch {
   /** Picks their records. */
@@ -94,8 +82,12 @@ export interface Stretch {
   days: Partial<DayRange>;
 }
 
-/** Cuts a document into stretches of about a page of records, oldest first. */
-export async function readStretches(sql: Sql, scope: ExportScope): Promise<Stretch[]> {
+/** Cuts a document into stretches of about `size` records, oldest first. */
+export async function readStretches(
+  sql: Sql,
+  scope: ExportScope,
+  size = PAGE_SIZE,
+): Promise<Stretch[]> {
   const { date } = records;
   const stretches: Stretch[] = [];
   for (let { from, to } = scope.filter; ;) {
@@ -107,9 +99,26 @@ export async function readStretches(sql: Sql, scope: ExportScope): Promise<Stret
       .where(within(to))
       .orderBy(date)
       .limit(1)
-      .offset(PAGE_SIZE - 1);
+      .offset(size - 1);
     stretches.push({ where: within(end?.date ?? to), days: { from, to: end?.date ?? to } });
     if (!end || end.date === to) return stretches;
     from = shiftDay(end.date, 1);
   }
+}
+
+/** Reads the next part of a document. */
+export type Page<Content> = (sql: Sql) => Promise<Content>;
+
+/** A document's records, oldest first, in one query a page. */
+export async function readRecordPages(sql: Sql, scope: ExportScope): Promise<Page<JobRecord[]>[]> {
+  // SQLite walks an index between one pair of bounds only, so a page's own replace the filter's.
+  const filter = { ...scope.filter, from: undefined, to: undefined };
+  const readWithin = recordsWhere<DayRange>(({ from, to }) =>
+    and(inScope({ ...scope, filter }), between(records.date, from, to)),
+  );
+  return (await readStretches(sql, scope)).map(
+    ({ days: { from = ALL_TIME.from, to = ALL_TIME.to } }) =>
+      (on) =>
+        readWithin(on, { from, to }),
+  );
 }

@@ -18,12 +18,13 @@ import { timesheetBody } from '@/domain/exports/pdf/timesheet';
 import { hasCustomerCopy } from '@/domain/exports/request';
 import { Refusal } from '@/domain/refusal';
 
+import { recordsWhere } from '../records/read';
 import type { Workspace } from '../workspace';
 import { readBillingFacts } from './billing';
 import { loadVehicleBooks, readMileage } from './mileage';
 import type { ExportPlan, Step } from './plan';
 import { loadProjectFigures } from './project';
-import { inScope, readMatches } from './selection';
+import { inScope } from './selection';
 
 function sheetOf(
   { request: { kind, filter }, context, span, isForCustomer }: ExportPlan,
@@ -43,7 +44,7 @@ function sheetOf(
 
 async function readLineByLine(sql: Sql, plan: ExportPlan): Promise<Sheet> {
   const { request, context, count } = plan;
-  const records = await readMatches(sql, inScope(request));
+  const records = await recordsWhere(() => inScope(request))(sql);
   if (request.kind === 'billing') {
     const copies = billingCopies(records, await readBillingFacts(sql, plan), context);
     const all = await sql.$count(recordTable, inScope({ ...request, withBilled: true }));

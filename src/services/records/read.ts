@@ -1,7 +1,7 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import { jsonObject, nullWithout } from '@/db/jsonRows';
-import { inList, prepared, type Slots } from '@/db/prepared';
+import { inList, prepared, type PreparedQuery, type Slots } from '@/db/prepared';
 import {
   attachments,
   expenses,
@@ -25,29 +25,38 @@ const headerColumns = Object.fromEntries(
   Object.entries(allColumns).filter(([name]) => !UNREAD.includes(name)),
 ) as Omit<typeof allColumns, 'updatedAt' | DerivedColumn>;
 
-const selectRecords = prepared((sql, { ids }: Slots<{ ids: string }>) =>
-  sql
-    .select({
-      record: jsonObject<JobRecord>({
-        ...headerColumns,
-        times: ownRows(TIME_ENTRY, timeEntries),
-        materials: ownRows(MATERIAL, materials),
-        expenses: ownRows(EXPENSE, expenses),
-        segments: ownRows(SEGMENT, tripSegments),
-        attachments: ownRows(ATTACHMENT, attachments),
-        signature: nullWithout(signatures.id, SIGNATURE),
-      }),
-    })
-    .from(records)
-    .leftJoin(signatures, eq(signatures.recordId, records.id))
-    .where(inList(records.id, ids)),
-);
+const WHOLE_RECORD = jsonObject<JobRecord>({
+  ...headerColumns,
+  times: ownRows(TIME_ENTRY, timeEntries),
+  materials: ownRows(MATERIAL, materials),
+  expenses: ownRows(EXPENSE, expenses),
+  segments: ownRows(SEGMENT, tripSegments),
+  attachments: ownRows(ATTACHMENT, attachments),
+  signature: nullWithout(signatures.id, SIGNATURE),
+});
+
+/** A prepared query for whole records, oldest first. */
+export function recordsWhere<Values = void>(
+  where: (slots: Slots<Values>) => SQL | undefined,
+): PreparedQuery<Values, JobRecord[]> {
+  const select = prepared((sql, slots: Slots<Values>) =>
+    sql
+      .select({ record: WHOLE_RECORD })
+      .from(records)
+      .leftJoin(signatures, eq(signatures.recordId, records.id))
+      .where(where(slots))
+      .orderBy(records.date, records.createdAt),
+  );
+  return async (sql, values) => (await select(sql, values)).map(({ record }) => record);
+}
+
+const readListed = recordsWhere<{ ids: string }>(({ ids }) => inList(records.id, ids));
 
 /** Whole records in the order of `ids`, in one query however many they are. */
 export async function readRecords(sql: Sql, ids: string[]): Promise<JobRecord[]> {
   if (ids.length === 0) return [];
-  const rows = await selectRecords(sql, { ids: JSON.stringify(ids) });
-  const found = new Map(rows.map(({ record }) => [record.id, record]));
+  const listed = await readListed(sql, { ids: JSON.stringify(ids) });
+  const found = new Map(listed.map((record) => [record.id, record]));
   return ids.flatMap((id) => found.get(id) ?? []);
 }
 
