@@ -41,4 +41,17 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
 // A reload makes the native modules anew.
 globalThis.expo.reloadAppAsync = async () => void (device.isPickerOpen = false);
 
+// Ending an app ends its timers, such as the one that drops decrypted images from memory.
+const timers: ReturnType<typeof setTimeout>[] = [];
+const startTimer = setTimeout;
+globalThis.setTimeout = ((...args: Parameters<typeof setTimeout>) => {
+  timers.push(startTimer(...args));
+  return timers.at(-1);
+}) as typeof setTimeout;
+afterAll(async () => {
+  // The last queries are answered first, since each may start one more.
+  await new Promise((resolve) => startTimer(resolve, 100));
+  timers.forEach(clearTimeout);
+});
+
 afterAll(freshDevice);

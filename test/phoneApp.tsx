@@ -13,18 +13,6 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-// Ending an app ends its timers, such as the one that drops decrypted images from memory.
-const timers: ReturnType<typeof setTimeout>[] = [];
-const startTimer = setTimeout;
-globalThis.setTimeout = ((...args: Parameters<typeof setTimeout>) => {
-  timers.push(startTimer(...args));
-  return timers.at(-1);
-}) as typeof setTimeout;
-afterAll(async () => {
-  await settle();
-  timers.forEach(clearTimeout);
-});
-
 export const find = (name: string | RegExp, role = 'button') =>
   screen.findByRole(role, { name }, PATIENT);
 export const see = (text: string | RegExp) => screen.findByText(text, {}, PATIENT);
