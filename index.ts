@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
 
+import { logUncaughtErrors } from '@/store/errorLog';
+
 import App from './App';
 
+logUncaughtErrors();
 registerRootComponent(App);

@@ -163,3 +163,33 @@ it.each([
   await withBareDatabase((bare) => bare.execute(`UPDATE settings SET default_vat = ${stored}`));
   expect(await loadSettings(await reopenWorkspace())).toMatchObject({ defaultVat });
 });
+
+it('finds the names that were signed and locked in what version 1 has renamed since', async () => {
+  await closeWorkspace();
+  await installVersion1();
+  const rename = (table: string, entity: string, field: string) => `
+    INSERT INTO corrections
+    SELECT '${entity}' || id, NULL, '${entity}', 0, 'edit', '${entity}', id, '', '${field}',
+      json_array(json_object('kind', 'text', 'text', ${field})), '[{"kind":"text","text":"New"}]',
+      '', ${Date.parse('2026-12-01')}, 60 FROM ${table};
+    UPDATE ${table} SET ${field} = 'New';`;
+  await withBareDatabase((bare) =>
+    bare.execute(
+      `UPDATE vehicles SET plate = 'B-OLD 1';` +
+        rename('clients', 'client', 'name') +
+        rename('projects', 'project', 'name') +
+        rename('vehicles', 'vehicle', 'plate'),
+    ),
+  );
+  const workspace = await reopenWorkspace();
+  const [{ id }] = (await listRecords(workspace, { filter: {} })).records;
+
+  expect((await loadRecord(workspace, id)).signature?.party).toMatchObject({
+    client: 'Müller & Łódź',
+    project: 'Roof',
+  });
+  expect(await loadDirectory(workspace)).toMatchObject({
+    vehicles: [{ plate: 'New' }],
+    locks: [{ asLocked: { plate: 'B-OLD 1' } }],
+  });
+});

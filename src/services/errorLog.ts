@@ -16,7 +16,15 @@ const PLAIN_START = '['.charCodeAt(0);
 export const MOST_LOGGED = 50;
 
 export type FaultSource =
-  'launch' | 'migration' | 'saving' | 'service' | 'action' | 'images' | 'backup' | 'screen';
+  | 'launch'
+  | 'migration'
+  | 'saving'
+  | 'service'
+  | 'action'
+  | 'images'
+  | 'backup'
+  | 'screen'
+  | 'uncaught';
 
 export interface LoggedFault {
   at: number;

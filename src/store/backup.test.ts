@@ -16,9 +16,7 @@ import { applyEdit, beginRecord, currentRecord } from './editing';
 import { showHomeView } from './homeView';
 import { launch } from './launch';
 import { launchRestored, openBackup } from './restore';
-import type { AppStore, AppThunk, StoreTools } from './state';
-
-const readTools: AppThunk<StoreTools> = (_dispatch, _getState, tools) => tools;
+import { type AppStore, readTools } from './state';
 
 function type(store: AppStore, id: string, workText: string) {
   store.dispatch(applyEdit({ ...store.dispatch(currentRecord(id)), workText }));

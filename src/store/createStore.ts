@@ -28,6 +28,7 @@ export function createAppStore(workspace: Workspace): AppStore {
           extraArgument: {
             workspace,
             drafts,
+            corrections: { written: Promise.resolve() },
             preloads: [],
             recalls: new Map(),
             arrivals: new Map(),

@@ -1,9 +1,17 @@
 /** The error log, which also works where the data did not open and there is no store. */
 import { SCHEMA_VERSION } from '@/db/migrations/versions';
+import { watchUncaught } from '@/platform/faults/uncaught';
 import { outbox } from '@/platform/sharing/outbox';
 import { noteFailure, readErrorLog } from '@/services/errorLog';
 
 export { noteFailure };
+
+export function logUncaughtErrors(): void {
+  watchUncaught((error) => {
+    noteFailure('uncaught', error);
+    return readErrorLog();
+  });
+}
 
 /** Empty when nothing has gone wrong. */
 export async function errorLogText(): Promise<string> {

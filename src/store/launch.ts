@@ -1,5 +1,6 @@
 import { imageSource } from '@/platform/images/imageSource';
 import { forgetSystemScreens } from '@/platform/lock/systemScreens';
+import { inbox } from '@/platform/sharing/inbox';
 import { outbox } from '@/platform/sharing/outbox';
 import { noting, readErrorLog } from '@/services/errorLog';
 import { type Obstacle, type OnUpgrade, openWorkspace, startEmpty } from '@/services/startup';
@@ -11,18 +12,17 @@ import { createAppStore } from './createStore';
 import { preloadHome } from './homePreload';
 import { tidyImages } from './images';
 import { refreshPro } from './pro';
-import type { AppStore, AppThunk, StoreTools } from './state';
+import { type AppStore, readTools } from './state';
 import { resumeCorrections } from './unfinishedCorrections';
 
 export type { Obstacle };
 
-export const readTools: AppThunk<StoreTools> = (_dispatch, _getState, tools) => tools;
-
 let lastLaunch: Promise<AppStore | Obstacle> | undefined;
 
 async function close(store: AppStore): Promise<void> {
-  const { drafts, workspace } = store.dispatch(readTools);
+  const { drafts, corrections, workspace } = store.dispatch(readTools);
   await drafts.flushAll();
+  await corrections.written;
   await drafts.forgetAll();
   await workspace.db.close();
 }
@@ -52,8 +52,10 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
     const tidying = store.dispatch(tidyImages());
     if (imageSource.isPickerOpen()) {
       await tidying;
-      await store.dispatch(readTools).drafts.flushAll();
+      // The reload ends all work that is under way, and closes no connection.
+      await close(store);
       await imageSource.resetPicker().catch(noting('images'));
+      return storeFor(await openWorkspace(deviceClock));
     }
     void store.dispatch(refreshPro());
     // Seals what was logged while there was no key.
@@ -66,7 +68,7 @@ async function storeFor(workspace: Workspace | Obstacle): Promise<AppStore | Obs
 
 export function launch(onUpgrade?: OnUpgrade): Promise<AppStore | Obstacle> {
   // Exports are plaintext, so they go even if the data will not open. The next launch tries again.
-  void outbox.sweep().catch(noting('launch'));
+  for (const { sweep } of [outbox, inbox]) void sweep().catch(noting('launch'));
   return afterLastLaunch(() => openWorkspace(deviceClock, onUpgrade));
 }
 

@@ -7,8 +7,8 @@ import { noting } from '@/services/errorLog';
 
 import { settingsApi } from './api/settings';
 import { forgetHomeView } from './homeView';
-import { launch, type Obstacle, readTools } from './launch';
-import type { AppStore } from './state';
+import { launch, type Obstacle } from './launch';
+import { type AppStore, readTools } from './state';
 
 export type { StagedRestore };
 

@@ -26,6 +26,8 @@ export const appReducer = combineReducers({
 export interface StoreTools {
   workspace: Workspace;
   drafts: DraftQueue;
+  /** The file of the corrections that are not saved yet. */
+  corrections: { written: Promise<void> };
   /** What the launch read for Home, until Home takes it over. */
   preloads: { unsubscribe(): void }[];
   /** By record: the reading of the history that its suggestions still wait for. */
@@ -38,3 +40,5 @@ export type AppState = ReturnType<typeof appReducer>;
 export type AppDispatch = ThunkDispatch<AppState, StoreTools, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, AppState, StoreTools, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+export const readTools: AppThunk<StoreTools> = (_dispatch, _getState, tools) => tools;

@@ -1,19 +1,32 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { waitFor } from '@testing-library/react-native';
 
 import { withImage } from '@/domain/record/images';
+import { imageSource } from '@/platform/images/imageSource';
 import { files } from '@/platform/storage/files';
 import { loadImage } from '@/services/attachments';
 import { correctRecord } from '@/services/records/commands';
 import { loadRecord } from '@/services/records/read';
 import { keepUnfinished, loadUnfinished } from '@/services/records/unfinished';
 
-import { deviceFolder } from '../../test/device';
+import { chooseNext, destroyActivity, deviceFolder } from '../../test/device';
+import { device } from '../../test/fakes/deviceState';
 import { scanForBytes } from '../../test/scanForBytes';
-import { addClient, addFinal, aTimeEntry, freshWorkspace } from '../../test/workspace';
+import {
+  addClient,
+  addFinal,
+  aTimeEntry,
+  closeWorkspace,
+  freshWorkspace,
+} from '../../test/workspace';
 import { createAppStore } from './createStore';
 import { applyEdit, holdRecord, releaseRecord, tryEdit, type RecordEdit } from './editing';
 import { sealImage, tidyImages } from './images';
+import { launch as launchApp } from './launch';
 import { beginCorrection, cancelCorrection, saveCorrection } from './recordCommands';
+import { type AppStore, readTools } from './state';
 import { resumeCorrections } from './unfinishedCorrections';
 
 const SECRET = 'Zq7secretXw4Kp';
@@ -96,4 +109,25 @@ it('launches past a damaged file', async () => {
   const { launch } = await correctionUnderWay();
   for (const path of await files.list('corrections')) await files.write(path, new Uint8Array(64));
   expect((await launch()).getState().openRecords).toEqual({});
+});
+
+it("stores a correction's photo before Android's picker makes the app reload", async () => {
+  const { id } = await correctionUnderWay();
+  await closeWorkspace();
+  chooseNext({ name: 'wall.jpg', pixels: [400, 300] });
+  device.duringPick = async () => destroyActivity();
+  const target = JSON.stringify({ recordId: id, type: 'work' });
+  void imageSource.pick({ from: 'camera', several: false, target }, async () => {});
+  await waitFor(() => expect(device.activity).toBe(1), PATIENCE);
+
+  let atReload;
+  jest.spyOn(globalThis.expo, 'reloadAppAsync').mockImplementationOnce(async () => {
+    const kept = readdirSync(join(deviceFolder(), 'documents/corrections'));
+    atReload = { kept, connections: device.openDatabases.size };
+  });
+  const store = (await launchApp()) as AppStore;
+  await store.dispatch(readTools).workspace.db.close();
+  // What a reload has not found on the disk is lost, and an open connection stays open.
+  expect(atReload).toEqual({ kept: await files.list('corrections'), connections: 0 });
+  expect(store.getState().openRecords[id]!.record.attachments).toHaveLength(2);
 });

@@ -6,7 +6,7 @@ import type { Workspace } from '@/services/workspace';
 
 import { dropLostLinks } from './lostLinks';
 import { changed, isBeingCorrected, type OpenCorrection, opened } from './openRecords';
-import type { AppStore } from './state';
+import { type AppStore, readTools } from './state';
 
 /** Reopens the corrections that were under way when the app ended, and keeps those to come. */
 export async function resumeCorrections(store: AppStore, workspace: Workspace): Promise<void> {
@@ -21,12 +21,12 @@ export async function resumeCorrections(store: AppStore, workspace: Workspace): 
   const underWay = (): OpenCorrection[] =>
     Object.values(store.getState().openRecords).filter(isBeingCorrected);
   let wanted = underWay();
-  let writing = Promise.resolve();
+  const { corrections: file } = store.dispatch(readTools);
   store.subscribe(() => {
     const latest = underWay();
     if (shallowEqual(latest, wanted)) return;
     wanted = latest;
-    writing = writing.then(async () => {
+    file.written = file.written.then(async () => {
       if (latest !== wanted) return;
       const corrections = latest.map(({ record, uncorrected }) => ({ record, uncorrected }));
       // The form says "not saved yet" throughout, and saving it reports a full disk.

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { device } from '../../../test/fakes/deviceState';
 import { lowerKeyboard, raiseKeyboard, WINDOW_HEIGHT } from '../../../test/fakes/keyboard';
-import { installApp, PATIENT, press, settle, type } from '../../../test/phoneApp';
+import { find, installApp, newRecord, PATIENT, press, settle, type } from '../../../test/phoneApp';
 import { AboveKeyboard } from './AboveKeyboard';
 
 const field = (label: string) => screen.findByLabelText(label, {}, PATIENT);
@@ -60,9 +60,18 @@ test('a sheet that opens while the keyboard is up ends above it', async () => {
   expect(frame).toHaveStyle({ paddingBottom: 0 });
 });
 
+const canSwipe = () =>
+  screen.UNSAFE_getAllByType('RNSScreen' as never).at(-1)!.props.gestureEnabled;
+
+test('a stroke of a signature cannot swipe its screen away', async () => {
+  await newRecord('Work report');
+  await press(/^Signature/, 'tab');
+  await press('Get signature');
+  await find('Accept');
+  expect(canSwipe()).toBe(false);
+});
+
 test('a screen cannot be swiped away from under its sheet', async () => {
-  const canSwipe = () =>
-    screen.UNSAFE_getAllByType('RNSScreen' as never).at(-1)!.props.gestureEnabled;
   await openPasswordSheet();
   expect(canSwipe()).toBe(false);
   await press('Cancel');

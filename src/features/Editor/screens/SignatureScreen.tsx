@@ -149,7 +149,7 @@ export function SignatureScreen({ route: { params } }: ScreenProps<'Signature'>)
   // A form goes on at its signature. A final record's report holds trips, costs and other clients' names.
   const leadsToReport = open?.record.status === 'final' && !open.uncorrected;
   return (
-    <Page>
+    <Page isDrawnOn>
       <TopBar title={t('media.signTitle')} />
       {open && (
         <RecordSigning
