@@ -23,7 +23,7 @@ export function figureLabel(name: FigureName, t: TFunction): string {
 
 /** The same on screen and on paper. Empty for a figure that the period does not have. */
 export function figureText(name: FigureName, figures: Figures, format: Formatter): string {
-  const { odometer, share, isMeasured } = figures;
+  const { odometer, share, isMeasured, total, unit } = figures;
   switch (name) {
     case 'first':
     case 'last':
@@ -37,6 +37,8 @@ export function figureText(name: FigureName, figures: Figures, format: Formatter
       return share !== null && isMeasured === (name === 'share') ? format.rate(share) : '';
     default:
       if (name === 'notRecorded' && !odometer && !isMeasured) return '';
-      return format.distanceSum(figures[name], figures.total);
+      return unit && !wasDriven(total)
+        ? format.distance({ milli: 0, unit })
+        : format.distanceSum(figures[name], total);
   }
 }

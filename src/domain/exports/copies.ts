@@ -41,7 +41,13 @@ export function summarizedCopy(record: JobRecord, context: ExportContext): OwnCo
   return ownCopy(asSummarized(record, context), termsToday(record, context));
 }
 
-function holdsJob({ workText, times, materials, expenses, distance }: CustomerCopy): boolean {
+export function holdsJob({
+  workText,
+  times,
+  materials,
+  expenses,
+  distance,
+}: CustomerCopy): boolean {
   return (
     wasDriven(distance) || [workText, times, materials, expenses].some(({ length }) => length > 0)
   );

@@ -1,10 +1,14 @@
 /** The mileage summary as rows. What the PDF prints around a line is one cell here. */
 
+import type { Day } from '../days';
 import { gapText, readingTitle } from '../display/gapText';
+import { valueText } from '../display/historyText';
 import { driveTimesText } from '../display/timeText';
 import { countedDistance, type Distance, needsLongConfirmation } from '../distance';
 import type { Drive } from '../logbook/chain';
 import { concerns, type LoggedGap } from '../logbook/logbook';
+import { withdrawnFrom } from '../logbook/notes';
+import { blankSegment } from '../record/blankRows';
 import type { Correction } from '../record/history';
 import { joined } from '../text';
 import { type Column, dayCell, distanceCell, oneUnitColumn, wholeCell } from './cells';
@@ -14,11 +18,12 @@ import {
   mileageEntries,
   type MileageLine,
   type MileageSources,
+  mileageWithdrawals,
   reportNumberOf,
 } from './mileageTable';
 
 interface CsvLine extends Drive {
-  /** Missing for a noted reading. */
+  /** Missing for a noted reading, and for a row that is only a note. */
   trip?: MileageLine;
   note: string;
   /** Before this line, in thousandths. */
@@ -52,20 +57,41 @@ function remarksOn(line: MileageLine, wording: Wording): string {
 }
 
 export function mileageCsvLines(sources: MileageSources, context: ExportContext): CsvLine[] {
-  return mileageEntries(sources, context).flatMap(
+  const { t, format } = context;
+  const { vehicleId, logbook, isExtract } = sources;
+  const extract = isExtract && t('exports.extractShort');
+  const remark = (date: Day, note: string): CsvLine => ({
+    date,
+    segment: { ...blankSegment(''), vehicleId, unit: logbook?.vehicle.unit ?? context.unit },
+    unrecorded: 0,
+    note: joined(note, extract),
+  });
+  const lines = mileageEntries(sources, context).flatMap(
     ({ line, reading, gap, unrecorded }): CsvLine | [] => {
       const drive = line ?? reading;
-      if (!drive) return [];
-      const own = line ? remarksOn(line, context) : readingTitle(drive, context.t);
+      if (!drive) return gap ? remark(gap.after.date, gapRemark(gap, context)) : [];
+      const own = line ? remarksOn(line, context) : readingTitle(drive, t);
       return {
         date: drive.readOn ?? drive.date,
         segment: drive.segment,
         trip: line,
         unrecorded,
-        note: gap ? joined(gapRemark(gap, context), own) : own,
+        note: gap || extract ? joined(gap && gapRemark(gap, context), own, extract) : own,
       };
     },
   );
+  for (const note of mileageWithdrawals(sources, context)) {
+    const { subject, oldValue, reason } = note;
+    const text = `${t('logbook.withdrawn')}: ${joined(subject, valueText(oldValue, format, t))}`;
+    const date = withdrawnFrom(note) ?? '';
+    const next = lines.findIndex((line) => line.date > date);
+    lines.splice(
+      next < 0 ? lines.length : next,
+      0,
+      remark(date, joined(text, reason && `${t('editor.reason')}: ${reason}`)),
+    );
+  }
+  return lines;
 }
 
 export function mileageCsvColumns(context: ExportContext): Column<CsvLine>[] {

@@ -1,15 +1,19 @@
 /** The table behind the mileage summary: a line for each segment. */
-import { byId } from '../directory';
 import { countedDistance } from '../distance';
 import { groupBy } from '../grouping';
 import { inChainOrder, isOverlap, type LoggedDrive, unrecordedIn } from '../logbook/chain';
 import type { Logbook, LogbookLine, LoggedGap } from '../logbook/logbook';
-import type { ChangedField, Correction, HistoryValue } from '../record/history';
+import type { Correction } from '../record/history';
 import { tidiedSegment } from '../record/lifecycle';
 import { isEmptySegment } from '../record/rows';
-import type { Segment } from '../record/types';
 import { type Column, dayCell, distanceCell, wholeCell } from './cells';
 import type { ExportContext } from './context';
+import {
+  discreetHistory,
+  discreetSegment,
+  discreetWithdrawals,
+  type Histories,
+} from './discretion';
 
 /** One vehicle's part of the summary, for some days. */
 export interface MileageSources {
@@ -17,8 +21,7 @@ export interface MileageSources {
   vehicleId: string | null;
   /** Those that the filters let through. */
   drives: LoggedDrive[];
-  /** By record. */
-  histories: Map<string | null, Correction[]>;
+  histories: Histories;
   logbook: Logbook | null;
   /** The filters leave out some of the period's trips. */
   isExtract: boolean;
@@ -29,16 +32,10 @@ export interface MileageLine extends Omit<LoggedDrive, 'recordId' | 'createdAt'>
   history: readonly Correction[];
 }
 
-function discreet(segment: Segment): Segment {
-  return segment.tripClass === 'private'
-    ? { ...segment, from: '', to: '', purpose: '', departure: null, arrival: null }
-    : segment;
-}
-
 function mileageLines({ drives, histories }: MileageSources): MileageLine[] {
   const corrected = new Map(
     groupBy(
-      drives.filter(({ recordId }) => histories.has(recordId)),
+      drives.filter(({ recordId }) => histories.entries.has(recordId)),
       ({ recordId }) => recordId,
     ),
   );
@@ -51,8 +48,8 @@ function mileageLines({ drives, histories }: MileageSources): MileageLine[] {
         clientId,
         reportNumber,
         status,
-        segment: discreet(status === 'draft' ? tidiedSegment(segment) : segment),
-        history: own ? discreetHistory(histories.get(recordId) ?? [], own) : [],
+        segment: discreetSegment(status === 'draft' ? tidiedSegment(segment) : segment),
+        history: own ? discreetHistory(histories, recordId, own) : [],
       };
     });
 }
@@ -87,37 +84,12 @@ export function mileageEntries(sources: MileageSources, { filter }: ExportContex
   });
 }
 
-const PRIVATE_FIELDS: readonly ChangedField[] = ['from', 'to', 'purpose', 'departure', 'arrival'];
-
-const namesPrivate = (value: HistoryValue): boolean =>
-  value.some((part) => part.kind === 'tripClass' && part.tripClass === 'private');
-
-/**
- * A record's history for one vehicle's summary. It gives away no more of a private segment than its
- * line does: no places, purpose or times, and no reason that was given for a change to it.
- */
-function discreetHistory(history: readonly Correction[], own: readonly Segment[]): Correction[] {
-  const isPrivate = ({ entity, entityId, field, oldValue, newValue }: Correction): boolean =>
-    entity === 'record'
-      ? own.every(({ tripClass }) => tripClass === 'private')
-      : byId(own, entityId)?.tripClass === 'private' ||
-        namesPrivate(newValue) ||
-        (field === 'row' && namesPrivate(oldValue));
-  const unspoken = new Set(history.filter(isPrivate).map(({ groupId }) => groupId));
-  const figuresIn = (value: HistoryValue): HistoryValue =>
-    value.filter(({ kind }) => kind !== 'text' && kind !== 'time');
-  return history.flatMap((entry) => {
-    const change = unspoken.has(entry.groupId) ? { ...entry, reason: '' } : entry;
-    if (!isPrivate(change)) return change;
-    if (PRIVATE_FIELDS.includes(change.field)) return [];
-    if (change.field !== 'row') return { ...change, subject: '' };
-    return {
-      ...change,
-      subject: '',
-      oldValue: figuresIn(change.oldValue),
-      newValue: figuresIn(change.newValue),
-    };
-  });
+/** One client's extract has none, since a note does not say whose trip it was. */
+export function mileageWithdrawals(
+  { logbook, histories }: MileageSources,
+  { filter }: ExportContext,
+): Correction[] {
+  return logbook && !filter.clientId ? discreetWithdrawals(logbook, histories) : [];
 }
 
 type MileageColumnName =

@@ -66,7 +66,10 @@ export function monthColumn({ t }: Wording): Column<{ month: Month }> {
   return { title: t('logbook.month'), cell: ({ month }) => monthCell(month) };
 }
 
-export function drivenMonthColumns(context: ExportContext): Column<DrivenMonth>[] {
+export function drivenMonthColumns(
+  context: ExportContext,
+  isExtract: boolean,
+): Column<DrivenMonth>[] {
   const { t, unit } = context;
   const vehicleOf = ({
     vehicleId,
@@ -83,7 +86,9 @@ export function drivenMonthColumns(context: ExportContext): Column<DrivenMonth>[
     })),
     ...[...PARTS, 'total' as const].map((name) =>
       oneUnitColumn<DrivenMonth>(figureLabel(name, t), unit, ({ figures }) =>
-        inUnit(figures[name], unitFor(figures[name], unit)),
+        isExtract && name === 'notRecorded'
+          ? null
+          : inUnit(figures[name], unitFor(figures[name], unit)),
       ),
     ),
     ...(['share', 'recordedShare'] as const).map((name): Column<DrivenMonth> => ({
@@ -91,7 +96,10 @@ export function drivenMonthColumns(context: ExportContext): Column<DrivenMonth>[
       cell: ({ figures }) =>
         figures.isMeasured === (name === 'share') ? rateCell(figures.share) : '',
     })),
-    { title: t('exports.column.note'), cell: ({ remark }) => remark },
+    {
+      title: t('exports.column.note'),
+      cell: ({ remark }) => joined(remark, isExtract && t('exports.extractShort')),
+    },
   ];
 }
 

@@ -1,3 +1,4 @@
+import type { DayRange } from '../days';
 import { PRIVATE_CLIENT_ID } from '../directory';
 import type { RecordFilter } from '../listing';
 
@@ -39,11 +40,20 @@ export function hasMonthlyForm({ kind }: ExportScope): boolean {
   return kind === 'mileage' || kind === 'project';
 }
 
-/** Why a request that matches this many records makes no file. */
+/** What a document would hold. */
+export interface Coverage {
+  /** Of records. */
+  count: number;
+  /** Null when there is nothing to print. */
+  span: DayRange | null;
+}
+
+/** Why a request makes no file. */
 export function exportObstacle(
-  { fileFormat, byMonth }: ExportRequest,
-  count: number,
+  { kind, fileFormat, byMonth }: ExportRequest,
+  { count, span }: Coverage,
 ): 'nothingToExport' | 'tooManyForPdf' | null {
-  if (count === 0) return 'nothingToExport';
-  return fileFormat === 'pdf' && !byMonth && count > MOST_RECORDS_IN_A_PDF ? 'tooManyForPdf' : null;
+  if (!span) return 'nothingToExport';
+  const listsRecords = kind !== 'report' && fileFormat === 'pdf' && !byMonth;
+  return listsRecords && count > MOST_RECORDS_IN_A_PDF ? 'tooManyForPdf' : null;
 }

@@ -8,6 +8,7 @@ import {
   sumSegments,
   wasDriven,
 } from '../distance';
+import type { DistanceUnit } from '../distanceUnits';
 import { WHOLE_RATE } from '../money';
 import type { TripClass } from '../record/types';
 import { gapSize, isCounted, isOverlap, lengthOf, type LoggedDrive, unrecordedIn } from './chain';
@@ -31,6 +32,8 @@ export interface Figures extends Parts {
   /** Whether the share is one of what an odometer shows, and not only of what was recorded. */
   isMeasured: boolean;
   odometer: Odometer | null;
+  /** The vehicle's, in which a period without any distance is shown. */
+  unit?: DistanceUnit;
 }
 
 function summed(parts: Parts): Omit<Figures, 'isMeasured' | 'odometer'> {
@@ -56,12 +59,13 @@ export function figuresOf(steps: readonly (LoggedDrive & Partial<ChainStep>)[]):
     sumSegments(counted.flatMap(({ segment }) => (segment.tripClass === name ? segment : [])));
   const joints = steps.flatMap(({ joint }) => joint ?? []);
   const unrecorded = sumOf(joints, unrecordedIn);
-  const sums = summed({
+  const parts = summed({
     business: ofClass('business'),
     commute: ofClass('commute'),
     private: ofClass('private'),
     notRecorded: inOwnUnit(unrecorded),
   });
+  const sums = { ...parts, unit: opening?.segment.unit };
 
   const read = steps.filter(({ reached }) => typeof reached === 'number');
   const [first, last] = [

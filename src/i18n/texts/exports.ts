@@ -108,6 +108,8 @@ export const exportTexts = bilingual(
     strict: 'Strict logbook',
     extract:
       'This is an extract. It leaves out other trips of this period, and so gives no business share.',
+    extractShort: 'Extract',
+    withoutUnpriced: 'without {{number}} unpriced',
     withDrafts_one: 'Includes {{count}} draft',
     withDrafts_other: 'Includes {{count}} drafts',
     unconfirmed: 'Distance not confirmed',
@@ -233,6 +235,8 @@ export const exportTexts = bilingual(
     strict: 'Strenges Fahrtenbuch',
     extract:
       'Dies ist ein Auszug. Andere Fahrten dieses Zeitraums fehlen, daher nennt er keinen geschäftlichen Anteil.',
+    extractShort: 'Auszug',
+    withoutUnpriced: '{{number}} ohne Preis nicht enthalten',
     withDrafts_one: 'Mit {{count}} Entwurf',
     withDrafts_other: 'Mit {{count}} Entwürfen',
     unconfirmed: 'Strecke nicht bestätigt',

@@ -20,7 +20,7 @@ import {
   signedBy,
 } from '../../../test/workspace';
 import { voidRecord } from '../records/commands';
-import { countMatches } from './selection';
+import { loadCoverage } from './selection';
 
 const pick = (rows: Record<string, string>[], ...titles: string[]) =>
   rows.map((row) => titles.map((title) => row[title]));
@@ -122,7 +122,7 @@ it('prepares billing by client and project, without what no customer pays', asyn
     ['Abel', 'Roof', 'Trip', '', '12', 'km', ''],
     ['Zander', '', 'Time', '2.50', '', '', ''],
   ]);
-  expect(await countMatches(workspace, { kind: 'billing', filter: {} })).toBe(3);
+  expect((await loadCoverage(workspace, { kind: 'billing', filter: {} })).count).toBe(3);
 });
 
 it('lists segments by vehicle, hides where private ones went, and adds nothing voided', async () => {

@@ -81,7 +81,7 @@ export async function writeCsv(
   if (request.byMonth && request.kind === 'mileage') {
     const books = await loadVehicleBooks(workspace, plan);
     return writeAtOnce(
-      drivenMonthColumns(context),
+      drivenMonthColumns(context, plan.isExtract),
       books.flatMap((one) => drivenMonths(one, plan.isExtract, context)),
     );
   }

@@ -15,8 +15,10 @@ import {
 } from '../../../test/workspace';
 import { BERLIN, localMoment } from '../../../test/zones';
 import { saveClient, saveVehicle } from '../directory';
+import { noteReading } from '../logbook/commands';
 import { lockMonth } from '../logbook/locking';
 import { correctRecord } from '../records/commands';
+import { loadRecord } from '../records/read';
 
 let workspace: TestWorkspace;
 let clientId: string;
@@ -80,6 +82,12 @@ it('gives no share for an extract, and says why', async () => {
       const text = await pdf({ filter, byMonth });
       expect(text).toContain('This is an extract');
       expect(text).not.toContain('%');
+      const { name, rows } = await csv({ filter, byMonth });
+      expect(name).toContain('Extract');
+      expect(rows[0]).toMatchObject({
+        Note: expect.stringContaining('Extract'),
+        'Not recorded (mi)': '',
+      });
     }
   }
 });
@@ -89,6 +97,62 @@ it("marks a simple vehicle's overlap", async () => {
   await addFinal(workspace, drive(100, 300));
   expect(await pdf()).toMatch(/Overlap of 100 mi.*Of the total, in overlaps 100 mi/);
   expect((await csv()).rows[1].Note).toContain('Overlap of 100 mi');
+});
+
+it('spans the noted readings too, and prints a period that has nothing else', async () => {
+  await addFinal(workspace, drive(500, 600, {}, '2026-01-05'));
+  await noteReading(workspace, { vehicleId, readOn: '2026-02-20', reading: 900 });
+  expect(await pdf()).toContain('05/01/2026 – 20/02/2026');
+  const filter = { vehicleId, ...monthRange('2026-02') };
+  expect(await pdf({ filter })).toContain('Not recorded 300 mi');
+  expect((await csv({ filter })).rows).toHaveLength(1);
+});
+
+it("shows a month without distance in its vehicle's unit", async () => {
+  await noteReading(workspace, { vehicleId, readOn: '2026-01-10', reading: 500 });
+  await addFinal(workspace, drive(500, 600));
+  expect(await pdf({ byMonth: true })).not.toContain(' km');
+});
+
+describe('a private trip gives nothing away', () => {
+  const both = async () => (await pdf()) + (await csv()).text;
+  const correct = async (id: string, reason: string, ...patches: Partial<Segment>[]) => {
+    const record = await loadRecord(workspace, id);
+    const segments = record.segments.map((leg, index) => ({ ...leg, ...patches[index] }));
+    expect((await correctRecord(workspace, { ...record, segments }, reason)).problems).toEqual([]);
+  };
+
+  it.each([
+    ['at once', [{ vehicleId: null, tripClass: 'private' }]],
+    ['afterwards', [{ vehicleId: null }, { tripClass: 'private' }]],
+  ] as const)('when it leaves a strict logbook and is made private %s', async (_, steps) => {
+    vehicleId = await addVehicle(workspace, { unit: 'mi', mode: 'strict', startOdo: 0 });
+    const { id } = await addFinal(workspace, drive(0, 10, { to: 'Clinic' }));
+    for (const patch of steps) await correct(id, 'Oncologist', patch);
+    expect((await both()).match(/Taken out by a correction/g)).toHaveLength(2);
+    expect(await both()).not.toMatch(/Clinic|Oncologist/);
+  });
+
+  it("under another vehicle's trip that was corrected with it", async () => {
+    const own = aSegment({ tripClass: 'private' });
+    const day = drive(0, 10);
+    const { id } = await addFinal(workspace, { ...day, segments: [...day.segments, own] });
+    await correct(id, 'Misread', { odoEnd: 11 });
+    await correct(id, 'Oncologist', { odoEnd: 12 }, { distance: 7_000 });
+    await correct(id, 'Wrong class', {}, { tripClass: 'commute' });
+    expect(await pdf({ filter: { vehicleId } })).toContain('Misread');
+    expect(await pdf({ filter: { vehicleId } })).not.toContain('Oncologist');
+  });
+
+  it("in the period of the client's timesheet", async () => {
+    await addFinal(workspace, drive(0, 10, {}, '2026-03-02'));
+    await addFinal(workspace, drive(10, 20, { tripClass: 'private' }));
+    const { name, text, feet } = await exportPdf(workspace, {
+      kind: 'project',
+      filter: { clientId },
+    });
+    expect(name + text.replace(/Created \S+/, '') + feet).not.toMatch(/03-10|10\/03/);
+  });
 });
 
 it("shows a drive's times, until it is corrected to private for a personal reason", async () => {

@@ -4,6 +4,7 @@ import { inList, prepared, type Slots } from '@/db/prepared';
 import { corrections, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import type { DayRange } from '@/domain/days';
+import type { Histories } from '@/domain/exports/discretion';
 import type { MileageSources } from '@/domain/exports/mileageTable';
 import type { VehicleBooks } from '@/domain/exports/monthTables';
 import { groupBy } from '@/domain/grouping';
@@ -24,6 +25,21 @@ const selectHistory = prepared((sql, { ids }: Slots<{ ids: string }>) =>
     .orderBy(raw`rowid`),
 );
 
+const selectPrivate = prepared((sql, { ids }: Slots<{ ids: string }>) =>
+  sql
+    .select({ id: tripSegments.id })
+    .from(tripSegments)
+    .where(and(inList(tripSegments.recordId, ids), raw`+${tripSegments.tripClass} = 'private'`)),
+);
+
+async function readHistories(sql: Sql, owners: { recordId: string | null }[]): Promise<Histories> {
+  const ids = JSON.stringify([...new Set(owners.map(({ recordId }) => recordId))]);
+  const history = (await selectHistory(sql, { ids })).map(toCorrection);
+  const entries = new Map(groupBy(history, ({ recordId }) => recordId));
+  const found = await selectPrivate(sql, { ids: JSON.stringify([...entries.keys()]) });
+  return { entries, privateIds: new Set(found.map(({ id }) => id)) };
+}
+
 const drivenWithin = ({ from = ALL_TIME.from, to = ALL_TIME.to }: Partial<DayRange>): SQL =>
   between(tripSegments.date, from, to);
 
@@ -41,9 +57,7 @@ export async function readMileage(
     logbook && !isExtract
       ? logbook.lines.filter(({ recordId }) => recordId)
       : await readDrives(sql, vehicleId, and(where, drivenWithin(days)));
-  const ids = JSON.stringify([...new Set(drives.map(({ recordId }) => recordId))]);
-  const history = (await selectHistory(sql, { ids })).map(toCorrection);
-  const histories = new Map(groupBy(history, ({ recordId }) => recordId));
+  const histories = await readHistories(sql, [...drives, ...(logbook?.withdrawals ?? [])]);
   return { vehicleId, drives, histories, logbook, isExtract };
 }
 

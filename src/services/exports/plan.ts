@@ -1,4 +1,4 @@
-import { and, count, eq, max, min, sql as raw } from 'drizzle-orm';
+import { and, eq, sql as raw } from 'drizzle-orm';
 
 import { records, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
@@ -29,7 +29,7 @@ import { joined } from '@/domain/text';
 import { readDirectory } from '../directory';
 import { readSettings } from '../settings';
 import { readReport } from './report';
-import { inScope } from './selection';
+import { inScope, readCoverage } from './selection';
 
 /** Is told how much is done, and may throw to end the export. */
 export type Step = (done: number, total: number) => Promise<void>;
@@ -89,17 +89,19 @@ export async function readPlan(
     : { ...asked, recordId: undefined, byMonth: asked.byMonth && hasMonthlyForm(asked) };
   const { kind, filter } = request;
 
-  const { date } = records;
-  const [found] = await sql
-    .select({ count: count(), from: min(date), to: max(date) })
-    .from(records)
-    .where(inScope(request));
-  if (!found?.from || !found.to) throw new Refusal('nothingToExport');
-  const obstacle = exportObstacle(request, found.count);
-  if (obstacle) throw new Refusal(obstacle, { limit: MOST_RECORDS_IN_A_PDF });
+  const isForCustomer = hasCustomerCopy(request) && !request.ownCopy;
+  // A record with nothing for the customer gives away not even its date.
+  const dated =
+    isForCustomer && !isSingle
+      ? raw`(${records.billable} OR ${records.workText} <> '')`
+      : undefined;
+  const found = await readCoverage(sql, request, dated);
+  const obstacle = exportObstacle(request, found);
+  if (obstacle || !found.span)
+    throw new Refusal(obstacle ?? 'nothingToExport', { limit: MOST_RECORDS_IN_A_PDF });
 
   const settings = await readSettings(sql);
-  const span = { from: filter.from ?? found.from, to: filter.to ?? found.to };
+  const span = { from: filter.from ?? found.span.from, to: filter.to ?? found.span.to };
   const today = await readDirectory(sql);
   const isMileage = kind === 'mileage';
   const isOfOneClient = isSingle || !!(filter.clientId ?? filter.projectId);
@@ -108,7 +110,7 @@ export async function readPlan(
   const unit = (isMileage && (await readSoleUnit(sql, request))) || settings.unit;
   const context = exportContext({ ...wording, filter, unit }, directory);
   const report = isSingle ? await readReport(sql, request, context) : null;
-  const isForCustomer = hasCustomerCopy(request) && !request.ownCopy;
+  const isExtract = isMileage && (await leavesOutTrips(sql, request));
   const party = report?.party ?? filteredParty(context);
   const subjects = [
     party.client,
@@ -119,6 +121,7 @@ export async function readPlan(
     hasCustomerCopy(request) && request.ownCopy && wording.t('exports.fileName.internal'),
     wording.t(`exports.fileName.${kind}`),
     report?.number,
+    isExtract && wording.t('exports.extractShort'),
   );
   return {
     request,
@@ -131,7 +134,7 @@ export async function readPlan(
     vehicleIds: filter.vehicleId
       ? [filter.vehicleId]
       : [...directory.vehicles.map(({ id }) => id), null],
-    isExtract: isMileage && (await leavesOutTrips(sql, request)),
+    isExtract,
     stem: fileStem(title, subjects, [span.from, span.to]),
   };
 }

@@ -1,9 +1,16 @@
-import { and, between, eq, isNull, or, sql as raw, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, isNull, max, min, or, sql as raw, type SQL } from 'drizzle-orm';
 
-import { expenses, materials, records, timeEntries, tripSegments } from '@/db/schema';
+import {
+  expenses,
+  materials,
+  notedReadings,
+  records,
+  timeEntries,
+  tripSegments,
+} from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
 import { type Day, type DayRange, shiftDay } from '@/domain/days';
-import type { ExportScope } from '@/domain/exports/request';
+import type { Coverage, ExportScope } from '@/domain/exports/request';
 import type { RecordSummary } from '@/domain/listing';
 import type { JobRecord } from '@/domain/record/types';
 
@@ -43,8 +50,38 @@ export function inScope({ kind, filter, recordId, withBilled }: ExportScope): SQ
   );
 }
 
-export function countMatches({ db }: Workspace, scope: ExportScope): Promise<number> {
-  return db.read(async (sql) => sql.$count(records, inScope(scope)));
+/** A mileage summary that is limited to no client also prints what the odometer was seen to show. */
+function notedIn({ kind, filter }: ExportScope): SQL | undefined {
+  const { clientId, projectId, vehicleId, from = ALL_TIME.from, to = ALL_TIME.to } = filter;
+  if (kind !== 'mileage' || (clientId ?? projectId)) return raw`FALSE`;
+  return and(
+    vehicleId ? eq(notedReadings.vehicleId, vehicleId) : undefined,
+    between(notedReadings.date, from, to),
+  );
+}
+
+/** `dated` narrows the records that the span is taken from. */
+export async function readCoverage(
+  sql: Sql,
+  scope: ExportScope,
+  dated: SQL = raw`TRUE`,
+): Promise<Coverage> {
+  const day = raw<Day>`iif(${dated}, ${records.date}, NULL)`;
+  const [found] = await sql
+    .select({ count: count(), from: min(day), to: max(day) })
+    .from(records)
+    .where(inScope(scope));
+  const [noted] = await sql
+    .select({ from: min(notedReadings.date), to: max(notedReadings.date) })
+    .from(notedReadings)
+    .where(notedIn(scope));
+  const days = [found?.from, found?.to, noted?.from, noted?.to].flatMap((one) => one ?? []).sort();
+  const [from, to] = [days[0], days.at(-1)];
+  return { count: found?.count ?? 0, span: from && to ? { from, to } : null };
+}
+
+export function loadCoverage({ db }: Workspace, scope: ExportScope): Promise<Coverage> {
+  return db.read((sql) => readCoverage(sql, scope));
 }
 
 export type ReportChoice = Pick<

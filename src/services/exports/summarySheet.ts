@@ -31,7 +31,7 @@ function sheetOf(
   covers: Pick<SummaryScope, 'count' | 'voided' | 'billed'>,
   body: Content,
 ): Sheet {
-  if (covers.count === 0) throw new Refusal('nothingToExport');
+  if (covers.count === 0 && kind !== 'mileage') throw new Refusal('nothingToExport');
   const scope = {
     kind,
     span,

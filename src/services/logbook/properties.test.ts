@@ -68,7 +68,8 @@ const EDITS: Record<string, (record: JobRecord, values: Values) => JobRecord> = 
   readings: (record, { odoStart, length }) =>
     patchFirst(record, { odoStart, odoEnd: odoStart + length }),
   client: (record, { isOn }) => ({ ...record, clientId: CLIENTS[Number(isOn)] }),
-  private: (record) => patchFirst(record, { tripClass: 'private' }),
+  private: (record, { isOn }) =>
+    patchFirst(record, { tripClass: 'private', ...(isOn && { vehicleId: null }) }),
   reference: (record, { target }) => ({ ...record, orderRef: `O-${target}` }),
   purpose: (record, { target }) => patchFirst(record, { purpose: `Visit ${target}` }),
   add: (record, given) => ({ ...record, segments: [segmentOf(given), ...record.segments] }),
@@ -243,10 +244,14 @@ it('prints a locked month the same after any write, and refuses before a trigger
       const [vehicleId, month] = key.split(' ');
       const scope = { kind: 'mileage', filter: { vehicleId, ...monthRange(month) } } as const;
       const texts = [];
-      for (const make of [exportPdf, exportCsv])
+      for (const [make, byMonth] of [
+        [exportPdf, false],
+        [exportCsv, false],
+        [exportPdf, true],
+      ] as const)
         texts.push(
-          await make(workspace, scope).then(
-            ({ text }) => text.replace(/Created .*/, ''),
+          await make(workspace, { ...scope, byMonth }).then(
+            ({ text }) => text.replace(/Created \S+ \d\d:\d\d/, ''),
             (error) => error.code,
           ),
         );

@@ -1,16 +1,16 @@
 import type { Billed } from '@/domain/exports/billingLines';
-import type { ExportScope } from '@/domain/exports/request';
+import type { Coverage, ExportScope } from '@/domain/exports/request';
 import type { RecordFilter } from '@/domain/listing';
 import type { PlainImage, StoredImage } from '@/services/attachments';
 import { type BilledBatch, markBilled } from '@/services/exports/billing';
-import { countMatches, listReportChoices, type ReportChoice } from '@/services/exports/selection';
+import { listReportChoices, loadCoverage, type ReportChoice } from '@/services/exports/selection';
 import { loadLogo, setLogo } from '@/services/logo';
 import { loadBilled, unmarkBilled } from '@/services/records/billed';
 
 import { serviceApi } from './base';
 
 export const {
-  useExportCountQuery,
+  useCoverageQuery,
   useReportChoicesQuery,
   useLogoQuery,
   useSetLogoMutation,
@@ -19,8 +19,8 @@ export const {
   useUnmarkBilledMutation,
 } = serviceApi.injectEndpoints({
   endpoints: (build) => ({
-    exportCount: build.query<number, ExportScope>({
-      query: (scope) => (workspace) => countMatches(workspace, scope),
+    coverage: build.query<Coverage, ExportScope>({
+      query: (scope) => (workspace) => loadCoverage(workspace, scope),
       providesTags: ['Records'],
     }),
     reportChoices: build.query<ReportChoice[], ExportScope>({

@@ -21,6 +21,7 @@ import {
   figure,
   flag,
   heading,
+  isLong,
   mark,
   note,
   type PrintedColumn,
@@ -116,7 +117,9 @@ function lineRows(lines: readonly BillingLine[], wording: Wording): Markup {
   ];
   return table(
     columns,
-    lines.map((line) => row(columns, line, wording, firsts.has(line) ? '' : 'aside')),
+    lines.map((line) =>
+      row(columns, line, wording, firsts.has(line) ? (isLong(line.text) ? 'long' : '') : 'aside'),
+    ),
   );
 }
 

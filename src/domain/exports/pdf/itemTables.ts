@@ -68,12 +68,15 @@ export function itemTable(
 ): Markup[] {
   const columns = [jobColumns(wording).text, ...figures];
   const rows = lines.map((line) => row(columns, { copy, ...line }, wording));
-  return pieces(
-    title,
-    columns,
-    rows,
-    totals.length > 0 && totalRow(columns.length, wording.t('common.total'), totals),
+  const { t } = wording;
+  const unpriced = lines.filter(({ unitPrice }) => unitPrice === null).length;
+  // A long table's total may stand on another page than its heading.
+  const label = joined(
+    t('common.total'),
+    lines.length > SHORT_TABLE && title,
+    unpriced > 0 && t('exports.withoutUnpriced', { number: unpriced }),
   );
+  return pieces(title, columns, rows, totals.length > 0 && totalRow(columns.length, label, totals));
 }
 
 export function materialsTable(

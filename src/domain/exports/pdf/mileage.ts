@@ -17,6 +17,7 @@ import {
   type MileageEntry,
   type MileageLine,
   type MileageSources,
+  mileageWithdrawals,
   reportNumberOf,
 } from '../mileageTable';
 import { type Content, markup, type Markup } from './markup';
@@ -66,8 +67,7 @@ function withdrawalLines(
   { t, format }: ExportContext,
 ): Content {
   return withdrawals.map(({ subject, oldValue, reason, at }) => {
-    // Only a private segment has no subject.
-    const why = joined(subject && `${t('editor.reason')}: ${reason}`, format.moment(at));
+    const why = joined(reason && `${t('editor.reason')}: ${reason}`, format.moment(at));
     return markup`<div class="changes apart"><p>${t('logbook.withdrawn')}: <s>${joined(subject, valueText(oldValue, format, t))}</s></p><b>${why}</b></div>`;
   });
 }
@@ -79,14 +79,23 @@ function entryRows(entries: readonly MileageEntry[], context: ExportContext): Ma
     markup`<tr class="${look}"><td></td><td colspan="${String(columns.length - 1)}">${content}</td></tr>`;
   const told = new Set<string>();
   const lineRow = (line: MileageLine): Content => {
-    const { vehicleId } = line.segment;
-    const history = line.history.filter(
-      ({ entity }) => entity === 'segment' || entity === 'record',
-    );
+    const { history } = line;
+    const isWithdrawal = ({ groupId }: Correction): boolean =>
+      history.some((other) => other.groupId === groupId && other.entity === 'vehicle');
     // A strict logbook lists its removed segments itself. Others stand under their record, once.
-    const removed = isStrictOn(context.vehicle(vehicleId), monthRange(monthOf(line.date)).to)
+    const removed = isStrictOn(
+      context.vehicle(line.segment.vehicleId),
+      monthRange(monthOf(line.date)).to,
+    )
       ? []
-      : history.filter(({ id, kind }) => kind === 'remove' && !told.has(id) && told.add(id));
+      : history.filter(
+          (one) =>
+            one.entity === 'segment' &&
+            one.kind === 'remove' &&
+            !isWithdrawal(one) &&
+            !told.has(one.id) &&
+            told.add(one.id),
+        );
     // The line above them says which segment is meant.
     const own = history
       .filter((one) => concerns(line, one))
@@ -117,7 +126,7 @@ export function mileageBody(
   const parts = vehicles.flatMap((sources): VehiclePart | [] => {
     const { vehicleId, drives, logbook } = sources;
     const entries = mileageEntries(sources, context);
-    const withdrawals = (!context.filter.clientId && logbook?.withdrawals) || [];
+    const withdrawals = mileageWithdrawals(sources, context);
     if (
       withdrawals.length === 0 &&
       !entries.some(

@@ -100,9 +100,9 @@ export function printedPage(sheet: Sheet, stationery: Stationery, wording: Wordi
 ${letterhead(stationery)}
 <div class="title"><h1>${sheet.title} <span>${sheet.number}</span></h1><p>${sheet.dates}</p></div>
 ${factList(sheet.facts)}
+${madeAt && markup`<p class="note made">${t('exports.madeAt', { moment: format.moment(madeAt) })}</p>`}
 ${flag(isInternal && t('exports.internal'))}
 <main>${sheet.body}</main>
-${madeAt && markup`<footer>${t('exports.madeAt', { moment: format.moment(madeAt) })}</footer>`}
 </body>
 </html>`.html;
 }

@@ -57,6 +57,14 @@ export function table<Line>(columns: PrintedColumn<Line>[], rows: Content): Mark
   return markup`<table><thead><tr>${headCells(columns)}</tr></thead><tbody>${rows}</tbody></table>`;
 }
 
+const SHORT_ROW = 12;
+const LETTERS_IN_A_LINE = 80;
+
+/** Whether a row with this text and further lines may run over the end of a page. */
+export function isLong(text: string, moreLines = 0): boolean {
+  return moreLines + text.split('\n').length + text.length / LETTERS_IN_A_LINE > SHORT_ROW;
+}
+
 /** Kept on one page. */
 export const whole = (content: Content): Markup => markup`<div class="whole">${content}</div>`;
 

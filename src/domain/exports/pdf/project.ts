@@ -14,7 +14,7 @@ import { hoursLines, ownCostLines, roundingNote } from './summaryTotals';
 import { timesheetBody } from './timesheet';
 
 /** One client's timesheet, with the routes and own costs that their copy leaves out. */
-export function ownTimesheetBody(copies: readonly OwnCopy[], wording: Wording): Content {
+export function ownTimesheetBody(copies: readonly OwnCopy[], wording: ExportContext): Content {
   const internal = (copy: OwnCopy): Content => [
     copy.segments.map((segment) => note(tripText(segment, wording))),
     ownCostLines([copy], wording).map(({ label, value }) => note(`${label}: ${value}`)),

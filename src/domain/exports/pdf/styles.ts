@@ -26,7 +26,7 @@ header img { flex: none; max-width: 120pt; max-height: 42pt; }
 .sender + .sender { padding-left: 12pt; border-left: 0.5pt solid ${palette.divider}; }
 .title { display: flex; align-items: baseline; justify-content: space-between; gap: 16pt; }
 .title p { flex: none; font-size: 11pt; font-weight: 700; color: ${palette.navy}; }
-footer { margin-top: 18pt; font-size: 8pt; color: ${palette.muted}; break-before: avoid; }
+.made { margin-top: 2pt; text-align: right; }
 .facts { display: flex; flex-wrap: wrap; gap: 6pt 20pt; margin-top: 9pt; padding: 8pt 12pt; border: 0.75pt solid ${palette.divider}; border-radius: 9pt; }
 .facts div { max-width: 45%; }
 .facts span { display: block; font-size: 9pt; color: ${palette.heading}; }
@@ -94,7 +94,7 @@ figcaption { font-size: 8.5pt; color: ${palette.heading}; }
 
 .days { table-layout: fixed; }
 .days .day { width: 104pt; }
-.days .long { break-inside: auto; }
+tr.long { break-inside: auto; }
 .days .items th, .days .items td { padding-top: 0; padding-bottom: 1pt; border: 0; }
 .days > tbody > tr > td { padding-top: 6pt; padding-bottom: 6pt; }
 .days p { margin: 2pt 0; color: ${palette.heading}; }

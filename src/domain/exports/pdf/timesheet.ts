@@ -3,23 +3,13 @@
 import { referencesText } from '../../display/referencesText';
 import { wasDriven } from '../../distance';
 import { joined } from '../../text';
-import type { Wording } from '../context';
+import type { ExportContext, Wording } from '../context';
 import { type CustomerCopy, hasPrices } from '../customerCopy';
 import { sumAmounts } from '../sums';
 import { type Content, markup } from './markup';
-import { headCells, mark, note, row, sums } from './parts';
+import { headCells, isLong, mark, note, row, sums } from './parts';
 import { roundingNote, totalLines } from './summaryTotals';
 import { timeColumns } from './timeColumns';
-
-/** A day with more lines than this may run over the end of a page. */
-const SHORT_DAY = 12;
-const LETTERS_IN_A_LINE = 80;
-
-function isLong({ workText, times }: CustomerCopy): boolean {
-  return (
-    times.length + workText.split('\n').length + workText.length / LETTERS_IN_A_LINE > SHORT_DAY
-  );
-}
 
 function dayLabel(
   { date, number, isDraft, isTrip, signature }: CustomerCopy,
@@ -36,6 +26,10 @@ function dayLabel(
   ];
 }
 
+function projectLine({ party: { project, projectCode, site } }: CustomerCopy): Content {
+  return project && markup`<p><b>${joined(project, projectCode)}</b>${site && ` · ${site}`}</p>`;
+}
+
 function figuresText(copy: CustomerCopy, { t, format }: Wording): string {
   const spent = (list: 'materials' | 'expenses'): string =>
     `${t(`editor.section.${list}`)} ${format.money(sumAmounts(copy[list]), copy.currency)}`;
@@ -49,7 +43,7 @@ function figuresText(copy: CustomerCopy, { t, format }: Wording): string {
 /** `more` adds to each day what only the own copy has. */
 export function timesheetBody<Copy extends CustomerCopy>(
   copies: readonly Copy[],
-  wording: Wording,
+  wording: ExportContext,
   more?: (copy: Copy) => Content,
 ): Content {
   const { t } = wording;
@@ -58,12 +52,13 @@ export function timesheetBody<Copy extends CustomerCopy>(
   const days = copies.map((copy) => {
     const entries = copy.times.map((time) => row(columns, { copy, ...time }, wording));
     const content = [
+      !wording.filter.projectId && projectLine(copy),
       entries.length > 0 && markup`<table class="items">${entries}</table>`,
       copy.workText && markup`<p class="prose">${copy.workText}</p>`,
       note(joined(referencesText(copy, t), figuresText(copy, wording))),
       more?.(copy),
     ];
-    return markup`<tr class="${isLong(copy) && 'long'}"><td>${dayLabel(copy, wording)}</td><td>${content}</td></tr>`;
+    return markup`<tr class="${isLong(copy.workText, copy.times.length) && 'long'}"><td>${dayLabel(copy, wording)}</td><td>${content}</td></tr>`;
   });
   const heads =
     times.length > 0 && markup`<table class="items"><tr>${headCells(columns)}</tr></table>`;

@@ -5,8 +5,10 @@ import { PillButton } from '@/components/atoms/PillButton';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Page } from '@/components/molecules/Page';
 import { useFeedback } from '@/context/feedback';
+import { copyToSign, holdsJob } from '@/domain/exports/copies';
 import { SendReportButton } from '@/features/Exports/components/SendReportButton';
 import { useTranslation } from '@/i18n';
+import { useDirectory } from '@/store/api/directory';
 import { useAppDispatch } from '@/store/hooks';
 import { beginCorrection } from '@/store/recordCommands';
 
@@ -24,6 +26,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
   const { dismissNotice } = useFeedback();
   const { id, target, correct } = params;
   const open = useHeldRecord(id);
+  const directory = useDirectory();
   const isCorrectable = open?.record.status === 'final' && open.record.voidedAt === null;
 
   useEffect(() => {
@@ -59,7 +62,7 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
             label={t('editor.correct')}
             onPress={startCorrecting}
           />
-          <SendReportButton id={id} />
+          {holdsJob(copyToSign(record, directory)) && <SendReportButton id={id} />}
         </ActionBar>
       )}
     </Page>

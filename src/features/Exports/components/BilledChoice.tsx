@@ -4,7 +4,7 @@ import { Card } from '@/components/atoms/Card';
 import { ToggleRow } from '@/components/molecules/ListRow';
 import type { ExportScope } from '@/domain/exports/request';
 import { useTranslation } from '@/i18n';
-import { useExportCountQuery } from '@/store/api/exports';
+import { useCoverageQuery } from '@/store/api/exports';
 
 interface BilledChoiceProps {
   scope: ExportScope;
@@ -14,8 +14,8 @@ interface BilledChoiceProps {
 /** Offers the matching records that were billed already, if there are any. */
 export function BilledChoice({ scope, onChange }: BilledChoiceProps): ReactElement | null {
   const { t } = useTranslation();
-  const all = useExportCountQuery({ ...scope, withBilled: true }).data ?? 0;
-  const count = all - (useExportCountQuery({ ...scope, withBilled: false }).data ?? all);
+  const all = useCoverageQuery({ ...scope, withBilled: true }).data?.count ?? 0;
+  const count = all - (useCoverageQuery({ ...scope, withBilled: false }).data?.count ?? all);
   if (count <= 0) return null;
   return (
     <Card>

@@ -8,6 +8,7 @@ import { ActionBar } from '@/components/molecules/ActionBar';
 import { Callout } from '@/components/molecules/Callout';
 import { failureText } from '@/context/feedback';
 import {
+  type Coverage,
   exportObstacle,
   type ExportRequest,
   MOST_RECORDS_IN_A_PDF,
@@ -30,8 +31,8 @@ function Progress({ share }: { share: number }): ReactElement {
 
 interface ExportBarProps {
   request: ExportRequest;
-  /** The records that match the filters. Undefined while they are counted, or without filters. */
-  matches?: number;
+  /** Undefined while it is counted, or without filters. */
+  matches?: Coverage;
 }
 
 /** Says how many records match or why they make no file, and runs the export. */
@@ -47,10 +48,7 @@ export function ExportBar({ request, matches }: ExportBarProps): ReactElement {
     );
   }
   const isSingle = request.kind === 'report';
-  const code =
-    matches === undefined
-      ? null
-      : exportObstacle(request, isSingle ? Math.min(matches, 1) : matches);
+  const code = matches ? exportObstacle(request, matches) : null;
   return (
     <ActionBar>
       {code && (
@@ -60,9 +58,9 @@ export function ExportBar({ request, matches }: ExportBarProps): ReactElement {
           text={failureText({ code, params: { limit: MOST_RECORDS_IN_A_PDF } }, t)}
         />
       )}
-      {!!matches && (
+      {!!matches?.count && (
         <Txt role="status" variant="control">
-          {isSingle ? t('exports.oneReport') : t('exports.matches', { count: matches })}
+          {isSingle ? t('exports.oneReport') : t('exports.matches', { count: matches.count })}
         </Txt>
       )}
       <PillButton

@@ -16,7 +16,7 @@ import {
 } from '@/domain/exports/request';
 import type { ChosenFilter } from '@/domain/homeView';
 import { useTranslation } from '@/i18n';
-import { useExportCountQuery } from '@/store/api/exports';
+import { useCoverageQuery } from '@/store/api/exports';
 
 import { BilledChoice } from '../components/BilledChoice';
 import { CopyChoices } from '../components/CopyChoices';
@@ -45,7 +45,7 @@ export function ExportsScreen(): ReactElement {
   const [pickedId, setPickedId] = useState<string>();
 
   const scope = { kind, filter: home.resolve(filter), withBilled };
-  const matches = useExportCountQuery(scope).data;
+  const matches = useCoverageQuery(scope).data;
   const choices = useReportChoices(scope);
   const picked = choices.find(({ value }) => value === pickedId) ?? choices[0];
   const recordId = picked?.value;
@@ -72,7 +72,7 @@ export function ExportsScreen(): ReactElement {
             onChoose={setPickedId}
           />
         )}
-        {recordId && (matches ?? 0) > choices.length && (
+        {recordId && (matches?.count ?? 0) > choices.length && (
           <Txt variant="detail">{t('exports.newestOnly', { count: choices.length })}</Txt>
         )}
         {hasMonthlyForm(scope) && (
