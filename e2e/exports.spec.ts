@@ -207,7 +207,7 @@ test('three records of a project become a CSV of three rows, offline', async ({
   for (const [kind, total] of [
     ['Project summary', 'Hours 4.00 h (4:00) Distance 20.5 km Materials €1.96 Expenses -€20.50'],
     ['Billing preparation', 'Hours 4.00 h (4:00) Distance 20.5 km Materials €1.96'],
-    ['Mileage summary', 'Total 20.5 km Created'],
+    ['Mileage summary', 'Total 20.5 km'],
     ['Single report', 'Distance driven 8 km'],
   ]) {
     await choose(page, kind);

@@ -24,6 +24,7 @@ function drivenTable(months: readonly DrivenMonth[], context: ExportContext): Ma
   const { t, format } = context;
   const texts = ({ figures }: DrivenMonth, ...names: FigureName[]): string[] =>
     names.flatMap((name) => figureText(name, figures, format) || []);
+  const isAnyMeasured = months.some(({ figures }) => figures.isMeasured);
   const columns: PrintedColumn<DrivenMonth>[] = [
     tight({
       title: t('logbook.month'),
@@ -41,7 +42,7 @@ function drivenTable(months: readonly DrivenMonth[], context: ExportContext): Ma
       }),
     ),
     figure({
-      title: figureLabel('share', t),
+      title: figureLabel(isAnyMeasured ? 'share' : 'recordedShare', t),
       cell: (line) => texts(line, 'share', 'recordedShare').join(),
     }),
   ];
@@ -51,7 +52,9 @@ function drivenTable(months: readonly DrivenMonth[], context: ExportContext): Ma
     months.map((line) => {
       const remarks = [
         mark(line.remark),
-        texts(line, 'recordedShare').length > 0 && note(figureLabel('recordedShare', t)),
+        isAnyMeasured &&
+          texts(line, 'recordedShare').length > 0 &&
+          note(figureLabel('recordedShare', t)),
       ];
       return [
         row(filled, line, context),
