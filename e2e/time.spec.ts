@@ -91,6 +91,30 @@ test("Resume on a later day begins that day's record, and a slip of the thumb le
   await expect(page.getByTestId('record-row')).toHaveText([/4\.00 h/, /8\.25 h/]);
 });
 
+test('Resume asks about a night that the timer ran through, as Stop does', async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-10T08:00:00+02:00') });
+  await getStarted(page);
+  await button(page, 'Start timer').tap();
+  await button(page, 'Pause').waitFor();
+  await page.clock.fastForward('23:00:00');
+  await button(page, 'Pause').tap();
+  await button(page, 'Resume').waitFor();
+  await page.clock.fastForward('05:00:00');
+  await button(page, 'Resume').tap();
+  await button(page, 'Enter the real end').tap();
+  await field(page, 'End').fill('5');
+  await expect(page.getByTestId('net-hours')).toHaveText('9.00 h');
+});
+
+test('"3h" as an end is offered as three hours', async ({ page }) => {
+  await getStarted(page);
+  await newRecord(page, 'Work report');
+  await addTimeEntry(page, '8', '3h');
+  await button(page, '3.00 h').tap();
+  await expect(field(page, 'Hours')).toHaveValue('3');
+  await expect(page.getByTestId('net-hours')).toHaveText('3.00 h');
+});
+
 test('a timer that was started late takes the real start, and runs on', async ({ page }) => {
   await page.clock.install({ time: new Date('2026-06-10T09:00:00+02:00') });
   await getStarted(page);

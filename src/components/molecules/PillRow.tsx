@@ -25,6 +25,8 @@ export function PillRow({
 
 export interface Offer {
   label: string;
+  /** The full name, where the label is shorter. */
+  name?: string;
   icon?: GlyphName;
   take: () => unknown;
 }
@@ -32,9 +34,10 @@ export interface Offer {
 const OfferPill = memo(function OfferPill({
   index,
   onTake,
+  name,
   ...look
 }: Omit<Offer, 'take'> & { index: number; onTake: (index: number) => unknown }): ReactElement {
-  return <Pill {...look} onPress={() => onTake(index)} />;
+  return <Pill {...look} aria-label={name} onPress={() => onTake(index)} />;
 });
 
 /** Values that fill a field in one tap. A keystroke redraws only those whose label it changes. */
@@ -48,11 +51,12 @@ export function Offers({ offers }: { offers: readonly Offer[] }): ReactElement |
   if (offers.length === 0) return null;
   return (
     <PillRow>
-      {offers.map(({ label, icon }, index) => (
+      {offers.map(({ label, name, icon }, index) => (
         <OfferPill
           key={`${index} ${label}`}
           index={index}
           label={label}
+          name={name}
           icon={icon}
           onTake={take}
         />

@@ -26,7 +26,7 @@ export interface ValueFieldProps extends Typed, Omit<FieldProps, 'value' | 'onCh
 }
 
 export function faultText({ code, params }: InputFault, t: TFunction): string {
-  return t(`input.${code}`, { count: 0, limit: '', unit: '', example: '', ...params });
+  return t(`input.${code}`, { count: 0, limit: '', unit: '', example: '', length: '', ...params });
 }
 
 /** A number or clock time. It reads each keystroke, and shows its reading when it is left. */

@@ -65,6 +65,8 @@ const canSwipe = () =>
 
 test('a stroke of a signature cannot swipe its screen away', async () => {
   await newRecord('Work report');
+  await press('Choose client');
+  await press(/^No client/);
   await press(/^Signature/, 'tab');
   await press('Get signature');
   await find('Accept');

@@ -6,13 +6,16 @@ import { plainInput, type Reading, unreadable } from './reading';
 
 const CLOCK = /^(\d{1,2}?)(?: ?[:.,h ]? ?(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?|uhr|h)?$/;
 
-const MAY_BE_A_LENGTH = /^([1-9]|1[0-2])([.,]\d)? ?(h|hrs?|hours?|std\.?)$/;
+/** Such as "3h", which is three o'clock to some and three hours to others. */
+export function mayBeALength(text: string): boolean {
+  return /^([1-9]|1[0-2])([.,]\d)? ?(h|hrs?|hours?|std\.?)$/.test(plainInput(text));
+}
 
 /** Minutes since midnight. 24:00, which only an end may be, is 1,440, and so is 12am as an end. */
 export function readClock(text: string, role: 'start' | 'end'): Reading {
   const plain = plainInput(text);
   if (plain === '') return { value: null };
-  if (role === 'end' && MAY_BE_A_LENGTH.test(plain)) return unreadable('lengthAsEnd');
+  if (role === 'end' && mayBeALength(plain)) return unreadable('lengthAsEnd');
   const [, hourText, minuteText = '0', half] = CLOCK.exec(plain) ?? [];
   const hour = Number(hourText);
   const minute = Number(minuteText);

@@ -18,7 +18,7 @@ const HOURS_AND_MINUTES = new RegExp(
 const WITH_UNIT = new RegExp(`^(.*?) ?(?:(${HOUR})|(${MINUTE}))?$`);
 
 /** As decimals these are no whole quarter, so a number pad's "2.30" may well mean 2:30. */
-const LIKE_MINUTES = /^\d+[.,](15|30|45)$/;
+const LIKE_MINUTES = /^(\d{1,2})[.,](15|30|45)$/;
 
 function readLength(text: string, unit: 'hours' | 'minutes', region: Region): Reading {
   const plain = plainInput(text);
@@ -33,8 +33,14 @@ function readLength(text: string, unit: 'hours' | 'minutes', region: Region): Re
     if (/^\d[.,]00?$/.test(plain)) return unreadable('wholeNumbersOnly');
     return readDecimal(number, { ...rules, decimals: 0 }, region);
   }
-  if (!inHours && LIKE_MINUTES.test(number))
-    return unreadable('hoursOrMinutes', { example: showScaled(25, 1, region) });
+  const [, whole, part] = (!inHours && LIKE_MINUTES.exec(number)) || [];
+  if (whole) {
+    const meant = Number(whole) * 60 + Number(part);
+    return unreadable('hoursOrMinutes', {
+      length: showLength(meant),
+      example: showScaled(hundredthsOfHours(meant), 2, region),
+    });
+  }
   const reading = readDecimal(number, { ...rules, decimals: 3, loneMark: 'decimal' }, region);
   return reading.value === null ? reading : { value: scaleRounded(reading.value, 60, MILLI) };
 }

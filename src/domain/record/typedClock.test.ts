@@ -1,12 +1,19 @@
-import { aRecord } from '../../../test/builders';
+import { aRecord, aTimeEntry } from '../../../test/builders';
 import { BERLIN, GERMANY, US } from '../../../test/zones';
 import { clockKind, isBareClock } from '../input/clock';
 import type { Region } from '../region';
 import { blankTimeEntry } from './blankRows';
-import { addRow, patchRow } from './rows';
+import { addRow, patchRow, withMarks } from './rows';
 import { minutesInto, setEndsNextDay, type TimeEnd } from './time';
 import { recordTotals } from './totals';
-import { meantClock, withFlipped, withKind, withSameNight, withTypedClock } from './typedClock';
+import {
+  meantClock,
+  withFlipped,
+  withKind,
+  withoutClock,
+  withSameNight,
+  withTypedClock,
+} from './typedClock';
 import type { JobRecord, TimeEntry } from './types';
 
 /** Types as the Work tab does: key by key, into the last entry. */
@@ -23,7 +30,7 @@ function workTab(region: Region) {
         const clock = kind.read(typed, region).value;
         record =
           clock === null
-            ? patchRow(record, 'times', original.id, { [which]: null })
+            ? withoutClock(record, original, which)
             : withTypedClock(
                 record,
                 original,
@@ -88,6 +95,28 @@ it('reads bare times again when the kind is picked after them', () => {
   expect(
     tab.tap((record, entry) => withKind(record, entry, 'Helper', true, BERLIN)).hours(),
   ).toEqual([8, 12, 13]);
+});
+
+it('leaves overtime in the evening in which it was shown', () => {
+  const tab = workTab(US).add('8', '4').add('6', '8');
+  expect(
+    tab.tap((record, entry) => withKind(record, entry, 'Overtime', true, BERLIN)).hours(),
+  ).toEqual([18, 20, 10]);
+});
+
+it('gives hours alone back when a stray digit is deleted from Start', () => {
+  const entry = { ...blankTimeEntry('a'), length: 60 };
+  const stray = { which: 'start', clock: 540, isBare: true } as const;
+  const typed = withTypedClock(aRecord({ times: [entry] }), entry, stray, false, BERLIN);
+  expect(withoutClock(typed, entry, 'start').times).toEqual([entry]);
+});
+
+it('drops a suggested break with the last of its times', () => {
+  const day = aRecord({ times: [aTimeEntry('8:00', '16:00', { breakMin: 30 })] });
+  const suggested = withMarks(day, day.times[0].id, ['breakMin'], 'suggested');
+  const half = withoutClock(suggested, suggested.times[0], 'start');
+  expect(half.times[0].breakMin).toBe(30);
+  expect(withoutClock(half, half.times[0], 'end').times[0].breakMin).toBeNull();
 });
 
 it('makes 9 PM to 1230 3.50 h once confirmed', () => {

@@ -135,6 +135,18 @@ export function withTypedClock(
   return original.start ? started : withEndReread(started, original, hour12, zone);
 }
 
+/** Empties one end. Hours alone come back, and a suggested break goes with the last of its times. */
+export function withoutClock(record: JobRecord, original: TimeEntry, which: TimeEnd): JobRecord {
+  const { id, length } = original;
+  const isLast = !original[which === 'start' ? 'end' : 'start'];
+  const losesBreak = isLast && markOf(record, id, 'breakMin') === 'suggested';
+  return patchRow(record, 'times', id, {
+    [which]: null,
+    length,
+    ...(losesBreak && { breakMin: null }),
+  });
+}
+
 export function flippedClock(clock: number, which: TimeEnd): number {
   return (clock + HALF_DAY) % minutesInDay || (which === 'end' ? minutesInDay : 0);
 }
@@ -162,7 +174,10 @@ export function withSameNight(
   return withStart(record, entry, clockOf(entry.start) + (isSameNight ? minutesInDay : 0), zone);
 }
 
-/** A bare start follows the entry before it of its own kind, so another kind reads it again. */
+/**
+ * A bare start follows the entry before it of its own kind, so another kind reads it again. It moves
+ * only into hours that others cover: a helper works alongside, and overtime stays where it was shown.
+ */
 export function withKind(
   record: JobRecord,
   entry: TimeEntry,
@@ -174,7 +189,15 @@ export function withKind(
   if (!entry.start || markOf(record, entry.id, 'start') !== 'bare') return named;
   const asTyped = ((clockOf(entry.start) + HALF_DAY - 60) % HALF_DAY) + 60;
   const clock = meantClock(named, { ...entry, kind }, 'start', asTyped, hour12);
-  return clock === clockOf(entry.start)
+  const isAlongside = record.times.some(
+    ({ id, start, end }) =>
+      id !== entry.id &&
+      start &&
+      end &&
+      clockOf(start) <= clock &&
+      clock < minutesInto(record.date, end),
+  );
+  return clock === clockOf(entry.start) || !isAlongside
     ? named
     : withMarks(withFlipped(named, entry, 'start', hour12, zone), entry.id, ['start'], 'bare');
 }

@@ -21,9 +21,8 @@ export const input = bilingual(
     tooLarge: 'At most {{limit}}.',
     lastDigitsTooFar: 'As last digits, this makes over {{limit}} {{unit}}. Type the whole reading.',
     notATime: 'Not a time of day. Type it like 730 or 1600.',
-    hoursOrMinutes: 'Minutes or a decimal? Type two and a half hours as {{example}}.',
-    lengthAsEnd:
-      'For a time, leave out the letters. For a length, leave Start empty and use Hours.',
+    hoursOrMinutes: 'Minutes or a decimal? Type {{length}} as {{example}}.',
+    lengthAsEnd: 'A time, or a length?',
     midnightAsStart: '24:00 can only be an end. Type 0 for a start.',
     skippedTime: 'This time does not exist on this day: the clocks went forward.',
     changeSign: 'Plus or minus',
@@ -49,9 +48,8 @@ export const input = bilingual(
     lastDigitsTooFar:
       'Als letzte Ziffern ergibt das über {{limit}} {{unit}}. Bitte den ganzen Stand eingeben.',
     notATime: 'Keine Uhrzeit. So eingeben: 730 oder 1600.',
-    hoursOrMinutes: 'Minuten oder Dezimalzahl? Zweieinhalb Stunden bitte als {{example}} eingeben.',
-    lengthAsEnd:
-      'Für eine Uhrzeit die Buchstaben weglassen. Für eine Dauer Beginn leeren und Stunden nutzen.',
+    hoursOrMinutes: 'Minuten oder Dezimalzahl? {{length}} bitte als {{example}} eingeben.',
+    lengthAsEnd: 'Uhrzeit oder Dauer?',
     midnightAsStart: '24:00 geht nur als Ende. Als Beginn 0 eingeben.',
     skippedTime: 'Diese Uhrzeit gibt es an diesem Tag nicht: Die Uhr wurde vorgestellt.',
     changeSign: 'Plus oder minus',

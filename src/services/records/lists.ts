@@ -1,8 +1,10 @@
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
 import { and, count, eq, isNull, sql as raw, type SQL } from 'drizzle-orm';
 
 import { records, timeEntries, tripSegments } from '@/db/schema';
 import type { Sql } from '@/db/typedSql';
-import { type Day, shiftDay } from '@/domain/days';
+import { type Day, daysFrom, shiftDay } from '@/domain/days';
 import {
   addTallies,
   type RecordFilter,
@@ -156,10 +158,16 @@ export async function markDays({ db }: Workspace, filter: RecordFilter): Promise
 /** How far ahead a day without a record is looked for. */
 const CATCH_UP_DAYS = 31;
 
-/** The first day after this one that has no record, up to today. */
+/** The first day after this one that has no record, up to today. A weekend counts once one was worked. */
 export async function findFreeDayAfter(workspace: Workspace, day: Day): Promise<Day | null> {
   const today = dayOf(workspace.clock.now());
-  const marks = await markDays(workspace, { from: day, to: shiftDay(day, CATCH_UP_DAYS) });
+  const marks = await markDays(workspace, {
+    from: shiftDay(day, -CATCH_UP_DAYS),
+    to: shiftDay(day, CATCH_UP_DAYS),
+  });
   const days = Array.from({ length: CATCH_UP_DAYS }, (_, index) => shiftDay(day, index + 1));
-  return days.find((next) => next <= today && !marks[next]) ?? null;
+  const isWorkday = (next: Day): boolean =>
+    !isWeekend(parseISO(next)) ||
+    Object.keys(marks).some((other) => daysFrom(other, next) % 7 === 0);
+  return days.find((next) => next <= today && !marks[next] && isWorkday(next)) ?? null;
 }

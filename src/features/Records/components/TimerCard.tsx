@@ -74,7 +74,8 @@ export function TimerCard({
   const day = dayOf(since) === today ? '' : `${format.day(dayOf(since), 'short')}, `;
   const state = t(isPaused ? 'work.paused' : 'work.running', { time: day + format.time(since) });
 
-  const stop = async (): Promise<void> => {
+  /** Resolves to whether the hours were saved as they stood. */
+  const stop = async (): Promise<boolean> => {
     const now = momentAt(Date.now(), deviceZone);
     const end = pausedSince(entry, deviceZone) ?? now;
     const { minutes } = recordTotals(stopTimer({ ...record, times: [entry] }, now, deviceZone));
@@ -93,22 +94,26 @@ export function TimerCard({
         title: t(`work.${doubt}.title`),
         message: t(`work.${doubt}.message`, times),
       };
-      if (doubt === 'clockSetBack')
-        return void ((await ask({ ...question, confirmLabel: fixEnd.label })) && fixEnd.run());
-      if (
-        !(await ask({ ...question, confirmLabel: t('work.saveHours', times), alternative: fixEnd }))
-      )
-        return;
+      if (doubt === 'clockSetBack') {
+        if (await ask({ ...question, confirmLabel: fixEnd.label })) await fixEnd.run();
+        return false;
+      }
+      const confirmLabel = t('work.saveHours', times);
+      if (!(await ask({ ...question, confirmLabel, alternative: fixEnd }))) return false;
     }
-    if (await edit((running) => stopTimer(running, now, deviceZone))) onStopped?.(minutes);
+    const isStopped = await edit((running) => stopTimer(running, now, deviceZone));
+    if (isStopped) onStopped?.(minutes);
+    return isStopped;
   };
-  const resume = (): Promise<boolean> =>
-    wasPausedOvernight(record, momentAt(Date.now(), deviceZone))
-      ? attempt(async () => {
-          await dispatch(resumeOnNewDay(record));
-          notify({ text: t('work.newDay', { day: format.day(record.date, 'weekday') }) });
-        })
-      : edit((paused, clock) => resumeTimer(paused, clock.now()));
+  const resume = async (): Promise<boolean> => {
+    const now = momentAt(Date.now(), deviceZone);
+    if (!wasPausedOvernight(record, now)) return edit((paused) => resumeTimer(paused, now));
+    if (doubtAboutEnd(record, now, deviceZone) && !(await stop())) return false;
+    return attempt(async () => {
+      await dispatch(resumeOnNewDay(record));
+      notify({ text: t('work.newDay', { day: format.day(record.date, 'weekday') }) });
+    });
+  };
   const pause = (): Promise<boolean> => edit((running, clock) => pauseTimer(running, clock.now()));
 
   const reading = (

@@ -5,15 +5,17 @@ import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
 import { type Offer, Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
-import { clockKind, isBareClock } from '@/domain/input/clock';
+import { clockKind, isBareClock, mayBeALength } from '@/domain/input/clock';
+import { hoursKind } from '@/domain/input/length';
 import { clockOf } from '@/domain/moments';
-import { markOf, patchRow } from '@/domain/record/rows';
-import { minutesInto, setClock, spanMinutes, type TimeEnd } from '@/domain/record/time';
+import { markOf, unreadKey } from '@/domain/record/rows';
+import { minutesInto, setClock, setLength, spanMinutes, type TimeEnd } from '@/domain/record/time';
 import {
   flippedClock,
   meantClock,
   shownClock,
   withFlipped,
+  withoutClock,
   withTypedClock,
 } from '@/domain/record/typedClock';
 import type { TimeEntry } from '@/domain/record/types';
@@ -23,7 +25,10 @@ import { RowValue } from '../../components/RowFields';
 import { useEditor, useRecord } from '../../hooks/editorContext';
 
 const USUAL_TIMES = { start: 8 * 60, end: 16 * 60 };
-const FIRST_AFTERNOON_HOUR = 13 * 60;
+/** A 24-hour phone takes a bare hour in here as typed, and that is beyond doubt. */
+const MORNING = { from: 6 * 60, until: 13 * 60 };
+/** Longer than this, an end that is now may be a job that was left open. */
+const LONGEST_UNASKED = 12 * 60;
 
 export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd }): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +54,7 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
     const isSet = await edit((draft, { now, zone }) => {
       const elapsed = which === 'end' ? spanMinutes({ start: entry.start, end: now() }) : null;
       // An end that is really now needs no question about the next day.
-      return elapsed !== null && elapsed >= 0 && elapsed < minutesInDay
+      return elapsed !== null && elapsed >= 0 && elapsed < LONGEST_UNASKED
         ? setClock(draft, entry.id, which, minutesInto(draft.date, now()), zone)
         : withTypedClock(
             draft,
@@ -62,20 +67,36 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
     if (isSet) goTo({ section: 'work', rowId: entry.id, field: next });
   };
 
-  // The number pad cannot type "pm". A 24-hour phone needs this only for an hour that was moved.
+  // The number pad cannot type "pm".
   const wasGuessed =
+    minutes !== null &&
     markOf(record, entry.id, which) === 'bare' &&
-    (hour12 || (minutes ?? 0) >= FIRST_AFTERNOON_HOUR);
-  const flip: Offer[] =
-    minutes !== null && (hour12 || wasGuessed)
-      ? [
-          {
-            icon: 'swap-horizontal',
-            label: format.clock(flippedClock(minutes, which)),
-            take: () => edit((draft, { zone }) => withFlipped(draft, entry, which, hour12, zone)),
-          },
-        ]
-      : [];
+    (hour12 || minutes < MORNING.from || minutes >= MORNING.until);
+  const flipped = format.clock(flippedClock(minutes ?? 0, which));
+  const flip: Offer = {
+    icon: 'swap-horizontal',
+    // The whole time would read as a second one beside the right one.
+    label: hour12 ? flipped.slice(-2) : flipped,
+    name: flipped,
+    take: () => edit((draft, { zone }) => withFlipped(draft, entry, which, hour12, zone)),
+  };
+  const unread = record.unread[unreadKey(entry.id, which)] ?? '';
+  const length =
+    which === 'end' && mayBeALength(unread) && hoursKind.read(unread, format.region).value;
+  const offers = (): Offer[] => {
+    if (length)
+      return [
+        {
+          label: format.hours(length),
+          take: () => edit((draft) => setLength(draft, entry.id, length)),
+        },
+      ];
+    if (wasGuessed) return [flip];
+    return [
+      ...(hour12 && minutes !== null ? [flip] : []),
+      { label: t('work.now'), take: setToNow },
+    ];
+  };
 
   return (
     <>
@@ -88,7 +109,7 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
         rejection={{ code: 'skippedTime' }}
         write={(draft, clock, text, { zone }) =>
           clock === null
-            ? patchRow(draft, 'times', entry.id, { [which]: null })
+            ? withoutClock(draft, original, which)
             : withTypedClock(
                 draft,
                 original,
@@ -98,12 +119,8 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
               )
         }
         onFocusChange={(isFocused) => setAtFocus(isFocused ? entry : null)}
-        showOffers={wasGuessed}
-        offers={
-          <Offers
-            offers={wasGuessed ? flip : [...flip, { label: t('work.now'), take: setToNow }]}
-          />
-        }
+        showOffers={wasGuessed || !!length}
+        offers={<Offers offers={offers()} />}
         trailing={
           <GlyphButton
             icon="clock-outline"
