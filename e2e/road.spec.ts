@@ -82,7 +82,10 @@ test('a tour records itself within its tap budgets', async ({ page }) => {
   await page.getByRole('radio', { name: 'Business' }).tap();
   await button(page, 'Collect materials').tap();
   await button(page, 'Done').tap();
-  await drive(page, 'Drive home');
+  await docked(page, 'Drive home').tap();
+  await expect(field(page, 'Name or address')).toHaveValue('Yard');
+  await button(page, 'Save').tap();
+  await docked(page, 'Arrive').tap();
   await giveDistance(page, '6');
   await docked(page, 'Start drive').waitFor();
 
@@ -116,6 +119,13 @@ test('a tour records itself within its tap budgets', async ({ page }) => {
   expect(oneDrive).toBe(3);
   await docked(page, 'Undo').tap();
   await expect(rows(page).first()).toContainText('On the road');
+
+  await docked(page, 'Arrive').tap();
+  await inSheet(page, 'Wholesaler').tap();
+  await page.getByRole('button', { name: /^Arrival 07:5/ }).tap();
+  await page.getByRole('radio', { name: '07:45' }).tap();
+  await docked(page, 'Arrival 07:45').waitFor();
+  await expect(rows(page).first()).toContainText('Corrected');
 });
 
 test('a running job takes a photo, a material and an expense on Home, and asks for its end the next morning', async ({
@@ -134,9 +144,7 @@ test('a running job takes a photo, a material and an expense on Home, and asks f
   await button(page, 'Gallery').tap();
   await (await chooser).setFiles(await sampleImage(page, 'before.png', 40, 30));
   await docked(page, 'Add material').tap();
-  await inSheet(page, 'Add material').tap();
   await field(page, 'Material').fill('Seal');
-  await inSheet(page, 'Done').tap();
   await inSheet(page, 'Done').tap();
   await docked(page, 'Add expense').tap();
   await button(page, 'Parking').tap();
@@ -149,8 +157,16 @@ test('a running job takes a photo, a material and an expense on Home, and asks f
   await typeInto(field(page, 'End'), '450');
   await page.getByRole('switch', { name: 'Count the drive as Travel hours' }).tap();
   await button(page, 'Finalize').tap();
-  await docked(page, 'Start drive').waitFor();
-  await rows(page).tap();
+  await docked(page, 'Add drive home').tap();
+  await button(page, 'Save').tap();
+  await field(page, 'Distance').fill('100');
+  await inSheet(page, 'Done').tap();
+  await expect(page.getByText('This way is usually 10 km.')).toBeVisible();
+  await button(page, 'Keep editing').tap();
+  await field(page, 'Distance').fill('11');
+  await inSheet(page, 'Done').tap();
+  await expect(rows(page).last()).toHaveText(/16:50MillerFinal11 km/);
+  await rows(page).first().tap();
   await expect(page.getByTestId('kind-sums')).toHaveText('Work 9.00 h · Travel 0.33 h');
   await expect(page.getByTestId('expenses-total')).toHaveText('€4.00');
   await expect(page.getByText('Seal')).toBeAttached();

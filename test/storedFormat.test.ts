@@ -171,8 +171,8 @@ it('finds the names that were signed and locked in what version 1 has renamed si
     INSERT INTO corrections
     SELECT '${entity}' || id, NULL, '${entity}', 0, 'edit', '${entity}', id, '', '${field}',
       json_array(json_object('kind', 'text', 'text', ${field})), '[{"kind":"text","text":"New"}]',
-      '', ${Date.parse('2026-12-01')}, 60 FROM ${table};
-    UPDATE ${table} SET ${field} = 'New';`;
+      '', ${Date.parse('2026-12-01')}, 60 FROM ${table} WHERE name <> '';
+    UPDATE ${table} SET ${field} = 'New' WHERE name <> '';`;
   await withBareDatabase((bare) =>
     bare.execute(
       `UPDATE vehicles SET plate = 'B-OLD 1';` +

@@ -12,7 +12,7 @@ it('records a call to a new customer and the drive home, across restarts', async
 
   await find('Discard drive');
   await press('Arrive');
-  await screen.findByText('Where to?', {}, PATIENT);
+  await screen.findByText('Where are you?', {}, PATIENT);
   await press('Add client');
   await type('Client name', 'Miller');
   await press('Save');
@@ -28,6 +28,7 @@ it('records a call to a new customer and the drive home, across restarts', async
   await press('Finalize');
   await find('Send report');
   await press('Drive home');
+  await press('Save');
   await find('Elsewhere');
   await press('Arrive');
   await find('Start drive');

@@ -26,6 +26,7 @@ const REFUSAL_CODES = [
   'changedSince',
   'startNotPast',
   'timeNotPast',
+  'arrivalTooEarly',
   'inUse',
   'builtInClient',
   'unitFixed',

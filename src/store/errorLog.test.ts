@@ -12,6 +12,6 @@ it('stores an uncaught error before it ends the app', async () => {
   logUncaughtErrors();
   ErrorUtils.getGlobalHandler()(new TypeError('Müller is not a function'), true);
 
-  expect(await atCrash).toEqual([true, ['1']]);
+  expect(await atCrash).toEqual([true, ['errors/1']]);
   expect(await errorLogText()).toContain('uncaught\nTypeError: is not a function');
 });

@@ -120,23 +120,26 @@ export const saveCorrection =
     return problems;
   };
 
-/** A final record takes a signature as a correction of its own, unless one is under way. */
+/** Makes one change at once. A final record takes it as a correction of its own, unless one is under way. */
+export const amend =
+  (record: JobRecord, edit: RecordEdit, reasonIfFinal: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { workspace }) => {
+    if (record.status === 'draft' || getState().openRecords[record.id]?.uncorrected)
+      return dispatch(editInBackground(record.id, edit));
+    const problems = await dispatch(saveCorrection(edit(record, workspace.clock), reasonIfFinal));
+    if (problems.length > 0) throw new Refusal('recordFinal');
+  };
+
 export const addSignature =
   (
     id: string,
     signing: Omit<Signing, 'id' | 'signedAt'>,
     reasonIfFinal: string,
   ): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { workspace }) => {
+  (dispatch) => {
     const withInk: RecordEdit = (record, clock) =>
       sign(record, { ...signing, id: newId(), signedAt: clock.now() });
-    const open = getState().openRecords[id];
-    if (open?.record.status !== 'final' || open.uncorrected)
-      return dispatch(editInBackground(id, withInk));
-    const problems = await dispatch(
-      saveCorrection(withInk(open.record, workspace.clock), reasonIfFinal),
-    );
-    if (problems.length > 0) throw new Refusal('recordFinal');
+    return dispatch(amend(dispatch(currentRecord(id)), withInk, reasonIfFinal));
   };
 
 export const markVoid =

@@ -12,8 +12,9 @@ import {
   withClient,
   withSuggestedPrice,
 } from '@/domain/suggestions/marking';
-import { usualDistanceIfFar, workTextOffers } from '@/domain/suggestions/offers';
-import { saveProject, setArchived } from '@/services/directory';
+import { typedForJob, withoutTypedForJob } from '@/domain/suggestions/leavingJob';
+import { usualDistanceIfFar, withOfferedText, workTextOffers } from '@/domain/suggestions/offers';
+import { loadDirectory, saveProject, setArchived } from '@/services/directory';
 import { loadHabits } from '@/services/memory/habits';
 import { deleteRecord } from '@/services/records/commands';
 import { tallyRecords } from '@/services/records/lists';
@@ -84,6 +85,35 @@ const outline = (record: JobRecord) => {
     record.claimRef,
   ];
 };
+
+describe('a draft that is given to another client', () => {
+  const toNovak: RecordEdit = (record) => withClient(record, novak);
+
+  it('has a typed distance and a chosen route asked about, which then follow', async () => {
+    const { id } = await worked(2, miller, '12:00', round('Mill Lane', 12));
+    await worked(3, novak, '10:00', round('North Road', 45));
+    const directory = await loadDirectory(workspace);
+    for (const patch of [{ distance: 13_000 }, { to: 'Mill Lane' }]) {
+      const draft = await openDraft(workspace, { repeat: id });
+      const ask = (record: JobRecord) => typedForJob(record, withClient(record, novak), directory);
+      expect(ask(draft.record())).toBeNull();
+      const typed = ask(
+        await draft.edit((record) => patchRow(record, 'segments', record.segments[0].id, patch)),
+      )!;
+      expect(typed.legs).toMatchObject([patch]);
+      const moved = await draft.edit((record) => withoutTypedForJob(record, typed), toNovak);
+      expect(outline(moved).slice(0, 2)).toEqual(['Yard ↔ North Road', 90]);
+    }
+  });
+
+  it("loses a text that was offered as the first client's, and keeps a typed one", async () => {
+    const habits = await loadHabits(workspace, '');
+    const offered: RecordEdit = (record) => withOfferedText(record, 'Key under mat', habits);
+    const typed: RecordEdit = (record) => patchHeader(record, { workText: 'Valve' });
+    expect((await (await begin(miller)).edit(offered, toNovak)).workText).toBe('');
+    expect((await (await begin(miller)).edit(offered, typed, toNovak)).workText).toBe('Valve');
+  });
+});
 
 describe('Repeat', () => {
   it("shows another job's own day after a change of client or project, or none", async () => {

@@ -122,7 +122,9 @@ it("stores a correction's photo before Android's picker makes the app reload", a
 
   let atReload;
   jest.spyOn(globalThis.expo, 'reloadAppAsync').mockImplementationOnce(async () => {
-    const kept = readdirSync(join(deviceFolder(), 'documents/corrections'));
+    const kept = readdirSync(join(deviceFolder(), 'documents/corrections')).map(
+      (name) => `corrections/${name}`,
+    );
     atReload = { kept, connections: device.openDatabases.size };
   });
   const store = (await launchApp()) as AppStore;

@@ -4,9 +4,10 @@ import type { Day } from '../days';
 import { dayOf, type Moment, momentAt, momentOn, wholeMinute, type Zone } from '../moments';
 import { Refusal } from '../refusal';
 import { blankTimeEntry } from './blankRows';
+import { withDriveMoments } from './driveTimes';
 import { addRow, patchRow, removeRow } from './rows';
 import { breakOf, entryZone, pausedBetween, spanMinutes } from './time';
-import type { JobRecord, TimeEntry, Timer } from './types';
+import type { JobRecord, Segment, TimeEntry, Timer } from './types';
 
 /** A shorter while that reaches past midnight is part of a night shift. */
 const SHORTEST_NIGHT_MS = 4 * millisecondsInHour;
@@ -37,7 +38,7 @@ export function startTimer(record: JobRecord, id: string, now: Moment): JobRecor
   return addRow(record, 'times', { ...blankTimeEntry(id), start: now, timer });
 }
 
-/** Sets a running timer's start to `minutes` into the day on which it began. */
+/** Sets a running timer's start to `minutes` into its day. The drive there had ended by then. */
 export function moveTimerStart(
   record: JobRecord,
   minutes: number,
@@ -48,7 +49,15 @@ export function moveTimerStart(
   if (!entry) return record;
   const start = momentOn(dayOf(entry.start), minutes, entryZone(entry, zone));
   if (!start || start.at > (entry.timer.pausedAt ?? now.at)) throw new Refusal('startNotPast');
-  return patchRow(record, 'times', entry.id, { start });
+  const moved = patchRow(record, 'times', entry.id, { start });
+  const late = record.segments.find(
+    ({ departure, arrival }) =>
+      arrival &&
+      start.at < arrival.at &&
+      arrival.at <= entry.start.at &&
+      (departure?.at ?? 0) < start.at,
+  );
+  return late ? withDriveMoments(moved, late.id, { arrival: start }) : moved;
 }
 
 export function pauseTimer(record: JobRecord, now: Moment): JobRecord {
@@ -63,6 +72,17 @@ export function resumeTimer(record: JobRecord, now: Moment): JobRecord {
   if (!entry || !from) return record;
   const pauses = [...entry.pauses, { from, to: now.at }];
   return patchRow(record, 'times', entry.id, { timer: { pausedAt: null }, pauses });
+}
+
+/** A drive in a pause may be for lunch as well as for parts. */
+export function arrivedInPause({ times }: JobRecord, { arrival }: Segment): boolean {
+  const pauses = times.flatMap(({ pauses: ended, timer }) =>
+    timer?.pausedAt ? [...ended, { from: timer.pausedAt, to: Infinity }] : ended,
+  );
+  // An arrival is kept in whole minutes.
+  return pauses.some(
+    ({ from, to }) => arrival && from < arrival.at + millisecondsInMinute && arrival.at < to,
+  );
 }
 
 /** Whether resuming now would be another day's work. */

@@ -66,6 +66,7 @@ function gapsIn(drives: readonly Segment[], opening: Departure, date: Day): DayG
 export function departureOf(
   leg: Pick<Segment, 'vehicleId' | 'odoEnd' | 'departure'> & Partial<Pick<Segment, 'arrival'>>,
   road: RoadMemory,
+  dayStart = road.homePlace,
 ): Departure {
   const { vehicleId, odoEnd, departure } = leg;
   const drivenAt = (leg.arrival ?? departure)?.at ?? Infinity;
@@ -85,7 +86,7 @@ export function departureOf(
   if (stated) readings.push(stated.reading);
   const reading = readings.length > 0 ? Math.max(...readings) : opening?.reading;
 
-  const gaps = gapsIn(drives, { place: road.homePlace, last: opening }, road.date);
+  const gaps = gapsIn(drives, { place: dayStart, last: opening }, road.date);
   const isLatest = departure && drives.every((drive) => (drive.departure?.at ?? 0) <= departure.at);
   const gap =
     gaps.find(({ expected, found }) => odoEnd !== null && odoEnd > expected && odoEnd <= found) ??
@@ -100,7 +101,7 @@ export function departureOf(
   const isNoted = !!stated && drives.every(({ createdAt }) => createdAt <= stated.createdAt);
   const isCurrent = isRead || isNoted;
   return {
-    place: moved.at(-1)?.to || road.homePlace,
+    place: moved.at(-1)?.to || dayStart,
     last: reading === undefined ? undefined : { reading, isCurrent },
   };
 }

@@ -6,7 +6,10 @@ import { isBlank } from '../text';
 import type { JobMemory, Memory, RoadMemory } from './memory';
 
 /** Where this job is done. */
-export function siteOf({ projectId }: JobRecord, { client, projects }: JobMemory): string {
+export function siteOf(
+  { projectId }: JobRecord,
+  { client, projects }: Pick<JobMemory, 'client' | 'projects'>,
+): string {
   return byId(projects, projectId)?.site || (client?.address ?? '');
 }
 

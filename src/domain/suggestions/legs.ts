@@ -8,6 +8,7 @@ import { isLockedOn } from '../record/protection';
 import { startReading } from '../record/readings';
 import { inUnitOf, isWayBack, knownWay, type Route, samePlace, usualDrive } from '../record/routes';
 import { markOf, withMarks } from '../record/rows';
+import { arrivedInPause } from '../record/timer';
 import type { JobRecord, Segment } from '../record/types';
 import { isBlank } from '../text';
 import { departureOf, usualVehicle, vehicleOfRoute, vehicleOnTheRoad } from './departure';
@@ -73,11 +74,20 @@ function vehicleFor({
 const isRound = ({ routes }: ModelDay): boolean =>
   samePlace(routes[0]?.from ?? '', routes.at(-1)?.to ?? '');
 
-function startFor({ memory: { road }, day, leg, previous, model, modelBefore }: Scene): string {
+function startFor({
+  draft,
+  memory: { road },
+  day,
+  leg,
+  previous,
+  model,
+  modelBefore,
+}: Scene): string {
   if (model && day?.isRepeat && !(modelBefore && samePlace(modelBefore.to, model.from)))
     return model.from;
   if (previous) return previous.to;
-  const { place } = departureOf(leg, road);
+  const { parkedAt } = road.odometers[leg.vehicleId ?? ''] ?? {};
+  const { place } = departureOf(leg, road, (draft.stopRank !== null && parkedAt) || road.homePlace);
   if (!model || !day) return place;
   const places = [place, road.homePlace, isRound(day) ? model.from : ''];
   return places.find((start) => !isBlank(start) && !samePlace(start, model.to)) ?? '';
@@ -120,17 +130,25 @@ function distanceFor({ draft, memory, leg, earlier, model, modelBefore }: Scene)
   );
 }
 
-/** The leg or drive that a purpose or class is taken from. A way home goes with the way out. */
+/** The leg or drive that a purpose or class is taken from. A way back goes with the way out. */
 function sourceOf(name: 'purpose' | 'tripClass', scene: Scene): Route | undefined {
   const { draft, memory, leg, earlier, previous, model, modelBefore } = scene;
   const leadsHome = [earlier[0]?.from, memory.road.homePlace].some(
     (place) => place && samePlace(place, leg.to),
   );
-  if (previous && (model ? model[name] === modelBefore?.[name] : leadsHome)) return previous;
+  if (
+    previous &&
+    (model ? model[name] === modelBefore?.[name] : leadsHome || isWayBack(previous, leg))
+  )
+    return previous;
   if (model && samePlace(model.to, leg.to)) return model;
   // Without a client, one drive says nothing about a drive to another place.
   return ownDrive(draft, leg, memory) ?? (draft.clientId === PRIVATE_CLIENT_ID ? undefined : model);
 }
+
+/** Nothing says that such a drive is business, so its class is asked for unless it is known. */
+const isClassInDoubt = ({ draft, leg }: Pick<Scene, 'draft' | 'leg'>): boolean =>
+  draft.clientId === PRIVATE_CLIENT_ID || arrivedInPause(draft, leg);
 
 const RULES: { [Name in LegField]: (scene: Scene) => Segment[Name] } = {
   vehicleId: vehicleFor,
@@ -140,8 +158,7 @@ const RULES: { [Name in LegField]: (scene: Scene) => Segment[Name] } = {
   odoStart: ({ leg, earlier, memory }) =>
     startReading(earlier, leg.vehicleId, departureOf(leg, memory.road).last),
   tripClass: (scene) =>
-    sourceOf('tripClass', scene)?.tripClass ??
-    (scene.draft.clientId === PRIVATE_CLIENT_ID ? 'private' : 'business'),
+    sourceOf('tripClass', scene)?.tripClass ?? (isClassInDoubt(scene) ? 'private' : 'business'),
   purpose: (scene) => sourceOf('purpose', scene)?.purpose ?? '',
 };
 
@@ -191,7 +208,7 @@ export function withSuggestedLegs(
       const isUnknown =
         !source ||
         (source === scene.previous && markOf(marked, scene.previous.id, 'tripClass') === 'open');
-      const isOpen = isUnknown && draft.clientId === PRIVATE_CLIENT_ID;
+      const isOpen = isUnknown && isClassInDoubt(scene);
       marked = withMarks(marked, leg.id, ['tripClass'], isOpen ? 'open' : 'suggested');
     }
     earlier.push(leg);

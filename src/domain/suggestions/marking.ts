@@ -86,22 +86,25 @@ export function repeatOf(
   return withQuickWay(blankRecord({ ...seed, type, clientId }), { name: 'repeat', recordId });
 }
 
-/** A project belongs to one client, so it goes. A quick way may then bring the new client's. */
+/** A project and an offered text belong to one client, so they go. A quick way may then bring the new client's. */
 export function withClient(draft: JobRecord, clientId: string): JobRecord {
   if (clientId === draft.clientId) return draft;
   const bringsProject = (draft.suggested.way?.name ?? 'last') !== 'last';
+  const unnoted = isSuggested(draft, draft.id, 'workText')
+    ? patchHeader(draft, { workText: '' })
+    : draft;
   return withMarks(
-    { ...draft, clientId, projectId: null },
+    { ...unnoted, clientId, projectId: null },
     draft.id,
     ['projectId'],
     bringsProject ? 'suggested' : null,
   );
 }
 
-/** Sets the project or references as the user's own. */
+/** Sets the project, references or work text as the user's own. */
 export function patchHeader(
   draft: JobRecord,
-  patch: Partial<Pick<JobRecord, 'projectId' | Reference>>,
+  patch: Partial<Pick<JobRecord, 'projectId' | 'workText' | Reference>>,
 ): JobRecord {
   return withMarks({ ...draft, ...patch }, draft.id, Object.keys(patch), null);
 }

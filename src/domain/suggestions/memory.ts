@@ -23,6 +23,8 @@ export interface JobMemory {
 export interface Odometer {
   /** As the day began. */
   opening?: LastReading;
+  /** A strict logbook holds every drive, so its vehicle stands where the last one ended. */
+  parkedAt?: string;
   /** The highest reading that was noted on the day, without a drive. */
   noted?: { reading: number; createdAt: number };
   /** Where the first drive of a later day starts. */

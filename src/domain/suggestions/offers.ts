@@ -6,6 +6,7 @@ import { convertDistance, type Distance, hasBothReadings, segmentDistance } from
 import type { Habits, KnownMaterial, Phrase, UsualRoute } from '../habits';
 import type { Zone } from '../moments';
 import { type Route, samePlace } from '../record/routes';
+import { withMarks } from '../record/rows';
 import type { JobRecord, Reference, Segment } from '../record/types';
 import { fold, isBlank, uniqueBy } from '../text';
 import { departureOf, usualVehicle } from './departure';
@@ -57,6 +58,22 @@ export function workTextOffers(
   const recent = job?.recent ?? [];
   const own = [...recent.filter((record) => record.projectId === projectId), ...recent];
   return [...asPhrases(own.map(({ workText }) => workText)), ...descriptions];
+}
+
+/** An offer completes the last line. While it is all of the text, one of this client's stays theirs. */
+export function withOfferedText(
+  draft: JobRecord,
+  text: string,
+  { descriptions }: Habits,
+): JobRecord {
+  const kept = draft.workText.slice(0, draft.workText.lastIndexOf('\n') + 1);
+  const isClients = kept === '' && !descriptions.some(({ key }) => key === fold(text));
+  return withMarks(
+    { ...draft, workText: kept + text },
+    draft.id,
+    ['workText'],
+    isClients ? 'suggested' : null,
+  );
 }
 
 /** Those that this client has had come first. */

@@ -17,7 +17,8 @@ export function withStockPurpose(
   purposes: StockPurposes,
 ): JobRecord {
   const leg = byId(record.segments, legId);
-  if (!leg || leg.purpose !== '' || record.clientId === PRIVATE_CLIENT_ID) return record;
+  if (leg?.purpose !== '' || leg.tripClass !== 'business' || record.clientId === PRIVATE_CLIENT_ID)
+    return record;
   const errand = samePlace(leg.to, homePlace) && !hasWork(record) ? purposes.home : purposes.parts;
   return patchRow(record, 'segments', legId, {
     purpose: record.type === 'trip' || hasWork(record) ? errand : purposes.visit,

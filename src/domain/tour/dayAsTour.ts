@@ -8,7 +8,7 @@ import { inChainOrder } from '../logbook/chain';
 import { clashes } from '../record/hoursKinds';
 
 export interface TourStop extends RecordSummary {
-  /** Its hours overlap those of an earlier record of the day. */
+  /** Its hours overlap each other, or those of an earlier record of the day. */
   overlapsEarlier?: boolean;
   /** Its start reading less the end of the drive before: below zero where they overlap. */
   hole?: Distance;
@@ -56,9 +56,11 @@ export function dayAsTour(newestFirst: readonly RecordSummary[], isWhole: boolea
     const earlier = counted
       .slice(0, Math.max(0, counted.indexOf(record)))
       .flatMap(({ entries }) => entries);
-    const overlapsEarlier = record.entries.some((own) =>
-      earlier.some((other) => clashes(own, other)),
-    );
+    const overlapsEarlier =
+      !record.isVoided &&
+      record.entries.some((own, index) =>
+        [...earlier, ...record.entries.slice(0, index)].some((other) => clashes(own, other)),
+      );
     const hole = holes.get(record.id);
     // A record with nothing to say keeps its identity, so that its card is not drawn again.
     return overlapsEarlier || hole ? { ...record, overlapsEarlier, hole } : record;

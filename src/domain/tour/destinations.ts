@@ -71,9 +71,10 @@ export function destinationsFrom(
       name: text,
       address: '',
     }));
-  const home: KnownDestination[] = homePlace
-    ? [{ at: { kind: 'home' }, name: homePlace, address: '' }]
-    : [];
+  // In the middle of a job, the way home either ends it or is for parts.
+  const waysHome: Destination[] = [{ kind: 'home' }];
+  if (timed && timed.id === stop?.id) waysHome.push({ kind: 'place', place: homePlace });
+  const home = homePlace ? waysHome.map((at) => ({ at, name: homePlace, address: '' })) : [];
   return [
     ...jobs.slice(0, LIKELY.jobs),
     ...others.slice(0, LIKELY.places),

@@ -1,5 +1,6 @@
 /** Where the day stands. It is read from the records each time, and never kept beside them. */
 
+import { daysFrom } from '../days';
 import { clockSpan } from '../listing';
 import { dayOf, type Moment } from '../moments';
 import { samePlace } from '../record/routes';
@@ -43,15 +44,33 @@ export function endsAt({ segments }: JobRecord, place: string): boolean {
   return !isBlank(place) && samePlace(segments.at(-1)?.to ?? '', place);
 }
 
+/** Travel hours make an errand a combined record too, but only a call on a client has a usual day. */
+export function isCall({ type, suggested }: JobRecord): boolean {
+  return type === 'combined' && !!suggested.way;
+}
+
+/** Enough for Monday to ask about Friday. */
+const DAYS_TO_ASK = 3;
+
+/** The last stop of an earlier day's tour, if no drive home followed it. */
+export function stopLeftOpen({ stop, homePlace }: TourFacts, now: Moment): JobRecord | null {
+  const isAway =
+    stop &&
+    !isBlank(homePlace) &&
+    !isBlank(stop.segments.at(-1)?.to ?? '') &&
+    !endsAt(stop, homePlace);
+  return isAway && isBygone(stop, now) && daysFrom(stop.date, dayOf(now)) <= DAYS_TO_ASK
+    ? stop
+    : null;
+}
+
 export function tourState({ stop, timed, homePlace }: TourFacts, now: Moment): TourState {
   const leg = stop && openLeg(stop);
   if (leg) return { name: 'driving', record: stop, leg };
   const entry = timed && timedEntry(timed);
   if (entry) return { name: 'working', record: timed, entry };
   if (!stop || isBygone(stop, now) || endsAt(stop, homePlace)) return { name: 'idle' };
-  // Travel hours make an errand a combined record too, but only a call on a client has a usual day.
-  const isCall = stop.type === 'combined' && !!stop.suggested.way;
-  const awaitsWork = isCall && !hasWork(stop);
+  const awaitsWork = isCall(stop) && !hasWork(stop);
   return { name: awaitsWork ? 'arrived' : 'done', record: stop };
 }
 

@@ -101,7 +101,7 @@ function headedFor(
 ): JobRecord {
   if (at.kind === 'client') {
     const job = hasWork(record)
-      ? record
+      ? { ...record, projectId: record.projectId ?? at.projectId ?? null }
       : withUsualHeader({ ...withClient(record, at.clientId), type: 'combined' }, at.projectId);
     return withMarks(job, legId, ['to'], 'suggested');
   }
@@ -115,6 +115,15 @@ function headedFor(
     : { ...placed, ...(job ?? { clientId: PRIVATE_CLIENT_ID, projectId: null }) };
 }
 
+/** Whether a drive that began in a job leads away from it. A drive to a place is for parts. */
+function endsJob(job: JobRecord, at: Destination): boolean {
+  if (at.kind !== 'client') return at.kind === 'home';
+  const [isOtherClient, isOtherSite] = (['clientId', 'projectId'] as const).map(
+    (link) => !!job[link] && !!at[link] && job[link] !== at[link],
+  );
+  return !!(isOtherClient || isOtherSite);
+}
+
 function arriving(
   before: JobRecord | null,
   record: JobRecord,
@@ -124,12 +133,7 @@ function arriving(
   const { now, zone } = context;
   const leg = openLeg(record);
   if (!leg) return [];
-  if (
-    at?.kind === 'client' &&
-    hasWork(record) &&
-    record.clientId &&
-    at.clientId !== record.clientId
-  ) {
+  if (at && hasWork(record) && endsJob(record, at)) {
     // Finish job was forgotten: that job ended when this drive began.
     const finished = endTimer(
       removeRow(record, 'segments', leg.id),
@@ -142,7 +146,12 @@ function arriving(
       vehicleId,
       departure,
     });
-    return [{ before, after: finished }, ...arriving(null, moved, at, context)];
+    const { clientId, projectId } = record;
+    const lastJob = clientId ? { clientId, projectId } : null;
+    return [
+      { before, after: withType(finished, 'work') },
+      ...arriving(null, moved, at, { ...context, lastJob }),
+    ];
   }
 
   const isNow = arrivesNow(record, leg, now);

@@ -40,6 +40,7 @@ export const refusal = bilingual(
     openDrafts_other: 'This period has {{count}} open drafts. Finalize or delete them first.',
     readingMisfits:
       'This does not fit the vehicle’s other readings. Check the date and the digits.',
+    arrivalTooEarly: 'The arrival cannot be before the departure.',
     timeNotPast: 'That time is still to come.',
     notYetRead: 'Choose today or an earlier day.',
     hasLocks: 'This vehicle has locked months; archive instead.',
@@ -87,6 +88,7 @@ export const refusal = bilingual(
     openDrafts_other:
       'Dieser Zeitraum hat {{count}} offene Entwürfe. Bitte zuerst abschließen oder löschen.',
     readingMisfits: 'Das passt nicht zu den übrigen Tachoständen. Bitte Datum und Ziffern prüfen.',
+    arrivalTooEarly: 'Die Ankunft kann nicht vor der Abfahrt liegen.',
     timeNotPast: 'Diese Uhrzeit liegt in der Zukunft.',
     notYetRead: 'Bitte heute oder einen früheren Tag wählen.',
     hasLocks: 'Dieses Fahrzeug hat gesperrte Monate; stattdessen archivieren.',

@@ -133,6 +133,7 @@ async function readOdometer(
       : undefined;
   return {
     opening: reading === null ? undefined : { reading, isCurrent },
+    parkedAt: read && !stated && isStrictOn(vehicle, read.date) ? read.to : undefined,
     noted: noted.find((note) => note.date === date) ?? strictStart,
     nextStart: around?.nextStart ?? null,
   };

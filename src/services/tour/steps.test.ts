@@ -1,10 +1,12 @@
 import { PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { hoursByKind, TRAVEL, WORK } from '@/domain/record/hoursKinds';
 import { headlineOf } from '@/domain/record/lifecycle';
+import { moveTimerStart, pauseTimer } from '@/domain/record/timer';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord, Segment } from '@/domain/record/types';
 import { withClient, withQuickWay } from '@/domain/suggestions/marking';
 import { stillToAsk } from '@/domain/tour/arrival';
+import { stopLeftOpen } from '@/domain/tour/state';
 import type { Destination } from '@/domain/tour/steps';
 
 import { aRecord, aSegment, aTimeEntry, TODAY } from '../../../test/builders';
@@ -12,6 +14,7 @@ import { everyRecord, touring } from '../../../test/touring';
 import {
   addClient,
   addFinal,
+  addProject,
   addVehicle,
   freshWorkspace,
   type TestWorkspace,
@@ -21,6 +24,7 @@ import { loadDirectory, setCountsTravel } from '../directory';
 import { readSuggested } from '../memory/recall';
 import { finalizeRecord } from '../records/commands';
 import { changeSettings } from '../settings';
+import { loadTourFacts } from './facts';
 import { undoStep } from './steps';
 
 let workspace: TestWorkspace;
@@ -128,6 +132,84 @@ it('ends a job at the departure, when that drive leads to another customer', asy
     ['Yard → Mill Lane', 12, 60],
     ['Mill Lane → Novak', 5, 0],
   ]);
+});
+
+it('ends a job at the departure for home or for another site, and not for parts from the yard', async () => {
+  const [north, south] = [
+    await addProject(workspace, miller.clientId, 'North'),
+    await addProject(workspace, miller.clientId, 'South'),
+  ];
+  await driveTo({ ...miller, projectId: north }, { distance: 12_000 });
+  await tour.take({ name: 'startWork' });
+  await driveTo({ kind: 'place', place: 'Yard' });
+  await driveTo({ ...miller, projectId: north });
+  workspace.clock.advanceMinutes(20);
+  await driveTo({ ...miller, projectId: south }, { to: 'South Road', distance: 5_000 });
+  await tour.take({ name: 'startWork' });
+  workspace.clock.advanceMinutes(30);
+  await driveTo({ kind: 'home' }, { distance: 9_000 });
+
+  expect(await day()).toEqual([
+    ['combined', 'draft', miller.clientId, 'Yard → Mill Lane → Yard → Mill Lane', 36, 60],
+    ['combined', 'draft', miller.clientId, 'Mill Lane → South Road', 5, 30],
+    ['trip', 'final', miller.clientId, 'South Road → Yard', 9, 0],
+  ]);
+  expect((await everyRecord(workspace)).map(({ projectId }) => projectId)).toEqual([
+    north,
+    south,
+    south,
+  ]);
+});
+
+it('asks for the class of a drive in a pause, and gives the way back the same', async () => {
+  await driveTo(miller, { distance: 12_000 });
+  await tour.take({ name: 'startWork' });
+  workspace.clock.advanceMinutes(60);
+  await tour.editStop((job) => pauseTimer(job, workspace.clock.now()));
+  const [{ after }] = await driveTo({ kind: 'place', place: 'Diner' });
+  expect(stillToAsk(after!, [])).toEqual(['tripClass', 'distance']);
+  await tour.answer({ distance: 2_000, tripClass: 'private' });
+  const [{ after: back }] = await driveTo(miller);
+  expect(back!.segments.map(({ tripClass, purpose }) => [tripClass, purpose])).toEqual([
+    ['business', 'Visit'],
+    ['private', ''],
+    ['private', ''],
+  ]);
+});
+
+it('takes a forgotten arrival back with the start of the work, so that no minute counts twice', async () => {
+  await setCountsTravel(workspace, { id: miller.clientId, countsTravel: true });
+  await tour.take({ name: 'startDrive' });
+  await tour.take({ name: 'arrive', at: miller }, 120);
+  await tour.take({ name: 'startWork' });
+  const { now, zone } = workspace.clock;
+  await tour.editStop((job) => moveTimerStart(job, 9 * 60 + 10, now(), zone));
+  await tour.take({ name: 'finishJob' });
+  expect(hoursByKind(await everyRecord(workspace))).toEqual([
+    { kind: WORK, minutes: 110 },
+    { kind: TRAVEL, minutes: 10 },
+  ]);
+});
+
+it('starts a strict vehicle where it was left, or after the drive home that is added next morning', async () => {
+  const defaultVehicleId = await addVehicle(workspace, { mode: 'strict', startOdo: 5_000 });
+  await changeSettings(workspace, { defaultVehicleId });
+  await driveTo(miller, { odoEnd: 5_012 });
+  await work(60);
+  const leftOpen = async () => stopLeftOpen(await loadTourFacts(workspace), workspace.clock.now());
+  expect(await leftOpen()).toBeNull();
+
+  await tour.take({ name: 'startDrive' }, 22 * 60);
+  expect(await tour.state()).toMatchObject({ leg: { from: 'Mill Lane', odoStart: 5_012 } });
+  await tour.take({ name: 'dropDrive' });
+  await tour.take({ name: 'driveHome', retoldAfter: (await leftOpen())! });
+  await tour.take({ name: 'arrive' });
+  expect(await tour.answer({ odoEnd: 5_024 })).toMatchObject([
+    { after: { date: TODAY, status: 'final' } },
+  ]);
+  expect(await leftOpen()).toBeNull();
+  await tour.take({ name: 'startDrive' });
+  expect(await tour.state()).toMatchObject({ leg: { from: 'Yard', odoStart: 5_024 } });
 });
 
 it('gives no customer the drive home from a private errand', async () => {

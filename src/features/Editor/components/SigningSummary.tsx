@@ -88,8 +88,8 @@ export function SigningSummary({ copy }: { copy: CustomerCopy }): ReactElement {
 
   const timeLine = ({ kind, start, end, breakMin, minutes: net }: CopiedTime): RowLine => ({
     title: joined(
-      entryTimesText({ start, end }, format),
       (namesKinds(times) || !end) && kindText(kind, t),
+      entryTimesText({ start, end }, format),
     ),
     detail: joined(
       !!breakMin && t('work.breakOf', { minutes: breakMin }),

@@ -1,13 +1,15 @@
 import { useFeedback } from '@/context/feedback';
 import type { Day } from '@/domain/days';
-import { leavesJob } from '@/domain/record/lifecycle';
 import { moveToDate } from '@/domain/record/time';
 import { timedEntry } from '@/domain/record/timer';
-import { type JobRecord, REFERENCES } from '@/domain/record/types';
+import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import { isSuggested, patchHeader, withClient } from '@/domain/suggestions/marking';
+import { typedForJob, withoutTypedForJob } from '@/domain/suggestions/leavingJob';
+import { patchHeader, withClient } from '@/domain/suggestions/marking';
+import { joined } from '@/domain/text';
 import { useRowText } from '@/features/Records/hooks/useRowText';
 import { useTranslation } from '@/i18n';
+import { useDirectory } from '@/store/api/directory';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -25,21 +27,25 @@ export function useHeaderChanges(): HeaderChanges {
   const dispatch = useAppDispatch();
   const { ask } = useFeedback();
   const { recordId, edit } = useEditor();
+  const directory = useDirectory();
   const text = useRowText();
 
-  // Typed references are out of sight on most tabs, and would end up on another customer's report.
+  // These are out of sight on most tabs, and would end up on another customer's report.
   const reassign = async (change: (record: JobRecord) => JobRecord): Promise<boolean> => {
     const before = dispatch(currentRecord(recordId));
-    const typed = REFERENCES.filter((name) => before[name] && !isSuggested(before, recordId, name));
-    if (typed.length === 0 || !leavesJob(before, change(before))) return edit(change);
+    const typed = typedForJob(before, change(before), directory);
+    if (!typed) return edit(change);
+    const lines = [
+      ...typed.references.map((name) => `${t(`field.${name}`)} ${before[name]}`),
+      ...typed.legs.map(text.segment).map(({ title, amount }) => joined(title, amount)),
+    ];
     const isToClear = await ask({
-      title: t('editor.referencesTitle'),
-      message: t('editor.referencesMessage', { references: text.references(before) }),
+      title: t('editor.leftOverTitle'),
+      message: [t('editor.leftOverMessage'), ...lines].join('\n'),
       confirmLabel: t('common.remove'),
-      alternative: { label: t('editor.keepReferences'), run: () => edit(change) },
+      alternative: { label: t('editor.keepLeftOver'), run: () => edit(change) },
     });
-    const cleared = Object.fromEntries(typed.map((name) => [name, '']));
-    return isToClear && edit((record) => change(patchHeader(record, cleared)));
+    return isToClear && edit((record) => change(withoutTypedForJob(record, typed)));
   };
 
   return {

@@ -30,7 +30,7 @@ export function HomeEmpty({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const create = <PillButton label={t('home.firstRecord')} onPress={onNewRecord} />;
+  const create = <PillButton kind="soft" label={t('home.firstRecord')} onPress={onNewRecord} />;
 
   if (isNarrowed && (calendar?.day ? dayHasRecords : hasRecords)) {
     const title = t(calendar?.day ? 'home.dayHidden' : 'common.nothingMatches');

@@ -6,17 +6,15 @@ import { FieldPair } from '@/components/molecules/FieldPair';
 import { FormScroll } from '@/components/molecules/FormScroll';
 import { LabelledFigure } from '@/components/molecules/LabelledFigure';
 import { Sheet } from '@/components/molecules/Sheet';
+import { useFeedback } from '@/context/feedback';
 import { useFormat } from '@/context/format';
 import { byId, isStrictOn, PRIVATE_CLIENT_ID } from '@/domain/directory';
-import {
-  drivenIn,
-  hasBothReadings,
-  needsLongConfirmation,
-  segmentDistance,
-} from '@/domain/distance';
+import { countedDistance, hasBothReadings, needsLongConfirmation } from '@/domain/distance';
 import type { FieldName } from '@/domain/record/problems';
+import { readingBefore } from '@/domain/record/readings';
 import { routeLabel } from '@/domain/record/routes';
 import { markOf } from '@/domain/record/rows';
+import { departureOf } from '@/domain/suggestions/departure';
 import { usualDistanceIfFar } from '@/domain/suggestions/offers';
 import { stillToAsk } from '@/domain/tour/arrival';
 import type { RowPlace } from '@/features/Editor/components/RowFields';
@@ -50,6 +48,7 @@ export function ArrivalDetails({
   const format = useFormat();
   const record = useRecord();
   const memory = useMemory();
+  const { ask } = useFeedback();
   const dispatch = useAppDispatch();
   const { goTo, showOmissions } = useEditor();
   const { vehicles } = useDirectory();
@@ -73,9 +72,29 @@ export function ArrivalDetails({
   const byReadings = isStrict || odoStart !== null;
   const isClassOpen = markOf(record, legId, 'tripClass') === 'open';
   const next = asked.includes('arrival') ? 'arrival' : undefined;
-  const driven = drivenIn(leg);
+  // A strict vehicle's distance is what its readings say, and not the known route's.
+  const driven = isStrict && !hasBothReadings(leg) ? null : countedDistance(leg);
+  const usual = memory && usualDistanceIfFar(record, leg, memory);
+  const asksPurpose =
+    record.clientId === PRIVATE_CLIENT_ID ||
+    asked.some((field) => field === 'tripClass' || field === 'purpose');
+  const lastReading =
+    memory &&
+    readingBefore(record.segments.slice(0, -1), leg.vehicleId, departureOf(leg, memory.road).last)
+      ?.reading;
+  // A trip becomes final from here, so a slipped digit gets no second look.
+  const confirmFar = async (): Promise<boolean> => {
+    if (!usual || !driven) return true;
+    const distance = format.distance(driven);
+    return ask({
+      title: t('trip.longTitle', { distance }),
+      message: t('tour.farFromUsual', { distance: format.distance(usual) }),
+      confirmLabel: t('tour.keepDistance', { distance }),
+      cancelLabel: t('common.keepEditing'),
+    });
+  };
   const leave = async (): Promise<void> => {
-    if (!(await confirmLength())) return;
+    if (!(await confirmLength()) || !(await confirmFar())) return;
     await step({ name: 'completeArrival' });
     onClose();
   };
@@ -110,14 +129,18 @@ export function ArrivalDetails({
             chosen={isClassOpen ? undefined : leg.tripClass}
           />
         )}
-        {asked.includes('from') && (
-          <PlaceField
-            place={place}
-            end="from"
-            next={byReadings ? 'odoEnd' : 'distance'}
-            typed={leg.from}
-            readOnly={false}
-          />
+        {(['from', 'to'] as const).map(
+          (end) =>
+            asked.includes(end) && (
+              <PlaceField
+                key={end}
+                place={place}
+                end={end}
+                next={byReadings ? 'odoEnd' : 'distance'}
+                typed={leg[end]}
+                readOnly={false}
+              />
+            ),
         )}
         {byReadings && (
           <OdometerFields
@@ -126,6 +149,7 @@ export function ArrivalDetails({
             odoStart={odoStart}
             odoEnd={odoEnd}
             next={next}
+            lastReading={lastReading}
             isLastCurrent={false}
             readOnly={false}
           />
@@ -137,15 +161,15 @@ export function ArrivalDetails({
             <DistanceField
               place={place}
               unit={unit}
-              milli={segmentDistance(leg)}
+              milli={countedDistance(leg)?.milli ?? null}
               next={next}
               readOnly={hasBothReadings(leg)}
             />
             <VehicleField rowId={legId} chosen={leg.vehicleId} disabled={false} />
           </FieldPair>
         )}
-        <UsualDistance usual={memory && usualDistanceIfFar(record, leg, memory)} />
-        {record.clientId === PRIVATE_CLIENT_ID && leg.tripClass === 'business' && (
+        <UsualDistance usual={usual} />
+        {asksPurpose && leg.tripClass === 'business' && (
           <PurposeField place={place} purpose={leg.purpose} isBusiness readOnly={false} />
         )}
         {next && <DriveTimeFields leg={leg} />}

@@ -11,7 +11,7 @@ import { SearchBox } from '@/components/molecules/SearchBox';
 import { Sheet } from '@/components/molecules/Sheet';
 import { useNames } from '@/context/useNames';
 import { activeClients, PRIVATE_CLIENT_ID } from '@/domain/directory';
-import { fold, matching, tidyLine } from '@/domain/text';
+import { fold, joined, matching, tidyLine } from '@/domain/text';
 import { destinationsFrom } from '@/domain/tour/destinations';
 import type { TourFacts } from '@/domain/tour/state';
 import type { Destination } from '@/domain/tour/steps';
@@ -49,6 +49,11 @@ export function ArriveSheet({ facts, from, onChoose, onClose }: ArriveSheetProps
   const choose = (at: Destination): unknown =>
     onChoose(at.kind === 'place' ? { ...at, clientId: givenTo } : at);
   const known = whereabouts ? destinationsFrom(from, facts, directory, whereabouts) : [];
+  const hintFor = (at: Destination): string | undefined => {
+    const isInJob = !!facts.timed && facts.timed.id === facts.stop?.id;
+    if (at.kind === 'home') return joined(t('settings.homeBase'), isInJob && t('tour.endsJob'));
+    if (at.kind === 'place' && at.place === facts.homePlace) return t('tour.jobGoesOn');
+  };
 
   return (
     <Sheet
@@ -98,7 +103,7 @@ export function ArriveSheet({ facts, from, onChoose, onClose }: ArriveSheetProps
             icon={ICONS[at.kind]}
             tone={at.kind === 'client' ? 'info' : 'neutral'}
             title={name}
-            hint={at.kind === 'home' ? t('settings.homeBase') : address}
+            hint={hintFor(at) ?? address}
             trailing={false}
             onPress={() => choose(at)}
           />

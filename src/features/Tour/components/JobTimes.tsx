@@ -6,10 +6,12 @@ import { Tappable } from '@/components/atoms/Tappable';
 import { AmountRow } from '@/components/molecules/AmountRow';
 import { useFormat } from '@/context/format';
 import { driveTimesText } from '@/domain/display/timeText';
+import { clashingIds } from '@/domain/record/hoursKinds';
 import { shiftsOf } from '@/domain/record/time';
 import { recordTotals } from '@/domain/record/totals';
 import { RowProblem } from '@/features/Editor/components/RowProblem';
 import { useEditor, useRecord, useTarget } from '@/features/Editor/hooks/editorContext';
+import { TravelHoursSwitch } from '@/features/Editor/Tabs/Trip/DriveTimeFields';
 import { TimeEntries } from '@/features/Editor/Tabs/Work/WorkPane';
 import { useRowText } from '@/features/Records/hooks/useRowText';
 import { useTranslation } from '@/i18n';
@@ -22,9 +24,11 @@ export function JobTimes(): ReactElement {
   const record = useRecord();
   const { section, rowId } = useTarget();
   const { goTo } = useEditor();
-  const shifts = shiftsOf(record);
+  const entries = text.times(record);
   const [isUnfolded, setIsUnfolded] = useState(
-    shifts.length === 0 || shifts.length < record.times.length,
+    entries.length === 0 ||
+      shiftsOf(record).length < record.times.length ||
+      clashingIds(record.times).size > 0,
   );
   if (section === 'work' && rowId && !isUnfolded) setIsUnfolded(true);
   const [firstLeg] = record.segments;
@@ -49,19 +53,22 @@ export function JobTimes(): ReactElement {
               </AmountRow>
             </Tappable>
           ))}
-          {!isUnfolded && (
-            <Tappable
-              className={row}
-              accessibilityHint={t('common.edit')}
-              onPress={() => setIsUnfolded(true)}
-            >
-              <AmountRow
-                title={text.shifts(shifts)}
-                amount={format.hours(recordTotals(record).minutes)}
-                leading={<Glyph name="clock-edit-outline" />}
-              />
-            </Tappable>
-          )}
+          {firstLeg && <TravelHoursSwitch leg={firstLeg} />}
+          {!isUnfolded &&
+            entries.map(({ id, amount, ...line }) => (
+              <Tappable
+                key={id}
+                className={row}
+                accessibilityHint={t('common.edit')}
+                onPress={() => setIsUnfolded(true)}
+              >
+                <AmountRow
+                  {...line}
+                  amount={amount || format.hours(recordTotals(record).minutes)}
+                  leading={<Glyph name="clock-edit-outline" />}
+                />
+              </Tappable>
+            ))}
         </Card>
       )}
       {isUnfolded && <TimeEntries />}

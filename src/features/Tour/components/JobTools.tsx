@@ -10,7 +10,11 @@ import { OpenExpense } from '@/features/Editor/Tabs/Expenses/ExpensesPane';
 import { useAddExpense } from '@/features/Editor/Tabs/Expenses/useAddExpense';
 import { KnownMaterials } from '@/features/Editor/Tabs/Materials/KnownMaterials';
 import { MaterialRows } from '@/features/Editor/Tabs/Materials/MaterialRows';
-import { AddMaterialButton, OpenMaterial } from '@/features/Editor/Tabs/Materials/MaterialsPane';
+import {
+  AddMaterialButton,
+  OpenMaterial,
+  useAddMaterial,
+} from '@/features/Editor/Tabs/Materials/MaterialsPane';
 import { ImageSourceSheet } from '@/features/Images/components/ImageSourceSheet';
 import { useTranslation } from '@/i18n';
 import { useHabitsQuery } from '@/store/api/memory';
@@ -36,10 +40,21 @@ function ToolSheets({
 }): ReactElement {
   const { t } = useTranslation();
   const picker = useRecordImages();
-  const addExpense = useEffectEvent(useAddExpense());
-  const hasHabits = useHabitsQuery(useRecord().id).isSuccess;
+  const addExpense = useAddExpense();
+  const addMaterial = useAddMaterial();
+  const { id, materials } = useRecord();
+  const habits = useHabitsQuery(id).data;
+  // With nothing to offer or to list, the form itself comes first.
+  const isBare = !!habits && habits.materials.length + materials.length === 0;
+  const begin = useEffectEvent(() => {
+    if (request?.tool === 'receipt') void addExpense();
+    if (request?.tool !== 'material' || !isBare) return;
+    onRequest(null);
+    void addMaterial();
+  });
+  const hasHabits = !!habits;
   useEffect(() => {
-    if (request?.tool === 'receipt' && hasHabits) void addExpense();
+    if (hasHabits) begin();
   }, [request, hasHabits]);
 
   return (
@@ -51,7 +66,7 @@ function ToolSheets({
           onOpenChange={(isOpen) => onRequest(isOpen ? { tool: 'photo' } : null)}
         />
       )}
-      {request?.tool === 'material' && (
+      {request?.tool === 'material' && hasHabits && !isBare && (
         <Sheet
           tall
           title={t('editor.section.materials')}

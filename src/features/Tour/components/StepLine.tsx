@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/atoms/Pill';
@@ -18,12 +18,14 @@ import type { JobRecord, Segment } from '@/domain/record/types';
 import { hasWork } from '@/domain/record/work';
 import { Refusal } from '@/domain/refusal';
 import { joined } from '@/domain/text';
+import { isCall } from '@/domain/tour/state';
 import { canUndo } from '@/domain/tour/undo';
 import { figuresText } from '@/features/Records/components/recordLook';
 import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { useTranslation } from '@/i18n';
-import { editInBackground, type RecordEdit } from '@/store/editing';
+import type { RecordEdit } from '@/store/editing';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { amend } from '@/store/recordCommands';
 import { undoTourStep } from '@/store/tour';
 import { largeTextGrowth } from '@/theme/tokens';
 
@@ -59,25 +61,20 @@ function StepTime({
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const links = useRecordLinks();
   const { attempt } = useFeedback();
   const now = useNow();
   const [isPicking, setIsPicking] = useState(false);
   const moment = leg[which];
   const label = moment ? format.time(moment) : '';
-  const correct = (): unknown =>
-    links.open({
-      id: record.id,
-      correct: true,
-      target: { section: 'trip', rowId: leg.id, field: which },
-    });
 
   const moveTo =
     (clock: number): RecordEdit =>
     (draft, { now, zone }) => {
       const moved = withDriveClock(draft, leg.id, which, clock, zone);
-      if ((byId(moved.segments, leg.id)?.[which]?.at ?? 0) > now().at)
-        throw new Refusal('timeNotPast');
+      const times = byId(moved.segments, leg.id) ?? leg;
+      if ((times[which]?.at ?? 0) > now().at) throw new Refusal('timeNotPast');
+      if (times.arrival && times.arrival.at < (times.departure?.at ?? 0))
+        throw new Refusal('arrivalTooEarly');
       return moved;
     };
   return (
@@ -86,13 +83,15 @@ function StepTime({
         icon={moment ? undefined : 'clock-edit-outline'}
         label={label}
         aria-label={`${t(`field.${which}`)} ${label}`}
-        onPress={() => (record.status === 'final' ? correct() : setIsPicking(true))}
+        onPress={() => setIsPicking(true)}
       />
       {isPicking && (
         <ClockPicker
           title={t(`field.${which}`)}
           initial={clockOf(moment ?? leg.departure ?? now)}
-          onChoose={(clock) => attempt(() => dispatch(editInBackground(record.id, moveTo(clock))))}
+          onChoose={(clock) =>
+            attempt(() => dispatch(amend(record, moveTo(clock), t('tour.timeChanged'))))
+          }
           onClose={() => setIsPicking(false)}
         />
       )}
@@ -104,10 +103,11 @@ function StepTime({
 export function StepLine({
   record,
   leg: open,
-}: {
+  children,
+}: PropsWithChildren<{
   record: JobRecord;
   leg?: Segment;
-}): ReactElement {
+}>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useNames();
@@ -115,7 +115,8 @@ export function StepLine({
   const lines = useIsLargeText() ? 2 : 1;
   const leg = open ?? record.segments.at(-1);
   const isJob = hasWork(record) && !open;
-  const name = (record.type === 'trip' ? leg?.to : nameOf(record.clientId)) ?? t('common.noClient');
+  const name =
+    (hasWork(record) || isCall(record) ? nameOf(record.clientId) : leg?.to) ?? t('common.noClient');
   const title = open ? t(open.to ? 'tour.drivingTo' : 'tour.driving', { place: open.to }) : name;
   const detail = joined(
     record.date !== useToday() && format.day(record.date, 'weekday'),
@@ -147,6 +148,7 @@ export function StepLine({
         {leg && !isJob && (
           <StepTime record={record} leg={leg} which={open ? 'departure' : 'arrival'} />
         )}
+        {children}
         <UndoStepButton stop={record} />
       </View>
     </View>

@@ -104,7 +104,7 @@ export function RunningJob({
         )}
         <DockTool
           icon="clock-edit-outline"
-          label={t('field.start')}
+          label={t('tour.tool.start')}
           name={t('work.changeStart')}
           onPress={() => setIsPicking(true)}
         />

@@ -12,12 +12,14 @@ import type { JobRecord } from '@/domain/record/types';
 import { hasWork } from '@/domain/record/work';
 import { isBygone, type TourFacts, tourState } from '@/domain/tour/state';
 import { SendReportButton } from '@/features/Exports/components/SendReportButton';
+import { useRecordLinks } from '@/features/Records/hooks/useRecordLinks';
 import { useTourStep } from '@/features/Records/hooks/useTourStep';
 import { useTranslation } from '@/i18n';
 
 import { useArrival } from '../hooks/useArrival';
 import { useTourFacts } from '../hooks/useTourFacts';
-import { DockTool, ToolRow } from './DockTool';
+import { DockTool } from './DockTool';
+import { LastTourLine } from './LastTourLine';
 import { StepLine, UndoStepButton } from './StepLine';
 import { type JobSeed, RunningJob, StartTimerTool } from './TimerControls';
 
@@ -36,6 +38,7 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const step = useTourStep();
+  const links = useRecordLinks();
   const isLargeText = useIsLargeText();
   const now = useNow();
   const state = tourState(facts, now);
@@ -46,9 +49,11 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
   };
   const startDrive = (): unknown => step({ name: 'startDrive' });
   const nextStop = (): unknown => step({ name: 'nextStop' });
-  const homeTool = <DockTool icon="home-outline" label={t('tour.driveHome')} onPress={driveHome} />;
+  const homeTool = (
+    <DockTool icon="home-outline" label={t('tour.driveHome')} onPress={() => driveHome()} />
+  );
   const liveDriveTool = (
-    <DockTool icon="van-utility" label={t('tour.startDrive')} onPress={startDrive} />
+    <DockTool icon="play-outline" label={t('tour.startDrive')} onPress={startDrive} />
   );
   const shortcuts = (
     <>
@@ -65,7 +70,7 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
             facts.stop && !isBygone(facts.stop, now) ? (
               <StepLine record={facts.stop} />
             ) : (
-              <UndoStepButton stop={facts.stop} />
+              <LastTourLine facts={facts} onDriveHome={driveHome} />
             ),
           beside: shortcuts,
           main: [t('tour.startDrive'), startDrive],
@@ -102,10 +107,7 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
       case 'arrived':
         return {
           above: (
-            <>
-              <StepLine record={state.record} />
-              {state.record.isRetold && <ToolRow>{liveDriveTool}</ToolRow>}
-            </>
+            <StepLine record={state.record}>{state.record.isRetold && liveDriveTool}</StepLine>
           ),
           beside: (
             <>
@@ -126,35 +128,29 @@ function Steps({ facts, seed, children }: TourDockProps & { facts: TourFacts }):
         };
       case 'done': {
         const { record } = state;
+        const isJob = hasWork(record);
+        const open = (): unknown => (isJob ? openJob(record) : links.open({ id: record.id }));
         return {
           above: (
             <>
               <StepLine record={record} />
               <View className="flex-row flex-wrap items-center gap-x-2">
                 {record.isRetold ? liveDriveTool : shortcuts}
-                {!hasWork(record) ? (
+                {record.status === 'draft' ? (
                   <PillButton
                     kind="soft"
                     className="grow"
-                    icon="home-outline"
-                    label={t('tour.driveHome')}
-                    onPress={driveHome}
+                    icon="pencil-outline"
+                    label={t('tour.openDraft')}
+                    onPress={open}
                   />
-                ) : record.status === 'final' ? (
-                  <SendReportButton id={record.id} kind="soft" />
                 ) : (
-                  <PillButton
-                    kind="soft"
-                    className="grow"
-                    icon="check"
-                    label={t('tour.finishJob')}
-                    onPress={() => openJob(record)}
-                  />
+                  isJob && <SendReportButton id={record.id} kind="soft" />
                 )}
               </View>
             </>
           ),
-          beside: hasWork(record) && homeTool,
+          beside: homeTool,
           main: [t('tour.nextStop'), nextStop],
         };
       }

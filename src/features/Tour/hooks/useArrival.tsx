@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
 
 import { useSaveSettings } from '@/context/useSaveSettings';
+import type { JobRecord } from '@/domain/record/types';
 import { stillToAsk } from '@/domain/tour/arrival';
 import type { TourFacts, TourState } from '@/domain/tour/state';
 import type { Destination } from '@/domain/tour/steps';
@@ -19,7 +20,8 @@ import { StopScope } from '../components/StopScope';
 interface Arrival {
   /** Asks where, unless the drive was headed somewhere and `elsewhere` is not set. */
   arrive(elsewhere?: boolean): unknown;
-  driveHome(): unknown;
+  /** From the present stop, or afterwards from an earlier day's. */
+  driveHome(retoldAfter?: JobRecord): unknown;
   sheets: ReactNode;
 }
 
@@ -30,9 +32,9 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
   const saveSettings = useSaveSettings();
   const { homeBase } = useSettings();
   const step = useTourStep();
-  const [sheet, setSheet] = useState<'where' | 'homeBase' | { id: string; legId: string } | null>(
-    null,
-  );
+  const [sheet, setSheet] = useState<'where' | { id: string; legId: string } | null>(null);
+  // A home base that was only guessed from where a day began is confirmed before the first way there.
+  const [homeward, setHomeward] = useState<{ retoldAfter?: JobRecord } | null>(null);
   const leg = state.name === 'driving' ? state.leg : undefined;
   // Read during the drive, so that Arrive opens with its list.
   useWhereaboutsQuery(leg ? undefined : skipToken, { selectFromResult: () => ({}) });
@@ -45,27 +47,22 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
     if (state.record?.isRetold && !leg.to) setSheet('where');
   }
 
-  // Heading there confirms a home base that was only guessed from where a day began.
-  const settleOn = async (place: string): Promise<void> => {
-    if (!homeBase) await saveSettings({ homeBase: place });
-  };
   const arriveAt = async (at?: Destination): Promise<void> => {
     close();
-    if (at?.kind === 'home') await settleOn(facts.homePlace);
+    if (at?.kind === 'home' && !homeBase) await saveSettings({ homeBase: facts.homePlace });
     const record = await step({ name: 'arrive', at });
     const legId = record?.segments.at(-1)?.id;
     if (record && legId && stillToAsk(record, vehicles).length > 0)
       setSheet({ id: record.id, legId });
   };
-  const setOffHome = async (place = facts.homePlace): Promise<void> => {
-    await settleOn(place);
-    if ((await step({ name: 'driveHome' }))?.isRetold) await arriveAt();
+  const setOffHome = async (retoldAfter?: JobRecord): Promise<void> => {
+    if ((await step({ name: 'driveHome', retoldAfter }))?.isRetold) await arriveAt();
   };
 
   return {
     arrive: (elsewhere) =>
       leg?.to && state.record?.clientId && !elsewhere ? arriveAt() : setSheet('where'),
-    driveHome: () => (facts.homePlace ? setOffHome() : setSheet('homeBase')),
+    driveHome: (retoldAfter) => (homeBase ? setOffHome(retoldAfter) : setHomeward({ retoldAfter })),
     sheets: (
       <>
         {sheet === 'where' && (
@@ -76,8 +73,16 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
             onClose={close}
           />
         )}
-        {sheet === 'homeBase' && (
-          <PlaceForm title={t('settings.homeBase')} onSave={setOffHome} onClose={close} />
+        {homeward && (
+          <PlaceForm
+            title={t('settings.homeBase')}
+            initial={facts.homePlace}
+            onSave={async (place) => {
+              await saveSettings({ homeBase: place });
+              await setOffHome(homeward.retoldAfter);
+            }}
+            onClose={() => setHomeward(null)}
+          />
         )}
         {sheet && typeof sheet === 'object' && (
           <StopScope id={sheet.id}>

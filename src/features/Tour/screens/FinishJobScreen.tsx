@@ -29,7 +29,6 @@ import { MaterialRows } from '@/features/Editor/Tabs/Materials/MaterialRows';
 import { AddMaterialButton, OpenMaterial } from '@/features/Editor/Tabs/Materials/MaterialsPane';
 import { RecordPhotos } from '@/features/Editor/Tabs/Photos/PhotosPane';
 import { useGetSignature } from '@/features/Editor/Tabs/Signature/useGetSignature';
-import { TravelHoursSwitch } from '@/features/Editor/Tabs/Trip/DriveTimeFields';
 import { OpenSegment } from '@/features/Editor/Tabs/Trip/TripPane';
 import { WorkTextField } from '@/features/Editor/Tabs/Work/WorkTextField';
 import { useTranslation } from '@/i18n';
@@ -67,14 +66,7 @@ function firstTarget(record: JobRecord): EditorTarget {
 function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    id,
-    type,
-    date,
-    clientId,
-    projectId,
-    segments: [firstLeg],
-  } = record;
+  const { id, type, date, clientId, projectId } = record;
   const directory = useDirectory();
   const [target, goTo] = useState(() => firstTarget(record));
   const [wasLeftOpen] = useState(target.field === 'end' && !record.isRetold);
@@ -115,7 +107,6 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
             <AddMaterialButton />
             <ExpenseCards />
             <RecordPhotos />
-            {firstLeg && <TravelHoursSwitch leg={firstLeg} />}
             {record.signature && (
               <Card className="p-4">
                 <SignatureBlock record={record} />

@@ -65,7 +65,7 @@ export function DaySummary({ record, onSelect }: DaySummaryProps): ReactElement 
         return (
           <Tappable
             key={section}
-            className={`min-h-field max-w-full grow justify-center px-3 py-1 ${words ? 'w-full border-b border-divider' : 'min-w-[25%]'}`}
+            className={`min-h-field max-w-full grow justify-center px-3 ${words ? 'w-full border-b border-divider py-2' : 'min-w-[50%] py-1'}`}
             onPress={() => onSelect(section)}
           >
             <View className="flex-row flex-wrap justify-between gap-x-2">

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Callout } from '@/components/molecules/Callout';
+import { FieldError } from '@/components/molecules/Field';
 import { FieldPair } from '@/components/molecules/FieldPair';
 import { PillChoice } from '@/components/molecules/PillRow';
 import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
-import { hasBothReadings, segmentDistance } from '@/domain/distance';
+import { countedDistance, hasBothReadings } from '@/domain/distance';
 import { isLockedOn } from '@/domain/record/protection';
 import { readingBefore } from '@/domain/record/readings';
 import { markOf, patchRow, unreadFields } from '@/domain/record/rows';
@@ -15,8 +17,9 @@ import { usualDistanceIfFar } from '@/domain/suggestions/offers';
 import { useTranslation } from '@/i18n';
 
 import type { RowPlace } from '../../components/RowFields';
-import { useEditor, useRecord } from '../../hooks/editorContext';
+import { useEditor, useProblems, useRecord } from '../../hooks/editorContext';
 import { useMemory } from '../../hooks/useMemory';
+import { useProblemText } from '../../hooks/useProblemText';
 import { DriveTimeFields } from './DriveTimeFields';
 import { DistanceField } from './MeasureFields';
 import { OdometerFields } from './OdometerFields';
@@ -37,16 +40,23 @@ export function ClassChoice({
 }: PartProps & { chosen: TripClass | undefined }): ReactElement {
   const { t } = useTranslation();
   const { edit } = useEditor();
+  const text = useProblemText(useRecord());
+  const problem = useProblems().find(
+    ({ rowId, field }) => rowId === place.rowId && field === 'tripClass',
+  );
   return (
-    <PillChoice
-      label={t('field.tripClass')}
-      choices={TRIP_CLASSES.map((value) => ({ value, label: t(`common.tripClass.${value}`) }))}
-      chosen={chosen}
-      disabled={readOnly}
-      onChoose={(tripClass) =>
-        edit((draft) => patchRow(draft, 'segments', place.rowId, { tripClass }))
-      }
-    />
+    <View>
+      <PillChoice
+        label={t('field.tripClass')}
+        choices={TRIP_CLASSES.map((value) => ({ value, label: t(`common.tripClass.${value}`) }))}
+        chosen={chosen}
+        disabled={readOnly}
+        onChoose={(tripClass) =>
+          edit((draft) => patchRow(draft, 'segments', place.rowId, { tripClass }))
+        }
+      />
+      <FieldError text={problem && text.what(problem)} />
+    </View>
   );
 }
 
@@ -86,7 +96,7 @@ export function SegmentFields({ place, readOnly }: PartProps): ReactElement | nu
         <DistanceField
           place={place}
           unit={unit}
-          milli={segmentDistance(segment)}
+          milli={countedDistance(segment)?.milli ?? null}
           next="purpose"
           readOnly={
             readOnly || (hasBothReadings(segment) && !unreadFields(record, id).includes('distance'))
@@ -98,7 +108,6 @@ export function SegmentFields({ place, readOnly }: PartProps): ReactElement | nu
       <OdometerFields
         next="purpose"
         {...shared}
-
         unit={unit}
         odoStart={odoStart}
         odoEnd={odoEnd}

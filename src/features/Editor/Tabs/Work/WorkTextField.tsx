@@ -5,14 +5,13 @@ import { phraseOffers } from '@/components/molecules/phraseOffers';
 import { Offers } from '@/components/molecules/PillRow';
 import type { Phrase } from '@/domain/habits';
 import { LIMITS } from '@/domain/limits';
-import { workTextOffers } from '@/domain/suggestions/offers';
+import { patchHeader } from '@/domain/suggestions/marking';
+import { withOfferedText, workTextOffers } from '@/domain/suggestions/offers';
 import { useTranslation } from '@/i18n';
 
 import { useEditor, useRecord } from '../../hooks/editorContext';
 import { useFocusWhen } from '../../hooks/useFocusWhen';
 import { useHabits, useMemory } from '../../hooks/useMemory';
-
-const lastLineStart = (text: string): number => text.lastIndexOf('\n') + 1;
 
 interface LineOffersProps {
   line: string;
@@ -22,16 +21,13 @@ interface LineOffersProps {
 /** An offer completes the line that is being typed, so several can be put together. */
 function LineOffers({ line, phrases }: LineOffersProps): ReactElement {
   const { edit } = useEditor();
+  const habits = useHabits();
   // The key is painted first, and the offers follow.
   const typed = useDeferredValue(line);
   const offers = phraseOffers(
     phrases,
     typed,
-    ({ text }) =>
-      edit(({ workText, ...record }) => ({
-        ...record,
-        workText: workText.slice(0, lastLineStart(workText)) + text,
-      })),
+    ({ text }) => edit((record) => withOfferedText(record, text, habits)),
     ({ text }) => text.slice(0, LIMITS.nameLength).replace(/\s*\n\s*/g, ' · '),
   );
   return <Offers offers={offers} />;
@@ -42,7 +38,7 @@ export function WorkTextField(): ReactElement {
   const { workText, projectId } = useRecord();
   const { edit, askIfSigned } = useEditor();
   const phrases = workTextOffers(projectId, useMemory()?.job, useHabits());
-  const line = workText.slice(lastLineStart(workText)).slice(0, LIMITS.nameLength);
+  const line = workText.slice(workText.lastIndexOf('\n') + 1).slice(0, LIMITS.nameLength);
   return (
     <Field
       askFirst={askIfSigned}
@@ -52,7 +48,7 @@ export function WorkTextField(): ReactElement {
       label={t('field.workText')}
       limit={LIMITS.workTextLength}
       value={workText}
-      onChangeText={(text) => void edit((record) => ({ ...record, workText: text }))}
+      onChangeText={(text) => void edit((record) => patchHeader(record, { workText: text }))}
       showOffers={workText === ''}
       offers={<LineOffers line={line} phrases={phrases} />}
     />
