@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { launch, type Obstacle } from '@/store/launch';
+import { firstLaunch, type Obstacle } from '@/store/launch';
 import type { AppStore } from '@/store/state';
 
 import { requiredContext } from './requiredContext';
@@ -27,7 +27,7 @@ interface Launch extends Launched {
 
 function watchedLaunch(show: (share: number) => void): Promise<AppStore | Obstacle> {
   let begun: number | undefined;
-  return launch((share) => {
+  return firstLaunch((share) => {
     begun ??= performance.now();
     if (performance.now() - begun > UNNOTICED_MS) show(share);
   });

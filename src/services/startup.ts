@@ -29,6 +29,7 @@ export async function openWorkspace(
   onUpgrade?: OnUpgrade,
 ): Promise<Workspace | Obstacle> {
   try {
+    databases.warmUp?.();
     if (!(await instanceLock.claim())) return 'alreadyOpen';
     const [storedKey, live] = await Promise.all([keyStore.read(), liveGeneration()]);
     // A new key beside an old database would lock the user out for good.

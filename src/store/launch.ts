@@ -72,6 +72,20 @@ export function launch(onUpgrade?: OnUpgrade): Promise<AppStore | Obstacle> {
   return afterLastLaunch(() => openWorkspace(deviceClock, onUpgrade));
 }
 
+let early: { launching: Promise<AppStore | Obstacle>; onUpgrade?: OnUpgrade } | undefined;
+
+/** Opens the data while the app is first drawn. `firstLaunch` then takes over. */
+export function launchEarly(): void {
+  const begun: typeof early = { launching: launch((share) => begun?.onUpgrade?.(share)) };
+  early = begun;
+}
+
+export function firstLaunch(onUpgrade: OnUpgrade): Promise<AppStore | Obstacle> {
+  const begun = early;
+  early = undefined;
+  return begun ? Object.assign(begun, { onUpgrade }).launching : launch(onUpgrade);
+}
+
 export function launchEmpty(): Promise<AppStore | Obstacle> {
   return afterLastLaunch(() => startEmpty());
 }

@@ -9,6 +9,8 @@ export interface SqlConnection {
 }
 
 export interface EncryptedDatabases {
+  /** Starts loading SQLite, where that takes a while. */
+  warmUp?(): void;
   exists(name: string): Promise<boolean>;
   /** Opens or creates a database under a key of 64 hex digits. Null when the key does not fit. */
   open(name: string, key: string): Promise<SqlConnection | null>;

@@ -9,6 +9,9 @@ function storageName(name: string): string {
 }
 
 export const databases: EncryptedDatabases = {
+  // A failure shows again when a database is opened.
+  warmUp: () => void inWorker(async () => undefined).catch(() => undefined),
+
   async exists(name): Promise<boolean> {
     const stored = await indexedDB.databases();
     return stored.some((entry) => entry.name === storageName(name));
