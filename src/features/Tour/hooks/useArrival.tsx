@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
+import { useFeedback } from '@/context/feedback';
 import { useSaveSettings } from '@/context/useSaveSettings';
 import type { JobRecord } from '@/domain/record/types';
 import { stillToAsk } from '@/domain/tour/arrival';
@@ -29,6 +30,7 @@ interface Arrival {
 export function useArrival(facts: TourFacts, state: TourState): Arrival {
   const { t } = useTranslation();
   const { vehicles } = useDirectory();
+  const { attempt } = useFeedback();
   const saveSettings = useSaveSettings();
   const { homeBase } = useSettings();
   const step = useTourStep();
@@ -47,13 +49,19 @@ export function useArrival(facts: TourFacts, state: TourState): Arrival {
     if (state.record?.isRetold && !leg.to) setSheet('where');
   }
 
+  // The sheet stays until the step is through, so that Home is drawn once.
+  const isArriving = useRef(false);
   const arriveAt = async (at?: Destination): Promise<void> => {
-    close();
-    if (at?.kind === 'home' && !homeBase) await saveSettings({ homeBase: facts.homePlace });
+    if (isArriving.current) return;
+    isArriving.current = true;
+    if (at?.kind === 'home' && !homeBase)
+      await attempt(() => saveSettings({ homeBase: facts.homePlace }));
     const record = await step({ name: 'arrive', at });
     const legId = record?.segments.at(-1)?.id;
-    if (record && legId && stillToAsk(record, vehicles).length > 0)
-      setSheet({ id: record.id, legId });
+    setSheet(
+      record && legId && stillToAsk(record, vehicles).length > 0 ? { id: record.id, legId } : null,
+    );
+    isArriving.current = false;
   };
   const setOffHome = async (retoldAfter?: JobRecord): Promise<void> => {
     if ((await step({ name: 'driveHome', retoldAfter }))?.isRetold) await arriveAt();

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -53,6 +53,19 @@ function SignButton(): ReactElement | null {
   );
 }
 
+/** They lie under the keyboard at first, so the screen does not wait for them. */
+function JobItems(): ReactElement | null {
+  return useDeferredValue(true, false) ? (
+    <>
+      <KnownMaterials />
+      <MaterialRows />
+      <AddMaterialButton />
+      <ExpenseCards />
+      <RecordPhotos />
+    </>
+  ) : null;
+}
+
 /** A missing time comes first. Otherwise the typing goes straight into an empty work text. */
 function firstTarget(record: JobRecord): EditorTarget {
   const { rowId, field } = findProblems(record).find(({ section }) => section === 'work') ?? {};
@@ -102,11 +115,7 @@ function JobForm({ open: { record, failure } }: { open: OpenRecord }): ReactElem
           <FormScroll>
             <JobTimes />
             <WorkTextField />
-            <KnownMaterials />
-            <MaterialRows />
-            <AddMaterialButton />
-            <ExpenseCards />
-            <RecordPhotos />
+            <JobItems />
             {record.signature && (
               <Card className="p-4">
                 <SignatureBlock record={record} />
