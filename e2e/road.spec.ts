@@ -154,6 +154,8 @@ test('a running job takes a photo, a material and an expense on Home, and asks f
   await page.clock.fastForward('23:00:00');
   await docked(page, 'Finish job').tap();
   await expect(page.getByText('When did it really end?')).toBeVisible();
+  await expect(field(page, 'End')).toBeFocused();
+  await expect(button(page, 'Now')).toBeHidden();
   await typeInto(field(page, 'End'), '450');
   await page.getByRole('switch', { name: 'Count the drive as Travel hours' }).tap();
   await button(page, 'Finalize').tap();

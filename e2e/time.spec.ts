@@ -99,7 +99,7 @@ test('Resume asks about a night that the timer ran through, as Stop does', async
   await page.clock.fastForward('23:00:00');
   await button(page, 'Pause').tap();
   await button(page, 'Resume').waitFor();
-  await page.clock.fastForward('05:00:00');
+  await page.clock.fastForward('10:00');
   await button(page, 'Resume').tap();
   await button(page, 'Enter the real end').tap();
   await field(page, 'End').fill('5');

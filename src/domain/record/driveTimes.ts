@@ -5,7 +5,7 @@ import { minutesInDay } from 'date-fns/constants';
 import { byId } from '../directory';
 import { clockOf, dayOf, momentOn, type Zone, zoneOf } from '../moments';
 import { blankTimeEntry } from './blankRows';
-import { isBuiltInKind, TRAVEL } from './hoursKinds';
+import { clashingIds, isBuiltInKind, TRAVEL } from './hoursKinds';
 import { addRow, patchRow, removeRow } from './rows';
 import { overlaps, spanMinutes } from './time';
 import type { JobRecord, Segment, TimeEntry } from './types';
@@ -23,6 +23,12 @@ export function countsAsTravel({ times }: JobRecord, legId: string): boolean {
 
 export function mirrorsADrive({ segments }: JobRecord, entry: TimeEntry): boolean {
   return segments.some(({ id }) => travelEntryId(id) === entry.id);
+}
+
+/** Whether a drive's Travel hours count minutes that other hours count too. */
+export function travelsDuringWork(record: JobRecord): boolean {
+  const clashing = clashingIds(record.times);
+  return record.times.some((entry) => clashing.has(entry.id) && mirrorsADrive(record, entry));
 }
 
 /** It needs both times. One in the middle of the work is in the hours already. */

@@ -12,6 +12,9 @@ import type { JobRecord, Segment, TimeEntry, Timer } from './types';
 /** A shorter while that reaches past midnight is part of a night shift. */
 const SHORTEST_NIGHT_MS = 4 * millisecondsInHour;
 
+/** Work that began longer ago than this was left open. */
+export const LONGEST_SHIFT_MS = 14 * millisecondsInHour;
+
 /** Whether a night has passed since an instant that belongs to `day`. */
 export function isNightOver(day: Day, since: number, now: Moment): boolean {
   return dayOf(now) > day && now.at - since >= SHORTEST_NIGHT_MS;
@@ -50,14 +53,9 @@ export function moveTimerStart(
   const start = momentOn(dayOf(entry.start), minutes, entryZone(entry, zone));
   if (!start || start.at > (entry.timer.pausedAt ?? now.at)) throw new Refusal('startNotPast');
   const moved = patchRow(record, 'times', entry.id, { start });
-  const late = record.segments.find(
-    ({ departure, arrival }) =>
-      arrival &&
-      start.at < arrival.at &&
-      arrival.at <= entry.start.at &&
-      (departure?.at ?? 0) < start.at,
-  );
-  return late ? withDriveMoments(moved, late.id, { arrival: start }) : moved;
+  const [leg] = record.segments;
+  const isLate = leg?.arrival && start.at < leg.arrival.at && (leg.departure?.at ?? 0) < start.at;
+  return isLate ? withDriveMoments(moved, leg.id, { arrival: start }) : moved;
 }
 
 export function pauseTimer(record: JobRecord, now: Moment): JobRecord {
@@ -81,14 +79,17 @@ export function arrivedInPause({ times }: JobRecord, { arrival }: Segment): bool
   );
   // An arrival is kept in whole minutes.
   return pauses.some(
-    ({ from, to }) => arrival && from < arrival.at + millisecondsInMinute && arrival.at < to,
+    ({ from, to }) => arrival && from < arrival.at + millisecondsInMinute && arrival.at <= to,
   );
 }
 
 /** Whether resuming now would be another day's work. */
 export function wasPausedOvernight(record: JobRecord, now: Moment): boolean {
   const pausedAt = timedEntry(record)?.timer.pausedAt ?? now.at;
-  return isNightOver(record.date, pausedAt, now);
+  const startedAt = timedEntry(record)?.start.at ?? now.at;
+  const wasLeftRunning =
+    dayOf({ ...now, at: pausedAt }) > record.date && pausedAt - startedAt > LONGEST_SHIFT_MS;
+  return wasLeftRunning || isNightOver(record.date, pausedAt, now);
 }
 
 export function pausedSince(entry: TimedEntry, zone: Zone): Moment | null {

@@ -21,9 +21,11 @@ export function typedForJob(
   { clients, projects }: Directory,
 ): TypedForJob | null {
   if (!leavesJob(before, after)) return null;
-  const [site = '', nextSite = ''] = [before, after].map((draft) =>
-    siteOf(draft, { client: byId(clients, draft.clientId) ?? null, projects }),
-  );
+  const [site = '', nextSite = ''] = [before, after].map((draft) => {
+    const client = byId(clients, draft.clientId) ?? null;
+    // A client that was added on the road is driven to by name.
+    return siteOf(draft, { client, projects }) || client?.name;
+  });
   const movesOn = before.clientId !== after.clientId || !samePlace(site, nextSite);
   const isForJob = (leg: Segment): boolean =>
     isSuggested(before, leg.id, 'to')

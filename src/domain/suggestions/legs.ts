@@ -108,7 +108,7 @@ function destinationFor({ draft, memory, day, leg, earlier, model }: Scene): str
   const called =
     draft.stopRank === null ? '' : placeOfJob({ ...draft, segments: [...earlier] }, memory);
   if (called && draft.clientId !== PRIVATE_CLIENT_ID)
-    return first && samePlace(leg.from, called) ? '' : called;
+    return first && !leg.arrival && samePlace(leg.from, called) ? '' : called;
   return [...earlier, leg].some(({ from }) => samePlace(from, site)) ? '' : site;
 }
 
@@ -133,13 +133,15 @@ function distanceFor({ draft, memory, leg, earlier, model, modelBefore }: Scene)
 /** The leg or drive that a purpose or class is taken from. A way back goes with the way out. */
 function sourceOf(name: 'purpose' | 'tripClass', scene: Scene): Route | undefined {
   const { draft, memory, leg, earlier, previous, model, modelBefore } = scene;
-  const leadsHome = [earlier[0]?.from, memory.road.homePlace].some(
-    (place) => place && samePlace(place, leg.to),
-  );
-  if (
-    previous &&
-    (model ? model[name] === modelBefore?.[name] : leadsHome || isWayBack(previous, leg))
-  )
+  const isAfterPause = !!previous && arrivedInPause(draft, previous);
+  const leadsBack = !!previous && isWayBack(previous, leg);
+  // A pause's drives say nothing about the job's, nor the job's about them.
+  if (arrivedInPause(draft, leg)) return isAfterPause && leadsBack ? previous : undefined;
+  // On a tour, a drive home within a record is an errand of its own.
+  const leadsHome =
+    draft.stopRank === null &&
+    [earlier[0]?.from, memory.road.homePlace].some((place) => place && samePlace(place, leg.to));
+  if (previous && (model ? model[name] === modelBefore?.[name] : leadsHome || leadsBack))
     return previous;
   if (model && samePlace(model.to, leg.to)) return model;
   // Without a client, one drive says nothing about a drive to another place.

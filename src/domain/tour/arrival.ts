@@ -1,9 +1,13 @@
 /** What an arrival fills in beyond the suggestions, so that only a figure is ever asked for. */
 
+import { MILLI } from '../arithmetic';
 import { byId, PRIVATE_CLIENT_ID, type Vehicle } from '../directory';
+import { convertDistance, drivenIn } from '../distance';
+import { countsAsTravel } from '../record/driveTimes';
 import { type FieldName, findProblems } from '../record/problems';
 import { samePlace } from '../record/routes';
 import { patchRow } from '../record/rows';
+import { spanMinutes } from '../record/time';
 import type { JobRecord } from '../record/types';
 import { hasWork } from '../record/work';
 
@@ -25,6 +29,20 @@ export function withStockPurpose(
   });
 }
 
+/** No drive takes longer than an hour, and three minutes for each kilometre. */
+const SLOWEST = { minutes: 60, perKm: 3 };
+
+/** Whether Arrive seems to have been tapped late, so that hours of standing would count as Travel. */
+export function tookTooLong(record: JobRecord): boolean {
+  const leg = record.segments.at(-1);
+  if (!leg || record.isRetold || !countsAsTravel(record, leg.id)) return false;
+  const km = convertDistance(drivenIn(leg) ?? { milli: 0, unit: 'km' }, 'km') / MILLI;
+  return (
+    (spanMinutes({ start: leg.departure, end: leg.arrival }) ?? 0) >
+    SLOWEST.minutes + SLOWEST.perKm * km
+  );
+}
+
 /** The fields of the last leg that the user still has to give, in the order of asking. */
 export function stillToAsk(record: JobRecord, vehicles: readonly Vehicle[]): FieldName[] {
   const leg = record.segments.at(-1);
@@ -32,5 +50,5 @@ export function stillToAsk(record: JobRecord, vehicles: readonly Vehicle[]): Fie
   const missing = findProblems(record, vehicles).flatMap(
     ({ rowId, field }) => (rowId === leg.id && field) || [],
   );
-  return leg.arrival ? missing : [...missing, 'arrival'];
+  return leg.arrival && !tookTooLong(record) ? missing : [...missing, 'arrival'];
 }

@@ -101,7 +101,7 @@ function headedFor(
 ): JobRecord {
   if (at.kind === 'client') {
     const job = hasWork(record)
-      ? { ...record, projectId: record.projectId ?? at.projectId ?? null }
+      ? record
       : withUsualHeader({ ...withClient(record, at.clientId), type: 'combined' }, at.projectId);
     return withMarks(job, legId, ['to'], 'suggested');
   }
@@ -118,10 +118,10 @@ function headedFor(
 /** Whether a drive that began in a job leads away from it. A drive to a place is for parts. */
 function endsJob(job: JobRecord, at: Destination): boolean {
   if (at.kind !== 'client') return at.kind === 'home';
-  const [isOtherClient, isOtherSite] = (['clientId', 'projectId'] as const).map(
-    (link) => !!job[link] && !!at[link] && job[link] !== at[link],
+  return (
+    !!job.clientId &&
+    (at.clientId !== job.clientId || (!!at.projectId && at.projectId !== job.projectId))
   );
-  return !!(isOtherClient || isOtherSite);
 }
 
 function arriving(

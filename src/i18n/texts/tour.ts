@@ -30,6 +30,8 @@ export const tour = bilingual(
     countAsTravel: 'Count the drive as Travel hours',
     realArrival: 'This drive was still open. When did you really arrive?',
     realEnd: 'This job was still open. When did it really end?',
+    travelOverlaps:
+      'The drive and the work overlap, so some minutes count twice. Check the arrival.',
     overlap: 'Hours overlap',
     hole: '{{distance}} not recorded',
     countedTwice: '{{distance}} counted twice',
@@ -72,6 +74,8 @@ export const tour = bilingual(
     countAsTravel: 'Fahrt als Fahrzeit zählen',
     realArrival: 'Diese Fahrt war noch offen. Wann sind Sie wirklich angekommen?',
     realEnd: 'Diese Arbeit war noch offen. Wann war sie wirklich zu Ende?',
+    travelOverlaps:
+      'Fahrt und Arbeit überschneiden sich, daher zählen Minuten doppelt. Bitte die Ankunft prüfen.',
     overlap: 'Zeiten überschneiden sich',
     hole: '{{distance}} nicht erfasst',
     countedTwice: '{{distance}} doppelt gezählt',

@@ -7,6 +7,7 @@ import type { Day } from '@/domain/days';
 import { byId, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { dayOf } from '@/domain/moments';
 import type { JobRecord } from '@/domain/record/types';
+import { hasWork } from '@/domain/record/work';
 import type { Settings } from '@/domain/settings';
 import { placeOfJob } from '@/domain/suggestions/jobPlace';
 import { endsAt, openLeg, type TourFacts } from '@/domain/tour/state';
@@ -77,7 +78,7 @@ const selectStopsBefore = prepared((sql, { rank }: Slots<{ rank: number }>) =>
     .limit(STOPS_LOOKED_BACK),
 );
 
-/** The last customer up to this stop. Being at home or a private drive ends a tour's business. */
+/** The last customer up to this stop. Being at home or a private stop ends a tour's business. */
 export async function readLastJob(
   sql: Sql,
   left: JobRecord,
@@ -88,7 +89,8 @@ export async function readLastJob(
   for (const id of openLeg(left) ? before : [left.id, ...before]) {
     const stop = id === left.id ? left : await readRecord(sql, id);
     const { clientId, projectId, segments } = stop;
-    if (endsAt(stop, homePlace) || segments.at(-1)?.tripClass === 'private') return null;
+    const isPrivate = !hasWork(stop) && segments.at(-1)?.tripClass === 'private';
+    if (isPrivate || endsAt(stop, homePlace)) return null;
     if (clientId && clientId !== PRIVATE_CLIENT_ID) return { clientId, projectId };
   }
   return null;

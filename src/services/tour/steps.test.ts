@@ -1,7 +1,8 @@
 import { PRIVATE_CLIENT_ID } from '@/domain/directory';
+import { travelsDuringWork, withDriveClock } from '@/domain/record/driveTimes';
 import { hoursByKind, TRAVEL, WORK } from '@/domain/record/hoursKinds';
 import { headlineOf } from '@/domain/record/lifecycle';
-import { moveTimerStart, pauseTimer } from '@/domain/record/timer';
+import { moveTimerStart, pauseTimer, resumeTimer } from '@/domain/record/timer';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord, Segment } from '@/domain/record/types';
 import { withClient, withQuickWay } from '@/domain/suggestions/marking';
@@ -31,6 +32,7 @@ let workspace: TestWorkspace;
 let tour: ReturnType<typeof touring>;
 let miller: Destination & { clientId: string };
 let novak: typeof miller;
+const yard = { kind: 'place', place: 'Yard' } as const;
 const depot = { kind: 'place', place: 'Depot' } as const;
 
 beforeEach(async () => {
@@ -141,7 +143,7 @@ it('ends a job at the departure for home or for another site, and not for parts 
   ];
   await driveTo({ ...miller, projectId: north }, { distance: 12_000 });
   await tour.take({ name: 'startWork' });
-  await driveTo({ kind: 'place', place: 'Yard' });
+  await driveTo(yard);
   await driveTo({ ...miller, projectId: north });
   workspace.clock.advanceMinutes(20);
   await driveTo({ ...miller, projectId: south }, { to: 'South Road', distance: 5_000 });
@@ -175,6 +177,40 @@ it('asks for the class of a drive in a pause, and gives the way back the same', 
     ['private', ''],
     ['private', ''],
   ]);
+
+  await tour.editStop((job) => resumeTimer(job, workspace.clock.now()));
+  const [{ after: parts }] = await driveTo(yard);
+  expect(parts!.segments.at(-1)).toMatchObject({ tripClass: 'business', distance: 12_000 });
+  await driveTo(miller);
+  await tour.editStop((job) => pauseTimer(job, workspace.clock.now()));
+  const [{ after: lunchAtHome }] = await driveTo(yard);
+  expect(stillToAsk(lunchAtHome!, [])).toEqual(['tripClass']);
+  await tour.answer({ tripClass: 'private' });
+  await driveTo(miller);
+  await tour.take({ name: 'finishJob' });
+  expect(await driveTo({ kind: 'home' })).toMatchObject([{ after: { clientId: miller.clientId } }]);
+});
+
+it('asks for the real arrival before hours of standing become final as Travel', async () => {
+  await setCountsTravel(workspace, { id: miller.clientId, countsTravel: true });
+  await driveTo(miller, { distance: 10_000 });
+  await work(60);
+  await finalizeRecord(workspace, (await tour.state()).record!.id);
+  await tour.take({ name: 'driveHome' });
+  const [{ after }] = await tour.take({ name: 'arrive' }, 6 * 60);
+  expect([after!.status, stillToAsk(after!, [])]).toEqual(['draft', ['arrival']]);
+  await tour.editStop((trip) =>
+    withDriveClock(trip, trip.segments[0].id, 'arrival', 10 * 60 + 45, workspace.clock.zone),
+  );
+  await tour.take({ name: 'completeArrival' });
+  expect((await day()).at(-1)).toEqual([
+    'combined',
+    'final',
+    miller.clientId,
+    'Mill Lane → Yard',
+    10,
+    25,
+  ]);
 });
 
 it('takes a forgotten arrival back with the start of the work, so that no minute counts twice', async () => {
@@ -183,12 +219,16 @@ it('takes a forgotten arrival back with the start of the work, so that no minute
   await tour.take({ name: 'arrive', at: miller }, 120);
   await tour.take({ name: 'startWork' });
   const { now, zone } = workspace.clock;
+  await tour.editStop((job) => moveTimerStart(job, 8 * 60, now(), zone));
   await tour.editStop((job) => moveTimerStart(job, 9 * 60 + 10, now(), zone));
   await tour.take({ name: 'finishJob' });
   expect(hoursByKind(await everyRecord(workspace))).toEqual([
     { kind: WORK, minutes: 110 },
     { kind: TRAVEL, minutes: 10 },
   ]);
+  const [job] = await everyRecord(workspace);
+  const late = withDriveClock(job, job.segments[0].id, 'arrival', 10 * 60, zone);
+  expect([job, late].map(travelsDuringWork)).toEqual([false, true]);
 });
 
 it('starts a strict vehicle where it was left, or after the drive home that is added next morning', async () => {

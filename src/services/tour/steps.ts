@@ -4,7 +4,7 @@ import { withTravelHours } from '@/domain/record/driveTimes';
 import { sameContent } from '@/domain/record/lifecycle';
 import type { JobRecord } from '@/domain/record/types';
 import { Refusal } from '@/domain/refusal';
-import { type StockPurposes, withStockPurpose } from '@/domain/tour/arrival';
+import { type StockPurposes, tookTooLong, withStockPurpose } from '@/domain/tour/arrival';
 import { openLeg, tourState } from '@/domain/tour/state';
 import { changesFor, type StepContext, type StopChange, type TourStep } from '@/domain/tour/steps';
 import type { StepReceipt } from '@/domain/tour/undo';
@@ -64,7 +64,10 @@ export function takeStep(
       let after = change.after && (await completed(sql, change.after, change, context, purposes));
       if (after) await commitRecord(sql, { intent: 'draft', before, after }, at);
       else if (before) await commitRecord(sql, { intent: 'delete', before, after }, at);
-      if (after && change.isToFinalize) after = (await finalizeWithin(sql, after.id, at)).record;
+      const isInDoubt =
+        step.name === 'arrive' && !!change.arrivedLegId && !!after && tookTooLong(after);
+      if (after && change.isToFinalize && !isInDoubt)
+        after = (await finalizeWithin(sql, after.id, at)).record;
       receipt.push({ before, after });
     }
     return receipt;

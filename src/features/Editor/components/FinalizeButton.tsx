@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { PillButton } from '@/components/atoms/PillButton';
 import { useFeedback } from '@/context/feedback';
+import { travelsDuringWork } from '@/domain/record/driveTimes';
 import { useTranslation } from '@/i18n';
 import { currentRecord } from '@/store/editing';
 import { useAppDispatch } from '@/store/hooks';
@@ -28,7 +29,9 @@ export function FinalizeButton(): ReactElement {
   const check = async (): Promise<void> => {
     Keyboard.dismiss();
     await dispatch(suggestionsSettled(recordId));
-    const doubts = await warnings.ofRecord(dispatch(currentRecord(recordId)));
+    const record = dispatch(currentRecord(recordId));
+    const doubts = await warnings.ofRecord(record);
+    if (travelsDuringWork(record)) doubts.push(t('tour.travelOverlaps'));
     const question = {
       title: t('editor.doubtsTitle'),
       message: doubts.join('\n\n'),

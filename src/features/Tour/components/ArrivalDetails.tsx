@@ -12,7 +12,7 @@ import { byId, isStrictOn, PRIVATE_CLIENT_ID } from '@/domain/directory';
 import { countedDistance, hasBothReadings, needsLongConfirmation } from '@/domain/distance';
 import type { FieldName } from '@/domain/record/problems';
 import { readingBefore } from '@/domain/record/readings';
-import { routeLabel } from '@/domain/record/routes';
+import { routeLabel, samePlace } from '@/domain/record/routes';
 import { markOf } from '@/domain/record/rows';
 import { departureOf } from '@/domain/suggestions/departure';
 import { usualDistanceIfFar } from '@/domain/suggestions/offers';
@@ -58,6 +58,7 @@ export function ArrivalDetails({
   // Fixed at the start, so that no field goes away under the typing.
   const [asked] = useState(() => [
     ...(leg?.from ? [] : (['from'] as const)),
+    ...(leg?.from && samePlace(leg.from, leg.to) ? (['to'] as const) : []),
     ...stillToAsk(record, vehicles),
   ]);
   const place: RowPlace = { section: 'trip', rowId: legId };

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/atoms/Card';
 import { Glyph } from '@/components/atoms/Glyph';
@@ -9,6 +9,7 @@ import { driveTimesText } from '@/domain/display/timeText';
 import { clashingIds } from '@/domain/record/hoursKinds';
 import { shiftsOf } from '@/domain/record/time';
 import { recordTotals } from '@/domain/record/totals';
+import { joined } from '@/domain/text';
 import { RowProblem } from '@/features/Editor/components/RowProblem';
 import { useEditor, useRecord, useTarget } from '@/features/Editor/hooks/editorContext';
 import { TravelHoursSwitch } from '@/features/Editor/Tabs/Trip/DriveTimeFields';
@@ -39,21 +40,22 @@ export function JobTimes(): ReactElement {
       {(firstLeg || !isUnfolded) && (
         <Card className="px-4">
           {record.segments.map((leg) => (
-            <Tappable
-              key={leg.id}
-              className={row}
-              onPress={() => goTo({ section: 'trip', rowId: leg.id })}
-            >
-              <AmountRow
-                {...text.segment(leg)}
-                detail={driveTimesText(leg, format)}
-                leading={<Glyph name="van-utility" />}
-              >
-                <RowProblem rowId={leg.id} />
-              </AmountRow>
-            </Tappable>
+            <Fragment key={leg.id}>
+              <Tappable className={row} onPress={() => goTo({ section: 'trip', rowId: leg.id })}>
+                <AmountRow
+                  {...text.segment(leg)}
+                  detail={joined(
+                    driveTimesText(leg, format),
+                    leg.tripClass !== 'business' && t(`common.tripClass.${leg.tripClass}`),
+                  )}
+                  leading={<Glyph name="van-utility" />}
+                >
+                  <RowProblem rowId={leg.id} />
+                </AmountRow>
+              </Tappable>
+              {leg === firstLeg && <TravelHoursSwitch leg={leg} />}
+            </Fragment>
           ))}
-          {firstLeg && <TravelHoursSwitch leg={firstLeg} />}
           {!isUnfolded &&
             entries.map(({ id, amount, ...line }) => (
               <Tappable

@@ -13,6 +13,7 @@ import { useNow, useToday } from '@/context/useToday';
 import { byId } from '@/domain/directory';
 import { clockOf } from '@/domain/moments';
 import { type DriveEnd, withDriveClock } from '@/domain/record/driveTimes';
+import { timedEntry } from '@/domain/record/timer';
 import { recordTotals } from '@/domain/record/totals';
 import type { JobRecord, Segment } from '@/domain/record/types';
 import { hasWork } from '@/domain/record/work';
@@ -118,7 +119,9 @@ export function StepLine({
   const name =
     (hasWork(record) || isCall(record) ? nameOf(record.clientId) : leg?.to) ?? t('common.noClient');
   const title = open ? t(open.to ? 'tour.drivingTo' : 'tour.driving', { place: open.to }) : name;
+  const timer = timedEntry(record)?.timer;
   const detail = joined(
+    timer && t(timer.pausedAt ? 'home.underWay.paused' : 'home.underWay.running'),
     record.date !== useToday() && format.day(record.date, 'weekday'),
     open
       ? open.from && t('tour.from', { place: open.from })

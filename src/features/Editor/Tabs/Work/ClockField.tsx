@@ -5,11 +5,13 @@ import { GlyphButton } from '@/components/atoms/GlyphButton';
 import { ClockPicker } from '@/components/molecules/ClockPicker';
 import { type Offer, Offers } from '@/components/molecules/PillRow';
 import { useFormat } from '@/context/format';
+import { useNow } from '@/context/useToday';
 import { clockKind, isBareClock, mayBeALength } from '@/domain/input/clock';
 import { hoursKind } from '@/domain/input/length';
 import { clockOf } from '@/domain/moments';
 import { markOf, unreadKey } from '@/domain/record/rows';
 import { minutesInto, setClock, setLength, spanMinutes, type TimeEnd } from '@/domain/record/time';
+import { LONGEST_SHIFT_MS } from '@/domain/record/timer';
 import {
   flippedClock,
   meantClock,
@@ -27,8 +29,6 @@ import { useEditor, useRecord } from '../../hooks/editorContext';
 const USUAL_TIMES = { start: 8 * 60, end: 16 * 60 };
 /** A 24-hour phone takes a bare hour in here as typed, and that is beyond doubt. */
 const MORNING = { from: 6 * 60, until: 13 * 60 };
-/** Longer than this, an end that is now may be a job that was left open. */
-const LONGEST_UNASKED = 12 * 60;
 
 export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd }): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +36,7 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
   const { hour12 } = format.region;
   const record = useRecord();
   const { edit, goTo } = useEditor();
+  const isLeftOpen = useNow().at - (entry.start?.at ?? Infinity) > LONGEST_SHIFT_MS;
   const [isPicking, setIsPicking] = useState(false);
   // The entry as it was before the typing began. Emptying the field must not forget its day or zone.
   const [atFocus, setAtFocus] = useState<TimeEntry | null>(null);
@@ -54,7 +55,7 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
     const isSet = await edit((draft, { now, zone }) => {
       const elapsed = which === 'end' ? spanMinutes({ start: entry.start, end: now() }) : null;
       // An end that is really now needs no question about the next day.
-      return elapsed !== null && elapsed >= 0 && elapsed < LONGEST_UNASKED
+      return elapsed !== null && elapsed >= 0 && elapsed < minutesInDay
         ? setClock(draft, entry.id, which, minutesInto(draft.date, now()), zone)
         : withTypedClock(
             draft,
@@ -94,7 +95,7 @@ export function ClockField({ entry, which }: { entry: TimeEntry; which: TimeEnd 
     if (wasGuessed) return [flip];
     return [
       ...(hour12 && minutes !== null ? [flip] : []),
-      { label: t('work.now'), take: setToNow },
+      ...(isLeftOpen ? [] : [{ label: t('work.now'), take: setToNow }]),
     ];
   };
 
