@@ -157,7 +157,7 @@ test('a running job takes a photo, a material and an expense on Home, and asks f
   await expect(field(page, 'End')).toBeFocused();
   await expect(button(page, 'Now')).toBeHidden();
   await typeInto(field(page, 'End'), '450');
-  await page.getByRole('switch', { name: 'Count the drive as Travel hours' }).tap();
+  await page.getByRole('switch', { name: 'Count as Travel hours' }).tap();
   await button(page, 'Finalize').tap();
   await docked(page, 'Add drive home').tap();
   await button(page, 'Save').tap();

@@ -27,7 +27,7 @@ export const tour = bilingual(
     farFromUsual: 'This way is usually {{distance}}.',
     keepDistance: 'Keep {{distance}}',
     nowhereKnown: 'Add the client or the place below. A name is enough.',
-    countAsTravel: 'Count the drive as Travel hours',
+    countAsTravel: 'Count as Travel hours',
     realArrival: 'This drive was still open. When did you really arrive?',
     realEnd: 'This job was still open. When did it really end?',
     travelOverlaps:
@@ -71,7 +71,7 @@ export const tour = bilingual(
     farFromUsual: 'Diese Strecke hat sonst {{distance}}.',
     keepDistance: '{{distance}} behalten',
     nowhereKnown: 'Kunde oder Ort unten anlegen. Ein Name genügt.',
-    countAsTravel: 'Fahrt als Fahrzeit zählen',
+    countAsTravel: 'Als Fahrzeit zählen',
     realArrival: 'Diese Fahrt war noch offen. Wann sind Sie wirklich angekommen?',
     realEnd: 'Diese Arbeit war noch offen. Wann war sie wirklich zu Ende?',
     travelOverlaps:

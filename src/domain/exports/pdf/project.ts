@@ -3,7 +3,7 @@
 import { kindSumsText } from '../../display/timeText';
 import { joined } from '../../text';
 import { type Column, lengthCell, shownText } from '../cells';
-import type { ExportContext, Wording } from '../context';
+import type { ExportContext } from '../context';
 import { copyColumns } from '../copyColumns';
 import { type OwnCopy, shortDescription, tripText } from '../ownCopy';
 import { projectColumns, type ProjectLine, projectLines } from '../projectTable';
